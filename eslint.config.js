@@ -1,0 +1,133 @@
+import js from '@eslint/js'
+import imports from 'eslint-plugin-import-x'
+import jest from 'eslint-plugin-jest'
+import react from 'eslint-plugin-react'
+import reactHooks from 'eslint-plugin-react-hooks'
+import globals from 'globals'
+
+// Each layer may import those after it, never those before it.
+const APP_LAYERS = [
+  ['src/screens'],
+  ['src/ui', 'src/store'],
+  ['src/device'],
+  ['src/styles', 'src/i18n', 'src/data'],
+  ['src/tools'],
+  ['rules']
+]
+const SERVER_LAYERS = [['server/routes'], ['server/services'], ['server/storage'], ['rules']]
+
+const oneWay = layers =>
+  layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() }))
+
+const SCREENS = ['Map', 'Report', 'Info']
+  .map(name => `${name}Tab`)
+  .concat(['ReportForm', 'Receipt', 'Privacy', 'Delete'].map(name => `${name}Screen`))
+
+const ZONES = [
+  ...oneWay(APP_LAYERS),
+  ...oneWay(SERVER_LAYERS),
+  ...SCREENS.map(name => ({ target: `src/screens/${name}`, from: 'src/screens', except: [name] })),
+  { target: 'src/ui', from: 'src/store' },
+  { target: 'src/store', from: 'src/ui' },
+  { target: 'src', from: ['server', 'test', 'demo'] },
+  { target: 'server', from: ['src', 'test', 'demo'] },
+  { target: 'rules', from: '.', except: ['rules'] }
+]
+
+const DEVICE_LIBRARIES = [
+  '@react-native-community/datetimepicker',
+  '@react-native-community/geolocation',
+  '@react-native-community/netinfo',
+  '@react-native-documents/picker',
+  'leaflet',
+  'react-native-blob-util',
+  'react-native-config',
+  'react-native-image-picker',
+  'react-native-maps',
+  'react-native-nitro-image',
+  'react-native-permissions',
+  'react-native-quick-base64',
+  'react-native-quick-crypto'
+]
+
+// Only what both React Native and browsers provide, so a browser-only global fails the lint.
+const PHONE_GLOBALS = Object.fromEntries(
+  [
+    '__DEV__',
+    'AbortController',
+    'clearInterval',
+    'clearTimeout',
+    'fetch',
+    'setInterval',
+    'setTimeout'
+  ].map(name => [name, 'readonly'])
+)
+
+const SPECS = ['**/*.spec.{js,jsx}', 'test/**']
+const EXTENSIONS = ['.js', '.jsx']
+
+export default [
+  { ignores: ['android', 'ios', 'vendor', 'web/dist', 'test-results'] },
+  js.configs.recommended,
+  {
+    files: ['**/*.{js,jsx,cjs}'],
+    plugins: { 'import-x': imports },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    settings: {
+      'import-x/extensions': EXTENSIONS,
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [imports.createNodeResolver({ extensions: EXTENSIONS })]
+    },
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import-x/named': 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-duplicates': 'error'
+    }
+  },
+  {
+    files: ['{src,server,rules}/**/*.{js,jsx}'],
+    ignores: SPECS,
+    rules: { 'import-x/no-restricted-paths': ['error', { zones: ZONES }] }
+  },
+  {
+    files: ['src/**/*.{js,jsx}'],
+    ignores: ['src/device/**', ...SPECS],
+    rules: { 'no-restricted-imports': ['error', { patterns: DEVICE_LIBRARIES }] }
+  },
+  {
+    files: ['{src,test,web}/**/*.{js,jsx}'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    settings: { react: { version: 'detect' } },
+    rules: {
+      ...react.configs.recommended.rules,
+      ...react.configs['jsx-runtime'].rules,
+      'react/prop-types': 'off',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error'
+    }
+  },
+  { files: ['src/**'], languageOptions: { globals: PHONE_GLOBALS } },
+  { ignores: ['src/**', 'rules/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.web.{js,jsx}', '{web,e2e,demo,bench}/**'],
+    languageOptions: { globals: globals.browser }
+  },
+  {
+    files: SPECS,
+    plugins: { jest },
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: {
+      'jest/expect-expect': [
+        'error',
+        { assertFunctionNames: ['expect*', 'fc.assert', '*.findBy*'] }
+      ],
+      'jest/no-focused-tests': 'error',
+      'jest/no-identical-title': 'error',
+      'jest/valid-expect': 'error'
+    }
+  }
+]

@@ -1,0 +1,41 @@
+// Libraries that ship only ES modules or untranspiled React Native code.
+const NEEDS_BABEL = [
+  '@react-native[^/]*',
+  '@react-navigation',
+  'react-native[^/]*',
+  'react-error-boundary',
+  'standard-navigation',
+  'content-disposition',
+  'cookie',
+  'kdbush',
+  'p-limit',
+  'supercluster',
+  'yocto-queue'
+]
+
+const shared = {
+  transformIgnorePatterns: [`node_modules/(?!(.*/node_modules/)?(${NEEDS_BABEL.join('|')})/)`]
+}
+
+const phone = platform => ({
+  ...shared,
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  transform: {
+    '\\.jsx$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'
+  },
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
+  testMatch: ['<rootDir>/src/**/*.spec.{js,jsx}']
+})
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    { ...shared, displayName: 'rules', testMatch: ['<rootDir>/rules/**/*.spec.js'] },
+    { ...shared, displayName: 'server', testMatch: ['<rootDir>/server/**/*.spec.js'] },
+    phone('android'),
+    phone('ios')
+  ]
+}

@@ -1,0 +1,20 @@
+// No I, L, O, 0 or 1: people copy these codes by hand.
+export const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789'
+export const CODE_LENGTH = 6
+
+const CODE_PATTERN = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`)
+// Notes apps turn a hyphen into a dash, and messengers add zero-width characters.
+const SEPARATORS = /[\s\-\u00ad\u200b-\u2015\u2060\u2212]/g
+
+export const normaliseCode = typed => typed.replace(SEPARATORS, '').toUpperCase()
+
+export const isCode = text => CODE_PATTERN.test(text)
+
+// Takes four bytes for each character, which leaves no measurable bias in the remainder.
+export function codeFromBytes(bytes) {
+  const words = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)
+  return Array.from(
+    { length: CODE_LENGTH },
+    (_, place) => CODE_ALPHABET[words.getUint32(4 * place) % CODE_ALPHABET.length]
+  ).join('')
+}

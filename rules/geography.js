@@ -1,0 +1,33 @@
+const EARTH_RADIUS_METRES = 6_371_008.8
+
+export const DENMARK = { south: 54.5, north: 57.8, west: 8.0, east: 15.2 }
+
+export const toRadians = degrees => (degrees * Math.PI) / 180
+export const toDegrees = radians => (radians * 180) / Math.PI
+
+export function isInDenmark({ lat, lng }) {
+  return lat >= DENMARK.south && lat <= DENMARK.north && lng >= DENMARK.west && lng <= DENMARK.east
+}
+
+export function metresBetween(from, to) {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2
+  return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(haversine)))
+}
+
+// The bearing is in radians, clockwise from north.
+export function travel(from, metres, bearing) {
+  const arc = metres / EARTH_RADIUS_METRES
+  const fromLat = toRadians(from.lat)
+  const toLat = Math.asin(
+    Math.sin(fromLat) * Math.cos(arc) + Math.cos(fromLat) * Math.sin(arc) * Math.cos(bearing)
+  )
+  const eastward = Math.atan2(
+    Math.sin(bearing) * Math.sin(arc) * Math.cos(fromLat),
+    Math.cos(arc) - Math.sin(fromLat) * Math.sin(toLat)
+  )
+  return { lat: toDegrees(toLat), lng: from.lng + toDegrees(eastward) }
+}

@@ -1,0 +1,18 @@
+import { DAY, HOUR, MINUTE, OBSERVED_MAX_DAYS_AGO } from './limits.js'
+
+const CLOCK_DRIFT = 10 * MINUTE
+const GRACE = HOUR
+
+export const toWholeMinute = time => Math.floor(time / MINUTE) * MINUTE
+
+// What the form lets a person choose. Times in the rules are milliseconds since the epoch.
+export function choosableTimes(now) {
+  const latest = toWholeMinute(now)
+  return { earliest: latest - OBSERVED_MAX_DAYS_AGO * DAY + MINUTE, latest }
+}
+
+// The time to store, or null if it is refused. Wider than the form, since phone clocks drift.
+export function acceptObservedAt(time, now) {
+  const isAccepted = time <= now + CLOCK_DRIFT && time >= now - OBSERVED_MAX_DAYS_AGO * DAY - GRACE
+  return isAccepted ? toWholeMinute(Math.min(time, now)) : null
+}
