@@ -1,0 +1,31 @@
+import { Platform } from 'react-native'
+import BlobUtil from 'react-native-blob-util'
+import { toByteArray } from 'react-native-quick-base64'
+
+const { fs } = BlobUtil
+
+// Both pickers name their copy, or its folder, by a UUID. So does the resizer on iOS.
+export const UUID_NAMED = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}(\.\w+)?$/i
+// On Android: the resizer's output, and the body of an upload during which the app was killed.
+const LEFTOVERS = [UUID_NAMED, /^nitro_image_/, /^rnfb-form-tmp/]
+
+const temporaryFolder = () =>
+  Platform.OS === 'ios' ? fs.dirs.DocumentDir.replace(/Documents$/, 'tmp') : fs.dirs.CacheDir
+
+export const pathOf = uri => decodeURIComponent(uri.replace('file://', ''))
+
+export const fileExists = uri => fs.exists(pathOf(uri))
+
+export const sizeOf = async uri => (await fs.stat(pathOf(uri))).size
+
+export const readBytes = async uri => toByteArray(await fs.readFile(pathOf(uri), 'base64'))
+
+// What cannot be removed now is tried again by the next launch's sweep.
+export const removeFile = uri => fs.unlink(pathOf(uri)).catch(() => {})
+
+export async function sweepFiles(patterns = LEFTOVERS) {
+  const folder = temporaryFolder()
+  const names = await fs.ls(folder).catch(() => [])
+  const doomed = names.filter(name => patterns.some(pattern => pattern.test(name)))
+  await Promise.allSettled(doomed.map(name => fs.unlink(`${folder}/${name}`)))
+}

@@ -1,0 +1,31 @@
+import { Linking } from 'react-native'
+import {
+  checkMultiple,
+  openSettings,
+  PERMISSIONS,
+  requestMultiple,
+  RESULTS
+} from 'react-native-permissions'
+
+const { ACCESS_FINE_LOCATION: FINE, ACCESS_COARSE_LOCATION: COARSE } = PERMISSIONS.ANDROID
+
+function grantIn(statuses) {
+  if (statuses[FINE] === RESULTS.GRANTED) return 'granted'
+  return statuses[COARSE] === RESULTS.GRANTED ? 'approximate' : null
+}
+
+// A check cannot tell a refusal from a question never asked. Nor can it see that location is
+// switched off without reading the position, so that shows when a fix is taken.
+export async function checkLocationAccess() {
+  return grantIn(await checkMultiple([FINE, COARSE])) ?? 'unasked'
+}
+
+export async function requestLocationAccess() {
+  const statuses = await requestMultiple([FINE, COARSE])
+  return grantIn(statuses) ?? (statuses[COARSE] === RESULTS.BLOCKED ? 'blocked' : 'denied')
+}
+
+export const openLocationSettings = access =>
+  access === 'off'
+    ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+    : openSettings()

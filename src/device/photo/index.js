@@ -1,0 +1,57 @@
+import { placeAndTimeOf } from '../../tools/exifValues'
+import { failure } from '../failure'
+import { readBytes, removeFile, sizeOf, sweepFiles } from '../files'
+import { chooseFromGallery } from './gallery'
+import { inspectJpeg } from './jpeg'
+import { readTags } from './readTags'
+import { shrink } from './shrink'
+
+// The file, and then its pixels, must fit in a modest phone's memory.
+const MAX_BYTES = 30_000_000
+const MAX_PIXELS = 65_000_000
+
+const TARGET_BYTES = 400_000
+const QUALITIES = [80, 65, 50]
+
+const failingAs = reason => error => {
+  throw error.reason ? error : failure(reason, error)
+}
+
+// Resolves to `{ uri, exif }`, a copy with no metadata and what the original said, or to null.
+export async function pickPhoto() {
+  const original = await chooseFromGallery().catch(failingAs('unavailable'))
+  if (!original) return null
+  try {
+    return await prepare(original).catch(failingAs('unreadable'))
+  } finally {
+    // The picker's copy holds the exact position.
+    await removeFile(original)
+  }
+}
+
+export async function discardPhoto(photo) {
+  if (photo) await removeFile(photo.uri)
+}
+
+export const sweepPhotos = () => sweepFiles()
+
+async function prepare(original) {
+  if ((await sizeOf(original)) > MAX_BYTES) throw failure('too_large')
+  const bytes = await readBytes(original)
+
+  const jpeg = inspectJpeg(bytes)
+  if (jpeg?.isCutOff) throw failure('unreadable')
+  if (jpeg?.pixels > MAX_PIXELS) throw failure('too_large')
+
+  const tags = await readTags(bytes)
+  const saveAsJpeg = await shrink(original, tags.Orientation)
+  return { uri: await saveSmall(saveAsJpeg, QUALITIES), exif: placeAndTimeOf(tags) }
+}
+
+// Foliage compresses badly, and each platform's encoder has its own scale of quality.
+async function saveSmall(saveAsJpeg, [quality, ...lower]) {
+  const uri = await saveAsJpeg(quality)
+  if (lower.length === 0 || (await sizeOf(uri)) <= TARGET_BYTES) return uri
+  await removeFile(uri)
+  return saveSmall(saveAsJpeg, lower)
+}

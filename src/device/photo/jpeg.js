@@ -1,0 +1,27 @@
+const MARKER = 0xff
+const START_OF_IMAGE = 0xd8
+const END_OF_IMAGE = 0xd9
+const START_OF_SCAN = 0xda
+const FRAME_HEADERS = [0xc0, 0xc1, 0xc2]
+
+// Inside a scan, these follow 0xff without starting a segment: stuffing, fill and restarts.
+const isBare = kind => kind === 0 || kind === MARKER || (kind >= 0xd0 && kind <= START_OF_IMAGE)
+
+// Phones decode half a JPEG without complaint, and any size until memory runs out.
+// Returns null for a file of another kind.
+export function inspectJpeg(bytes) {
+  if (bytes[0] !== MARKER || bytes[1] !== START_OF_IMAGE) return null
+  const wordAt = at => bytes[at] * 256 + bytes[at + 1]
+  let pixels = 0
+  let hasScan = false
+
+  // Segments are stepped over, since the thumbnail in the EXIF has an end marker of its own.
+  for (let at = bytes.indexOf(MARKER, 2); at >= 0 && at + 1 < bytes.length;) {
+    const kind = bytes[at + 1]
+    if (kind === END_OF_IMAGE) return { pixels, isCutOff: !hasScan }
+    if (kind === START_OF_SCAN) hasScan = true
+    if (FRAME_HEADERS.includes(kind)) pixels = wordAt(at + 5) * wordAt(at + 7)
+    at = bytes.indexOf(MARKER, isBare(kind) ? at + 1 : at + 2 + (wordAt(at + 2) || 0))
+  }
+  return { pixels, isCutOff: true }
+}

@@ -1,0 +1,2 @@
+// exifr reads this as it loads, and React Native's navigator has none.
+globalThis.navigator.userAgent ??= ''
