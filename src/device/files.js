@@ -6,15 +6,12 @@ const { fs } = BlobUtil
 
 // Both pickers name their copy, or its folder, by a UUID. So does the resizer on iOS.
 export const UUID_NAMED = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}(\.\w+)?$/i
-// On Android: the resizer's output, and the body of an upload during which the app was killed.
-const LEFTOVERS = [UUID_NAMED, /^nitro_image_/, /^rnfb-form-tmp/]
+const LEFTOVERS = [UUID_NAMED, /^nitro_image_/]
 
 const temporaryFolder = () =>
   Platform.OS === 'ios' ? fs.dirs.DocumentDir.replace(/Documents$/, 'tmp') : fs.dirs.CacheDir
 
 export const pathOf = uri => decodeURIComponent(uri.replace('file://', ''))
-
-export const fileExists = uri => fs.exists(pathOf(uri))
 
 export const sizeOf = async uri => (await fs.stat(pathOf(uri))).size
 

@@ -9,8 +9,6 @@ export function keepBlob(blob) {
 
 export const blobAt = uri => blobs.get(uri)
 
-export const fileExists = async uri => blobs.has(uri)
-
 export const sizeOf = async uri => blobAt(uri).size
 
 export const readBytes = async uri => new Uint8Array(await blobAt(uri).arrayBuffer())

@@ -1,6 +1,7 @@
-import { failure } from './failure'
-import { fileExists } from './files'
-import { postForm } from './postForm'
+import { failingAs, failure } from './failure'
+import { readBytes } from './files'
+import { encodeForm } from './multipart'
+import { post } from './post'
 
 const STALL_MS = 45_000
 const SLOWEST_BYTES_PER_MS = 4
@@ -12,11 +13,11 @@ const patienceAt = (sent, total) =>
 
 // Resolves to `{ status, retryAfter, text }` for any HTTP answer.
 export async function upload({ url, headers, fields, photo, onProgress, signal }) {
-  // A missing file would be sent as an empty part.
-  if (photo && !(await fileExists(photo.uri))) throw failure('photo_gone')
+  // Android empties the cache when the disk runs low.
+  const jpeg = photo && (await readBytes(photo.uri).catch(failingAs('photo_gone')))
   if (signal.aborted) throw failure('cancelled')
 
-  const { answer, cancel } = postForm({ url, headers, fields, photo, onSent: handleSent })
+  const { answer, cancel } = post({ url, headers, ...encodeForm(fields, jpeg), onSent: handleSent })
   let watchdog = setTimeout(cancel, STALL_MS)
   signal.addEventListener('abort', cancel)
 

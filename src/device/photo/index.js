@@ -1,5 +1,5 @@
 import { placeAndTimeOf } from '../../tools/exifValues'
-import { failure } from '../failure'
+import { failingAs, failure } from '../failure'
 import { readBytes, removeFile, sizeOf, sweepFiles } from '../files'
 import { chooseFromGallery } from './gallery'
 import { inspectJpeg } from './jpeg'
@@ -12,10 +12,6 @@ const MAX_PIXELS = 65_000_000
 
 const TARGET_BYTES = 400_000
 const QUALITIES = [80, 65, 50]
-
-const failingAs = reason => error => {
-  throw error.reason ? error : failure(reason, error)
-}
 
 // Resolves to `{ uri, exif }`, a copy with no metadata and what the original said, or to null.
 export async function pickPhoto() {

@@ -1,11 +1,5 @@
-import { blobAt } from './files.web'
-
 // XMLHttpRequest, because fetch reports no upload progress.
-export function postForm({ url, headers, fields, photo, onSent }) {
-  const form = new FormData()
-  for (const [name, value] of Object.entries(fields)) form.append(name, value)
-  if (photo) form.append('photo', blobAt(photo.uri), 'photo.jpg')
-
+export function post({ url, headers, contentType, body, onSent }) {
   const request = new XMLHttpRequest()
   const answer = new Promise((resolve, reject) => {
     request.onload = () =>
@@ -19,8 +13,9 @@ export function postForm({ url, headers, fields, photo, onSent }) {
   })
   request.upload.onprogress = ({ loaded, total }) => onSent(loaded, total)
   request.open('POST', url)
+  request.setRequestHeader('content-type', contentType)
   for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value)
-  request.send(form)
+  request.send(body)
 
   return { answer, cancel: () => request.abort() }
 }

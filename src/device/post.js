@@ -1,19 +1,17 @@
 import BlobUtil from 'react-native-blob-util'
+import { fromByteArray } from 'react-native-quick-base64'
 
 import { MINUTE } from '../../rules/limits'
-import { pathOf } from './files'
 
 // The caller decides when to give up. A redirect would take the exact position somewhere else.
 const OPTIONS = { timeout: 5 * MINUTE, followRedirect: false }
 
-export function postForm({ url, headers, fields, photo, onSent }) {
-  const parts = Object.entries(fields).map(([name, data]) => ({ name, data }))
-  if (photo) {
-    const data = BlobUtil.wrap(pathOf(photo.uri))
-    parts.push({ name: 'photo', filename: 'photo.jpg', type: 'image/jpeg', data })
-  }
-
-  const task = BlobUtil.config(OPTIONS).fetch('POST', url, headers, parts).uploadProgress(onSent)
+export function post({ url, headers, contentType, body, onSent }) {
+  // The library takes ";base64" off the type again, and sends the decoded bytes.
+  const typed = { ...headers, 'content-type': `${contentType};base64` }
+  const task = BlobUtil.config(OPTIONS)
+    .fetch('POST', url, typed, fromByteArray(body))
+    .uploadProgress(onSent)
   return { answer: task.then(readAnswer), cancel: () => task.cancel() }
 }
 

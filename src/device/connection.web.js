@@ -1,0 +1,9 @@
+// In Chromium, netinfo listens for a change of network type and not for these two events.
+const EVENTS = ['online', 'offline']
+
+export function watchConnection(listener) {
+  const tell = () => listener(navigator.onLine)
+  EVENTS.forEach(name => window.addEventListener(name, tell))
+  tell()
+  return () => EVENTS.forEach(name => window.removeEventListener(name, tell))
+}
