@@ -1,0 +1,22 @@
+import { existsSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { Mistake } from '../Mistake.js'
+import { openServer } from '../openServer.js'
+
+export async function serve(settings, { memory, webRoot }) {
+  if (webRoot && !existsSync(join(webRoot, 'index.html'))) {
+    throw new Mistake(`There is no browser build in ${webRoot}. Run "npm run build" first.`)
+  }
+
+  const server = await openServer({ settings, memory, webRoot })
+  try {
+    await server.listen({ host: settings.host, port: settings.port })
+  } catch (error) {
+    await server.close()
+    throw new Mistake(`Cannot listen (${error.message}). Check HOST and PORT.`)
+  }
+
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.close())
+  console.log(`Ulvekort is at ${server.listeningOrigin}${memory ? ' (in memory only)' : ''}`)
+}

@@ -1,0 +1,28 @@
+const GRACE_MS = 30_000
+const CHECK_EVERY_MS = 50
+
+// On close, lets the requests under way finish, and waits for no connection that has none.
+export function closeGently(fastify) {
+  const { server } = fastify
+  const sockets = new Set()
+  server.on('connection', socket => {
+    sockets.add(socket)
+    socket.once('close', () => sockets.delete(socket))
+  })
+
+  function hangUpIdle() {
+    server.closeIdleConnections()
+    // Browsers open spare connections, and Node takes one that has never spoken to be busy.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy()
+  }
+
+  fastify.addHook('preClose', async () => {
+    if (!server.listening) return
+    const checks = setInterval(hangUpIdle, CHECK_EVERY_MS)
+    const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS)
+    server.once('close', () => {
+      clearInterval(checks)
+      clearTimeout(deadline)
+    })
+  })
+}

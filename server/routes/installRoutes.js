@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto'
+import multipart from '@fastify/multipart'
+
+import { deleteByCode } from '../services/deletion.js'
+import { flagReport } from '../services/flagging.js'
+import { Refusal } from '../services/Refusal.js'
+import { identifyCaller } from './caller.js'
+import { readReportForm } from './reportForm.js'
+import {
+  exactly,
+  ID,
+  KEY_HEADER,
+  NEEDS_TOKEN,
+  receiptOf,
+  refusing,
+  REPORT_FORM,
+  SEND_HEADERS,
+  STATUS
+} from './schemas.js'
+import { createUploadGate, discardUnread } from './uploadGate.js'
+
+const WRITE_REFUSALS = ['invalid_token', 'rate_limited', 'unavailable']
+const FORM_REFUSALS = ['invalid', 'outside_denmark', 'photo_required']
+
+const SEND = {
+  summary: 'Send a report',
+  security: NEEDS_TOKEN,
+  headers: SEND_HEADERS,
+  response: {
+    200: receiptOf('A repeat: the receipt of the first send'),
+    201: receiptOf('Stored'),
+    ...refusing(...WRITE_REFUSALS, ...FORM_REFUSALS, 'blocked', 'too_large', 'unreadable_photo')
+  }
+}
+
+const RECEIPT = {
+  summary: 'Ask whether a send arrived',
+  security: NEEDS_TOKEN,
+  headers: { ...SEND_HEADERS, required: [KEY_HEADER] },
+  response: { 200: receiptOf('It did'), ...refusing('invalid', 'invalid_token', 'not_found') }
+}
+
+const FLAG = {
+  summary: 'Question a report',
+  security: NEEDS_TOKEN,
+  response: {
+    200: exactly("The report's status now", { status: STATUS }),
+    ...refusing(...WRITE_REFUSALS, 'blocked', 'not_found', 'already_flagged', 'own_report')
+  }
+}
+
+const DELETE = {
+  summary: 'Delete a report by its code',
+  security: NEEDS_TOKEN,
+  response: { 200: exactly('Deleted', { id: ID }), ...refusing(...WRITE_REFUSALS, 'not_found') }
+}
+
+// The routes that need an install token.
+export async function installRoutes(server, services) {
+  const { keyring, sending, settings } = services
+  const throughGate = createUploadGate(settings.uploadStallMs)
+  const sendOf = ({ caller, headers }) => ({ ...caller, key: headers[KEY_HEADER] ?? randomUUID() })
+
+  server.register(multipart)
+  server.decorateRequest('caller', null)
+  server.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store')
+    request.caller = identifyCaller(request, keyring)
+  })
+  server.addHook('onSend', async request => discardUnread(request.raw))
+
+  server.post(
+    '/reports',
+    { schema: SEND, config: { form: REPORT_FORM } },
+    async (request, reply) => {
+      const { receipt, isNew } = await throughGate(request.raw, guard =>
+        sending.submit(sendOf(request), () => guard(() => readReportForm(request)))
+      )
+      reply.code(isNew ? 201 : 200)
+      return receipt
+    }
+  )
+
+  server.get('/receipt', { schema: RECEIPT }, async request => {
+    const receipt = await sending.findReceipt(sendOf(request))
+    if (!receipt) throw new Refusal('not_found')
+    return receipt
+  })
+
+  server.post('/reports/:id/flag', { schema: FLAG }, async ({ caller, params }) => ({
+    status: flagReport(services, caller, params.id)
+  }))
+
+  server.delete('/reports/by-code/:code', { schema: DELETE }, async ({ caller, params }) => ({
+    id: deleteByCode(services, caller, params.code)
+  }))
+}

@@ -1,0 +1,33 @@
+import { DEFAULT_FILTER, FILTER_DAYS, FILTER_TYPES } from '../../rules/filters.js'
+import { refusing, REPORT } from './schemas.js'
+
+const LIST = {
+  summary: 'List the reports on the map',
+  querystring: {
+    type: 'object',
+    properties: {
+      days: { type: 'integer', enum: FILTER_DAYS, default: DEFAULT_FILTER.days },
+      type: { type: 'string', enum: FILTER_TYPES, default: DEFAULT_FILTER.type }
+    }
+  },
+  response: {
+    200: { description: 'Newest first', type: 'array', items: REPORT },
+    304: { description: 'Unchanged since the ETag in If-None-Match', type: 'null' },
+    ...refusing('invalid')
+  }
+}
+
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i
+
+export async function listRoute(server, { publicMap }) {
+  server.get('/reports', { schema: LIST }, async ({ query, headers }, reply) => {
+    const { json, gzipped, etag } = await publicMap.list(query)
+    reply.headers({ etag, 'cache-control': 'no-cache', vary: 'Accept-Encoding' })
+    if (headers['if-none-match']?.includes(etag)) return reply.code(304).send()
+
+    reply.type('application/json; charset=utf-8').header('x-content-type-options', 'nosniff')
+    if (!ACCEPTS_GZIP.test(headers['accept-encoding'])) return json
+    reply.header('content-encoding', 'gzip')
+    return gzipped
+  })
+}

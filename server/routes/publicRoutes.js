@@ -1,0 +1,43 @@
+import { PHOTO_SIZES } from '../storage/photoFolder.js'
+import { exactly, refusing } from './schemas.js'
+
+const PHOTO = {
+  summary: "Get a report's photo",
+  querystring: {
+    type: 'object',
+    properties: { size: { type: 'string', enum: PHOTO_SIZES, default: 'full' } }
+  },
+  response: {
+    200: {
+      description: 'Upright, with no metadata',
+      content: { 'image/jpeg': { schema: { type: 'string', format: 'binary' } } }
+    },
+    ...refusing('invalid', 'not_found')
+  }
+}
+
+const HEALTH = {
+  summary: 'Check that the database answers',
+  response: {
+    200: exactly('It does', { status: { type: 'string', enum: ['ok'] } }),
+    ...refusing('unavailable')
+  }
+}
+
+export async function publicRoutes(server, { publicMap, store }) {
+  // A deleted photo must not live on in a cache.
+  server.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store')
+  })
+
+  server.get('/reports/:id/photo', { schema: PHOTO }, async ({ params, query }, reply) => {
+    const jpeg = await publicMap.photo(params.id, query.size)
+    reply.type('image/jpeg')
+    return jpeg
+  })
+
+  server.get('/health', { schema: HEALTH }, async () => {
+    store.reports.mapVersion()
+    return { status: 'ok' }
+  })
+}

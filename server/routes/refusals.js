@@ -1,0 +1,23 @@
+import { classOf } from '../log.js'
+import { invalid, Refusal, unavailable } from '../services/Refusal.js'
+import { isStorageFault } from '../storage/store.js'
+
+function toRefusal(error) {
+  if (error instanceof Refusal) return error
+  if (isStorageFault(error)) return unavailable()
+  if (error.validation) {
+    const [{ instancePath, params }] = error.validation
+    return invalid(params.missingProperty ?? instancePath.slice(1))
+  }
+  return new Refusal(error.statusCode < 500 ? 'invalid' : 'internal')
+}
+
+// The error handler. Nothing that the caller sent reaches the answer or the log.
+export const answerFailures = log => (error, request, reply) => {
+  const { status, code, message, waitMs } = toRefusal(error)
+  const { url } = request.routeOptions
+  log({ route: url ? `${request.method} ${url}` : null, status, error: classOf(error) })
+
+  if (waitMs) reply.header('retry-after', Math.ceil(waitMs / 1000))
+  reply.code(status).header('cache-control', 'no-store').send({ error: code, message })
+}

@@ -1,0 +1,64 @@
+import { MINUTE } from '../../rules/limits.js'
+import { Refusal, unavailable } from '../services/Refusal.js'
+import { MOST_PHOTO_BYTES } from './reportForm.js'
+
+const MOST_BODY_BYTES = MOST_PHOTO_BYTES + 64 * 1024
+const MOST_BYTES_HELD = 128 * 2 ** 20
+// The app takes a send that it has not heard of in 15 minutes to have failed.
+const LONGEST_UPLOAD_MS = 8 * MINUTE
+const TIME_TO_READ_ANSWER_MS = 2000
+
+// Bounds the size and time of each upload, and the memory that all of them hold together.
+// `work` gets a `guard` to read the body under, and its bytes count as held until `work` ends.
+export function createUploadGate(stallMs) {
+  let heldByAll = 0
+
+  return async function throughGate(body, work) {
+    let held = 0
+
+    async function guard(read) {
+      if (body.headers['content-length'] > MOST_BODY_BYTES) throw new Refusal('too_large')
+
+      const stall = setTimeout(() => body.destroy(), stallMs)
+      const deadline = setTimeout(() => body.destroy(), LONGEST_UPLOAD_MS)
+      let onData
+      try {
+        return await new Promise((resolve, reject) => {
+          onData = ({ length }) => {
+            stall.refresh()
+            held += length
+            heldByAll += length
+            if (held > MOST_BODY_BYTES) reject(new Refusal('too_large'))
+            if (heldByAll > MOST_BYTES_HELD) reject(unavailable())
+          }
+          body.on('data', onData)
+          read().then(resolve, reject)
+        })
+      } finally {
+        clearTimeout(stall)
+        clearTimeout(deadline)
+        body.off('data', onData).unpipe()
+      }
+    }
+
+    try {
+      return await work(guard)
+    } finally {
+      heldByAll -= held
+    }
+  }
+}
+
+// Phones read the answer only when they have sent everything, so hanging up on the rest of a
+// refused upload would lose it. Only a body past any honest size is cut short.
+export function discardUnread(body) {
+  if (body.complete) return
+  let discarded = 0
+  body.on('data', function discard({ length }) {
+    discarded += length
+    if (discarded <= 2 * MOST_BODY_BYTES) return
+    body.off('data', discard).pause()
+    setTimeout(() => body.destroy(), TIME_TO_READ_ANSWER_MS).unref()
+  })
+  body.resume()
+}

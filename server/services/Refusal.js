@@ -1,0 +1,29 @@
+// Every `error` that the API answers with, and its status and message.
+export const REFUSALS = {
+  invalid: [400, 'Ugyldig forespørgsel'],
+  outside_denmark: [400, 'Kun observationer i Danmark'],
+  photo_required: [400, 'Et foto er påkrævet ved aflivning'],
+  invalid_token: [401, 'Installationsnøglen mangler eller er ugyldig'],
+  blocked: [403, 'Indsendelse blokeret'],
+  not_found: [404, 'Rapporten findes ikke'],
+  no_such_route: [404, 'Adressen findes ikke'],
+  already_flagged: [409, 'Du har allerede sat spørgsmålstegn ved denne rapport'],
+  own_report: [409, 'Du kan ikke sætte spørgsmålstegn ved din egen rapport'],
+  too_large: [413, 'Indsendelsen er for stor'],
+  unreadable_photo: [415, 'Fotoet kan ikke læses'],
+  rate_limited: [429, 'For mange forsøg. Prøv igen senere'],
+  internal: [500, 'Der opstod en fejl på serveren'],
+  unavailable: [503, 'Serveren kan ikke tage imod lige nu. Prøv igen om lidt']
+}
+
+export class Refusal extends Error {
+  constructor(code, { message, waitMs } = {}) {
+    const [status, usualMessage] = REFUSALS[code]
+    super(message ?? usualMessage)
+    Object.assign(this, { code, status, waitMs })
+  }
+}
+
+export const invalid = field => new Refusal('invalid', { message: `Ugyldigt felt: ${field}` })
+
+export const unavailable = () => new Refusal('unavailable', { waitMs: 30_000 })

@@ -1,0 +1,27 @@
+import { randomBytes } from 'node:crypto'
+
+import { blurPosition } from '../../rules/blur.js'
+import { cleanNotes } from '../../rules/notes.js'
+import { acceptObservedAt } from '../../rules/observedAt.js'
+import { matchPhoto } from '../../rules/photoMatch.js'
+import { findProblems } from '../../rules/reportChecks.js'
+import { invalid, Refusal } from './Refusal.js'
+
+const secureRandom = () => randomBytes(6).readUIntBE(0, 6) / 2 ** 48
+
+// Checks a form and gives the part that may be stored. The raw fix and EXIF values end here.
+export function anonymise(form, now) {
+  const hasPhoto = Boolean(form.photo)
+  const [problem] = findProblems({ ...form, hasPhoto }, now)
+  if (problem)
+    throw problem.error === 'invalid' ? invalid(problem.field) : new Refusal(problem.error)
+
+  return {
+    kind: form.kind,
+    ...blurPosition(form.kind, form, secureRandom),
+    observedAt: acceptObservedAt(form.observedAt, now),
+    wolfCount: form.wolfCount,
+    notes: cleanNotes(form.notes ?? '') || null,
+    verified: hasPhoto && matchPhoto(form.exif, form).verified
+  }
+}

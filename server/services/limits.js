@@ -1,0 +1,50 @@
+import { LRUCache } from 'lru-cache'
+
+import { HOUR, TOKEN_LIMITS } from '../../rules/limits.js'
+import { Refusal } from './Refusal.js'
+
+const MOST_NETWORKS = 100_000
+
+// How long until one more fits in a sliding window, given the earlier times, oldest first.
+const waitFor = ({ max, windowMs }, times, now) =>
+  times.length < max ? 0 : times.at(-max) + windowMs - now
+
+// What a caller, `{ tokenHash, network }`, may do. An action is a key of TOKEN_LIMITS.
+export function createLimits({ store, settings, now }) {
+  // Addresses are personal data, so their counts never leave memory.
+  const timesByNetwork = new LRUCache({ max: MOST_NETWORKS })
+  const networkKey = (action, { network }) => `${action} ${network}`
+  const networkTimes = (action, caller) => timesByNetwork.get(networkKey(action, caller)) ?? []
+
+  return {
+    refuseBlocked({ tokenHash }) {
+      if (store.tokens.isBlocked(tokenHash)) throw new Refusal('blocked')
+    },
+
+    refuseExcess(action, caller) {
+      const tokenTimes = store.counters.timesOf(caller.tokenHash, action)
+      const ceiling = { max: settings.addressCeilings[action], windowMs: HOUR }
+      const waitMs = Math.max(
+        ...TOKEN_LIMITS[action].map(limit => waitFor(limit, tokenTimes, now())),
+        waitFor(ceiling, networkTimes(action, caller), now())
+      )
+      if (waitMs > 0) throw new Refusal('rate_limited', { waitMs })
+    },
+
+    count(action, caller) {
+      // Memory first: a full disk must not make guessing codes free.
+      const times = networkTimes(action, caller)
+      times.push(now())
+      timesByNetwork.set(networkKey(action, caller), times)
+      store.counters.add(caller.tokenHash, action, now())
+    },
+
+    forgetOldAddresses() {
+      for (const [key, times] of [...timesByNetwork.entries()]) {
+        const firstRecent = times.findIndex(time => time > now() - HOUR)
+        if (firstRecent === -1) timesByNetwork.delete(key)
+        else times.splice(0, firstRecent)
+      }
+    }
+  }
+}

@@ -1,0 +1,21 @@
+import { DAY } from '../../rules/limits.js'
+import { keepingCutoff, mapCutoff } from './lifetimes.js'
+
+export function applyRetention(store, now) {
+  const photoKeys = store.transaction(() => {
+    store.reports.expireUpTo(mapCutoff(now))
+    store.flags.unlinkExpired()
+    store.tokens.removeIdleSince(mapCutoff(now))
+    store.counters.removeUpTo(now - DAY)
+    return store.reports.removeUpTo(keepingCutoff(now))
+  })
+  for (const key of photoKeys) store.photos.remove(key)
+}
+
+// Only safe while no upload is under way: a photo is written before its report.
+export function sweepOrphanPhotos(store) {
+  const inUse = new Set(store.reports.photoKeys())
+  for (const key of store.photos.keys()) {
+    if (!inUse.has(key)) store.photos.remove(key)
+  }
+}

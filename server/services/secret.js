@@ -1,0 +1,46 @@
+import { Mistake } from '../Mistake.js'
+import { drawSecret, readSecret, writeSecret } from '../storage/secretFile.js'
+import { createKeyring } from './keyring.js'
+
+const SHORTEST_SECRET = 32
+
+export const secretAdvice = file =>
+  `Keep a copy of ${file} apart from the backups. Without it no deletion code works.`
+
+export const throwawayKeyring = () => createKeyring(drawSecret())
+
+export function secretFits(store, file) {
+  const secret = readSecret(file)
+  return secret !== null && createKeyring(secret).check === store.secretCheck()
+}
+
+// Makes a secret at the first start, but never in place of one that stored codes depend on.
+export async function openKeyring(store, file, log) {
+  if (store.reports.count() > 0 && !secretFits(store, file)) {
+    const fault = readSecret(file) === null ? 'is missing' : 'is not the one these reports need'
+    throw new Mistake(
+      `The secret ${file} ${fault}, so no deletion code would work. ` +
+        'Put the right one back, or run "wolfmap reset-secret" if it is lost.'
+    )
+  }
+  if (readSecret(file) === null) {
+    await writeSecret(file, drawSecret())
+    log({ notice: `Made a new secret. ${secretAdvice(file)}` })
+  }
+  return adopt(store, file)
+}
+
+function adopt(store, file) {
+  const secret = readSecret(file)
+  if (secret.length < SHORTEST_SECRET) {
+    throw new Mistake(`The secret ${file} is too short. Remove it, and a new one is made.`)
+  }
+  const keyring = createKeyring(secret)
+  if (store.secretCheck() !== keyring.check) store.setSecretCheck(keyring.check)
+  return keyring
+}
+
+export async function replaceSecret(store, file) {
+  await writeSecret(file, drawSecret())
+  adopt(store, file)
+}

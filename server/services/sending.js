@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto'
+
+import { anonymise } from './anonymise.js'
+import { cleanPhoto } from './photoCleaning.js'
+import { unavailable } from './Refusal.js'
+
+// A send is a caller plus the `key` of one form. However often it arrives, it makes one report.
+export function createSending({ store, keyring, limits, settings, now }) {
+  const sendHashByAttempt = new Map()
+
+  function storedReceipt(send) {
+    const report = store.reports.bySendHash(keyring.hashSend(send))
+    if (!report) return null
+    const { id, codeDraw, verified } = report
+    return { code: keyring.drawCode(send, codeDraw), id, verified: Boolean(verified) }
+  }
+
+  // Waits for attempts under way, since "it never arrived" must not turn out wrong a moment later.
+  async function findReceipt(send) {
+    const sendHash = keyring.hashSend(send)
+    const attempts = [...sendHashByAttempt.keys()].filter(
+      attempt => sendHashByAttempt.get(attempt) === sendHash
+    )
+    return storedReceipt(send) ?? Promise.allSettled(attempts).then(() => storedReceipt(send))
+  }
+
+  function admit(send) {
+    limits.refuseBlocked(send)
+    limits.refuseExcess('report', send)
+    if (store.spareBytes() < settings.diskReserveBytes) throw unavailable()
+  }
+
+  function drawFreeCode(send, codeDraw = 0) {
+    const codeHash = keyring.hashCode(keyring.drawCode(send, codeDraw))
+    return store.reports.byCodeHash(codeHash)
+      ? drawFreeCode(send, codeDraw + 1)
+      : { codeHash, codeDraw }
+  }
+
+  // Asks everything again, for much can happen during an upload. Says whether it added the report.
+  function addOnce(send, report) {
+    if (storedReceipt(send)) return false
+    admit(send)
+    store.reports.add({
+      ...report,
+      ...drawFreeCode(send),
+      id: randomUUID(),
+      sendHash: keyring.hashSend(send),
+      tokenHash: send.tokenHash,
+      createdAt: now()
+    })
+    store.tokens.markSeen(send.tokenHash, now())
+    limits.count('report', send)
+    return true
+  }
+
+  async function storeReport(send, readForm) {
+    admit(send)
+    const form = await readForm()
+    const report = { ...anonymise(form, now()), photoKey: form.photo ? randomUUID() : null }
+
+    let isNew = false
+    try {
+      if (form.photo) await store.photos.save(report.photoKey, await cleanPhoto(form.photo))
+      isNew = store.transaction(() => addOnce(send, report))
+      return { receipt: storedReceipt(send), isNew }
+    } finally {
+      if (form.photo && !isNew) store.photos.remove(report.photoKey)
+    }
+  }
+
+  function startAttempt(send, readForm) {
+    const attempt = storeReport(send, readForm).finally(() => sendHashByAttempt.delete(attempt))
+    sendHashByAttempt.set(attempt, keyring.hashSend(send))
+    return attempt
+  }
+
+  // Gives `{ receipt, isNew }`. `readForm` is not called for a send that can be answered without.
+  async function submit(send, readForm) {
+    const earlier = storedReceipt(send)
+    if (earlier) return { receipt: earlier, isNew: false }
+    try {
+      // Not queued behind an earlier attempt, which may be hanging on a dead connection.
+      return await startAttempt(send, readForm)
+    } catch (error) {
+      const receipt = await findReceipt(send)
+      if (!receipt) throw error
+      return { receipt, isNew: false }
+    }
+  }
+
+  return { submit, findReceipt, finish: () => Promise.allSettled(sendHashByAttempt.keys()) }
+}

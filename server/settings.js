@@ -1,0 +1,80 @@
+import { existsSync, readFileSync } from 'node:fs'
+import { join, resolve } from 'node:path'
+import { parseEnv } from 'node:util'
+import envSchema from 'env-schema'
+import ipaddr from 'ipaddr.js'
+
+import { Mistake } from './Mistake.js'
+
+const wholeNumber = (fallback, minimum, maximum = 1e9) => ({
+  type: 'integer',
+  default: fallback,
+  minimum,
+  maximum
+})
+
+const VARIABLES = {
+  PORT: wholeNumber(3000, 0, 65535),
+  HOST: { type: 'string', default: '127.0.0.1' },
+  DATA_DIR: { type: 'string', default: './data' },
+  SECRET_FILE: { type: 'string' },
+  TLS_CERT: { type: 'string' },
+  TLS_KEY: { type: 'string' },
+  TRUSTED_PROXY: { type: 'string' },
+  ADDRESS_REPORTS_PER_HOUR: wholeNumber(60, 1),
+  ADDRESS_FLAGS_PER_HOUR: wholeNumber(120, 1),
+  ADDRESS_FAILED_CODES_PER_HOUR: wholeNumber(60, 1),
+  DISK_RESERVE_MB: wholeNumber(256, 0),
+  UPLOAD_STALL_SECONDS: wholeNumber(60, 1, 120)
+}
+
+// The process's variables over those of `.env` in the working folder.
+export function readEnvironment() {
+  const file = existsSync('.env') ? new TextDecoder().decode(readFileSync('.env')) : ''
+  return { ...parseEnv(file), ...process.env }
+}
+
+export function parseSettings(environment) {
+  const env = validate(environment)
+  if (Boolean(env.TLS_CERT) !== Boolean(env.TLS_KEY)) {
+    throw new Mistake('Set both TLS_CERT and TLS_KEY, or neither.')
+  }
+
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    dataDir: resolve(env.DATA_DIR),
+    secretFile: resolve(env.SECRET_FILE ?? join(env.DATA_DIR, 'secret')),
+    tls: env.TLS_CERT && { certFile: env.TLS_CERT, keyFile: env.TLS_KEY },
+    trustedProxies: env.TRUSTED_PROXY?.split(',').map(parseProxy),
+    addressCeilings: {
+      report: env.ADDRESS_REPORTS_PER_HOUR,
+      flag: env.ADDRESS_FLAGS_PER_HOUR,
+      failedCode: env.ADDRESS_FAILED_CODES_PER_HOUR
+    },
+    diskReserveBytes: env.DISK_RESERVE_MB * 2 ** 20,
+    uploadStallMs: env.UPLOAD_STALL_SECONDS * 1000
+  }
+}
+
+function validate(environment) {
+  // `PORT=` on a line of its own means "not set".
+  const data = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''))
+  try {
+    return envSchema({ schema: { type: 'object', properties: VARIABLES }, data, env: false })
+  } catch ({ errors: [{ instancePath }] }) {
+    const name = instancePath.slice(1)
+    const { minimum, maximum } = VARIABLES[name]
+    throw new Mistake(
+      `${name} must be a whole number from ${minimum} to ${maximum}, not "${data[name]}".`
+    )
+  }
+}
+
+function parseProxy(text) {
+  const proxy = text.trim()
+  const [address] = proxy.split('/')
+  const isAddress = ipaddr.IPv4.isValidFourPartDecimal(address) || ipaddr.IPv6.isValid(address)
+  if (isAddress && (proxy === address || ipaddr.isValidCIDR(proxy))) return proxy
+  throw new Mistake(`TRUSTED_PROXY must list IP addresses or CIDR ranges, not "${proxy}".`)
+}

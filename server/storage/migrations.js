@@ -1,0 +1,65 @@
+// A database's `user_version` is how many of these it has had. Add to the end; never edit one.
+// Times are milliseconds since the epoch.
+export const MIGRATIONS = [
+  `
+  CREATE TABLE reports (
+    id         TEXT PRIMARY KEY,
+    codeHash   TEXT NOT NULL UNIQUE,
+    sendHash   TEXT NOT NULL UNIQUE,
+    codeDraw   INTEGER NOT NULL,
+    tokenHash  TEXT,
+    kind       TEXT NOT NULL CHECK (kind IN ('sighting', 'kill')),
+    lat        REAL NOT NULL,
+    lng        REAL NOT NULL,
+    observedAt INTEGER NOT NULL,
+    createdAt  INTEGER NOT NULL,
+    wolfCount  INTEGER NOT NULL,
+    notes      TEXT,
+    photoKey   TEXT,
+    verified   INTEGER NOT NULL,
+    flagCount  INTEGER NOT NULL DEFAULT 0,
+    status     TEXT NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'disputed', 'expired'))
+  ) STRICT;
+  CREATE INDEX reportsByAge ON reports (createdAt);
+
+  CREATE TABLE flags (
+    reportId  TEXT NOT NULL REFERENCES reports ON DELETE CASCADE,
+    tokenHash TEXT,
+    createdAt INTEGER NOT NULL,
+    dismissed INTEGER NOT NULL DEFAULT 0,
+    UNIQUE (reportId, tokenHash)
+  ) STRICT;
+  CREATE INDEX flagsByToken ON flags (tokenHash);
+
+  CREATE TABLE abuseTokens (
+    tokenHash TEXT PRIMARY KEY,
+    blocked   INTEGER NOT NULL DEFAULT 0,
+    lastSeen  TEXT NOT NULL
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TABLE rateCounters (
+    tokenHash TEXT NOT NULL,
+    action    TEXT NOT NULL,
+    countedAt INTEGER NOT NULL
+  ) STRICT;
+  CREATE INDEX rateCountersByToken ON rateCounters (tokenHash, action, countedAt);
+
+  CREATE TABLE state (
+    secretCheck TEXT,
+    mapVersion  INTEGER NOT NULL,
+    unscrubbed  INTEGER NOT NULL
+  ) STRICT;
+  INSERT INTO state VALUES (NULL, 0, 0);
+
+  -- Triggers, so that the server also notices what an operator's command has changed.
+  CREATE TRIGGER reportAdded AFTER INSERT ON reports BEGIN
+    UPDATE state SET mapVersion = mapVersion + 1;
+  END;
+  CREATE TRIGGER statusChanged AFTER UPDATE OF status ON reports WHEN new.status != old.status BEGIN
+    UPDATE state SET mapVersion = mapVersion + 1, unscrubbed = unscrubbed + (new.status = 'expired');
+  END;
+  CREATE TRIGGER reportDeleted AFTER DELETE ON reports BEGIN
+    UPDATE state SET mapVersion = mapVersion + 1, unscrubbed = unscrubbed + 1;
+  END;
+  `
+]

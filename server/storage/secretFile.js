@@ -1,0 +1,18 @@
+import { randomBytes } from 'node:crypto'
+import { existsSync, readFileSync } from 'node:fs'
+import { rename } from 'node:fs/promises'
+import { dirname } from 'node:path'
+
+import { makePrivateFolder, syncToDisk, writePrivateFile } from './durableFiles.js'
+
+export const drawSecret = () => randomBytes(32).toString('hex')
+
+// One line of text, so that it can be kept in a password manager and pasted back.
+export const readSecret = file => (existsSync(file) ? readFileSync(file, 'utf8').trim() : null)
+
+export async function writeSecret(file, secret) {
+  makePrivateFolder(dirname(file))
+  await writePrivateFile(`${file}.new`, `${secret}\n`)
+  await rename(`${file}.new`, file)
+  await syncToDisk(dirname(file))
+}

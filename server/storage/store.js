@@ -1,0 +1,79 @@
+import { existsSync, statfsSync, statSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { Mistake } from '../Mistake.js'
+import { counterTable } from './counterTable.js'
+import { openDatabase } from './database.js'
+import { flagTable } from './flagTable.js'
+import { lockFolder } from './folderLock.js'
+import { photoFolder, photosInMemory } from './photoFolder.js'
+import { reportTable } from './reportTable.js'
+import { createScrubber } from './scrubber.js'
+import { tokenTable } from './tokenTable.js'
+
+export const databaseIn = folder => join(folder, 'wolfmap.sqlite')
+export const photosIn = folder => photoFolder(join(folder, 'photos'))
+
+export const openMemoryStore = () =>
+  assemble(openDatabase(':memory:'), { photos: photosInMemory(), spareBytes: () => Infinity })
+
+// For the one process that may add and sweep photos. Makes the folder if need be.
+export function claimStore(dataDir) {
+  const unlock = lockFolder(dataDir)
+  try {
+    // SQLite gives its other files the mode of this one.
+    if (!existsSync(databaseIn(dataDir))) writeFileSync(databaseIn(dataDir), '', { mode: 0o600 })
+    return openFolder(dataDir, unlock)
+  } catch (error) {
+    unlock()
+    throw error
+  }
+}
+
+// For a command that works beside the server.
+export function visitStore(dataDir) {
+  if (!existsSync(databaseIn(dataDir))) {
+    throw new Mistake(`There is no database in ${dataDir}. Set DATA_DIR to the server's folder.`)
+  }
+  return openFolder(dataDir)
+}
+
+function openFolder(dataDir, onClose) {
+  // What is free after setting aside the room that scrubbing needs: a second database.
+  function spareBytes() {
+    const { bavail, bsize } = statfsSync(dataDir)
+    return bavail * bsize - statSync(databaseIn(dataDir)).size
+  }
+  const photos = photosIn(dataDir)
+  return assemble(openDatabase(databaseIn(dataDir)), { photos, spareBytes, onClose })
+}
+
+function assemble(db, { photos, spareBytes, onClose }) {
+  const selectSecretCheck = db.prepare('SELECT secretCheck FROM state').pluck()
+  const updateSecretCheck = db.prepare('UPDATE state SET secretCheck = ?')
+  const transaction = db.transaction(work => work())
+
+  return {
+    reports: reportTable(db),
+    flags: flagTable(db),
+    tokens: tokenTable(db),
+    counters: counterTable(db),
+    photos,
+    spareBytes,
+    scrub: createScrubber(db),
+    secretCheck: () => selectSecretCheck.get(),
+    setSecretCheck: check => updateSecretCheck.run(check),
+    // Takes the write lock first, so that what `work` reads still holds when it writes.
+    transaction: work => transaction.immediate(work),
+    close() {
+      db.close()
+      onClose?.()
+    }
+  }
+}
+
+const OUT_OF_ORDER =
+  /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN)|E(NOSPC|DQUOT|FBIG|IO|ROFS|MFILE)$)/
+
+// Whether the disk is at fault, so that trying again later can help.
+export const isStorageFault = error => OUT_OF_ORDER.test(error.code)

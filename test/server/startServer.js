@@ -1,0 +1,55 @@
+import { openServer } from '../../server/openServer.js'
+import { createModeration, sourceOf } from '../../server/services/moderation.js'
+import { parseSettings } from '../../server/settings.js'
+
+// Every test client comes from the one loopback address.
+export const RAISED_CEILINGS = {
+  ADDRESS_REPORTS_PER_HOUR: '1000000',
+  ADDRESS_FLAGS_PER_HOUR: '1000000',
+  ADDRESS_FAILED_CODES_PER_HOUR: '1000000'
+}
+
+function createClock(ahead) {
+  return {
+    now: () => Date.now() + ahead,
+    advance(ms) {
+      ahead += ms
+    }
+  }
+}
+
+// The real server in this process: in memory, unless it is given a data folder.
+export async function startServer({ dataDir, webRoot, port = 0, env, clockAhead = 0 } = {}) {
+  const clock = createClock(clockAhead)
+  const logs = []
+  const fastify = await openServer({
+    settings: parseSettings({ ...RAISED_CEILINGS, DATA_DIR: dataDir, ...env }),
+    memory: !dataDir,
+    webRoot,
+    now: clock.now,
+    log: entry => logs.push(entry)
+  })
+  const url = await fastify.listen({ host: '127.0.0.1', port })
+
+  const { store, keyring } = fastify.services
+  const moderation = createModeration(fastify.services)
+
+  return {
+    url,
+    clock,
+    logs,
+    store,
+    keyring,
+    moderation,
+    // Also works for a token that has sent nothing yet.
+    blockToken(token) {
+      const tokenHash = keyring.hashToken(token)
+      store.tokens.markSeen(tokenHash, clock.now())
+      return moderation.block(sourceOf(tokenHash))
+    },
+    async stop() {
+      fastify.server.closeAllConnections()
+      await fastify.close()
+    }
+  }
+}
