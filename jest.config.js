@@ -1,3 +1,6 @@
+// The zone of the app's users, with its two changes of the clock. Workers inherit it.
+process.env.TZ = 'Europe/Copenhagen'
+
 // Libraries that ship only ES modules or untranspiled React Native code.
 const NEEDS_BABEL = [
   '@react-native[^/]*',

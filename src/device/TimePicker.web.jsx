@@ -1,10 +1,9 @@
 import { useState } from 'react'
-
 import { useColorScheme } from 'react-native'
 
 import { instantOf, wallClockOf } from '../tools/wallClock'
 
-// Uncontrolled: a value written back while someone types would move the caret out of their way.
+// Uncontrolled: a value written back while someone types would overwrite their half-typed date.
 export function TimePicker({ value, min, max, label, onChange }) {
   const colorScheme = useColorScheme()
   const [firstValue] = useState(value)

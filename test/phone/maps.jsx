@@ -1,0 +1,64 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
+
+import { toRadians } from '../../rules/geography'
+import { internals, world } from './world'
+
+const SIZE = { width: 390, height: 640 }
+const DEGREES_ACROSS_AT_ZOOM_0 = (360 * SIZE.width) / 256
+
+// Host components, so that a test can find them by type and read their props.
+const NativeMap = 'MapView'
+export const Marker = 'Marker'
+export const Polygon = 'Polygon'
+export const PROVIDER_GOOGLE = 'google'
+
+const cameraOf = ({ latitude, longitude, longitudeDelta }) => ({
+  center: { latitude, longitude },
+  zoom: Math.log2(DEGREES_ACROSS_AT_ZOOM_0 / longitudeDelta)
+})
+
+function regionOf({ center, zoom }) {
+  const longitudeDelta = DEGREES_ACROSS_AT_ZOOM_0 / 2 ** zoom
+  const squeeze = (SIZE.height / SIZE.width) * Math.cos(toRadians(center.latitude))
+  return { ...center, longitudeDelta, latitudeDelta: longitudeDelta * squeeze }
+}
+
+export default function MapView({ ref, children, ...props }) {
+  const [isReady, setIsReady] = useState(false)
+
+  function move(change, isGesture) {
+    const { minZoomLevel = 0, maxZoomLevel = 20, onRegionChangeComplete } = props
+    const { center, zoom } = { ...world.camera, ...change }
+    world.camera = { center, zoom: Math.min(Math.max(zoom, minZoomLevel), maxZoomLevel) }
+    const region = regionOf(world.camera)
+    Promise.resolve().then(() => onRegionChangeComplete?.(region, { isGesture }))
+  }
+
+  // Until the map is ready, commands are lost.
+  const command = camera => isReady && move(camera, false)
+
+  useImperativeHandle(ref, () => ({
+    animateCamera: command,
+    setCamera: command,
+    animateToRegion: region => command(cameraOf(region)),
+    getCamera: async () => world.camera,
+    // As in the library, where its ref is never attached.
+    setMapBoundaries() {}
+  }))
+
+  const handleGesture = useEffectEvent(camera => move(camera, true))
+
+  const becomeReady = useEffectEvent(() => {
+    props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, ...SIZE } } })
+    move(props.initialCamera ?? cameraOf(props.initialRegion), false)
+    setIsReady(true)
+    props.onMapReady?.()
+  })
+
+  useEffect(() => {
+    internals.moveCamera = handleGesture
+    becomeReady()
+  }, [])
+
+  return <NativeMap {...props}>{isReady && children}</NativeMap>
+}

@@ -1,0 +1,78 @@
+import { emitsEvents } from './system'
+import { connectionState, internals, world } from './world'
+
+const realFetch = global.fetch
+const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]']
+const PORTAL = {
+  status: 200,
+  headers: { 'content-type': 'text/html' },
+  body: '<!doctype html><title>Log på gæstenetværket</title>'
+}
+
+const networkError = () => new TypeError('Network request failed')
+
+function planMishap(route, happen) {
+  internals.mishaps.push({ route, happen })
+}
+
+// Each befalls the next request whose method and path begin with `route`, such as 'POST /reports'.
+export const mishaps = {
+  // The request never arrives.
+  failNext: (route = '') => planMishap(route, () => Promise.reject(networkError())),
+
+  // The server does its work, and its answer is lost.
+  dropNextAnswer: (route = '') =>
+    planMishap(route, send => send().then(() => Promise.reject(networkError()))),
+
+  // Something in between answers, with `{ status, headers, body }`.
+  answerNextWith: (answer, route = '') =>
+    planMishap(route, async () => ({ headers: {}, body: '', ...answer })),
+
+  answerNextWithPortal: route => mishaps.answerNextWith(PORTAL, route),
+
+  // The request hangs on its way out. Returns a function that lets it go on.
+  stallNext(route = '') {
+    let release
+    const released = new Promise(resolve => (release = resolve))
+    planMishap(route, send => released.then(send))
+    return release
+  }
+}
+
+// Takes a request over the phone's network, which reaches this computer only.
+export async function carry(url, { method = 'GET', signal, ...options } = {}) {
+  const { hostname, pathname } = new URL(url)
+  const request = `${method} ${pathname}`
+  world.requests.push(request)
+  if (!internals.isOnline || !LOOPBACK.includes(hostname)) throw networkError()
+
+  async function send() {
+    const response = await realFetch(url, { ...options, method, signal }).catch(() => {
+      throw networkError()
+    })
+    const body = Buffer.from(await response.arrayBuffer())
+    return { status: response.status, headers: Object.fromEntries(response.headers), body }
+  }
+
+  const index = internals.mishaps.findIndex(({ route }) => request.startsWith(route))
+  const [mishap] = index < 0 ? [] : internals.mishaps.splice(index, 1)
+  return Promise.race([abortionOf(signal), mishap ? mishap.happen(send) : send()])
+}
+
+const abortionOf = signal =>
+  new Promise((_, reject) => {
+    const abort = () => reject(Object.assign(new Error('Aborted'), { name: 'AbortError' }))
+    if (signal?.aborted) abort()
+    signal?.addEventListener('abort', abort)
+  })
+
+export async function phoneFetch(url, options) {
+  const { status, headers, body } = await carry(url, options)
+  return new Response(body.length > 0 ? body : null, { status, headers })
+}
+
+export const netInfo = {
+  ...emitsEvents,
+  configure() {},
+  getCurrentState: async () => connectionState()
+}

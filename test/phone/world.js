@@ -1,0 +1,76 @@
+import { AppState, DeviceEventEmitter } from 'react-native'
+
+import { emptyDisk } from './disk'
+
+// What the doubles know and the tests may read or change. `phone` is this object.
+export const world = {}
+
+// The doubles' own bookkeeping.
+export const internals = {}
+
+// The app keeps this very object, so it is changed and never replaced.
+export const buildSettings = {}
+
+export function resetWorld() {
+  Object.assign(buildSettings, {
+    API_URL: undefined,
+    GOOGLE_MAPS_KEY_ANDROID: 'android-key',
+    GOOGLE_MAPS_KEY_IOS: 'ios-key',
+    OPERATOR_NAME: 'Foreningen Ulvekort',
+    OPERATOR_CONTACT: 'kontakt@ulvekort.example'
+  })
+
+  Object.assign(world, {
+    location: {
+      // One of 'unasked', 'granted', 'approximate', 'denied' and 'blocked'.
+      permission: 'unasked',
+      // What the person chooses when asked. A refusal is final on iOS, and a second on Android.
+      answer: 'granted',
+      servicesOn: true,
+      // Null when the sky is out of sight. A precise fix worse than 100 m takes five seconds.
+      position: { lat: 56.2634, lng: 8.4812, accuracy: 12 },
+      // Where the phone was an hour ago, which iOS sends first.
+      lastKnown: null,
+      isWatched: false
+    },
+    gallery: {
+      // The file that the person picks, or null to cancel.
+      next: null,
+      isBroken: false,
+      // Android: whether the person lets the app see where photos were taken.
+      allowsMediaLocation: true
+    },
+    // The raw values. Set `failsWrites` or `failsReads` to true, or to a function of the key.
+    storage: Object.assign(new Map(), { failsWrites: false, failsReads: false }),
+    clipboard: '',
+    // 'app' or 'location' for each page of the system's settings that was opened.
+    openedSettings: [],
+    openedUrls: [],
+    // Such as 'POST /reports', for each request that the app attempted.
+    requests: [],
+    // The mounted map's `{ center, zoom }`.
+    camera: null
+  })
+
+  Object.assign(internals, {
+    isOnline: true,
+    mishaps: [],
+    uploads: new Map(),
+    hasMediaLocation: false,
+    dialog: null,
+    moveCamera: null
+  })
+
+  AppState.currentState = 'active'
+  announceConnection()
+  emptyDisk()
+}
+
+export const connectionState = () => ({
+  type: internals.isOnline ? 'cellular' : 'none',
+  isConnected: internals.isOnline,
+  details: null
+})
+
+export const announceConnection = () =>
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', connectionState())
