@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict'
+import { statSync } from 'node:fs'
+import path from 'node:path'
+
+import { APPEARANCES } from '../../rules/status.js'
+
+import { reactNative, readText, ROOT, run } from './project.js'
+
+const MAX_BYTES = 3_000_000
+
+const HERMESC = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe'
+}[process.platform]
+
+const PHONE_FILE = /^(index\.js$|(assets|rules|src)\/)(?!.*\.(web|spec)\.)/
+const BROWSER_PACKAGES = ['heic-to', 'leaflet', 'react-dom', 'react-native-web', 'world-atlas']
+const SERVER_PACKAGES = Object.keys(JSON.parse(readText(ROOT, 'package.json')).dependencies)
+
+// ESLint rejects unknown globals. These built-ins pass it and work in Node, but not on every phone.
+const UNSAFE_IN_HERMES =
+  /\.toSorted\(|\b(Object|Map)\.groupBy|\bArray\.fromAsync|\bIntl\.(?!Collator|DateTimeFormat|NumberFormat)\w+/
+
+const packageOf = file => file.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1]
+
+/** Makes a minified release bundle and lists what went into it. */
+export async function makeBundle(platform, folder) {
+  const file = path.join(folder, `${platform}.js`)
+  await reactNative(
+    ...['bundle', '--platform', platform, '--dev', 'false', '--entry-file', 'index.js'],
+    ...['--bundle-output', file, '--sourcemap-output', `${file}.map`],
+    ...['--assets-dest', path.join(folder, `${platform}-assets`)]
+  )
+
+  const sources = JSON.parse(readText(`${file}.map`))
+    .sources.filter(source => path.isAbsolute(source))
+    .map(source => path.relative(ROOT, source).replaceAll(path.sep, '/'))
+
+  return {
+    file,
+    ownFiles: sources.filter(source => !packageOf(source)),
+    packages: [...new Set(sources.map(packageOf).filter(Boolean))]
+  }
+}
+
+function checkContents({ ownFiles, packages }) {
+  const strays = [
+    ...ownFiles.filter(file => !PHONE_FILE.test(file)),
+    ...packages.filter(name => [...BROWSER_PACKAGES, ...SERVER_PACKAGES].includes(name))
+  ]
+  assert.ok(strays.length === 0, `Not for a phone: ${strays.join(', ')}`)
+
+  for (const marker of APPEARANCES.map(name => `assets/markers/${name}.png`)) {
+    assert.ok(ownFiles.includes(marker), `${marker} is not in the bundle`)
+  }
+  for (const file of ownFiles.filter(file => /\.jsx?$/.test(file))) {
+    const [unsafe] = readText(ROOT, file).match(UNSAFE_IN_HERMES) ?? []
+    assert.ok(!unsafe, `${file} uses ${unsafe}, which Hermes may lack`)
+  }
+}
+
+export async function checkBundle(bundle) {
+  checkContents(bundle)
+
+  const { size } = statSync(bundle.file)
+  assert.ok(size <= MAX_BYTES, `The bundle is ${size} bytes; the limit is ${MAX_BYTES}`)
+
+  const hermesc = path.join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC)
+  await run(hermesc, ['-emit-binary', '-O', '-w', '-out', `${bundle.file}.hbc`, bundle.file])
+  return `${(size / 1e6).toFixed(2)} MB`
+}
