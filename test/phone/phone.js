@@ -51,5 +51,7 @@ export const phone = Object.assign(world, {
 
 Object.defineProperty(phone, 'apiUrl', {
   get: () => buildSettings.API_URL,
-  set: url => (buildSettings.API_URL = url)
+  set(url) {
+    buildSettings.API_URL = url
+  }
 })

@@ -67,6 +67,14 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])('turns orientation %i upright', async orient
   expect(await sharp(jpeg).metadata()).toMatchObject({ width: 1600, height: 800 })
 })
 
+test('reads a WebP and turns it upright', async () => {
+  const jpeg = await makePhoto({ orientation: 6, ...HEATH, ...SUMMER_NOON })
+  const photo = await pick(sharp(jpeg).keepExif().webp().toBuffer())
+
+  expect(photo.exif).toEqual({ ...AT_HEATH, takenAt: TEN_UTC })
+  expect(await isUpright(bytesOf(photo))).toBe(true)
+})
+
 test('puts a transparent PNG on white, at its own size', async () => {
   const photo = await pick(plain(40, 30).png().toBuffer())
 

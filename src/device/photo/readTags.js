@@ -2,6 +2,8 @@ import './userAgent'
 
 import { fileParsers, parse } from 'exifr/dist/lite.umd.js'
 
+import { findWebpExif, wrapInJpeg } from './webp'
+
 // Only these tags are decoded. Without TextDecoder, one Latin-1 "ø" in any other would throw.
 const OPTIONS = {
   ifd0: ['Orientation'],
@@ -28,5 +30,6 @@ fileParsers.get('heic').canHandle = (file, firstTwoBytes) =>
 
 // A format that exifr does not know, or damaged metadata, gives no tags.
 export async function readTags(bytes) {
-  return (await parse(bytes, OPTIONS).catch(() => null)) ?? {}
+  const webpExif = findWebpExif(bytes)
+  return (await parse(webpExif ? wrapInJpeg(webpExif) : bytes, OPTIONS).catch(() => null)) ?? {}
 }

@@ -2,19 +2,15 @@ import { Platform } from 'react-native'
 import { Images } from 'react-native-nitro-image'
 
 import { pathOf } from '../files'
-import { fittedSize } from './fit'
+import { fittedSize, turnFor } from './geometry'
 
 const WHITE = { r: 1, g: 1, b: 1 }
-
-// By EXIF orientation: which are mirrored, and how far each is then turned clockwise.
-const MIRRORED = [2, 4, 5, 7]
-const DEGREES = { 3: 180, 4: 180, 5: 270, 6: 90, 7: 90, 8: 270 }
 
 // Resolves to a function that saves the small, upright pixels at a quality and gives their URI.
 export async function shrink(uri, orientation) {
   const small = await loadSmall(uri)
   // iOS applies the orientation as it draws; Android's decoder ignores it.
-  const upright = Platform.OS === 'android' ? await turnUpright(small, orientation) : small
+  const upright = Platform.OS === 'android' ? await turn(small, turnFor(orientation)) : small
   return async quality => `file://${await upright.saveToTemporaryFileAsync('jpg', quality)}`
 }
 
@@ -30,7 +26,7 @@ async function loadSmall(uri) {
   }
 }
 
-async function turnUpright(image, orientation) {
-  const unmirrored = MIRRORED.includes(orientation) ? await image.mirrorHorizontallyAsync() : image
-  return DEGREES[orientation] ? unmirrored.rotateAsync(DEGREES[orientation]) : unmirrored
+async function turn(image, { isMirrored, degrees }) {
+  const unmirrored = isMirrored ? await image.mirrorHorizontallyAsync() : image
+  return degrees ? unmirrored.rotateAsync(degrees) : unmirrored
 }

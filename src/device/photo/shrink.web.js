@@ -1,17 +1,18 @@
-import { blobAt, keepBlob } from '../files.web'
-import { fittedSize } from './fit'
+import { toRadians } from '../../../rules/geography'
+import { blobAt, keepBlob, readBytes } from '../files.web'
+import { fittedSize, turnFor } from './geometry'
 import { HEIC_SIGNATURE } from './readTags'
+import { findWebpExif } from './webp'
 
-// The browser and the HEIC decoder both turn a photo upright as they decode it.
-export async function shrink(uri) {
-  const bitmap = await decode(blobAt(uri))
-  const size = fittedSize(bitmap)
-  const canvas = new OffscreenCanvas(...size)
-  const context = canvas.getContext('2d')
-  context.fillStyle = 'white'
-  context.fillRect(0, 0, ...size)
-  context.imageSmoothingQuality = 'high'
-  context.drawImage(bitmap, 0, 0, ...size)
+export async function shrink(uri, orientation) {
+  const blob = blobAt(uri)
+  // Browsers turn a photo upright as they decode it, but disagree about WebP. So its EXIF is
+  // hidden from them, and the turn is made here.
+  const exif = findWebpExif(await readBytes(uri))
+  const bitmap = await decode(
+    exif ? new Blob([blob.slice(0, exif.at), 'JUNK', blob.slice(exif.at + 4)]) : blob
+  )
+  const canvas = drawSmall(bitmap, turnFor(exif && orientation))
   bitmap.close()
 
   return async quality =>
@@ -27,4 +28,19 @@ async function decode(blob) {
     const { heicTo } = await import('heic-to/csp')
     return heicTo({ blob, type: 'bitmap' })
   }
+}
+
+function drawSmall(bitmap, { isMirrored, degrees }) {
+  const [width, height] = fittedSize(bitmap)
+  const canvas = new OffscreenCanvas(...(degrees % 180 ? [height, width] : [width, height]))
+  const context = canvas.getContext('2d')
+  context.fillStyle = 'white'
+  context.fillRect(0, 0, canvas.width, canvas.height)
+
+  context.translate(canvas.width / 2, canvas.height / 2)
+  context.rotate(toRadians(degrees))
+  context.scale(isMirrored ? -1 : 1, 1)
+  context.imageSmoothingQuality = 'high'
+  context.drawImage(bitmap, -width / 2, -height / 2, width, height)
+  return canvas
 }
