@@ -2,13 +2,14 @@ import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { Mistake } from '../Mistake.js'
-import { openServer } from '../openServer.js'
 
 export async function serve(settings, { memory, webRoot }) {
   if (webRoot && !existsSync(join(webRoot, 'index.html'))) {
     throw new Mistake(`There is no browser build in ${webRoot}. Run "npm run build" first.`)
   }
 
+  // Loaded here, so that the other commands start without Fastify and sharp.
+  const { openServer } = await import('../openServer.js')
   const server = await openServer({ settings, memory, webRoot })
   try {
     await server.listen({ host: settings.host, port: settings.port })

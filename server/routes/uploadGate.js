@@ -4,6 +4,9 @@ import { MOST_PHOTO_BYTES } from './reportForm.js'
 
 const MOST_BODY_BYTES = MOST_PHOTO_BYTES + 64 * 1024
 const MOST_BYTES_HELD = 128 * 2 ** 20
+// The app's own photos are under this size. Larger ones may not crowd them out.
+const USUAL_BODY_BYTES = 2 ** 20
+const roomFor = bytes => (bytes > USUAL_BODY_BYTES ? MOST_BYTES_HELD / 2 : MOST_BYTES_HELD)
 // The app takes a send that it has not heard of in 15 minutes to have failed.
 const LONGEST_UPLOAD_MS = 8 * MINUTE
 const TIME_TO_READ_ANSWER_MS = 2000
@@ -29,7 +32,7 @@ export function createUploadGate(stallMs) {
             held += length
             heldByAll += length
             if (held > MOST_BODY_BYTES) reject(new Refusal('too_large'))
-            if (heldByAll > MOST_BYTES_HELD) reject(unavailable())
+            if (heldByAll > roomFor(held)) reject(unavailable())
           }
           body.on('data', onData)
           read().then(resolve, reject)

@@ -4,7 +4,7 @@ import { Refusal } from './Refusal.js'
 
 // The row goes first: a crash then leaves a photo for the next start to sweep, not a broken report.
 export function eraseReport(store, { id, photoKey }) {
-  store.reports.remove(id)
+  store.headroom.lendTo(() => store.reports.remove(id))
   if (photoKey) store.photos.remove(photoKey)
 }
 

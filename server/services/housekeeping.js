@@ -11,7 +11,8 @@ export function startHousekeeping({ store, limits, now, log }) {
     chore('addresses', MINUTE, limits.forgetOldAddresses),
     // Hourly, so that "24 hours" and "30 days" are true to the hour.
     chore('retention', HOUR, () => applyRetention(store, now())),
-    chore('scrub', 0, store.scrub)
+    chore('scrub', 0, store.scrub),
+    chore('headroom', MINUTE, store.headroom.keep)
   ]
 
   // One that fails, on a full disk say, is logged once and tried again each round.

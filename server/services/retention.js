@@ -1,4 +1,5 @@
 import { DAY } from '../../rules/limits.js'
+import { removePhotosExcept } from '../storage/store.js'
 import { keepingCutoff, mapCutoff } from './lifetimes.js'
 
 export function applyRetention(store, now) {
@@ -13,9 +14,5 @@ export function applyRetention(store, now) {
 }
 
 // Only safe while no upload is under way: a photo is written before its report.
-export function sweepOrphanPhotos(store) {
-  const inUse = new Set(store.reports.photoKeys())
-  for (const key of store.photos.keys()) {
-    if (!inUse.has(key)) store.photos.remove(key)
-  }
-}
+export const sweepOrphanPhotos = store =>
+  removePhotosExcept(store.photos, store.reports.photoKeys())

@@ -43,4 +43,6 @@ function adopt(store, file) {
 export async function replaceSecret(store, file) {
   await writeSecret(file, drawSecret())
   adopt(store, file)
+  // No token hashes to these any more, so listing them as blocked would mislead.
+  for (const { tokenHash } of store.tokens.blocked()) store.tokens.setBlocked(tokenHash, false)
 }

@@ -6,7 +6,7 @@ import { MIGRATIONS } from './migrations.js'
 export function openDatabase(file) {
   const db = new Database(file)
   try {
-    refuseNewer(db)
+    refuseNewer(db, file)
     db.pragma('journal_mode = WAL')
     db.pragma('synchronous = FULL')
     db.pragma('secure_delete = ON')
@@ -22,10 +22,10 @@ export function openDatabase(file) {
 
 const versionOf = db => db.pragma('user_version', { simple: true })
 
-function refuseNewer(db) {
+export function refuseNewer(db, file) {
   if (versionOf(db) <= MIGRATIONS.length) return
   throw new Mistake(
-    `${db.name} is from a newer release (format ${versionOf(db)}; ` +
+    `${file} is from a newer release (format ${versionOf(db)}; ` +
       `this one reads up to ${MIGRATIONS.length}). Upgrade wolfmap.`
   )
 }

@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs'
-import { open, writeFile } from 'node:fs/promises'
+import { open, rename, writeFile } from 'node:fs/promises'
+import { dirname } from 'node:path'
 
 export const makePrivateFolder = path => mkdirSync(path, { recursive: true, mode: 0o700 })
 
@@ -14,4 +15,11 @@ export async function syncToDisk(path) {
   } finally {
     await handle.close()
   }
+}
+
+// Whatever happens, `path` is either as it was or whole.
+export async function replaceFile(path, content, draft = `${path}.new`) {
+  await writePrivateFile(draft, content)
+  await rename(draft, path)
+  await syncToDisk(dirname(path))
 }

@@ -1,8 +1,8 @@
-import { readdirSync, rmSync } from 'node:fs'
+import { existsSync, readdirSync, rmSync } from 'node:fs'
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { makePrivateFolder, syncToDisk, writePrivateFile } from './durableFiles.js'
+import { makePrivateFolder, replaceFile, syncToDisk, writePrivateFile } from './durableFiles.js'
 
 export const PHOTO_SIZES = ['full', 'small']
 
@@ -25,6 +25,14 @@ export function photoFolder(folder) {
     async save(key, jpegs) {
       for (const size of PHOTO_SIZES) await writePrivateFile(pathOf(key, size), jpegs[size])
       await syncToDisk(folder)
+    },
+
+    // A photo never changes, so one that is already here is left alone.
+    async copyFrom(other, key) {
+      for (const size of PHOTO_SIZES.filter(size => !existsSync(pathOf(key, size)))) {
+        const jpeg = await other.read(key, size)
+        if (jpeg) await replaceFile(pathOf(key, size), jpeg, join(folder, 'copying'))
+      }
     },
 
     remove(key) {

@@ -1,9 +1,8 @@
 import { randomBytes } from 'node:crypto'
 import { existsSync, readFileSync } from 'node:fs'
-import { rename } from 'node:fs/promises'
 import { dirname } from 'node:path'
 
-import { makePrivateFolder, syncToDisk, writePrivateFile } from './durableFiles.js'
+import { makePrivateFolder, replaceFile } from './durableFiles.js'
 
 export const drawSecret = () => randomBytes(32).toString('hex')
 
@@ -12,7 +11,5 @@ export const readSecret = file => (existsSync(file) ? readFileSync(file, 'utf8')
 
 export async function writeSecret(file, secret) {
   makePrivateFolder(dirname(file))
-  await writePrivateFile(`${file}.new`, `${secret}\n`)
-  await rename(`${file}.new`, file)
-  await syncToDisk(dirname(file))
+  await replaceFile(file, `${secret}\n`)
 }

@@ -6,6 +6,7 @@ import { counterTable } from './counterTable.js'
 import { openDatabase } from './database.js'
 import { flagTable } from './flagTable.js'
 import { lockFolder } from './folderLock.js'
+import { headroomIn, NO_HEADROOM } from './headroom.js'
 import { photoFolder, photosInMemory } from './photoFolder.js'
 import { reportTable } from './reportTable.js'
 import { createScrubber } from './scrubber.js'
@@ -14,8 +15,17 @@ import { tokenTable } from './tokenTable.js'
 export const databaseIn = folder => join(folder, 'wolfmap.sqlite')
 export const photosIn = folder => photoFolder(join(folder, 'photos'))
 
+export function removePhotosExcept(photos, keysInUse) {
+  const inUse = new Set(keysInUse)
+  for (const key of photos.keys()) if (!inUse.has(key)) photos.remove(key)
+}
+
 export const openMemoryStore = () =>
-  assemble(openDatabase(':memory:'), { photos: photosInMemory(), spareBytes: () => Infinity })
+  assemble(openDatabase(':memory:'), {
+    photos: photosInMemory(),
+    headroom: NO_HEADROOM,
+    spareBytes: () => Infinity
+  })
 
 // For the one process that may add and sweep photos. Makes the folder if need be.
 export function claimStore(dataDir) {
@@ -44,11 +54,11 @@ function openFolder(dataDir, onClose) {
     const { bavail, bsize } = statfsSync(dataDir)
     return bavail * bsize - statSync(databaseIn(dataDir)).size
   }
-  const photos = photosIn(dataDir)
-  return assemble(openDatabase(databaseIn(dataDir)), { photos, spareBytes, onClose })
+  const disk = { photos: photosIn(dataDir), headroom: headroomIn(dataDir), spareBytes }
+  return assemble(openDatabase(databaseIn(dataDir)), disk, onClose)
 }
 
-function assemble(db, { photos, spareBytes, onClose }) {
+function assemble(db, disk, onClose) {
   const selectSecretCheck = db.prepare('SELECT secretCheck FROM state').pluck()
   const updateSecretCheck = db.prepare('UPDATE state SET secretCheck = ?')
   const transaction = db.transaction(work => work())
@@ -58,9 +68,10 @@ function assemble(db, { photos, spareBytes, onClose }) {
     flags: flagTable(db),
     tokens: tokenTable(db),
     counters: counterTable(db),
-    photos,
-    spareBytes,
+    ...disk,
     scrub: createScrubber(db),
+    // The whole database at one moment, as bytes.
+    image: () => db.serialize(),
     secretCheck: () => selectSecretCheck.get(),
     setSecretCheck: check => updateSecretCheck.run(check),
     // Takes the write lock first, so that what `work` reads still holds when it writes.

@@ -1,0 +1,54 @@
+import { createInterface } from 'node:readline'
+
+import { Mistake } from '../Mistake.js'
+import { applyRetention, sweepOrphanPhotos } from '../services/retention.js'
+import { exportCsv } from '../services/scienceExport.js'
+import { replaceSecret, secretAdvice, secretFits } from '../services/secret.js'
+import { readBackup, writeBackup } from '../storage/backup.js'
+import { claimStore, visitStore } from '../storage/store.js'
+import { using, visiting } from './usingStore.js'
+
+export const exportData = visiting(store => process.stdout.write(exportCsv(store, Date.now())))
+
+export async function backup({ dataDir, secretFile }, folder) {
+  const count = await using(visitStore(dataDir), store => writeBackup(store, folder))
+  console.log(`Reports backed up to ${folder}: ${count}.`)
+  console.log(`The secret is not in the backup. ${secretAdvice(secretFile)}`)
+}
+
+export async function restore({ dataDir, secretFile }, folder) {
+  await readBackup(folder, dataDir)
+  await using(claimStore(dataDir), store => {
+    applyRetention(store, Date.now())
+    sweepOrphanPhotos(store)
+    store.scrub()
+    console.log(`Reports restored to ${dataDir}: ${store.reports.count()}.`)
+    if (!secretFits(store, secretFile)) {
+      console.log(`Before serving, put the secret that belongs to this backup at ${secretFile}.`)
+    }
+  })
+}
+
+export async function resetSecret({ dataDir, secretFile }, { yes }) {
+  if (await using(visitStore(dataDir), store => secretFits(store, secretFile))) {
+    throw new Mistake(`The secret ${secretFile} is not lost. To replace it, move it away first.`)
+  }
+  await using(claimStore(dataDir), async store => {
+    console.log(
+      'With a new secret the reports stay, but all their deletion codes stop working, ' +
+        'and so do all blocks.'
+    )
+    if (!yes && !(await agrees('Go on? [y/N] '))) throw new Mistake('Nothing was changed.')
+    await replaceSecret(store, secretFile)
+    console.log(`Made a new secret. ${secretAdvice(secretFile)}`)
+  })
+}
+
+async function agrees(question) {
+  process.stdout.write(question)
+  for await (const answer of createInterface({ input: process.stdin })) {
+    process.stdin.destroy()
+    return /^y(es)?$/i.test(answer.trim())
+  }
+  return false
+}

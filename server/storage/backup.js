@@ -1,0 +1,93 @@
+import { existsSync, readdirSync, rmSync } from 'node:fs'
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import Database from 'better-sqlite3'
+
+import { Mistake } from '../Mistake.js'
+import { openDatabase, refuseNewer } from './database.js'
+import { replaceFile } from './durableFiles.js'
+import { LOCK_FILE, lockFolder } from './folderLock.js'
+import { reportTable } from './reportTable.js'
+import { databaseIn, photosIn, removePhotosExcept } from './store.js'
+
+const BACKUP_FILE = 'backup.sqlite'
+
+// A database as bytes, opened in memory. SQLite opens none that is marked as using a write-ahead
+// log, which bytes 18 and 19 of its header do.
+const openImage = image => new Database(image.fill(1, 18, 20))
+
+async function whileLocked(folder, work) {
+  const unlock = lockFolder(folder)
+  try {
+    return await work()
+  } finally {
+    unlock()
+  }
+}
+
+// The folder holds a whole backup at every moment: the new photos come first, then the database
+// is swapped, and only then do the old photos go. Gives the number of reports.
+export async function writeBackup(store, folder) {
+  refuseForeignFolder(folder)
+  return whileLocked(folder, async () => {
+    const copy = openImage(store.image())
+    const photos = photosIn(folder)
+    const reports = reportTable(copy)
+    for (const { id, photoKey } of reports.kept(0)) {
+      if (photoKey) await photos.copyFrom(store.photos, photoKey)
+      // Deleted since the image was taken, and its photo with it.
+      if (!store.reports.byId(id)) reports.remove(id)
+    }
+
+    copy.exec('PRAGMA temp_store = MEMORY; DELETE FROM rateCounters; VACUUM')
+    await replaceFile(join(folder, BACKUP_FILE), copy.serialize())
+    removePhotosExcept(photos, reports.photoKeys())
+    return reports.count()
+  })
+}
+
+// Backing up removes photos, so it must never be aimed at a folder that holds anything else.
+function refuseForeignFolder(folder) {
+  const names = existsSync(folder) ? readdirSync(folder).filter(name => name !== 'lost+found') : []
+  const isOurs = names.includes(LOCK_FILE) || names.includes(BACKUP_FILE)
+  if (names.length === 0 || (isOurs && !existsSync(databaseIn(folder)))) return
+  throw new Mistake(`${folder} holds something other than a backup. Choose an empty folder.`)
+}
+
+export async function readBackup(folder, dataDir) {
+  const file = join(folder, BACKUP_FILE)
+  if (!existsSync(file)) throw new Mistake(`There is no backup in ${folder}.`)
+  const image = await readFile(file)
+  const photoKeys = inspect(image, file)
+
+  await whileLocked(dataDir, async () => {
+    clearEmptyDatabase(dataDir)
+    const [from, to] = [folder, dataDir].map(photosIn)
+    for (const key of photoKeys) await to.copyFrom(from, key)
+    await replaceFile(databaseIn(dataDir), image)
+  })
+}
+
+function inspect(image, file) {
+  try {
+    const copy = new Database(image)
+    refuseNewer(copy, file)
+    if (copy.pragma('integrity_check', { simple: true }) === 'ok') {
+      return copy.prepare('SELECT photoKey FROM reports WHERE photoKey NOT NULL').pluck().all()
+    }
+  } catch (error) {
+    if (error instanceof Mistake) throw error
+  }
+  throw new Mistake(`${file} is damaged. Nothing was restored.`)
+}
+
+function clearEmptyDatabase(dataDir) {
+  const file = databaseIn(dataDir)
+  const db = openDatabase(file)
+  const count = reportTable(db).count()
+  db.close()
+  if (count > 0) {
+    throw new Mistake(`${dataDir} holds reports that a restore would destroy. Move it away first.`)
+  }
+  rmSync(file)
+}

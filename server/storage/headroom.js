@@ -1,0 +1,28 @@
+import { rmSync, statSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+const HEADROOM_BYTES = 2 ** 20
+
+// Deleting a row takes disk space before it frees any. The reserve keeps reports from using that
+// up; this spare file is for when something else has filled the disk.
+export function headroomIn(folder) {
+  const file = join(folder, 'headroom')
+  return {
+    keep() {
+      if (statSync(file, { throwIfNoEntry: false })?.size === HEADROOM_BYTES) return
+      writeFileSync(file, Buffer.alloc(HEADROOM_BYTES))
+    },
+
+    lendTo(write) {
+      try {
+        return write()
+      } catch (error) {
+        if (error.code !== 'SQLITE_FULL') throw error
+        rmSync(file, { force: true })
+        return write()
+      }
+    }
+  }
+}
+
+export const NO_HEADROOM = { keep() {}, lendTo: write => write() }
