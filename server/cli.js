@@ -19,6 +19,7 @@ const command = (usage, description, run) =>
 
 program
   .name('wolfmap')
+  .showSuggestionAfterError(false)
   .description("Ulvekort's server. Settings come from the environment or ./.env.")
   .version(JSON.parse(readFileSync(inPackage('package.json'))).version)
 

@@ -67,7 +67,7 @@ export async function installRoutes(server, services) {
     reply.header('cache-control', 'no-store')
     request.caller = identifyCaller(request, keyring)
   })
-  server.addHook('onSend', async request => discardUnread(request.raw))
+  server.addHook('onSend', async (request, reply) => discardUnread(request.raw, reply.raw))
 
   server.post(
     '/reports',

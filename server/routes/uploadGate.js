@@ -1,3 +1,5 @@
+import { finished } from 'node:stream'
+
 import { MINUTE } from '../../rules/limits.js'
 import { Refusal, unavailable } from '../services/Refusal.js'
 import { MOST_PHOTO_BYTES } from './reportForm.js'
@@ -54,7 +56,7 @@ export function createUploadGate(stallMs) {
 
 // Phones read the answer only when they have sent everything, so hanging up on the rest of a
 // refused upload would lose it. Only a body past any honest size is cut short.
-export function discardUnread(body) {
+export async function discardUnread(body, response) {
   if (body.complete) return
   let discarded = 0
   body.on('data', function discard({ length }) {
@@ -64,4 +66,8 @@ export function discardUnread(body) {
     setTimeout(() => body.destroy(), TIME_TO_READ_ANSWER_MS).unref()
   })
   body.resume()
+
+  // Node hangs up right after the answer if the caller asked it to, so that answer must wait.
+  const isHonest = body.headers['content-length'] <= MOST_BODY_BYTES
+  if (isHonest && !response.shouldKeepAlive) await new Promise(done => finished(body, done))
 }

@@ -1,0 +1,109 @@
+import { existsSync } from 'node:fs'
+
+import { makePhoto } from '../../test/photos.js'
+import {
+  aHost,
+  aServer,
+  bytesIn,
+  expectMistake,
+  inTurn,
+  outcome,
+  photoFiles,
+  times
+} from '../../test/server/scene.js'
+
+describe('beside a running server, with three installs flagging two reports', () => {
+  let host
+  let server
+  let gang
+  let first
+  let second
+
+  beforeEach(async () => {
+    host = aHost()
+    server = await aServer({ dataDir: host.dataDir })
+    gang = await times(3, () => server.install())
+    first = await server.report({
+      photo: await makePhoto(),
+      notes: 'en ulv\n  source      x\u001b[2J'
+    })
+    second = await server.report()
+    await server.report()
+    for (const { id } of [second, first]) await inTurn(3, turn => gang[turn].flag(id))
+    expect(await statuses()).toEqual(['disputed', 'disputed'])
+  })
+
+  const statuses = () =>
+    inTurn(2, async turn => (await server.onMap([first, second][turn].id))?.status)
+  const printed = async (...args) => (await host.run(args)).stdout
+  const shown = async id => JSON.parse(await printed('show', id, '--json'))
+
+  it('lists the disputed, oldest first, with the same sources on both', async () => {
+    const reports = JSON.parse(await printed('disputed', '--json'))
+    const sources = reports.map(({ flags }) => flags.map(flag => flag.source))
+
+    expect(reports.map(report => report.id)).toEqual([first.id, second.id])
+    expect(sources[0]).toEqual(sources[1])
+    expect(await shown(first.id)).toMatchObject({
+      status: 'disputed',
+      flagCount: 3,
+      source: expect.stringMatching(/^[0-9a-f]{12}$/),
+      flags: Array(3).fill({ otherReports: 1, dismissed: false })
+    })
+    expect(existsSync(reports[0].photoPath)).toBe(true)
+  })
+
+  it('prints a note as one quoted line', async () => {
+    const text = await printed('show', first.id)
+    expect(text).toContain('"en ulv\\n  source      x[2J"')
+    expect(text.match(/^ {2}source/gm)).toHaveLength(1)
+    expect(text.match(/flagged 1 other report$/gm)).toHaveLength(3)
+  })
+
+  it('dismisses the flags of one report', async () => {
+    expect(await printed('dismiss', first.id)).toBe('Dismissed 3 flags.\n')
+    expect(await statuses()).toEqual(['active', 'disputed'])
+  })
+
+  it('blocks a source, which ends its disputes, and unblocks it', async () => {
+    const { source } = (await shown(first.id)).flags[0]
+    await server.install().flag(second.id)
+
+    expect(await printed('block', source)).toContain('Dismissed 2 flags, which ended 1 dispute.')
+    expect(await statuses()).toEqual(['active', 'disputed'])
+    expect(outcome(await gang[0].report())).toBe('403 blocked')
+    expect(await printed('blocked')).toMatch(new RegExp(`^${source}  last seen [\\d-]{10}\n$`))
+
+    await printed('unblock', source)
+    expect(outcome(await gang[0].report())).toBe('201')
+    expect(await statuses()).toEqual(['active', 'disputed'])
+    expectMistake(await host.run(['unblock', source]), /is not blocked/)
+  })
+
+  it('removes a report as its code would', async () => {
+    await printed('remove', first.id)
+    expect(await statuses()).toEqual([undefined, 'disputed'])
+    expect(photoFiles(host.dataDir)).toEqual([])
+    expect(bytesIn(host.dataDir).includes('en ulv')).toBe(false)
+  })
+
+  it('answers each mistake with one line', async () => {
+    const MISTAKES = [
+      [['show', 'x'], /no report x/],
+      [['dismiss', 'x'], /no report x/],
+      [['remove', 'x'], /no report x/],
+      [['block', ''], /no source/],
+      [['block', '%'.repeat(12)], /no source/],
+      [['show'], /missing required argument/],
+      [['howl'], /unknown command/]
+    ]
+    for (const [args, message] of MISTAKES) expectMistake(await host.run(args), message)
+    expect(await statuses()).toEqual(['disputed', 'disputed'])
+  })
+})
+
+it('makes no database where it finds none', async () => {
+  const host = aHost()
+  expectMistake(await host.run(['disputed']), /no database in .*DATA_DIR/)
+  expect(existsSync(host.dataDir)).toBe(false)
+})

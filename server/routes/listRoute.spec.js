@@ -1,0 +1,93 @@
+import { DAY, HOUR } from '../../rules/limits.js'
+import { makePhoto } from '../../test/photos.js'
+import { JUTLAND } from '../../test/server/install.js'
+import { aServer, times } from '../../test/server/scene.js'
+
+let server
+beforeEach(async () => (server = await aServer()))
+
+const notesIn = async query => (await server.map(query)).map(report => report.notes)
+const dispute = ({ id }) => times(3, () => server.install().flag(id))
+
+it('is empty at first, and needs no token', async () => {
+  expect(await server.get('/reports')).toMatchObject({ status: 200, body: [] })
+})
+
+it('filters by when the wolf was seen, newest first, and 7 days unless told', async () => {
+  for (const days of [5, 20, 1]) {
+    await server.report({ notes: days, observedAt: Date.now() - days * DAY })
+  }
+  expect(await notesIn({ days: 2 })).toEqual(['1'])
+  expect(await notesIn({})).toEqual(['1', '5'])
+  expect(await notesIn({ days: 30 })).toEqual(['1', '5', '20'])
+})
+
+it('always includes kills, and counts no disputed sighting as verified', async () => {
+  const photo = await makePhoto()
+  const green = { photo, exifLat: JUTLAND.lat, exifLng: JUTLAND.lng, exifTakenAt: Date.now() }
+  await server.report({ notes: 'grey' })
+  await server.report({ notes: 'green', ...green })
+  await dispute(await server.report({ notes: 'red', ...green }))
+  await server.report({ notes: 'kill', kind: 'kill', photo })
+  await dispute(await server.report({ notes: 'red kill', kind: 'kill', photo }))
+
+  expect(await notesIn({ type: 'all' })).toEqual(['red kill', 'kill', 'red', 'green', 'grey'])
+  expect(await notesIn({ type: 'verified' })).toEqual(['red kill', 'kill', 'green'])
+  expect(await notesIn({ type: 'kills' })).toEqual(['red kill', 'kill'])
+})
+
+it('lets a report age out with no write in between', async () => {
+  await server.report({ notes: 'old', observedAt: Date.now() - 47 * HOUR })
+  await server.report({ notes: 'new' })
+  expect(await notesIn({ days: 2 })).toEqual(['new', 'old'])
+  server.clock.advance(HOUR + 1)
+  expect(await notesIn({ days: 2 })).toEqual(['new'])
+})
+
+it.each(['days=3', 'days=', 'days=7&days=2', 'type=kill'])('refuses ?%s', async query => {
+  expect((await server.get(`/reports?${query}`)).body).toEqual({
+    error: 'invalid',
+    message: `Ugyldigt felt: ${query.slice(0, 4)}`
+  })
+})
+
+it.each([
+  ['br, gzip;q=0.5', 'gzip'],
+  ['gzip', 'gzip'],
+  ['gzip;q=0, br', undefined],
+  ['identity', undefined]
+])('answers Accept-Encoding %p with %p', async (accepted, encoding) => {
+  await server.report({ notes: 'æøå' })
+  const { headers, body } = await server.get('/reports', { 'accept-encoding': accepted })
+  expect([headers['content-encoding'], headers.vary]).toEqual([encoding, 'Accept-Encoding'])
+  expect(body).toMatchObject([{ notes: 'æøå' }])
+})
+
+it('answers 304 with no body until what it shows has changed', async () => {
+  const { id } = await server.report()
+  const { headers } = await server.get('/reports')
+  const poll = () => server.get('/reports', { 'if-none-match': headers.etag })
+  expect(headers['cache-control']).toBe('no-cache')
+
+  await server.report({ observedAt: Date.now() - 20 * DAY })
+  await times(2, () => server.install().flag(id))
+  server.clock.advance(HOUR)
+  const unchanged = await poll()
+  expect([unchanged.status, unchanged.headers.etag, unchanged.body.length]).toEqual([
+    304,
+    headers.etag,
+    0
+  ])
+
+  await server.install().flag(id)
+  expect(await poll()).toMatchObject({ status: 200, body: [{ status: 'disputed' }] })
+})
+
+it('is never stale after an acknowledged write, however they interleave', async () => {
+  await times(30, async () => {
+    const { id, code } = await server.report()
+    expect(await server.onMap(id)).toBeDefined()
+    await server.install().deleteByCode(code)
+    expect(await server.onMap(id)).toBeUndefined()
+  })
+})

@@ -1,0 +1,122 @@
+import Database from 'better-sqlite3'
+
+import { DAY, HOUR } from '../../rules/limits.js'
+import { makePhoto } from '../../test/photos.js'
+import {
+  aFolder,
+  aHost,
+  aServer,
+  bytesIn,
+  eventually,
+  inTurn,
+  outcome,
+  photoFiles,
+  times
+} from '../../test/server/scene.js'
+import { databaseIn } from '../storage/store.js'
+
+const LIMITED = '429 rate_limited'
+
+it('deletes the report, its flags and its photos, once, from any install', async () => {
+  const dataDir = aFolder()
+  const server = await aServer({ dataDir })
+  const { id, code } = await server.report({ photo: await makePhoto() })
+  const other = await server.report()
+  await server.install().flag(id)
+  const { photoUrl } = await server.onMap(id)
+
+  expect(await server.install().deleteByCode(code)).toMatchObject({ status: 200, body: { id } })
+  expect(await server.map()).toMatchObject([{ id: other.id }])
+  expect(outcome(await server.get(photoUrl))).toBe('404 not_found')
+  expect(server.store.flags.on(id)).toEqual([])
+  expect(photoFiles(dataDir)).toEqual([])
+  expect(await server.install().deleteByCode(code)).toMatchObject({
+    status: 404,
+    body: { error: 'not_found', message: 'Koden findes ikke' }
+  })
+})
+
+it('takes a code in lower case, with spaces and hyphens', async () => {
+  const server = await aServer()
+  const { code } = await server.report()
+  const typed = ` ${code.slice(0, 3)}-${code.slice(3)} `.toLowerCase()
+  expect(outcome(await server.install().deleteByCode(typed))).toBe('200')
+})
+
+describe('past the limit on failed codes', () => {
+  const useUpGuesses = phone => times(10, () => phone.deleteByCode('AAAAAA'))
+
+  it('answers right and wrong codes alike for an hour', async () => {
+    const server = await aServer()
+    const { code } = await server.report()
+    const guesser = server.install()
+    await useUpGuesses(guesser)
+
+    const right = await guesser.deleteByCode(code)
+    expect(outcome(right)).toBe(LIMITED)
+    expect((await guesser.deleteByCode('BBBBBB')).body).toEqual(right.body)
+    server.clock.advance(HOUR)
+    expect(outcome(await guesser.deleteByCode(code))).toBe('200')
+  })
+
+  it.each([
+    [29, '200'],
+    [30, LIMITED]
+  ])("answers the report's own install after %d days with %s", async (days, expected) => {
+    const server = await aServer({ env: { ADDRESS_FAILED_CODES_PER_HOUR: '10' } })
+    const owner = server.install()
+    const { code } = (await owner.report()).body
+    server.clock.advance(days * DAY)
+    await useUpGuesses(server.install())
+
+    expect(outcome(await owner.deleteByCode(code))).toBe(expected)
+  })
+})
+
+describe('no byte of a deleted report stays in the data folder', () => {
+  const noteOf = turn => `note-${turn}-${'ulv '.repeat(100)}`
+
+  it('while the server runs, with its neighbours kept', async () => {
+    const host = aHost()
+    const server = await host.serve()
+    const withPhoto = await server.report({ photo: await makePhoto() })
+    const { body: jpeg } = await server.get(`/reports/${withPhoto.id}/photo`)
+    const receipts = await inTurn(60, turn => server.report({ notes: noteOf(turn) }))
+    const turns = [...receipts.keys()]
+    expect(bytesIn(host.dataDir).includes(jpeg)).toBe(true)
+
+    const doomed = [withPhoto, ...receipts.filter((_, turn) => turn % 10 !== 0)]
+    for (const { code } of doomed) await server.install().deleteByCode(code)
+
+    await eventually(() => {
+      const bytes = bytesIn(host.dataDir)
+      expect(turns.filter(turn => bytes.includes(`note-${turn}-`))).toEqual([0, 10, 20, 30, 40, 50])
+      expect([jpeg, ...doomed.map(({ id }) => id)].filter(trace => bytes.includes(trace))).toEqual(
+        []
+      )
+    })
+  })
+
+  it('when the server is killed before it has scrubbed', async () => {
+    const host = aHost()
+    const server = await host.serve()
+    await server.install().deleteByCode((await server.report({ notes: noteOf(1) })).code)
+    await server.stop('SIGKILL')
+
+    await host.serve()
+    expect(bytesIn(host.dataDir).includes('note-1-')).toBe(false)
+  })
+
+  it('when a reader is in the way at first', async () => {
+    const dataDir = aFolder()
+    const server = await aServer({ dataDir })
+    const { code } = await server.report({ notes: noteOf(1) })
+    const reader = new Database(databaseIn(dataDir))
+    reader.exec('BEGIN; SELECT * FROM reports')
+
+    await server.install().deleteByCode(code)
+    expect(server.store.scrub()).toBe(false)
+    reader.close()
+    await eventually(() => expect(bytesIn(dataDir).includes('note-1-')).toBe(false))
+  })
+})

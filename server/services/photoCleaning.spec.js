@@ -1,0 +1,87 @@
+import { crc32 } from 'node:zlib'
+import sharp from 'sharp'
+
+import { isUpright, makePhoto } from '../../test/photos.js'
+import { JUTLAND } from '../../test/server/install.js'
+import { aServer, outcome } from '../../test/server/scene.js'
+
+let server
+beforeEach(async () => (server = await aServer()))
+
+async function served(photo, query = '') {
+  const { photoUrl } = await server.onMap((await server.report({ photo })).id)
+  return server.get(photoUrl + query)
+}
+
+const blank = () => sharp({ create: { width: 8, height: 8, channels: 4, background: '#0000' } })
+
+// Only its header says so: if the server tried to decode it, it would call it unreadable.
+async function pngClaiming(width, height) {
+  const png = await blank().png().toBuffer()
+  png.writeUInt32BE(width, 16)
+  png.writeUInt32BE(height, 20)
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29)
+  return png
+}
+
+it.each([1, 2, 3, 4, 5, 6, 7, 8])('turns orientation %d upright', async orientation => {
+  const { body } = await served(await makePhoto({ width: 80, height: 60, orientation }))
+  expect(await sharp(body).metadata()).toMatchObject({ width: 80, height: 60 })
+  expect(await isUpright(body)).toBe(true)
+})
+
+it.each([
+  ['', 1600, 1200],
+  ['?size=small', 480, 360]
+])('serves %p fitted, uncached and with no metadata', async (query, width, height) => {
+  const tagged = await makePhoto({ width: 2000, height: 1500, ...JUTLAND })
+  const { headers, body } = await served(Buffer.concat([tagged, Buffer.from('trailer')]), query)
+  const { exif, xmp, iptc, icc, ...image } = await sharp(body).metadata()
+
+  expect(image).toMatchObject({ format: 'jpeg', width, height })
+  expect([exif, xmp, iptc, icc].filter(Boolean)).toEqual([])
+  expect(body.includes('trailer')).toBe(false)
+  expect(headers).toMatchObject({ 'content-type': 'image/jpeg', 'cache-control': 'no-store' })
+  expect(headers).not.toHaveProperty('last-modified')
+})
+
+it.each(['png', 'webp'])('takes %s by content, and makes clear pixels white', async format => {
+  const { body } = await served(await blank().toFormat(format).toBuffer())
+  expect([...(await sharp(body).raw().toBuffer()).subarray(0, 3)]).toEqual([255, 255, 255])
+})
+
+it('takes a JPEG with stray bytes between its segments, as some cameras write', async () => {
+  const jpeg = await makePhoto()
+  const scan = jpeg.lastIndexOf(Buffer.from([0xff, 0xda]))
+  const odd = Buffer.concat([jpeg.subarray(0, scan), Buffer.from([1, 2, 3]), jpeg.subarray(scan)])
+  expect(await isUpright((await served(odd)).body)).toBe(true)
+})
+
+const SVG = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'
+const UNREADABLE = '415 unreadable_photo'
+
+it.each([
+  ['an empty part', UNREADABLE, () => Buffer.alloc(0)],
+  ['text', UNREADABLE, () => 'a wolf'],
+  ['an SVG named .jpg', UNREADABLE, () => Buffer.from(SVG)],
+  ['a GIF', UNREADABLE, () => blank().gif().toBuffer()],
+  ['a TIFF', UNREADABLE, () => blank().tiff().toBuffer()],
+  ['a cut-off JPEG', UNREADABLE, async () => (await makePhoto()).subarray(0, -1500)],
+  ['just over 64 megapixels', '413 too_large', () => pngClaiming(8001, 8000)],
+  ['250 megapixels', '413 too_large', () => pngClaiming(20_000, 12_500)],
+  ['a byte over 15 MB', '413 too_large', () => Buffer.alloc(15 * 2 ** 20 + 1)]
+])('refuses %s with %s, and stores nothing', async (_, refusal, make) => {
+  expect(outcome(await server.install().report({ photo: await make() }))).toBe(refusal)
+  expect(server.store.reports.count()).toBe(0)
+  expect(server.store.photos.keys()).toEqual([])
+})
+
+it('takes a file of exactly 15 MB', async () => {
+  expect((await served(Buffer.concat([await makePhoto()], 15 * 2 ** 20))).status).toBe(200)
+})
+
+it('has no photo for a report without one, nor for a path in place of an id', async () => {
+  for (const id of [(await server.report()).id, '..%2Fsecret']) {
+    expect(outcome(await server.get(`/reports/${id}/photo`))).toBe('404 not_found')
+  }
+})

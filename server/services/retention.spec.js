@@ -1,0 +1,82 @@
+import { DAY, MINUTE } from '../../rules/limits.js'
+import { makePhoto } from '../../test/photos.js'
+import {
+  aFolder,
+  aServer,
+  bytesIn,
+  eventually,
+  outcome,
+  photoFiles,
+  times
+} from '../../test/server/scene.js'
+import { sourceOf } from './moderation.js'
+
+let dataDir
+let server
+let receipt
+let tokenHashes
+
+// One disputed report with a photo. The first hash is its creator's.
+beforeEach(async () => {
+  dataDir = aFolder()
+  server = await aServer({ dataDir })
+  const [creator, ...flaggers] = await times(4, () => server.install())
+  receipt = (await creator.report({ notes: 'ved åen', photo: await makePhoto() })).body
+  for (const phone of flaggers) await phone.flag(receipt.id)
+  tokenHashes = [creator, ...flaggers].map(({ token }) => server.keyring.hashToken(token))
+})
+
+async function restartAfter(ms) {
+  await server.stop()
+  server = await aServer({ dataDir, clockAhead: ms })
+}
+
+const tracesOf = values => values.filter(value => bytesIn(dataDir).includes(value))
+
+it('shows a report until 30 days, and hides it then without waiting for the job', async () => {
+  const photoStatus = async () => (await server.get(`/reports/${receipt.id}/photo`)).status
+  await restartAfter(30 * DAY - 5 * MINUTE)
+  expect([(await server.map()).length, await photoStatus()]).toEqual([1, 200])
+
+  server.clock.advance(5 * MINUTE)
+  expect([(await server.map()).length, await photoStatus()]).toEqual([0, 404])
+  expect(server.store.reports.byId(receipt.id).status).toBe('disputed')
+})
+
+it('unlinks every token at 30 days, keeps the count, and still deletes by code', async () => {
+  await restartAfter(30 * DAY)
+
+  expect(server.moderation.show(receipt.id)).toMatchObject({
+    status: 'expired',
+    source: null,
+    flagCount: 3,
+    flags: [{ source: null }, { source: null }, { source: null }]
+  })
+  expect(() => server.moderation.dismiss(receipt.id)).toThrow('expired')
+  expect(outcome(await server.install().deleteByCode(receipt.code))).toBe('200')
+})
+
+it('forgets idle tokens to the byte, but not blocked ones', async () => {
+  const [creator] = tokenHashes
+  server.moderation.block(sourceOf(creator))
+  await restartAfter(31 * DAY)
+  expect(tracesOf(tokenHashes)).toEqual([creator])
+})
+
+it('drops rate counters after a day', async () => {
+  const counted = () => server.store.counters.timesOf(tokenHashes[0], 'report')
+  await restartAfter(DAY - 5 * MINUTE)
+  expect(counted()).toHaveLength(1)
+  await restartAfter(DAY)
+  expect(counted()).toEqual([])
+})
+
+it('keeps a report until 180 days, and then leaves nothing, with no restart', async () => {
+  await restartAfter(179 * DAY)
+  expect(photoFiles(dataDir)).toHaveLength(2)
+  expect(tracesOf([receipt.id, 'ved åen'])).toHaveLength(2)
+
+  server.clock.advance(DAY)
+  await eventually(() => expect(tracesOf([receipt.id, 'ved åen', ...tokenHashes])).toEqual([]))
+  expect(photoFiles(dataDir)).toEqual([])
+})

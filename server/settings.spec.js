@@ -1,0 +1,44 @@
+import { writeFileSync } from 'node:fs'
+import { join, resolve } from 'node:path'
+
+import { aHost } from '../test/server/scene.js'
+import { parseSettings } from './settings.js'
+
+it('has safe defaults, also for empty values', () => {
+  expect(parseSettings({ PORT: '', HOST: '', TRUSTED_PROXY: '' })).toEqual({
+    port: 3000,
+    host: '127.0.0.1',
+    dataDir: resolve('data'),
+    secretFile: resolve('data/secret'),
+    addressCeilings: { report: 60, flag: 120, failedCode: 60 },
+    diskReserveBytes: 256 * 2 ** 20,
+    uploadStallMs: 60_000
+  })
+})
+
+it('takes a list of proxies', () => {
+  const { trustedProxies } = parseSettings({ TRUSTED_PROXY: '127.0.0.1, ::1,10.0.0.0/8' })
+  expect(trustedProxies).toEqual(['127.0.0.1', '::1', '10.0.0.0/8'])
+})
+
+it.each([
+  ['PORT', 'http'],
+  ['PORT', '65536'],
+  ['ADDRESS_REPORTS_PER_HOUR', '0'],
+  ['ADDRESS_FLAGS_PER_HOUR', '1.5'],
+  ['TRUSTED_PROXY', 'true'],
+  ['TRUSTED_PROXY', '1'],
+  ['TRUSTED_PROXY', '10.0.0.0/33'],
+  ['TLS_CERT', 'only-half.pem']
+])('refuses %s=%s by name', (name, value) => {
+  expect(() => parseSettings({ [name]: value })).toThrow(name)
+})
+
+it("reads a .env saved on Windows, beside the app's settings and under the environment", async () => {
+  const host = aHost()
+  const lines = ['\ufeffDATA_DIR="mine ulve"', 'API_URL=', '# A comment', 'PORT=not a port']
+  writeFileSync(join(host.cwd, '.env'), lines.join('\r\n'))
+
+  const { stderr } = await host.run(['blocked'], { env: { PORT: '1' } })
+  expect(stderr).toContain(`${join(host.cwd, 'mine ulve')}.`)
+})

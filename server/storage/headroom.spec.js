@@ -1,0 +1,28 @@
+import { readdirSync } from 'node:fs'
+
+import { aFolder } from '../../test/server/scene.js'
+import { headroomIn } from './headroom.js'
+
+function aDiskFullOf(code) {
+  const folder = aFolder()
+  const headroom = headroomIn(folder)
+  headroom.keep()
+  function write() {
+    if (readdirSync(folder).length > 0) throw Object.assign(new Error(code), { code })
+    return 'written'
+  }
+  return { folder, headroom, write }
+}
+
+it('gives up its room to a write that finds the disk full, and takes it again', () => {
+  const { folder, headroom, write } = aDiskFullOf('SQLITE_FULL')
+  expect(headroom.lendTo(write)).toBe('written')
+  headroom.keep()
+  expect(readdirSync(folder)).toEqual(['headroom'])
+})
+
+it('keeps its room when a write fails for another reason', () => {
+  const { folder, headroom, write } = aDiskFullOf('SQLITE_BUSY')
+  expect(() => headroom.lendTo(write)).toThrow('SQLITE_BUSY')
+  expect(readdirSync(folder)).toEqual(['headroom'])
+})
