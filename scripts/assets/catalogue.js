@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises'
-import { createRequire } from 'node:module'
 
 import sharp from 'sharp'
 
@@ -8,13 +7,14 @@ import { APPEARANCES } from '../../rules/status.js'
 import { MARKER_SIZE, MARKERS } from './markers.js'
 import { adaptiveIconLayer, BARE_WOLF, FACE, ROUNDED_ICON, SQUARE_ICON, STENCIL } from './wolf.js'
 
-const { resolve } = createRequire(import.meta.url)
-
 const ANDROID = 'android/app/src/main'
 const IOS = 'ios/Ulvekort/Images.xcassets'
 
 const ANDROID_DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 }
-const FONT_PACKAGES = { RobotoSlab: 'roboto-slab', RobotoMono: 'roboto-mono' }
+const FONT_PACKAGES = {
+  RobotoSlab: import.meta.resolve('@expo-google-fonts/roboto-slab'),
+  RobotoMono: import.meta.resolve('@expo-google-fonts/roboto-mono')
+}
 
 const draw = (svg, pixels) => sharp(Buffer.from(svg)).resize(pixels).png()
 
@@ -28,8 +28,8 @@ const iconLayer = (name, shapes) => ({
   make: () => adaptiveIconLayer(shapes)
 })
 
-function fontFiles([family, packageName]) {
-  const from = source => () => readFile(resolve(`@expo-google-fonts/${packageName}/${source}`))
+function fontFiles([family, packageUrl]) {
+  const from = source => () => readFile(new URL(source, packageUrl))
   const boldFont = from(`700Bold/${family}_700Bold.ttf`)
   // Android finds a font by its file name and iOS by its PostScript name, so the two must agree.
   return [

@@ -4,23 +4,14 @@ import path from 'node:path'
 
 import { APPEARANCES } from '../../rules/status.js'
 
-import { reactNative, readText, ROOT, run } from './project.js'
+import { checkBuiltIns, compileToBytecode } from './hermes.js'
+import { reactNative, readText, ROOT } from './project.js'
 
 const MAX_BYTES = 3_000_000
 
-const HERMESC = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe'
-}[process.platform]
-
-const PHONE_FILE = /^(index\.js$|(assets|rules|src)\/)(?!.*\.(web|spec)\.)/
+const PHONE_FILE = /^(index\.js$|package\.json$|(assets|rules|src)\/)(?!.*\.(web|spec)\.)/
 const BROWSER_PACKAGES = ['heic-to', 'leaflet', 'react-dom', 'react-native-web', 'world-atlas']
 const SERVER_PACKAGES = Object.keys(JSON.parse(readText(ROOT, 'package.json')).dependencies)
-
-// ESLint rejects unknown globals. These built-ins pass it and work in Node, but not on every phone.
-const UNSAFE_IN_HERMES =
-  /\.toSorted\(|\b(Object|Map)\.groupBy|\bArray\.fromAsync|\bIntl\.(?!Collator|DateTimeFormat|NumberFormat)\w+/
 
 const packageOf = file => file.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1]
 
@@ -54,10 +45,7 @@ function checkContents({ ownFiles, packages }) {
   for (const marker of APPEARANCES.map(name => `assets/markers/${name}.png`)) {
     assert.ok(ownFiles.includes(marker), `${marker} is not in the bundle`)
   }
-  for (const file of ownFiles.filter(file => /\.jsx?$/.test(file))) {
-    const [unsafe] = readText(ROOT, file).match(UNSAFE_IN_HERMES) ?? []
-    assert.ok(!unsafe, `${file} uses ${unsafe}, which Hermes may lack`)
-  }
+  ownFiles.filter(file => /\.jsx?$/.test(file)).forEach(checkBuiltIns)
 }
 
 export async function checkBundle(bundle) {
@@ -66,7 +54,6 @@ export async function checkBundle(bundle) {
   const { size } = statSync(bundle.file)
   assert.ok(size <= MAX_BYTES, `The bundle is ${size} bytes; the limit is ${MAX_BYTES}`)
 
-  const hermesc = path.join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC)
-  await run(hermesc, ['-emit-binary', '-O', '-w', '-out', `${bundle.file}.hbc`, bundle.file])
+  await compileToBytecode(bundle.file)
   return `${(size / 1e6).toFixed(2)} MB`
 }

@@ -32,7 +32,10 @@ async function checkFiles(root) {
 }
 
 await step('project files, permissions, fonts and artwork', () => checkFiles(ROOT))
-await step('the check above notices removals', () => checkRemovalsAreNoticed(checkFiles, folder))
+// A fault that is there already would hide the removals.
+if (!process.exitCode) {
+  await step('the check above notices removals', () => checkRemovalsAreNoticed(checkFiles, folder))
+}
 
 for (const platform of ['android', 'ios']) {
   const libraries = linkedLibraries(autolinking, platform)
