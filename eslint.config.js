@@ -21,12 +21,17 @@ const oneWay = layers =>
 
 const SCREENS = ['Map', 'Report', 'Info']
   .map(name => `${name}Tab`)
-  .concat(['ReportForm', 'Receipt', 'Privacy', 'Delete'].map(name => `${name}Screen`))
+  .concat(['ReportForm', 'Receipt', 'Privacy', 'Delete', 'DeadEnd'].map(name => `${name}Screen`))
 
 const ZONES = [
   ...oneWay(APP_LAYERS),
   ...oneWay(SERVER_LAYERS),
-  ...SCREENS.map(name => ({ target: `src/screens/${name}`, from: 'src/screens', except: [name] })),
+  ...SCREENS.map(name => ({
+    target: `src/screens/${name}`,
+    from: 'src/screens',
+    except: [name, 'components']
+  })),
+  { target: 'src/screens/components', from: 'src/screens', except: ['components'] },
   { target: 'src/ui', from: 'src/store' },
   { target: 'src/store', from: 'src/ui' },
   { target: 'src', from: ['server', 'test', 'demo'] },
@@ -67,7 +72,7 @@ const SPECS = ['**/*.spec.{js,jsx}', 'test/**']
 const EXTENSIONS = ['.js', '.jsx']
 
 export default [
-  { ignores: ['android', 'ios', 'vendor', 'web/dist', 'test-results'] },
+  { ignores: ['android', 'ios', 'vendor', '*/dist', 'test-results'] },
   js.configs.recommended,
   {
     files: ['**/*.{js,jsx,cjs}'],

@@ -1,0 +1,65 @@
+import { createContext, useContext, useMemo } from 'react'
+import { useColorScheme } from 'react-native'
+
+import { DefaultTheme } from '@react-navigation/native'
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { PALETTES } from './palettes'
+import { makeTypeScale } from './typeScale'
+import { useFontScale } from './useFontScale'
+
+const LookContext = createContext()
+
+// Nest one with `mostFontScale` around what must stay small, such as notices that cover the map.
+export function LookProvider({ mostFontScale = Infinity, children }) {
+  const isDark = useColorScheme() === 'dark'
+  const fontScale = Math.min(useFontScale(), mostFontScale)
+  const insets = useSafeAreaInsets()
+
+  const look = useMemo(() => makeLook(isDark, fontScale, insets), [isDark, fontScale, insets])
+
+  return (
+    <LookContext value={look}>
+      <ThemeProvider theme={look.paperTheme}>{children}</ThemeProvider>
+    </LookContext>
+  )
+}
+
+export const useLook = () => useContext(LookContext)
+
+// `makeStyles` is a pure function of the look, declared at the foot of each component's file.
+export function useStyles(makeStyles) {
+  const look = useLook()
+  return useMemo(() => makeStyles(look), [makeStyles, look])
+}
+
+function makeLook(isDark, fontScale, insets) {
+  const colors = PALETTES[isDark ? 'dark' : 'light']
+  const material = isDark ? MD3DarkTheme : MD3LightTheme
+
+  return {
+    isDark,
+    fontScale,
+    insets,
+    colors,
+    type: makeTypeScale(fontScale),
+    // Grows slower than the text, which needs the room more.
+    unit: Math.round(8 * Math.min(Math.max(fontScale, 1), 1.125)),
+    target: 48,
+    radius: 8,
+    paperTheme: { ...material, colors: { ...material.colors, ...colors } },
+    navigationTheme: {
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        ...DefaultTheme.colors,
+        primary: colors.onBarVariant,
+        background: colors.background,
+        card: colors.bar,
+        text: colors.onBar,
+        border: colors.bar
+      }
+    }
+  }
+}

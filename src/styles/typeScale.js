@@ -1,0 +1,28 @@
+const SLAB = { fontFamily: 'RobotoSlab-Bold' }
+const MONO = { fontFamily: 'RobotoMono-Bold' }
+const MEDIUM = { fontWeight: '500' }
+
+// Reading text follows the system's size in full. Text that is large already, or that must share
+// a line with its neighbours, stops at `mostGrowth`.
+const VARIANTS = {
+  title: { size: 22, mostGrowth: 1.25, ...SLAB },
+  heading: { size: 20, mostGrowth: 1.4, ...SLAB },
+  subhead: { size: 16, mostGrowth: 1.6, ...SLAB },
+  body: { size: 16 },
+  strong: { size: 16, ...MEDIUM },
+  small: { size: 14 },
+  button: { size: 17, mostGrowth: 1.5, ...MEDIUM },
+  control: { size: 14, mostGrowth: 1.3, ...MEDIUM },
+  caption: { size: 13, mostGrowth: 1.3 },
+  figure: { size: 24, mostGrowth: 1.4, ...MONO },
+  code: { size: 48, mostGrowth: 1, ...MONO }
+}
+
+export function makeTypeScale(fontScale) {
+  return Object.fromEntries(
+    Object.entries(VARIANTS).map(([name, { size, mostGrowth = Infinity, ...font }]) => {
+      const fontSize = Math.round(size * Math.min(fontScale, mostGrowth))
+      return [name, { ...font, fontSize, lineHeight: Math.round(fontSize * 1.35) }]
+    })
+  )
+}

@@ -1,0 +1,15 @@
+import { Image } from 'react-native'
+
+import { MARKER_IMAGES, MARKER_SIZE } from '../styles'
+
+// Always stands beside the words that say the same.
+export function MarkerIcon({ appearance, size = MARKER_SIZE }) {
+  return (
+    <Image
+      aria-hidden
+      testID={`marker-icon-${appearance}`}
+      source={MARKER_IMAGES[appearance]}
+      style={{ width: size, height: size }}
+    />
+  )
+}

@@ -1,0 +1,61 @@
+import { View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+
+import { useLook, useStyles } from '../styles'
+
+import { AppText } from './AppText'
+import { Icon } from './Icon'
+import { RoundButton } from './RoundButton'
+import { useAnnouncement } from './useAnnouncement'
+
+const TONES = {
+  info: { icon: 'information-outline', ink: 'onPrimaryContainer', ground: 'primaryContainer' },
+  warning: { icon: 'alert-outline', ink: 'onWarningContainer', ground: 'warningContainer' }
+}
+
+// A notice is news, and is spoken as it appears, unless it is a `standing` part of its screen.
+export function Notice({ tone = 'info', icon, title, text, standing, onClose, children }) {
+  const { t } = useTranslation()
+  const { colors } = useLook()
+  const styles = useStyles(makeStyles)
+  useAnnouncement(standing ? null : [title, text].filter(Boolean).join('. '))
+
+  const { ink, ground, icon: toneIcon } = TONES[tone]
+
+  return (
+    <View
+      role={standing ? undefined : 'alert'}
+      style={[styles.root, { backgroundColor: colors[ground] }]}
+    >
+      <View style={styles.message}>
+        <Icon name={icon ?? toneIcon} color={ink} size={22} />
+        <View style={styles.texts}>
+          {title && (
+            <AppText variant="strong" color={ink}>
+              {title}
+            </AppText>
+          )}
+          {text && (
+            <AppText variant="small" color={ink}>
+              {text}
+            </AppText>
+          )}
+        </View>
+        {onClose && (
+          <View style={styles.close}>
+            <RoundButton icon="close" color={ink} label={t('general.close')} onPress={onClose} />
+          </View>
+        )}
+      </View>
+      {children}
+    </View>
+  )
+}
+
+const makeStyles = ({ unit, radius }) => ({
+  root: { gap: unit, padding: unit * 1.5, borderRadius: radius },
+  message: { flexDirection: 'row', gap: unit * 1.25 },
+  close: { margin: -unit * 1.5, marginLeft: 0 },
+  texts: { flex: 1, justifyContent: 'center', gap: unit / 4 }
+})

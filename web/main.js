@@ -1,0 +1,5 @@
+import { AppRegistry } from 'react-native'
+
+import '../index'
+
+AppRegistry.runApplication('Ulvekort', { rootTag: document.getElementById('root') })
