@@ -1,0 +1,84 @@
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react'
+
+import Leaflet from 'leaflet'
+
+import { useLook } from '../../styles'
+
+import { addBackdrop } from './backdrop.web'
+import { drawMarker } from './drawMarker.web'
+import { MAX_ZOOM, MIN_ZOOM } from './zoomLimits'
+
+import 'leaflet/dist/leaflet.css'
+import './leaflet.css'
+
+export const MapCanvas = memo(function MapCanvas({
+  startView,
+  camera,
+  markers,
+  territories,
+  onViewChange,
+  onMarkerPress,
+  onTerritoryPress
+}) {
+  const { colors } = useLook()
+  const container = useRef(null)
+  const drawn = useRef(new Map())
+  const [map, setMap] = useState(null)
+
+  const reportView = useEffectEvent(onViewChange)
+  const reportMarkerPress = useEffectEvent(onMarkerPress)
+
+  useEffect(() => {
+    const leaflet = Leaflet.map(container.current, {
+      center: startView,
+      zoom: startView.zoom,
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+      zoomControl: false,
+      attributionControl: false,
+      trackResize: false
+    })
+    addBackdrop(leaflet)
+    leaflet.on('moveend', () => reportView({ ...leaflet.getCenter(), zoom: leaflet.getZoom() }))
+
+    // A covered screen has no size, and fitting the map to that would move it.
+    const resizing = new ResizeObserver(([{ contentRect }]) => {
+      if (contentRect.height > 0) leaflet.invalidateSize()
+    })
+    resizing.observe(container.current)
+    setMap(leaflet)
+
+    return () => {
+      resizing.disconnect()
+      leaflet.remove()
+    }
+  }, [startView])
+
+  useEffect(() => {
+    if (camera) map?.setView(camera, camera.zoom, { animate: Boolean(camera.glides) })
+  }, [map, camera])
+
+  useEffect(() => {
+    if (!map) return
+    const layer = Leaflet.geoJSON(territories, { className: 'territory' })
+      .on('click', event => onTerritoryPress(event.propagatedFrom.feature))
+      .addTo(map)
+    return () => layer.remove()
+  }, [map, territories, onTerritoryPress])
+
+  useEffect(() => {
+    if (!map) return
+    const before = drawn.current
+    drawn.current = new Map(
+      markers.map(marker => [
+        marker.key,
+        before.get(marker.key) ?? drawMarker(map, marker, () => reportMarkerPress(marker.key))
+      ])
+    )
+    for (const [key, layer] of before) if (!drawn.current.has(key)) layer.remove()
+  }, [map, markers])
+
+  const palette = Object.entries(colors).map(([name, color]) => [`--${name}`, color])
+
+  return <div ref={container} data-testid="map" style={Object.fromEntries(palette)} />
+})

@@ -1,0 +1,34 @@
+import { useState } from 'react'
+
+import { useTranslation } from 'react-i18next'
+
+import { CODE_LENGTH, isCode } from '../../../rules/code'
+import { ActionButton, AppText, Page } from '../../ui'
+import { SavedCodes } from '../components/SavedCodes'
+import { useConfirmedDeletion } from '../components/useConfirmedDeletion'
+
+import { CodeField } from './components/CodeField'
+
+export function DeleteScreen({ navigation }) {
+  const { t } = useTranslation()
+  const [code, setCode] = useState('')
+  const { askToDelete, isDeleting, footer } = useConfirmedDeletion((_, deletedCode) => {
+    if (deletedCode === code) setCode('')
+  })
+
+  return (
+    <Page title={t('deletion.title')} onBack={navigation.goBack} footer={footer}>
+      <AppText>{t('deletion.intro', { length: CODE_LENGTH })}</AppText>
+      <CodeField code={code} onChange={setCode} />
+      <ActionButton
+        mode="danger"
+        icon="delete-outline"
+        label={t('deletion.action')}
+        disabled={!isCode(code)}
+        busy={isDeleting}
+        onPress={() => askToDelete(code)}
+      />
+      <SavedCodes onDelete={askToDelete} />
+    </Page>
+  )
+}

@@ -1,0 +1,1 @@
+export { DeleteScreen } from './DeleteScreen'

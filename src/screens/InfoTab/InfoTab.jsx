@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next'
+
+import { version } from '../../../package.json'
+import { DAYS_ON_MAP } from '../../../rules/limits'
+import { APPEARANCES } from '../../../rules/status'
+import { AppText, Hint, ListRow, Page, Section } from '../../ui'
+import { AppearanceRow } from '../components/AppearanceRow'
+import { SafetyCard } from '../components/SafetyCard'
+import { SavedCodes } from '../components/SavedCodes'
+import { useConfirmedDeletion } from '../components/useConfirmedDeletion'
+
+export function InfoTab({ navigation }) {
+  const { t } = useTranslation()
+  const { askToDelete, footer } = useConfirmedDeletion()
+
+  return (
+    <Page footer={footer}>
+      <Section title={t('info.about')}>
+        <AppText>{t('info.aboutText', { days: DAYS_ON_MAP })}</AppText>
+        <Hint>{t('general.disclaimer')}</Hint>
+        <ListRow
+          icon="shield-lock-outline"
+          title={t('info.privacy')}
+          description={t('info.privacyNote')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </Section>
+      <SavedCodes onDelete={askToDelete} />
+      <SafetyCard />
+      <Section title={t('info.markers')}>
+        {APPEARANCES.map(appearance => (
+          <AppearanceRow key={appearance} appearance={appearance} />
+        ))}
+      </Section>
+      <Section title={t('info.more')}>
+        <ListRow
+          icon="database-outline"
+          title={t('info.credits')}
+          description={t('info.creditsText')}
+        />
+        <ListRow icon="tag-outline" title={t('info.version')} description={version} />
+      </Section>
+    </Page>
+  )
+}

@@ -1,0 +1,112 @@
+import { useEffect, useMemo, useState } from 'react'
+import { View } from 'react-native'
+
+import { useIsFocused } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { DEFAULT_FILTER, passesFilter, widenFilter } from '../../../rules/filters'
+import { settings } from '../../device/settings'
+import { useReports } from '../../store/reports'
+import { useStyles } from '../../styles'
+import { Notice } from '../../ui'
+import { useNow } from '../components/useNow'
+
+import { FilterBar } from './components/FilterBar'
+import { FloatingNotices } from './components/FloatingNotices'
+import { ListNotices } from './components/ListNotices'
+import { MapButtons } from './components/MapButtons'
+import { ReportMap } from './components/ReportMap'
+import { ReportSheet } from './components/ReportSheet'
+import { useCamera } from './useCamera'
+
+const OWN_REPORT_ZOOM = 12
+
+export function MapTab({ navigation, route }) {
+  const { t } = useTranslation()
+  const now = useNow()
+  const isFocused = useIsFocused()
+  const list = useReports(isFocused)
+  const cameraControl = useCamera()
+  const [filter, setFilter] = useState(DEFAULT_FILTER)
+  const [showsTerritories, setShowsTerritories] = useState(false)
+  const [territory, setTerritory] = useState(null)
+  const [openReportIds, setOpenReportIds] = useState(null)
+  const styles = useStyles(makeStyles)
+
+  const { reports } = list
+  const shown = useMemo(
+    () => reports?.filter(report => passesFilter(report, filter, now)) ?? [],
+    [reports, filter, now]
+  )
+
+  const subtitle = reports
+    ? t('map.count', { count: shown.length, days: filter.days })
+    : t(list.isFetching ? 'map.loading' : 'map.notLoaded')
+  useEffect(() => navigation.setOptions({ subtitle }), [navigation, subtitle])
+
+  // The receipt names a report to show. Only the server knows where a kill landed, so this waits
+  // for a list that has it.
+  const wantedId = route.params?.reportId
+  const wanted = wantedId && reports?.find(({ id }) => id === wantedId)
+  const { moveTo } = cameraControl
+  useEffect(() => {
+    if (!wanted || !isFocused) return
+    setFilter(current => widenFilter(current, wanted, Date.now()))
+    moveTo({ lat: wanted.lat, lng: wanted.lng, zoom: OWN_REPORT_ZOOM }, { glides: false })
+    navigation.setParams({ reportId: undefined })
+  }, [wanted, isFocused, moveTo, navigation])
+
+  const handleToggleTerritories = () => {
+    setShowsTerritories(!showsTerritories)
+    setTerritory(null)
+  }
+
+  return (
+    <View style={styles.root}>
+      <FilterBar
+        filter={filter}
+        showsTerritories={showsTerritories}
+        onFilter={setFilter}
+        onToggleTerritories={handleToggleTerritories}
+        onPull={list.refresh}
+      />
+      <View style={styles.map}>
+        {settings.hasMapKey && (
+          <>
+            <ReportMap
+              reports={shown}
+              cameraControl={cameraControl}
+              showsTerritories={showsTerritories}
+              onOpenReports={setOpenReportIds}
+              onTerritoryPress={setTerritory}
+            />
+            <MapButtons cameraControl={cameraControl} list={list} />
+          </>
+        )}
+        <FloatingNotices>
+          {/* Google's map crashes the app when it has no key. */}
+          {!settings.hasMapKey && (
+            <Notice standing tone="warning" title={t('map.noKey')} text={t('map.noKeyNote')} />
+          )}
+          <ListNotices list={list} isEmpty={shown.length === 0} isAwaitingOwn={Boolean(wantedId)} />
+          {territory && (
+            <Notice
+              icon="vector-circle"
+              title={territory.properties.name}
+              text={t('map.territoryNote')}
+              onClose={() => setTerritory(null)}
+            />
+          )}
+        </FloatingNotices>
+      </View>
+      {openReportIds && (
+        <ReportSheet ids={openReportIds} reports={reports} onClose={() => setOpenReportIds(null)} />
+      )}
+    </View>
+  )
+}
+
+const makeStyles = ({ colors }) => ({
+  root: { flex: 1 },
+  map: { flex: 1, backgroundColor: colors.sea }
+})

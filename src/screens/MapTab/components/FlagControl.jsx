@@ -1,0 +1,52 @@
+import { useState } from 'react'
+
+import { useTranslation } from 'react-i18next'
+
+import { FLAGS_TO_DISPUTE } from '../../../../rules/limits'
+import { describeFailure } from '../../../i18n/describe'
+import { useSavedCodes } from '../../../store/codes'
+import { useFlag } from '../../../store/flags'
+import { ActionButton, ConfirmDialog, Notice, useAnnouncement } from '../../../ui'
+
+export function FlagControl({ reportId }) {
+  const { t } = useTranslation()
+  const { data: codes } = useSavedCodes()
+  const { isFlagged, isSending, failure, send } = useFlag(reportId)
+  const [isAsking, setIsAsking] = useState(false)
+  useAnnouncement(isFlagged ? t('flag.done') : null)
+
+  if (isFlagged) return <ActionButton disabled icon="check" label={t('flag.done')} />
+
+  const isOwn =
+    failure?.reason === 'own_report' || codes?.some(saved => saved.reportId === reportId)
+  const isBarred = isOwn || failure?.reason === 'blocked'
+  const canRetry = failure && !isBarred
+
+  const handleConfirm = () => {
+    setIsAsking(false)
+    send()
+  }
+
+  return (
+    <>
+      {isOwn && <Notice standing={!failure} text={t('flag.own')} />}
+      {failure && !isOwn && <Notice tone="warning" text={describeFailure('flag', failure)} />}
+      <ActionButton
+        icon={canRetry ? 'refresh' : 'help-circle-outline'}
+        label={t(canRetry ? 'general.retry' : 'flag.action')}
+        busy={isSending}
+        disabled={isBarred}
+        onPress={canRetry ? handleConfirm : () => setIsAsking(true)}
+      />
+      {isAsking && (
+        <ConfirmDialog
+          title={t('flag.question')}
+          text={t('flag.explanation', { flags: FLAGS_TO_DISPUTE })}
+          confirmLabel={t('flag.confirm')}
+          onCancel={() => setIsAsking(false)}
+          onConfirm={handleConfirm}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,67 @@
+import { View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+
+import { standingOf } from '../../../../rules/status'
+import { useStyles } from '../../../styles'
+import { formatDateAndClock } from '../../../tools/dates'
+import { AppText, Hint, Icon, useAnnouncement } from '../../../ui'
+
+import { ReportPhoto } from './ReportPhoto'
+
+const STANDING_ICONS = {
+  verified: 'check-circle-outline',
+  unverified: 'minus-circle-outline',
+  disputed: 'help-circle'
+}
+
+export function ReportFacts({ report }) {
+  const { t } = useTranslation()
+  const styles = useStyles(makeStyles)
+
+  const standing = standingOf(report)
+  const isDisputed = standing === 'disputed'
+  const color = isDisputed ? 'error' : undefined
+  useAnnouncement(isDisputed ? t('sheet.disputed') : null)
+
+  return (
+    <>
+      <Fact icon={STANDING_ICONS[standing]} color={color}>
+        <AppText variant="strong" color={color}>
+          {t(`standing.${standing}`)}
+        </AppText>
+        {isDisputed && <Hint>{t('sheet.disputed')}</Hint>}
+      </Fact>
+      <Fact icon="clock-outline">
+        <AppText>{formatDateAndClock(report.observedAt)}</AppText>
+      </Fact>
+      <Fact icon="paw">
+        <AppText>{t(`wolves.${report.kind}`, { count: report.wolfCount })}</AppText>
+      </Fact>
+      {report.notes !== null && (
+        <Fact icon="text">
+          <AppText selectable>{report.notes}</AppText>
+        </Fact>
+      )}
+      {report.photoUrl !== null && <ReportPhoto report={report} />}
+      <Hint style={styles.disclaimer}>{t('general.disclaimer')}</Hint>
+    </>
+  )
+}
+
+function Fact({ icon, color, children }) {
+  const styles = useStyles(makeStyles)
+
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} color={color} size={22} />
+      <View style={styles.texts}>{children}</View>
+    </View>
+  )
+}
+
+const makeStyles = ({ unit }) => ({
+  fact: { flexDirection: 'row', gap: unit * 2, paddingLeft: unit / 2 },
+  texts: { flex: 1 },
+  disclaimer: { marginTop: unit / 2 }
+})

@@ -1,0 +1,86 @@
+import { View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+
+import { appearanceOf } from '../../../rules/status'
+import { useStyles } from '../../styles'
+import { ActionButton, AppText, Hint, Notice, Page, useAnnouncement } from '../../ui'
+import { AppearanceRow } from '../components/AppearanceRow'
+import { useCopy } from '../components/useCopy'
+
+export function ReceiptScreen({ navigation, route }) {
+  const { receipt, earlierTry } = route.params
+  const { t } = useTranslation()
+  const { isCopied, handleCopy } = useCopy(receipt.code)
+  const styles = useStyles(makeStyles)
+
+  const heading = t(`receipt.sent.${receipt.kind}`)
+  const spokenCode = t('code.spoken', { letters: [...receipt.code].join(', ') })
+  useAnnouncement(`${heading}. ${spokenCode}`)
+
+  const appearance = appearanceOf(receipt)
+  const markerName = t(`appearance.${appearance}.name`)
+
+  const handleShowOnMap = () =>
+    navigation.popTo('Home', { screen: 'Map', params: { reportId: receipt.reportId } })
+
+  return (
+    <Page title={t('receipt.title')} onBack={navigation.goBack}>
+      <AppText variant="heading" role="heading" style={styles.centred}>
+        {heading}
+      </AppText>
+      {earlierTry && (
+        <Notice
+          title={t('receipt.earlier')}
+          text={t(earlierTry.isEditedSince ? 'receipt.editedNote' : 'receipt.earlierNote')}
+        />
+      )}
+      <View style={styles.card}>
+        <Hint>{t('receipt.code')}</Hint>
+        <AppText
+          selectable
+          variant="code"
+          testID="code"
+          accessibilityLabel={spokenCode}
+          style={styles.code}
+        >
+          {receipt.code}
+        </AppText>
+        <ActionButton
+          icon={isCopied ? 'check' : 'content-copy'}
+          label={t(isCopied ? 'code.copied' : 'code.copy')}
+          onPress={handleCopy}
+        />
+      </View>
+      <Notice
+        standing={receipt.isSaved}
+        tone="warning"
+        icon="key-outline"
+        title={t('receipt.warning')}
+        text={t(receipt.isSaved ? 'receipt.saved' : 'receipt.notSaved')}
+      />
+      <AppearanceRow appearance={appearance} title={t('receipt.marker', { name: markerName })} />
+      {/* Not in a footer, where the second half of a double tap on "Indsend" would land. */}
+      <ActionButton
+        mode="main"
+        icon="map-outline"
+        label={t('receipt.showOnMap')}
+        onPress={handleShowOnMap}
+      />
+    </Page>
+  )
+}
+
+const makeStyles = ({ colors, unit, radius }) => ({
+  centred: { textAlign: 'center' },
+  card: {
+    alignItems: 'center',
+    gap: unit,
+    padding: unit * 2,
+    borderRadius: radius * 1.5,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface
+  },
+  code: { letterSpacing: 6, paddingLeft: 6 }
+})

@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react'
+import { AppState } from 'react-native'
+
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  QueryClientProvider
+} from '@tanstack/react-query'
+
+import { watchConnection } from '../device/connection'
+
+// By default react-query holds an offline mutation and sends it later. Here nothing is ever
+// queued or repeated: it is tried once, and the person decides what happens next.
+const ONCE = { networkMode: 'always', retry: false }
+const DEFAULTS = { queries: { ...ONCE, gcTime: Infinity }, mutations: { ...ONCE, gcTime: 0 } }
+
+export function StoreProvider({ children }) {
+  const [client] = useState(() => new QueryClient({ defaultOptions: DEFAULTS }))
+
+  useEffect(() => {
+    onlineManager.setEventListener(watchConnection)
+    focusManager.setEventListener(setFocused => {
+      const listener = AppState.addEventListener('change', state => setFocused(state === 'active'))
+      return () => listener.remove()
+    })
+  }, [])
+
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>
+}

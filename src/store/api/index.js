@@ -1,0 +1,84 @@
+import { isCode } from '../../../rules/code'
+import { DAYS_ON_MAP } from '../../../rules/limits'
+import { TOKEN_HEADER } from '../../../rules/token'
+import { settings } from '../../device/settings'
+import { upload } from '../../device/upload'
+import { installToken } from '../token'
+
+import { failAsStorage, Failure, readAnswer } from './answers'
+
+export { failAsStorage } from './answers'
+
+const PATIENCE_MS = 30_000
+
+const isReceipt = body => isCode(body.code) && typeof body.id === 'string'
+
+// Gives null if the list is still the one that `etag` names.
+export async function getReports(etag) {
+  // The map needs no token, so a phone that cannot store one still gets to see it.
+  const headers = {
+    ...(await withToken().catch(() => ({}))),
+    ...(etag && { 'if-none-match': etag })
+  }
+  const answer = await request('GET', `/reports?days=${DAYS_ON_MAP}&type=all`, headers)
+  if (answer.status === 304) return null
+
+  const reports = readAnswer(answer, Array.isArray).map(report => ({
+    ...report,
+    observedAt: Date.parse(report.observedAt)
+  }))
+  return { etag: answer.etag, reports }
+}
+
+export async function postReport({ key, fields, photo, onProgress, signal }) {
+  const url = `${settings.apiUrl}/reports`
+  const headers = await withSendKey(key)
+  const answer = await upload({ url, headers, fields, photo, onProgress, signal }).catch(error => {
+    if (signal.aborted) throw new Failure('cancelled')
+    throw new Failure(error.reason === 'photo_gone' ? 'photo_gone' : 'no_answer')
+  })
+  return { ...readAnswer(answer, isReceipt), isRepeat: answer.status === 200 }
+}
+
+export async function getReceipt(key) {
+  return readAnswer(await request('GET', '/receipt', await withSendKey(key)), isReceipt)
+}
+
+export async function postFlag(reportId) {
+  const answer = await request('POST', `/reports/${reportId}/flag`, await withToken())
+  return readAnswer(answer, body => typeof body.status === 'string')
+}
+
+export async function deleteByCode(code) {
+  const answer = await request('DELETE', `/reports/by-code/${code}`, await withToken())
+  return readAnswer(answer, body => typeof body.id === 'string')
+}
+
+export const photoAddress = ({ photoUrl }, size) =>
+  `${settings.apiUrl}${photoUrl}${size === 'small' ? '?size=small' : ''}`
+
+const withToken = async () => ({ [TOKEN_HEADER]: await installToken().catch(failAsStorage) })
+
+const withSendKey = async key => ({ ...(await withToken()), 'idempotency-key': key })
+
+async function request(method, path, headers) {
+  const deadline = new AbortController()
+  const timer = setTimeout(() => deadline.abort(), PATIENCE_MS)
+  try {
+    const response = await fetch(settings.apiUrl + path, {
+      method,
+      headers,
+      signal: deadline.signal
+    })
+    return {
+      status: response.status,
+      etag: response.headers.get('etag'),
+      retryAfter: response.headers.get('retry-after'),
+      text: await response.text()
+    }
+  } catch {
+    throw new Failure('no_answer')
+  } finally {
+    clearTimeout(timer)
+  }
+}

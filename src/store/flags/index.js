@@ -1,0 +1,55 @@
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
+
+import { DAY, DAYS_ON_MAP } from '../../../rules/limits'
+import { postFlag } from '../api'
+import { forgetReport, reloadReports, setReportStatus } from '../reports'
+import { shelf } from '../shelf'
+import { useSoleMutation } from '../useSoleMutation'
+
+// By then the report has long left the map, however new it was when flagged.
+const KEPT_MS = 2 * DAYS_ON_MAP * DAY
+
+const flags = shelf('flag')
+const queryKey = ['flags']
+
+export async function restoreFlags(client) {
+  const stored = await flags.list()
+  const isKept = ({ flaggedAt }) => Date.now() - flaggedAt < KEPT_MS
+  client.setQueryData(
+    queryKey,
+    stored.filter(isKept).map(({ id }) => id)
+  )
+  await Promise.all(stored.filter(flag => !isKept(flag)).map(({ id }) => flags.remove(id)))
+}
+
+export function useFlag(reportId) {
+  const client = useQueryClient()
+  const { data: flaggedIds = [] } = useQuery({ queryKey, queryFn: skipToken })
+
+  const remember = async () => {
+    // The server knows of the flag too, and would answer another try with "already flagged".
+    await flags.put({ id: reportId, flaggedAt: Date.now() }).catch(() => {})
+    client.setQueryData(queryKey, (ids = []) => [...ids, reportId])
+  }
+
+  const { mutate, isPending, error } = useSoleMutation({
+    mutationKey: ['flag', reportId],
+    mutationFn: () => postFlag(reportId),
+    onSuccess: ({ status }) => Promise.all([setReportStatus(client, reportId, status), remember()]),
+    onError: async ({ reason }) => {
+      if (reason === 'not_found') await forgetReport(client, reportId)
+      if (reason === 'already_flagged') {
+        await remember()
+        // The lost answer may have been the one that turned it red.
+        reloadReports(client)
+      }
+    }
+  })
+
+  return {
+    isFlagged: flaggedIds.includes(reportId),
+    isSending: isPending,
+    failure: error,
+    send: mutate
+  }
+}

@@ -1,0 +1,2 @@
+export { useLateReceipts, useLateReceiptSearch } from './lateReceipts'
+export { useSend } from './useSend'

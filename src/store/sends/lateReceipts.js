@@ -1,0 +1,39 @@
+import { useCallback } from 'react'
+
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
+
+import { MINUTE } from '../../../rules/limits'
+import { reloadReports } from '../reports'
+
+import { askAfterPendingSends } from './pendingSends'
+
+const SHOWN = ['shownReceipts']
+
+const SEARCH = {
+  queryKey: ['lateReceipts'],
+  queryFn: async ({ client, queryKey }) => {
+    const found = await askAfterPendingSends(client)
+    if (found.length > 0) reloadReports(client)
+    const earlier = client.getQueryData(queryKey) ?? []
+    return [...earlier.filter(({ key }) => !found.some(news => news.key === key)), ...found]
+  }
+}
+
+// Looks at launch, on reconnecting, on return to the app and each minute. It only ever asks.
+export function useLateReceiptSearch() {
+  useQuery({ ...SEARCH, refetchOnReconnect: true, refetchInterval: MINUTE })
+}
+
+// Receipts of sends that arrived unanswered, and that the person has not yet been shown.
+export function useLateReceipts() {
+  const client = useQueryClient()
+  const found = useQuery({ ...SEARCH, enabled: false }).data ?? []
+  const shownKeys = useQuery({ queryKey: SHOWN, queryFn: skipToken }).data ?? []
+
+  const markShown = useCallback(
+    key => client.setQueryData(SHOWN, (keys = []) => [...keys, key]),
+    [client]
+  )
+
+  return { receipts: found.filter(({ key }) => !shownKeys.includes(key)), markShown }
+}

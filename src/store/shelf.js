@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+// Part of every key. A release that changes a record's shape moves the records to the next version.
+const FORMAT_VERSION = 1
+
+export const storageKey = name => `v${FORMAT_VERSION}/${name}`
+
+// Records of one sort, each under a key of its own, so that no write can lose or damage another.
+// A damaged record is read as its bare `{ id }` and stays where it is.
+export function shelf(name) {
+  const prefix = storageKey(`${name}/`)
+
+  return {
+    put: ({ id, ...fields }) => AsyncStorage.setItem(prefix + id, JSON.stringify(fields)),
+    remove: id => AsyncStorage.removeItem(prefix + id),
+    async list() {
+      const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix))
+      const texts = await Promise.all(keys.map(key => AsyncStorage.getItem(key).catch(() => null)))
+      return keys.map((key, index) => ({
+        ...readFields(texts[index]),
+        id: key.slice(prefix.length)
+      }))
+    }
+  }
+}
+
+function readFields(text) {
+  try {
+    return JSON.parse(text)
+  } catch {
+    return {}
+  }
+}

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+import { isToken, TOKEN_BYTES } from '../../../rules/token'
+import { randomBytes, toBase64 } from '../../device/random'
+import { storageKey } from '../shelf'
+
+const KEY = storageKey('token')
+
+let reading = null
+
+// Callers share one reading, or two at first launch would each make a token.
+export function installToken() {
+  reading ??= readOrCreate().finally(() => {
+    reading = null
+  })
+  return reading
+}
+
+// A failed read rejects: the token may well be there, and must not be written over.
+async function readOrCreate() {
+  const stored = await AsyncStorage.getItem(KEY)
+  if (isToken(stored)) return stored
+
+  // The server refuses a damaged token for ever, so it is set aside for a new one.
+  if (stored !== null) await AsyncStorage.setItem(storageKey('damagedToken'), stored)
+  const token = toBase64(randomBytes(TOKEN_BYTES))
+  await AsyncStorage.setItem(KEY, token)
+  return token
+}

@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query'
+
+import { sweepPhotos } from '../device/photo'
+
+import { loadDraft } from './draft'
+import { restoreFlags } from './flags'
+import { restoreReports } from './reports'
+
+// Gives `{ draft }` once the first screen can show. No step that fails keeps the app from opening.
+export function useLaunch() {
+  const { data } = useQuery({
+    queryKey: ['launch'],
+    staleTime: Infinity,
+    queryFn: async ({ client }) => {
+      const steps = [loadDraft(), restoreReports(client), restoreFlags(client), sweepPhotos()]
+      const [draft] = await Promise.all(steps.map(step => step.catch(() => null)))
+      return { draft }
+    }
+  })
+  return data
+}
