@@ -1,0 +1,120 @@
+import { fileURLToPath } from 'node:url'
+
+import { JUTLAND } from '../../test/server/install.js'
+
+import { PHONE } from './chromium.js'
+
+export const WEB_ROOT = fileURLToPath(new URL('../../web/dist', import.meta.url))
+
+// One install of the app in a browser of phone size, with the things that a person does on it.
+export class Phone {
+  static async open(browser, url, { position = JUTLAND, textScale, beforeLoad, ...options } = {}) {
+    const permissions = ['clipboard-read', 'clipboard-write', ...(position ? ['geolocation'] : [])]
+    const context = await browser.newContext({ ...PHONE, permissions, ...options })
+    const phone = new Phone(await context.newPage(), url)
+
+    if (position) await phone.moveTo(position)
+    if (textScale) {
+      const devtools = await context.newCDPSession(phone.page)
+      await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } })
+    }
+    await beforeLoad?.(phone.page)
+    await phone.page.goto(url)
+    return phone
+  }
+
+  constructor(page, url) {
+    this.page = page
+    this.faults = []
+    page.on('pageerror', error => this.faults.push(error.message))
+    page.on('console', message => {
+      // The browser itself logs each refusal and cut connection, which the tests cause on purpose.
+      const isCallFailure = /\/(reports|receipt|photos)\b/.test(message.location().url)
+      if (message.type() === 'error' && !isCallFailure) this.faults.push(message.text())
+    })
+    page.on('request', request => {
+      const isForeign = /^(http|ws)/.test(request.url()) && !request.url().startsWith(`${url}/`)
+      if (isForeign) this.faults.push(`Contacted ${request.url()}`)
+    })
+  }
+
+  moveTo({ lat, lng, accuracy = 12 }) {
+    return this.page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy })
+  }
+
+  text = text => this.page.getByText(text).filter({ visible: true })
+  control = (role, name) => this.page.getByRole(role, { name, exact: true })
+  button = name => this.control('button', name)
+  markers = (appearance = '[a-zA-Z]+') =>
+    this.page.getByTestId(new RegExp(`^marker-${appearance}$`))
+
+  tap = name => this.button(name).click()
+  choose = name => this.control('radio', name).click()
+  openTab = name => this.control('tab', name).click()
+
+  async openForm(kind = 'Observation') {
+    await this.openTab('Indberet')
+    await this.tap(kind)
+  }
+
+  async takeFix() {
+    await this.tap(/^Hent GPS-position/)
+    await this.button('Hent GPS-position igen').waitFor()
+  }
+
+  async pickPhoto(buffer, name = 'ulv.jpg') {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.tap(/^(Vælg|Skift) foto$/)
+    ])
+    await chooser.setFiles({ name, mimeType: '', buffer })
+  }
+
+  // Gives the receipt's code.
+  async send(label = 'Indsend') {
+    await this.tap(label)
+    return this.page.getByTestId('code').innerText()
+  }
+
+  async report({ kind, photo } = {}) {
+    await this.openForm(kind)
+    await this.takeFix()
+    if (photo) await this.pickPhoto(photo)
+    return this.send()
+  }
+
+  async tapMarkerNearCentre(appearance) {
+    const map = await this.page.getByTestId('map').boundingBox()
+    await this.markers(appearance).first().waitFor()
+    const centres = await this.markers(appearance).evaluateAll(markers =>
+      markers
+        .map(marker => marker.getBoundingClientRect())
+        .map(box => [box.x + box.width / 2, box.y + box.height / 2])
+    )
+    const offCentre = ([x, y]) => Math.hypot(x - map.x - map.width / 2, y - map.y - map.height / 2)
+    await this.page.mouse.click(...centres.sort((a, b) => offCentre(a) - offCentre(b))[0])
+  }
+
+  // Waits out the glide, during which Leaflet takes no other move.
+  async zoom(direction) {
+    await this.tap(`Zoom ${direction}`)
+    await this.page.waitForTimeout(400)
+  }
+
+  async flagOpenReport() {
+    await this.tap('Sæt spørgsmålstegn')
+    await this.tap('Ja, markér')
+  }
+
+  async openDeletion() {
+    await this.openTab('Info')
+    await this.tap(/^Privatlivspolitik/)
+    await this.tap(/^Slet en rapport/)
+  }
+
+  async deleteByCode(code) {
+    await this.control('textbox', 'Slettekode').fill(code)
+    await this.tap('Slet rapport')
+    await this.tap('Slet')
+  }
+}
