@@ -101,8 +101,8 @@ export function checkIosProject(root, libraries) {
   }
   assert.match(
     readText(ios, 'Podfile'),
-    /^setup_permissions\(\['LocationWhenInUse'\]\)$/m,
-    'The Podfile must set up LocationWhenInUse and no other permission'
+    /^setup_permissions\(\['LocationAccuracy', 'LocationWhenInUse'\]\)$/m,
+    'The Podfile must set up LocationAccuracy, LocationWhenInUse and no other permission'
   )
   checkInfo(info)
   checkFonts(root, info, built, libraries)

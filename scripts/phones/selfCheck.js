@@ -15,7 +15,7 @@ const INFO = 'ios/Ulvekort/Info.plist'
 const REMOVALS = [
   { file: MANIFEST, cut: /<.*ACCESS_MEDIA_LOCATION.*>/, missing: 'ACCESS_MEDIA_LOCATION' },
   { file: MANIFEST, cut: /<.*WRITE_EXTERNAL_STORAGE.*>/, missing: 'WRITE_EXTERNAL_STORAGE' },
-  { file: INFO, cut: /<key>NSLocation.*\s+<string>.*/, missing: 'NSLocationWhenInUse' },
+  { file: INFO, cut: /<key>NSLocationWhen.*\s+<string>.*/, missing: 'NSLocationWhenInUse' },
   { file: INFO, cut: /<string>MaterialDesignIcons.*/, missing: 'MaterialDesignIcons.ttf' },
   { file: 'assets/fonts/RobotoSlab-Bold.ttf' },
   { file: 'android/app/src/main/assets/fonts/RobotoMono-Bold.ttf' },
