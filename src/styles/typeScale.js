@@ -5,9 +5,9 @@ const MEDIUM = { fontWeight: '500' }
 // Reading text follows the system's size in full. Text that is large already, or that must share
 // a line with its neighbours, stops at `mostGrowth`.
 const VARIANTS = {
-  title: { size: 22, mostGrowth: 1.25, ...SLAB },
+  title: { size: 22, mostGrowth: 1.1, ...SLAB },
   heading: { size: 20, mostGrowth: 1.4, ...SLAB },
-  subhead: { size: 16, mostGrowth: 1.6, ...SLAB },
+  subhead: { size: 16, ...SLAB },
   body: { size: 16 },
   strong: { size: 16, ...MEDIUM },
   small: { size: 14 },

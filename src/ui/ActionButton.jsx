@@ -21,7 +21,6 @@ export function ActionButton({ label, icon, mode = 'outlined', busy, disabled, o
   const styles = useStyles(makeStyles)
 
   const isOff = Boolean(disabled || busy)
-  const isFilled = mode === 'main' || mode === 'danger'
   const ink = isOff ? 'onSurfaceVariant' : INKS[mode]
 
   return (
@@ -32,7 +31,7 @@ export function ActionButton({ label, icon, mode = 'outlined', busy, disabled, o
       aria-busy={busy}
       disabled={isOff}
       onPress={onPress}
-      style={[styles.root, styles[mode], isFilled && isOff && styles.off]}
+      style={[styles.root, styles[mode], isOff && styles.off]}
     >
       <View style={styles.content}>
         {busy ? <Spinner color={ink} /> : icon && <Icon name={icon} color={ink} />}
@@ -49,7 +48,7 @@ const makeStyles = ({ colors, unit, target }) => ({
   main: { minHeight: 56, backgroundColor: colors.primary },
   danger: { minHeight: 56, backgroundColor: colors.error },
   outlined: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
-  off: { backgroundColor: colors.surfaceVariant },
+  off: { borderColor: colors.surfaceVariant, backgroundColor: colors.surfaceVariant },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -41,7 +41,7 @@ const makeStyles = ({ colors, unit, insets }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: unit * 2,
+    paddingHorizontal: unit * 1.5,
     paddingTop: insets.top + unit * 2,
     paddingBottom: insets.bottom + unit * 2,
     backgroundColor: colors.backdrop
@@ -53,7 +53,7 @@ const makeStyles = ({ colors, unit, insets }) => ({
     borderRadius: 24,
     backgroundColor: colors.surface
   },
-  texts: { gap: unit * 1.5, padding: unit * 3, paddingBottom: unit },
+  texts: { gap: unit * 1.5, padding: unit * 2.5, paddingBottom: unit },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,8 +1,8 @@
 import { ScrollView, View } from 'react-native'
 
-import { useStyles } from '../styles'
+import { LookProvider, useStyles } from '../styles'
 
-// Stays in view under a Page. With large text its `children` scroll, and its `action` never does.
+// Stays in view under a Page. Its `children` scroll if they must, and its `action` never does.
 export function PageFooter({ action, children }) {
   const styles = useStyles(makeStyles)
 
@@ -13,7 +13,7 @@ export function PageFooter({ action, children }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.notes}
       >
-        {children}
+        <LookProvider mostFontScale={1.3}>{children}</LookProvider>
       </ScrollView>
       {action}
     </View>

@@ -19,7 +19,7 @@ import { ReportMap } from './components/ReportMap'
 import { ReportSheet } from './components/ReportSheet'
 import { useCamera } from './useCamera'
 
-const OWN_REPORT_ZOOM = 12
+const OWN_REPORT_ZOOM = 11
 
 export function MapTab({ navigation, route }) {
   const { t } = useTranslation()

@@ -13,6 +13,8 @@ export function LocationNotice() {
 
   const sentences = [t('location.why'), t('location.refusedNote')]
   if (!openLocationSettings) sentences.push(t('location.inBrowser'))
+  // iOS reports location being off as a refusal.
+  else if (access === 'blocked') sentences.push(t('location.checkServices'))
 
   return (
     <Notice

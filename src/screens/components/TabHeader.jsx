@@ -30,7 +30,11 @@ export function TabHeader(tabBarProps) {
       <MaterialTopTabBar {...tabBarProps} />
       {late && (
         <View style={styles.late}>
-          <Notice icon="check" title={t('receipt.late')} text={t('receipt.lateNote', late)}>
+          <Notice
+            icon="check"
+            title={t('receipt.late')}
+            text={t('receipt.lateNote', { code: late.code })}
+          >
             <ActionButton label={t('receipt.open')} onPress={handleOpenReceipt} />
           </Notice>
         </View>

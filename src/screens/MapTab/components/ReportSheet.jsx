@@ -47,7 +47,7 @@ export function ReportSheet({ ids, reports, onClose }) {
           <AppText variant="heading" role="heading">
             {t(report ? `kind.${report.kind}` : 'sheet.name')}
           </AppText>
-          {report && <Hint>{formatAge(report.observedAt, now)}</Hint>}
+          {report && <Hint variant="caption">{formatAge(report.observedAt, now)}</Hint>}
         </View>
         <RoundButton icon="close" label={t('general.close')} onPress={onClose} />
       </View>

@@ -59,8 +59,8 @@ function FixDetails({ fix, access }) {
 
   // Two decimals, so that a screenshot gives away no more than the map does.
   const details = t('form.position.details', {
-    lat: formatDecimal(fix.lat, 2),
-    lng: formatDecimal(fix.lng, 2),
+    north: formatDecimal(fix.lat, 2),
+    east: formatDecimal(fix.lng, 2),
     clock: formatClock(fix.takenAt)
   })
   const isApproximate = access === 'approximate'
