@@ -17,17 +17,20 @@ const LIST = {
   }
 }
 
+const AS_JSON = {
+  'content-type': 'application/json; charset=utf-8',
+  'x-content-type-options': 'nosniff'
+}
+const AS_GZIP = { ...AS_JSON, 'content-encoding': 'gzip' }
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i
 
-export async function listRoute(server, { publicMap }) {
-  server.get('/reports', { schema: LIST }, async ({ query, headers }, reply) => {
-    const { json, gzipped, etag } = await publicMap.list(query)
+export async function listRoute(server, { listFor }) {
+  server.get('/reports', { schema: LIST }, ({ query, headers }, reply) => {
+    const { gzipped, etag, json } = listFor(query)
     reply.headers({ etag, 'cache-control': 'no-cache', vary: 'Accept-Encoding' })
-    if (headers['if-none-match']?.includes(etag)) return reply.code(304).send()
 
-    reply.type('application/json; charset=utf-8').header('x-content-type-options', 'nosniff')
-    if (!ACCEPTS_GZIP.test(headers['accept-encoding'])) return json
-    reply.header('content-encoding', 'gzip')
-    return gzipped
+    if (headers['if-none-match']?.includes(etag)) reply.code(304).send()
+    else if (ACCEPTS_GZIP.test(headers['accept-encoding'])) reply.headers(AS_GZIP).send(gzipped)
+    else reply.headers(AS_JSON).send(json())
   })
 }

@@ -1,4 +1,7 @@
-import { DAY, HOUR } from '../../rules/limits.js'
+import fc from 'fast-check'
+
+import { FILTER_DAYS, passesFilter } from '../../rules/filters.js'
+import { DAY, HOUR, MINUTE } from '../../rules/limits.js'
 import { makePhoto } from '../../test/photos.js'
 import { JUTLAND } from '../../test/server/install.js'
 import { aServer, times } from '../../test/server/scene.js'
@@ -81,6 +84,35 @@ it('answers 304 with no body until what it shows has changed', async () => {
 
   await server.install().flag(id)
   expect(await poll()).toMatchObject({ status: 200, body: [{ status: 'disputed' }] })
+})
+
+it('agrees with the rule while reports come, turn red, go and age across days', async () => {
+  const aStep = fc.tuple(fc.nat(29 * 24), fc.nat(30), fc.constantFrom('keep', 'dispute', 'delete'))
+  let sent = []
+
+  for (const [hoursAgo, hoursPass, fate] of fc.sample(fc.noBias(aStep), { seed: 7, numRuns: 80 })) {
+    // Half an hour off the hour, so that no report is on the edge of a filter.
+    const observedAt = server.clock.now() - hoursAgo * HOUR - 30 * MINUTE
+    sent.push({ ...(await server.report({ observedAt })), observedAt, status: 'active' })
+    const target = sent[hoursAgo % sent.length]
+    if (fate === 'dispute' && (await dispute(target))[0].status === 200) target.status = 'disputed'
+    if (fate === 'delete') {
+      await server.install().deleteByCode(target.code)
+      sent = sent.filter(report => report !== target)
+    }
+    server.clock.advance(hoursPass * HOUR)
+
+    for (const days of FILTER_DAYS) {
+      const { body } = await server.get(`/reports?days=${days}`, { 'accept-encoding': 'gzip' })
+      const expected = sent.filter(report =>
+        passesFilter(report, { days, type: 'all' }, server.clock.now())
+      )
+      const inWords = reports => reports.map(({ id, status }) => `${id} ${status}`).sort()
+      const order = body.map(report => report.observedAt)
+      expect(inWords(body)).toEqual(inWords(expected))
+      expect(order).toEqual(order.toSorted().reverse())
+    }
+  }
 })
 
 it('is never stale after an acknowledged write, however they interleave', async () => {

@@ -1,3 +1,4 @@
+import { publishedPhoto } from '../services/published.js'
 import { PHOTO_SIZES } from '../storage/photoFolder.js'
 import { exactly, refusing } from './schemas.js'
 
@@ -24,20 +25,20 @@ const HEALTH = {
   }
 }
 
-export async function publicRoutes(server, { publicMap, store }) {
+export async function publicRoutes(server, services) {
   // A deleted photo must not live on in a cache.
   server.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store')
   })
 
   server.get('/reports/:id/photo', { schema: PHOTO }, async ({ params, query }, reply) => {
-    const jpeg = await publicMap.photo(params.id, query.size)
+    const jpeg = await publishedPhoto(services, params.id, query.size)
     reply.type('image/jpeg')
     return jpeg
   })
 
   server.get('/health', { schema: HEALTH }, async () => {
-    store.reports.mapVersion()
+    services.store.reports.mapVersion()
     return { status: 'ok' }
   })
 }

@@ -67,7 +67,8 @@ export async function discardUnread(body, response) {
   })
   body.resume()
 
-  // Node hangs up right after the answer if the caller asked it to, so that answer must wait.
+  // A proxy hangs up right after the answer, and so does Node if asked to. There it must wait.
+  const willHangUp = 'x-forwarded-for' in body.headers || !response.shouldKeepAlive
   const isHonest = body.headers['content-length'] <= MOST_BODY_BYTES
-  if (isHonest && !response.shouldKeepAlive) await new Promise(done => finished(body, done))
+  if (willHangUp && isHonest) await new Promise(done => finished(body, done))
 }

@@ -12,7 +12,7 @@ export function startHousekeeping({ store, limits, now, log }) {
     // Hourly, so that "24 hours" and "30 days" are true to the hour.
     chore('retention', HOUR, () => applyRetention(store, now())),
     chore('scrub', 0, store.scrub),
-    chore('headroom', MINUTE, store.headroom.keep)
+    chore('headroom', 0, store.headroom.keep)
   ]
 
   // One that fails, on a full disk say, is logged once and tried again each round.

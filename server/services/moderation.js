@@ -2,7 +2,7 @@ import { Mistake } from '../Mistake.js'
 import { eraseReport } from './deletion.js'
 import { recountFlags } from './flagging.js'
 import { mapCutoff } from './lifetimes.js'
-import { publish } from './publicMap.js'
+import { publish } from './published.js'
 
 const SOURCE_LENGTH = 12
 

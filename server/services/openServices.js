@@ -1,7 +1,7 @@
 import { claimStore, openMemoryStore } from '../storage/store.js'
 import { startHousekeeping } from './housekeeping.js'
 import { createLimits } from './limits.js'
-import { createPublicMap } from './publicMap.js'
+import { createMapLists } from './mapLists.js'
 import { sweepOrphanPhotos } from './retention.js'
 import { openKeyring, throwawayKeyring } from './secret.js'
 import { createSending } from './sending.js'
@@ -26,7 +26,7 @@ function startServices(basics) {
   return {
     ...context,
     sending,
-    publicMap: createPublicMap(context),
+    listFor: createMapLists(context),
     async close() {
       await sending.finish()
       stopHousekeeping()

@@ -6,7 +6,8 @@ import { Refusal, unavailable } from './Refusal.js'
 
 const MOST_PIXELS = 64_000_000
 const SMALL_LONGEST_SIDE = 480
-const MOST_WAITING = 64
+// Some formats are decoded whole, at up to 8 bytes a pixel. Two such would not fit in memory.
+const HUGE_PIXELS = 16_000_000
 
 // Left alone, sharp also renders SVG, TIFF and more.
 sharp.block({ operation: ['VipsForeignLoad'] })
@@ -14,14 +15,22 @@ sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp'].map(type => `VipsForeignLoad$
 // Its cache would hold on to uploads, metadata and all.
 sharp.cache(false)
 
-const twoAtATime = pLimit(2)
+// The lines are short, so that an upload is answered within minutes even at the back of one.
+function createLine({ atATime, mostWaiting }) {
+  const limit = pLimit(atATime)
+  return work => (limit.pendingCount < mostWaiting ? limit(work) : Promise.reject(unavailable()))
+}
+
+const inLine = createLine({ atATime: 2, mostWaiting: 64 })
+const inLineOfHuge = createLine({ atATime: 1, mostWaiting: 2 })
 
 // Gives `{ full, small }`: upright JPEGs that hold the upload's pixels and nothing else.
 export async function cleanPhoto(upload) {
   const { width, height } = await readHeader(upload).catch(refuseUnreadable)
   if (width * height > MOST_PIXELS) throw new Refusal('too_large')
-  if (twoAtATime.pendingCount >= MOST_WAITING) throw unavailable()
-  return twoAtATime(() => redraw(upload).catch(refuseUnreadable))
+
+  const clean = () => inLine(() => redraw(upload).catch(refuseUnreadable))
+  return width * height > HUGE_PIXELS ? inLineOfHuge(clean) : clean()
 }
 
 function refuseUnreadable() {

@@ -4,6 +4,7 @@ import sharp from 'sharp'
 import { isUpright, makePhoto } from '../../test/photos.js'
 import { JUTLAND } from '../../test/server/install.js'
 import { aServer, outcome } from '../../test/server/scene.js'
+import { cleanPhoto } from './photoCleaning.js'
 
 let server
 beforeEach(async () => (server = await aServer()))
@@ -74,6 +75,15 @@ it.each([
   expect(outcome(await server.install().report({ photo: await make() }))).toBe(refusal)
   expect(server.store.reports.count()).toBe(0)
   expect(server.store.photos.keys()).toEqual([])
+})
+
+it('turns huge photos away while a few are waiting, but not usual ones', async () => {
+  const [huge, usual] = [await blank().resize(4100, 4100).jpeg().toBuffer(), await makePhoto()]
+  const results = await Promise.allSettled([usual, ...Array(12).fill(huge), usual].map(cleanPhoto))
+  const endings = results.map(({ reason }) => reason?.code ?? 'cleaned')
+
+  expect(new Set(endings.slice(1, -1))).toEqual(new Set(['cleaned', 'unavailable']))
+  expect([endings[0], endings.at(-1)]).toEqual(['cleaned', 'cleaned'])
 })
 
 it('takes a file of exactly 15 MB', async () => {

@@ -8,7 +8,9 @@ export function applyRetention(store, now) {
     store.flags.unlinkExpired()
     store.tokens.removeIdleSince(mapCutoff(now))
     store.counters.removeUpTo(now - DAY)
-    return store.reports.removeUpTo(keepingCutoff(now))
+    const keys = store.reports.removeUpTo(keepingCutoff(now))
+    store.reports.forgetDaysBefore(mapCutoff(now))
+    return keys
   })
   for (const key of photoKeys) store.photos.remove(key)
 }

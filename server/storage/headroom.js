@@ -2,9 +2,10 @@ import { rmSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 const HEADROOM_BYTES = 2 ** 20
+const OUT_OF_ROOM = ['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE']
 
-// Deleting a row takes disk space before it frees any. The reserve keeps reports from using that
-// up; this spare file is for when something else has filled the disk.
+// Opening the database takes disk space, and so does deleting a row. The reserve keeps reports
+// from using that up; this spare file is for when something else has filled the disk.
 export function headroomIn(folder) {
   const file = join(folder, 'headroom')
   return {
@@ -17,7 +18,7 @@ export function headroomIn(folder) {
       try {
         return write()
       } catch (error) {
-        if (error.code !== 'SQLITE_FULL') throw error
+        if (!OUT_OF_ROOM.includes(error.code)) throw error
         rmSync(file, { force: true })
         return write()
       }

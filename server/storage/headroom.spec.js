@@ -14,12 +14,15 @@ function aDiskFullOf(code) {
   return { folder, headroom, write }
 }
 
-it('gives up its room to a write that finds the disk full, and takes it again', () => {
-  const { folder, headroom, write } = aDiskFullOf('SQLITE_FULL')
-  expect(headroom.lendTo(write)).toBe('written')
-  headroom.keep()
-  expect(readdirSync(folder)).toEqual(['headroom'])
-})
+it.each(['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE'])(
+  'gives up its room at %s, and takes it again',
+  code => {
+    const { folder, headroom, write } = aDiskFullOf(code)
+    expect(headroom.lendTo(write)).toBe('written')
+    headroom.keep()
+    expect(readdirSync(folder)).toEqual(['headroom'])
+  }
+)
 
 it('keeps its room when a write fails for another reason', () => {
   const { folder, headroom, write } = aDiskFullOf('SQLITE_BUSY')

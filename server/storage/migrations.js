@@ -21,6 +21,7 @@ export const MIGRATIONS = [
     status     TEXT NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'disputed', 'expired'))
   ) STRICT;
   CREATE INDEX reportsByAge ON reports (createdAt);
+  CREATE INDEX reportsByObservation ON reports (observedAt);
 
   CREATE TABLE flags (
     reportId  TEXT NOT NULL REFERENCES reports ON DELETE CASCADE,
@@ -51,15 +52,21 @@ export const MIGRATIONS = [
   ) STRICT;
   INSERT INTO state VALUES (NULL, 0, 0);
 
+  -- The mapVersion at which each day of observation (days since the epoch) last changed.
+  CREATE TABLE dayVersions (day INTEGER PRIMARY KEY, version INTEGER NOT NULL) STRICT;
+
   -- Triggers, so that the server also notices what an operator's command has changed.
   CREATE TRIGGER reportAdded AFTER INSERT ON reports BEGIN
     UPDATE state SET mapVersion = mapVersion + 1;
+    REPLACE INTO dayVersions SELECT new.observedAt / 86400000, mapVersion FROM state;
   END;
   CREATE TRIGGER statusChanged AFTER UPDATE OF status ON reports WHEN new.status != old.status BEGIN
     UPDATE state SET mapVersion = mapVersion + 1, unscrubbed = unscrubbed + (new.status = 'expired');
+    REPLACE INTO dayVersions SELECT new.observedAt / 86400000, mapVersion FROM state;
   END;
   CREATE TRIGGER reportDeleted AFTER DELETE ON reports BEGIN
     UPDATE state SET mapVersion = mapVersion + 1, unscrubbed = unscrubbed + 1;
+    REPLACE INTO dayVersions SELECT old.observedAt / 86400000, mapVersion FROM state;
   END;
   `
 ]

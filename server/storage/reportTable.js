@@ -1,3 +1,5 @@
+import { DAY } from '../../rules/limits.js'
+
 const STILL_SHOWN = "status != 'expired' AND createdAt > :createdAfter"
 
 export function reportTable(db) {
@@ -11,15 +13,18 @@ export function reportTable(db) {
     VALUES (:id, :codeHash, :sendHash, :codeDraw, :tokenHash, :kind, :lat, :lng, :observedAt,
             :createdAt, :wolfCount, :notes, :photoKey, :verified)`)
   const selectShown = db.prepare(`SELECT * FROM reports WHERE id = :id AND ${STILL_SHOWN}`)
-  const selectAllShown = db.prepare(`
+  const selectShownBetween = db.prepare(`
     SELECT id, kind, lat, lng, observedAt, createdAt, wolfCount, notes, photoKey, verified, status
-    FROM reports WHERE ${STILL_SHOWN} ORDER BY observedAt DESC, rowid DESC`)
+    FROM reports WHERE observedAt >= :start AND observedAt < :end AND ${STILL_SHOWN}
+    ORDER BY observedAt DESC, rowid DESC`)
   const selectDisputed = db.prepare(`
     SELECT * FROM reports WHERE status = 'disputed' AND ${STILL_SHOWN} ORDER BY createdAt, rowid`)
   const selectKept = db.prepare('SELECT * FROM reports WHERE createdAt > ?')
   const selectPhotoKeys = db.prepare('SELECT photoKey FROM reports WHERE photoKey NOT NULL').pluck()
   const selectCount = db.prepare('SELECT count(*) FROM reports').pluck()
   const selectMapVersion = db.prepare('SELECT mapVersion FROM state').pluck()
+  const selectDayVersions = db.prepare('SELECT day, version FROM dayVersions').raw()
+  const deleteDayVersions = db.prepare('DELETE FROM dayVersions WHERE day < ?')
   const updateStanding = db.prepare(
     'UPDATE reports SET flagCount = :flagCount, status = :status WHERE id = :id'
   )
@@ -36,17 +41,20 @@ export function reportTable(db) {
     byCodeHash: findBy('codeHash'),
     bySendHash: findBy('sendHash'),
     shownById: (id, createdAfter) => selectShown.get({ id, createdAfter }),
-    shown: createdAfter => selectAllShown.all({ createdAfter }),
+    shownOnDay: (day, createdAfter) =>
+      selectShownBetween.all({ start: day * DAY, end: (day + 1) * DAY, createdAfter }),
     disputed: createdAfter => selectDisputed.all({ createdAfter }),
     kept: createdAfter => selectKept.all(createdAfter),
     photoKeys: () => selectPhotoKeys.all(),
     count: () => selectCount.get(),
     // Changes whenever any process changes what the map shows.
     mapVersion: () => selectMapVersion.get(),
+    dayVersions: () => new Map(selectDayVersions.all()),
 
     add: report => insert.run({ ...report, verified: Number(report.verified) }),
     setStanding: standing => updateStanding.run(standing),
     expireUpTo: createdAt => updateExpired.run(createdAt),
+    forgetDaysBefore: time => deleteDayVersions.run(Math.floor(time / DAY)),
     remove: id => deleteOne.run(id),
     // Gives the photo keys of the removed reports.
     removeUpTo: createdAt => deleteOld.all(createdAt).filter(Boolean)

@@ -55,7 +55,8 @@ function openFolder(dataDir, onClose) {
     return bavail * bsize - statSync(databaseIn(dataDir)).size
   }
   const disk = { photos: photosIn(dataDir), headroom: headroomIn(dataDir), spareBytes }
-  return assemble(openDatabase(databaseIn(dataDir)), disk, onClose)
+  const db = disk.headroom.lendTo(() => openDatabase(databaseIn(dataDir)))
+  return assemble(db, disk, onClose)
 }
 
 function assemble(db, disk, onClose) {
