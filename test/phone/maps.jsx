@@ -3,19 +3,20 @@ import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
 import { toRadians } from '../../rules/geography'
 import { internals, world } from './world'
 
-const SIZE = { width: 390, height: 640 }
+export const SIZE = { width: 390, height: 640 }
 const DEGREES_ACROSS_AT_ZOOM_0 = (360 * SIZE.width) / 256
 
 // Host components, so that a test can find them by type and read their props.
 const NativeMap = 'MapView'
-export const Marker = 'Marker'
+const NativeMarker = 'Marker'
 export const Polygon = 'Polygon'
 export const PROVIDER_GOOGLE = 'google'
 
-const cameraOf = ({ latitude, longitude, longitudeDelta }) => ({
-  center: { latitude, longitude },
-  zoom: Math.log2(DEGREES_ACROSS_AT_ZOOM_0 / longitudeDelta)
-})
+export function Marker({ ref, ...props }) {
+  world.renders.markers++
+  useImperativeHandle(ref, () => ({ hideCallout() {} }))
+  return <NativeMarker {...props} />
+}
 
 function regionOf({ center, zoom }) {
   const longitudeDelta = DEGREES_ACROSS_AT_ZOOM_0 / 2 ** zoom
@@ -24,6 +25,7 @@ function regionOf({ center, zoom }) {
 }
 
 export default function MapView({ ref, children, ...props }) {
+  world.renders.map++
   const [isReady, setIsReady] = useState(false)
 
   function move(change, isGesture) {
@@ -39,18 +41,13 @@ export default function MapView({ ref, children, ...props }) {
 
   useImperativeHandle(ref, () => ({
     animateCamera: command,
-    setCamera: command,
-    animateToRegion: region => command(cameraOf(region)),
-    getCamera: async () => world.camera,
-    // As in the library, where its ref is never attached.
-    setMapBoundaries() {}
+    setCamera: command
   }))
 
   const handleGesture = useEffectEvent(camera => move(camera, true))
 
   const becomeReady = useEffectEvent(() => {
-    props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, ...SIZE } } })
-    move(props.initialCamera ?? cameraOf(props.initialRegion), false)
+    move(props.initialCamera, false)
     setIsReady(true)
     props.onMapReady?.()
   })

@@ -49,7 +49,9 @@ export function resetWorld() {
     // Such as 'POST /reports', for each request that the app attempted.
     requests: [],
     // The mounted map's `{ center, zoom }`.
-    camera: null
+    camera: null,
+    // How often React has rendered the map, and any marker.
+    renders: { map: 0, markers: 0 }
   })
 
   Object.assign(internals, {

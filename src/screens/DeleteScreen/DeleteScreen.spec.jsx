@@ -1,0 +1,67 @@
+import { screen, waitFor } from '@testing-library/react-native'
+
+import * as app from '../../../test/app/app'
+import { phone } from '../../../test/phone/phone'
+
+const DELETE = 'DELETE /reports'
+
+async function openDeletion() {
+  await app.openApp()
+  await app.openDeletion()
+}
+
+test.each([' k7m-2pq ', 'K7M 2PQ\n', 'k7m–2pq', '\u200bK7M\u00a02PQ'])(
+  'takes the paste %j',
+  async pasted => {
+    await openDeletion()
+    app.type('Slettekode', pasted)
+
+    expect(screen.getByLabelText('Slettekode')).toHaveDisplayValue('K7M2PQ')
+    expect(app.button('Slet rapport')).toBeEnabled()
+  }
+)
+
+test.each([
+  ['K7M2P0', /aldrig I, L, O, 0 eller 1/],
+  ['Her er K7M2PQ', /^Teksten er længere end en kode/]
+])('says what is wrong with %j', async (typed, message) => {
+  await openDeletion()
+  app.type('Slettekode', typed)
+
+  await app.see(message)
+  expect(app.button('Slet rapport')).toBeDisabled()
+})
+
+test('a deletion asks first, and empties the phone’s cache of the report at once', async () => {
+  const { code } = await app.reportByOther({ notes: 'Hemmeligt' })
+  await openDeletion()
+  await waitFor(() => expect(phone.storage.get('v1/reports')).toContain('Hemmeligt'))
+
+  app.type('Slettekode', code)
+  await app.tap('Slet rapport')
+  await app.tap('Annullér')
+  expect(await app.storedReports()).toHaveLength(1)
+
+  await app.deleteByCode(code.toLowerCase())
+  await app.see('Rapport slettet')
+  expect(phone.storage.get('v1/reports')).not.toContain('Hemmeligt')
+})
+
+test('a network failure offers a retry', async () => {
+  const { code } = await app.reportByOther()
+  await openDeletion()
+  phone.network.failNext(DELETE)
+  await app.deleteByCode(code)
+
+  await app.see(/^Vi fik ikke svar/)
+  await app.tap('Prøv igen')
+  await app.see('Rapport slettet')
+})
+
+test('after ten wrong codes the wait is named', async () => {
+  await openDeletion()
+  for (let guess = 0; guess < 10; guess++) await app.thisInstall().deleteByCode('AAAAAA')
+  await app.deleteByCode('BBBBBB')
+
+  await app.see(/^Der er prøvet for mange forkerte koder\. Prøv igen om/)
+})

@@ -1,0 +1,148 @@
+import { screen, waitFor } from '@testing-library/react-native'
+
+import { MINUTE } from '../../../rules/limits'
+import * as app from '../../../test/app/app'
+import { phone } from '../../../test/phone/phone'
+
+const SEND = 'POST /reports'
+
+async function sendUnanswered(mishap = phone.network.dropNextAnswer) {
+  await app.startReport()
+  app.type('Noter', 'Første')
+  mishap(SEND)
+  await app.tap('Indsend')
+  await app.see(/^Vi fik ikke svar/)
+}
+
+async function discardForm() {
+  await app.tap('Tilbage')
+  await app.see(/^Vi ved ikke, om rapporten nåede frem/)
+  await app.tap('Kassér')
+}
+
+// One report, whose code the phone holds, and nothing left over.
+async function expectSettled() {
+  const [report, ...duplicates] = await app.storedReports()
+  const [{ code, reportId }] = app.savedCodes()
+  expect({ duplicates, reportId }).toEqual({ duplicates: [], reportId: report.id })
+  await waitFor(() => expect([...app.storedKeys('send'), ...app.storedKeys('draft')]).toEqual([]))
+  expect((await app.someoneElse().deleteByCode(code)).status).toBe(200)
+}
+
+test('a retry after a lost answer gives the same report’s code', async () => {
+  await sendUnanswered()
+  await app.send('Prøv igen')
+
+  await app.see(/Der er kun én rapport\.$/)
+  await expectSettled()
+})
+
+test('an edit after a send that had arrived shows that first receipt, and says so', async () => {
+  await sendUnanswered()
+  app.type('Noter', 'Anden')
+  await app.send('Prøv igen')
+
+  await app.see(/Ændringer efter det forsøg er ikke med/)
+  expect(await app.storedReports()).toMatchObject([{ notes: 'Første' }])
+  await expectSettled()
+})
+
+test('the code of a discarded form is found at the next launch', async () => {
+  await sendUnanswered()
+  await discardForm()
+  await app.restartApp()
+
+  await app.see('Din rapport nåede frem')
+  await app.tap('Se kvitteringen')
+  expect(screen.getByTestId('code')).toHaveTextContent(app.savedCodes()[0].code)
+  await app.tap('Se på kortet')
+  expect(screen.queryByText('Din rapport nåede frem')).toBeNull()
+  await expectSettled()
+})
+
+test('a form that is still open turns into its receipt on reconnecting', async () => {
+  await sendUnanswered()
+  await phone.setOnline(false)
+  await phone.setOnline(true)
+
+  await app.see('Rapporten var allerede nået frem')
+  expect(app.requestCount(SEND)).toBe(1)
+  await expectSettled()
+})
+
+test('a draft that had arrived is dropped at launch', async () => {
+  await sendUnanswered()
+  await app.restartApp()
+
+  await app.see(/nåe(t|de) frem$/)
+  expect(screen.queryByText('Din kladde er gendannet')).toBeNull()
+  await expectSettled()
+})
+
+test('a restored draft is still the same send', async () => {
+  await sendUnanswered()
+  phone.network.failNext('GET /receipt')
+  await app.restartApp()
+  await app.takeFix()
+  await app.send()
+
+  await app.see('Rapporten var allerede nået frem')
+  await expectSettled()
+})
+
+test('a new form is a new report, and leaves the pending one to be found', async () => {
+  await sendUnanswered()
+  await discardForm()
+  await app.tap('Observation')
+  await app.takeFix()
+  await app.send()
+  await app.restartApp()
+
+  await app.see('Din rapport nåede frem')
+  expect(await app.storedReports()).toHaveLength(2)
+  expect(app.savedCodes()).toHaveLength(2)
+})
+
+test('a code that cannot be saved is shown with a warning, and saved later', async () => {
+  await app.startReport()
+  phone.storage.failsWrites = key => key.startsWith('v1/code/')
+  const code = await app.send()
+  await app.see('Koden kunne ikke gemmes på telefonen. Skriv den ned nu.')
+
+  phone.storage.failsWrites = false
+  await app.restartApp()
+  await app.see(new RegExp(code))
+  await expectSettled()
+})
+
+describe('a send that never arrived', () => {
+  async function launchAfter(minutes) {
+    const asked = app.requestCount('GET /receipt')
+    const [key] = app.storedKeys('send')
+    phone.storage.delete(key)
+    phone.storage.set(key.replace(/\d+$/, Date.now() - minutes * MINUTE), '{}')
+    await app.restartApp()
+    await waitFor(() => expect(app.requestCount('GET /receipt')).toBeGreaterThan(asked))
+    await app.takeFix()
+  }
+
+  beforeEach(() => sendUnanswered(phone.network.failNext))
+
+  test('stays pending while the server might still be working on it', async () => {
+    await launchAfter(1)
+    await app.returnToApp()
+    expect(app.storedKeys('send')).toHaveLength(1)
+  })
+
+  test('stays pending on a 404 that is not the server’s word', async () => {
+    phone.network.answerNextWith({ status: 404, body: '<h1>Not found</h1>' }, 'GET /receipt')
+    await launchAfter(20)
+    expect(app.storedKeys('send')).toHaveLength(1)
+  })
+
+  test('is given up once the server says so, and keeps its draft', async () => {
+    await launchAfter(20)
+    await waitFor(() => expect(app.storedKeys('send')).toEqual([]))
+    expect(screen.getByLabelText('Noter')).toHaveDisplayValue('Første')
+  })
+})

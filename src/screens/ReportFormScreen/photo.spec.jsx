@@ -1,0 +1,124 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import sharp from 'sharp'
+
+import { travel } from '../../../rules/geography'
+import { HOUR, MINUTE } from '../../../rules/limits'
+import * as app from '../../../test/app/app'
+import { phone } from '../../../test/phone/phone'
+import { isUpright, makePhoto } from '../../../test/photos'
+import { call } from '../../../test/server/http'
+
+const SVG = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')
+
+const away = metres => travel(phone.location.position, metres, 1)
+
+// Reads the form's own time, so that a minute passing changes nothing.
+const formTime = () => JSON.parse(phone.storage.get(app.storedKeys('draft')[0])).observedAt
+
+async function sendAndRead() {
+  await app.send()
+  return (await app.storedReports())[0]
+}
+
+test.each([
+  ['1,990 m away', 1990, 0, null],
+  ['2,010 m away', 2010, 0, 'Fotoet er taget 2,1 km herfra.'],
+  ['2 h 59 before', 0, 3 * HOUR - MINUTE, null],
+  [
+    '3 h 01 before',
+    0,
+    3 * HOUR + MINUTE,
+    'Fotoet er taget 3 timer og 1 minut fra det valgte tidspunkt.'
+  ]
+])('preview and server agree on a photo taken %s', async (_, metres, ago, reason) => {
+  await app.startReport()
+  await app.pickPhoto(await app.photoTaken(away(metres), formTime() - ago))
+
+  await app.see(reason ? 'Foto matcher ikke' : 'Foto matcher')
+  if (reason) await app.see(`${reason} Du kan stadig indsende rapporten.`)
+  expect((await sendAndRead()).verified).toBe(!reason)
+})
+
+test.each([
+  ['no metadata', () => makePhoto(), /^Fotoet indeholder ikke sted eller tidspunkt\./],
+  ['GPS of 0,0', () => app.photoTaken({ lat: 0, lng: 0 }), /^Fotoet indeholder ikke et sted\./],
+  ['no time', () => makePhoto(away(0)), /^Fotoet indeholder ikke et tidspunkt\./]
+])('a photo with %s says so and is sent unverified', async (_, photo, reason) => {
+  await app.startReport()
+  await app.pickPhoto(await photo())
+
+  await app.see(reason)
+  expect(await sendAndRead()).toMatchObject({ verified: false, photoUrl: expect.any(String) })
+})
+
+test('the preview follows the position and the time, and offers the photo’s time', async () => {
+  const place = { ...away(10_000), accuracy: 5 }
+  await app.openApp()
+  await app.openForm()
+  await app.pickPhoto(await app.photoTaken(place, Date.now() - 5 * HOUR))
+
+  await app.takeFix()
+  await app.see(/^Fotoet er taget 10 km herfra\. Fotoet er taget [45] timer/)
+  expect(screen.queryByText('Brug fotoets tidspunkt')).toBeNull()
+
+  await phone.moveTo(place)
+  await app.takeFix()
+  await app.tap('Brug fotoets tidspunkt')
+  await app.see('Foto matcher')
+  expect((await sendAndRead()).verified).toBe(true)
+})
+
+test('a large photo with orientation 6 comes back upright, smaller and with no metadata', async () => {
+  await app.startReport()
+  await app.pickPhoto(await makePhoto({ width: 1500, height: 2000, orientation: 6, ...away(0) }))
+
+  const { body } = await call(app.server.url + (await sendAndRead()).photoUrl)
+  const { width, height, exif } = await sharp(body).metadata()
+  expect({ width, height, exif }).toEqual({ width: 1200, height: 1600, exif: undefined })
+  expect(await isUpright(body)).toBe(true)
+})
+
+test.each([
+  ['a cut-off JPEG', async () => (await makePhoto()).subarray(0, 1500)],
+  ['an SVG named .jpg', async () => SVG]
+])('%s is refused, and the earlier photo stays', async (_, file) => {
+  await app.startReport()
+  await app.pickPhoto(await app.photoTaken(away(0)))
+  await app.pickPhoto(await file())
+
+  await app.see(/^Filen kan ikke læses som et foto/)
+  expect((await sendAndRead()).verified).toBe(true)
+})
+
+test('one stripped copy is kept while it is needed, and none after', async () => {
+  const expectFiles = count => waitFor(() => expect(phone.files()).toHaveLength(count))
+  await app.startReport()
+
+  await app.pickPhoto(await makePhoto())
+  await app.pickPhoto(await app.photoTaken(away(0)))
+  await app.pickPhoto(null)
+  await app.see('Foto matcher')
+  await expectFiles(1)
+
+  await app.tap('Fjern foto')
+  await expectFiles(0)
+
+  await app.pickPhoto(await makePhoto())
+  phone.network.failNext('POST /reports')
+  await app.tap('Indsend')
+  await app.see(/^Vi fik ikke svar/)
+  await expectFiles(1)
+  await app.send('Prøv igen')
+  await expectFiles(0)
+})
+
+test('a photo that the system has cleared away can be picked again', async () => {
+  await app.startReport('Aflivning')
+  await app.pickPhoto(await makePhoto())
+  phone.clearCache()
+
+  await app.tap('Indsend')
+  await app.see('Telefonen har ryddet fotoet væk. Vælg det igen.')
+  await app.pickPhoto(await makePhoto())
+  expect((await sendAndRead()).kind).toBe('kill')
+})

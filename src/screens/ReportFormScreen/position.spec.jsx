@@ -1,0 +1,120 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+
+import { snapToGrid } from '../../../rules/blur'
+import { travel } from '../../../rules/geography'
+import * as app from '../../../test/app/app'
+import { phone } from '../../../test/phone/phone'
+
+const REFUSED = 'Appen har ikke adgang til din position'
+
+async function askForFix() {
+  await app.openApp()
+  await app.openForm()
+  await app.tap('Hent GPS-position')
+}
+
+test('the form asks for a fix, says where the report will land, and shows the accuracy', async () => {
+  await app.openApp()
+  await app.openForm()
+  await app.see('Hent din GPS-position for at indsende.')
+  await app.see(/^Rapporten placeres der, hvor du står nu/)
+  expect(app.button('Indsend')).toBeDisabled()
+
+  await app.takeFix()
+  await app.see('Nøjagtighed ±12 m')
+  await app.see(/^Ca\. 56,26° N, 8,48° Ø/)
+  expect(app.button('Indsend')).toBeEnabled()
+})
+
+test('a second report after moving 3 km takes a new fix', async () => {
+  const first = phone.location.position
+  const second = { ...first, ...travel(first, 3000, 2) }
+  await app.startReport()
+  await app.send()
+  await app.tap('Tilbage')
+
+  phone.location.lastKnown = first
+  await phone.moveTo(second)
+  await app.openForm()
+  expect(app.button('Indsend')).toBeDisabled()
+  await app.takeFix()
+  await app.send()
+
+  const stored = (await app.storedReports()).map(({ lat, lng }) => ({ lat, lng }))
+  expect(stored).toEqual(expect.arrayContaining([first, second].map(snapToGrid)))
+})
+
+test('a search shows its progress, times out, and can be repeated', async () => {
+  const { position } = phone.location
+  phone.location.position = null
+  await app.openApp()
+  await app.openForm()
+
+  await app.withFastClock(async advance => {
+    await app.tap('Hent GPS-position')
+    await app.see('Finder din position …')
+    await app.see('Vent, mens telefonen finder din position.')
+    await advance(30_000)
+    await app.see('Telefonen fandt ingen position')
+  })
+
+  await phone.moveTo(position)
+  await app.takeFix()
+  expect(screen.queryByText('Telefonen fandt ingen position')).toBeNull()
+})
+
+test('a fix outside Denmark is named at once and cannot be sent', async () => {
+  phone.location.position = { lat: 53.55, lng: 9.99, accuracy: 10 }
+  await app.startReport()
+
+  await app.see('Kun observationer i Danmark')
+  await app.see('Du skal være i Danmark for at indsende.')
+  expect(app.button('Indsend')).toBeDisabled()
+})
+
+test('an approximate grant warns, links to the settings, and still sends', async () => {
+  phone.location.answer = 'approximate'
+  await app.startReport()
+
+  await app.see('Positionen er for upræcis til at verificere et foto')
+  await app.tap('Åbn indstillinger')
+  expect(phone.openedSettings).toEqual(['app'])
+  await app.send()
+})
+
+test('a refusal also shows on the Report tab, until access is granted in the settings', async () => {
+  phone.location.answer = 'denied'
+  await askForFix()
+  await app.see(REFUSED)
+  await app.returnToApp()
+  await app.tap('Tilbage')
+  await app.see('Hvad vil du indberette?')
+  await app.see(REFUSED)
+
+  phone.location.permission = 'granted'
+  await app.returnToApp()
+  await waitFor(() => expect(screen.queryByText(REFUSED)).toBeNull())
+  await app.tap('Observation')
+  await app.takeFix()
+})
+
+test('a blocked permission offers the settings, and no question that cannot be asked', async () => {
+  phone.location.permission = 'blocked'
+  await askForFix()
+
+  await app.see(REFUSED)
+  await app.see('Giv adgang til din position for at indsende.')
+  expect(app.button('Åbn indstillinger')).toBeEnabled()
+  expect(screen.queryByRole('button', { name: 'Giv adgang' })).toBeNull()
+})
+
+test('location services being off leads to the settings', async () => {
+  Object.assign(phone.location, { permission: 'granted', servicesOn: false })
+  await askForFix()
+
+  await app.see(Platform.select({ android: /slået fra på telefonen/, ios: /lokalitetstjenester/ }))
+  await app.tap('Åbn indstillinger')
+  expect(phone.openedSettings).toEqual([Platform.select({ android: 'location', ios: 'app' })])
+  expect(app.button('Indsend')).toBeDisabled()
+})

@@ -1,0 +1,99 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import * as app from '../../../test/app/app'
+import { phone } from '../../../test/phone/phone'
+
+const SEND = 'POST /reports'
+const NO_ANSWER = 'Vi fik ikke svar. Din rapport er her stadig. Prøv igen.'
+const SERVER_ERROR = /^Serveren har problemer lige nu\. Din rapport er her stadig/
+
+const answer = planned => () => phone.network.answerNextWith(planned, SEND)
+
+test('a double tap sends once', async () => {
+  await app.startReport()
+  const sendButton = app.button('Indsend')
+  await act(async () => [1, 2].forEach(() => fireEvent.press(sendButton)))
+
+  await screen.findByTestId('code')
+  expect(app.requestCount(SEND)).toBe(1)
+})
+
+test('an upload shows its progress and can be cancelled', async () => {
+  await app.startReport()
+  phone.network.stallNext(SEND)
+  await app.tap('Indsend')
+  await waitFor(() => expect(app.requestCount(SEND)).toBe(1))
+  await act(async () => phone.network.moveUploads(0.505))
+  await app.see('50 % sendt')
+
+  await app.tap('Annullér')
+  await app.see(/^Afsendelsen er afbrudt/)
+  expect(await app.storedReports()).toEqual([])
+  await app.send('Prøv igen')
+})
+
+test.each([
+  ['no answer', () => phone.network.failNext(SEND), NO_ANSWER, 'Prøv igen'],
+  ['a captive portal', () => phone.network.answerNextWithPortal(SEND), NO_ANSWER, 'Prøv igen'],
+  ['a proxy’s 403', answer({ status: 403, body: '<h1>Forbidden</h1>' }), NO_ANSWER, 'Prøv igen'],
+  ['JSON that is no receipt', answer({ status: 200, body: '{"ok":true}' }), NO_ANSWER, 'Prøv igen'],
+  ['a proxy’s 502', answer({ status: 502, body: 'Bad gateway' }), SERVER_ERROR, 'Prøv igen'],
+  ['a full server', answer(app.refusal(503, 'unavailable')), SERVER_ERROR, 'Prøv igen'],
+  [
+    'a rate limit',
+    answer(app.refusal(429, 'rate_limited', { 'Retry-After': '700' })),
+    'Du har sendt for mange rapporter. Prøv igen om 12 minutter.',
+    'Prøv igen'
+  ],
+  ['outside Denmark', answer(app.refusal(400, 'outside_denmark')), /^Kun observationer/, 'Indsend'],
+  [
+    'an unreadable photo',
+    answer(app.refusal(415, 'unreadable_photo')),
+    /ikke læse fotoet/,
+    'Indsend'
+  ],
+  ['an invalid field', answer(app.refusal(400, 'invalid')), /^Afvist\. Tjek også/, 'Indsend']
+])('%s has its message, and the form stays', async (_, arrange, message, nextStep) => {
+  await app.startReport()
+  app.type('Noter', 'Ved åen')
+  arrange()
+  await app.tap('Indsend')
+  await app.see(message)
+
+  await app.send(nextStep)
+  expect(await app.storedReports()).toMatchObject([{ notes: 'Ved åen' }])
+  expect(screen.queryByText('Rapporten var allerede nået frem')).toBeNull()
+})
+
+test('a blocked install is told so, with no offer to retry', async () => {
+  await app.startReport()
+  await app.server.blockToken(app.thisInstall().token)
+  await app.tap('Indsend')
+
+  await app.see('Indsendelse blokeret')
+  expect(screen.queryByRole('button', { name: 'Prøv igen' })).toBeNull()
+})
+
+test('a send that failed offline is not repeated when the network returns', async () => {
+  await app.startReport()
+  await phone.setOnline(false)
+  await app.tap('Indsend')
+  await app.see(NO_ANSWER)
+
+  await phone.setOnline(true)
+  await waitFor(() => expect(phone.requests).toContain('GET /receipt'))
+  await app.restartApp()
+  await app.see('Din kladde er gendannet')
+
+  expect(app.requestCount(SEND)).toBe(1)
+  expect(await app.storedReports()).toEqual([])
+})
+
+test('nothing is sent by a phone that could not keep track of it', async () => {
+  await app.startReport()
+  phone.storage.failsWrites = true
+  await app.tap('Indsend')
+
+  await app.see(/^Appen kan ikke gemme på telefonen/)
+  expect(app.requestCount(SEND)).toBe(0)
+})

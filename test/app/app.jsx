@@ -1,0 +1,184 @@
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
+import i18next from 'i18next'
+
+import App from '../../src/App'
+import { exifClock } from '../exifClock'
+import { SIZE } from '../phone/maps'
+import { phone } from '../phone/phone'
+import { makePhoto } from '../photos'
+import { newInstall } from '../server/install'
+import { startServer } from '../server/startServer'
+
+// Importing this gives each test of a file the real server, in memory, and the whole app to use.
+export let server
+
+configure({ asyncUtilTimeout: 15_000 })
+
+// Missing texts and React's complaints, any of which fails the test.
+export const faults = []
+Object.assign(i18next.options, {
+  saveMissing: true,
+  missingKeyHandler: (_languages, _namespace, key) => faults.push(key),
+  missingInterpolationHandler: text => faults.push(text)
+})
+
+beforeEach(async () => {
+  // Answers come from a real socket, whenever they like, and so outside act().
+  jest.spyOn(console, 'error').mockImplementation((...message) => {
+    if (!/not wrapped in act/.test(message[0])) faults.push(message.join(' '))
+  })
+  server = await startServer()
+  phone.apiUrl = server.url
+})
+
+afterEach(async () => {
+  await server.stop()
+  expect(faults.splice(0)).toEqual([])
+})
+
+export const see = text => screen.findByText(text)
+export const button = name => screen.getByRole('button', { name })
+
+// Waits until the control is there and enabled, as a person would.
+async function press(role, name) {
+  const control = await screen.findByRole(role, { name, disabled: false })
+  await act(async () => fireEvent.press(control))
+  // The store tells the screens of a change on the next timer.
+  await act(() => new Promise(resolve => setTimeout(resolve)))
+}
+
+export const tap = name => press('button', name)
+export const choose = name => press('radio', name)
+export const toggle = name => press('switch', name)
+export const openTab = name => press('tab', name)
+export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text)
+
+export async function openApp() {
+  render(<App />)
+  await screen.findByText('Ulvekort', { includeHiddenElements: true })
+  // The first reaches the tabs around the bar, which keep only the open tab until they have a size.
+  for (const testID of ['filter-bar', 'map-frame']) {
+    const view = screen.queryByTestId(testID, { includeHiddenElements: true })
+    if (view) await act(async () => fireEvent(view, 'layout', { nativeEvent: { layout: SIZE } }))
+  }
+}
+
+// As when the system kills it: nothing is left but what was stored.
+export async function restartApp() {
+  screen.unmount()
+  await openApp()
+}
+
+export async function returnToApp() {
+  await phone.setAppState('background')
+  await phone.setAppState('active')
+}
+
+export const markers = (appearance = '[a-zA-Z]+') =>
+  screen.queryAllByTestId(new RegExp(`^marker-${appearance}$`))
+
+export const expectMarkers = (...appearances) =>
+  waitFor(() =>
+    expect(
+      markers()
+        .map(({ props }) => props.testID.replace('marker-', ''))
+        .sort()
+    ).toEqual(appearances.sort())
+  )
+
+export async function tapMarker(appearance) {
+  const [marker] = await screen.findAllByTestId(`marker-${appearance}`)
+  await act(async () => fireEvent.press(marker))
+}
+
+export async function openForm(kind = 'Observation') {
+  await openTab('Indberet')
+  await tap(kind)
+}
+
+export async function takeFix() {
+  await tap(/^Hent GPS-position/)
+  await screen.findByRole('button', { name: 'Hent GPS-position igen' })
+}
+
+// Opens the app and fills a form far enough to send it.
+export async function startReport(kind) {
+  await openApp()
+  await openForm(kind)
+  await takeFix()
+}
+
+export const photoTaken = ({ lat, lng }, time = Date.now()) =>
+  makePhoto({ lat, lng, ...exifClock(time) })
+
+export async function pickPhoto(file) {
+  phone.gallery.next = file
+  await tap(/^(Vælg|Skift) foto$/)
+  await screen.findByRole('button', { name: /^(Vælg|Skift) foto$/, busy: false })
+}
+
+// Gives the receipt's code.
+export async function send(label = 'Indsend') {
+  await tap(label)
+  return (await screen.findByTestId('code')).props.children
+}
+
+export async function flagOpenReport() {
+  await tap('Sæt spørgsmålstegn')
+  await tap('Ja, markér')
+}
+
+export async function openDeletion() {
+  await openTab('Info')
+  await tap(/^Privatlivspolitik/)
+  await tap(/^Slet en rapport/)
+}
+
+export async function deleteByCode(code) {
+  type('Slettekode', code)
+  await tap('Slet rapport')
+  await tap('Slet')
+}
+
+export const someoneElse = () => newInstall(server.url)
+export const thisInstall = () => newInstall(server.url, phone.storage.get('v1/token'))
+
+// Gives its `{ id, code }`.
+export const reportByOther = async fields => (await someoneElse().report(fields)).body
+
+export async function flagByOthers(id, count) {
+  for (let flag = 0; flag < count; flag++) await someoneElse().flag(id)
+}
+
+export const storedReports = async () => (await someoneElse().list({ days: 30 })).body
+
+export const storedKeys = name =>
+  [...phone.storage.keys()].filter(key => key.startsWith(`v1/${name}/`))
+
+export const requestCount = request => phone.requests.filter(made => made === request).length
+
+export const refusal = (status, error, headers = {}) => ({
+  status,
+  headers,
+  body: JSON.stringify({ error, message: 'Afvist.' })
+})
+
+// Lets `steps` skip time. Sockets keep their real timers, and the clock also runs by itself.
+export async function withFastClock(steps) {
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'setImmediate', 'performance']
+  })
+  try {
+    await steps(ms => act(() => jest.advanceTimersByTimeAsync(ms)))
+  } finally {
+    await act(() => jest.advanceTimersByTimeAsync(0))
+    jest.useRealTimers()
+  }
+}
+
+export const savedCodes = () =>
+  storedKeys('code').map(key => ({
+    code: key.split('/').at(-1),
+    ...JSON.parse(phone.storage.get(key))
+  }))
