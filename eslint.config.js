@@ -128,7 +128,7 @@ export default [
     rules: {
       'jest/expect-expect': [
         'error',
-        { assertFunctionNames: ['expect*', 'fc.assert', '*.findBy*'] }
+        { assertFunctionNames: ['expect*', 'fc.assert', '*.findBy*', 'app.see', 'app.expect*'] }
       ],
       'jest/no-focused-tests': 'error',
       'jest/no-identical-title': 'error',

@@ -70,6 +70,18 @@ export class Phone {
     await chooser.setFiles({ name, mimeType: '', buffer })
   }
 
+  // Gives a list that each report is added to, as the form data that leaves the phone.
+  async watchUploads() {
+    const uploads = []
+    await this.page.route('**/reports', async route => {
+      const request = route.request()
+      const body = new Response(request.postDataBuffer(), { headers: request.headers() })
+      uploads.push(await body.formData())
+      await route.continue()
+    })
+    return uploads
+  }
+
   // Gives the receipt's code.
   async send(label = 'Indsend') {
     await this.tap(label)
@@ -79,7 +91,10 @@ export class Phone {
   async report({ kind, photo } = {}) {
     await this.openForm(kind)
     await this.takeFix()
-    if (photo) await this.pickPhoto(photo)
+    if (photo) {
+      await this.pickPhoto(photo)
+      await this.button('Fjern foto').waitFor({ timeout: 60_000 })
+    }
     return this.send()
   }
 

@@ -4,11 +4,21 @@ import { travel } from '../../rules/geography.js'
 import { HOUR } from '../../rules/limits.js'
 import { JUTLAND, newInstall } from '../../test/server/install.js'
 
+// Runs in the page. A spinner never stops, and does not count.
+const hasStoppedFading = () =>
+  document
+    .getAnimations()
+    .every(
+      ({ playState, effect }) =>
+        playState !== 'running' || effect.getTiming().iterations === Infinity
+    )
+
 // Walks through every screen and state of an app whose server is empty, and stops at each to call
 // `look(name)`. The screenshots and the accessibility checks are both made on this walk.
 export async function tour(phone, server, look) {
   const stop = async (name, awaited) => {
     await phone.text(awaited).first().scrollIntoViewIfNeeded()
+    await phone.page.waitForFunction(hasStoppedFading)
     await look(name)
   }
 

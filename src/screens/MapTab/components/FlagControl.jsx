@@ -1,5 +1,3 @@
-import { useState } from 'react'
-
 import { useTranslation } from 'react-i18next'
 
 import { FLAGS_TO_DISPUTE } from '../../../../rules/limits'
@@ -8,11 +6,10 @@ import { useSavedCodes } from '../../../store/codes'
 import { useFlag } from '../../../store/flags'
 import { ActionButton, ConfirmDialog, Notice, useAnnouncement } from '../../../ui'
 
-export function FlagControl({ reportId }) {
+export function FlagControl({ reportId, isAsking, onAsk, onAnswered }) {
   const { t } = useTranslation()
   const { data: codes } = useSavedCodes()
   const { isFlagged, isSending, failure, send } = useFlag(reportId)
-  const [isAsking, setIsAsking] = useState(false)
   useAnnouncement(isFlagged ? t('flag.done') : null)
 
   if (isFlagged) return <ActionButton disabled icon="check" label={t('flag.done')} />
@@ -23,7 +20,7 @@ export function FlagControl({ reportId }) {
   const canRetry = failure && !isBarred
 
   const handleConfirm = () => {
-    setIsAsking(false)
+    onAnswered()
     send()
   }
 
@@ -36,14 +33,14 @@ export function FlagControl({ reportId }) {
         label={t(canRetry ? 'general.retry' : 'flag.action')}
         busy={isSending}
         disabled={isBarred}
-        onPress={canRetry ? handleConfirm : () => setIsAsking(true)}
+        onPress={canRetry ? handleConfirm : onAsk}
       />
       {isAsking && (
         <ConfirmDialog
           title={t('flag.question')}
           text={t('flag.explanation', { flags: FLAGS_TO_DISPUTE })}
           confirmLabel={t('flag.confirm')}
-          onCancel={() => setIsAsking(false)}
+          onCancel={onAnswered}
           onConfirm={handleConfirm}
         />
       )}

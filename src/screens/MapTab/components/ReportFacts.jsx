@@ -7,8 +7,6 @@ import { useStyles } from '../../../styles'
 import { formatDateAndClock } from '../../../tools/dates'
 import { AppText, Hint, Icon, useAnnouncement } from '../../../ui'
 
-import { ReportPhoto } from './ReportPhoto'
-
 const STANDING_ICONS = {
   verified: 'check-circle-outline',
   unverified: 'minus-circle-outline',
@@ -17,7 +15,6 @@ const STANDING_ICONS = {
 
 export function ReportFacts({ report }) {
   const { t } = useTranslation()
-  const styles = useStyles(makeStyles)
 
   const standing = standingOf(report)
   const isDisputed = standing === 'disputed'
@@ -43,8 +40,6 @@ export function ReportFacts({ report }) {
           <AppText selectable>{report.notes}</AppText>
         </Fact>
       )}
-      {report.photoUrl !== null && <ReportPhoto report={report} />}
-      <Hint style={styles.disclaimer}>{t('general.disclaimer')}</Hint>
     </>
   )
 }
@@ -62,6 +57,5 @@ function Fact({ icon, color, children }) {
 
 const makeStyles = ({ unit }) => ({
   fact: { flexDirection: 'row', gap: unit * 2, paddingLeft: unit / 2 },
-  texts: { flex: 1 },
-  disclaimer: { marginTop: unit / 2 }
+  texts: { flex: 1 }
 })

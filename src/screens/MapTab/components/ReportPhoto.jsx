@@ -8,17 +8,15 @@ import { useStyles } from '../../../styles'
 import { ActionButton, Notice, RoundButton } from '../../../ui'
 
 // The small copy comes first; the large one is fetched only for those who ask for it.
-export function ReportPhoto({ report }) {
+export function ReportPhoto({ report, isEnlarged, onEnlarge, onShrink }) {
   const { t } = useTranslation()
   const [hasFailed, setHasFailed] = useState(false)
-  const [isEnlarged, setIsEnlarged] = useState(false)
   const styles = useStyles(makeStyles)
 
   const small = { uri: photoAddress(report, 'small') }
 
-  const handleClose = () => setIsEnlarged(false)
   const handleError = () => {
-    setIsEnlarged(false)
+    if (isEnlarged) onShrink()
     setHasFailed(true)
   }
 
@@ -36,14 +34,14 @@ export function ReportPhoto({ report }) {
         role="button"
         aria-label={t('sheet.openPhoto')}
         style={({ pressed }) => pressed && styles.pressed}
-        onPress={() => setIsEnlarged(true)}
+        onPress={onEnlarge}
       >
         <Image testID="small-photo" source={small} style={styles.small} onError={handleError} />
       </Pressable>
       {/* Inside the sheet's own Modal, or iOS would not open it. */}
       {isEnlarged && (
-        <Modal animationType="fade" aria-label={t('sheet.photo')} onRequestClose={handleClose}>
-          <View style={styles.stage} onAccessibilityEscape={handleClose}>
+        <Modal animationType="fade" aria-label={t('sheet.photo')} onRequestClose={onShrink}>
+          <View style={styles.stage} onAccessibilityEscape={onShrink}>
             <Image
               aria-hidden
               source={small}
@@ -58,12 +56,7 @@ export function ReportPhoto({ report }) {
               onError={handleError}
             />
             <View style={styles.close}>
-              <RoundButton
-                raised
-                icon="close"
-                label={t('sheet.closePhoto')}
-                onPress={handleClose}
-              />
+              <RoundButton raised icon="close" label={t('sheet.closePhoto')} onPress={onShrink} />
             </View>
           </View>
         </Modal>

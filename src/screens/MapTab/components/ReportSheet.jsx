@@ -12,6 +12,7 @@ import { useNow } from '../../components/useNow'
 
 import { FlagControl } from './FlagControl'
 import { ReportFacts } from './ReportFacts'
+import { ReportPhoto } from './ReportPhoto'
 import { SheetPager } from './SheetPager'
 
 // Pages through the reports with these `ids`, each as it stands in the live list of `reports`.
@@ -20,11 +21,15 @@ export function ReportSheet({ ids, reports, onClose }) {
   const now = useNow()
   const sheet = useRef(null)
   const [index, setIndex] = useState(0)
+  // What lies over the sheet: 'photo', 'question' or null.
+  const [cover, setCover] = useState(null)
   const styles = useStyles(makeStyles)
 
   useEffect(() => sheet.current.open(), [])
 
   const report = reports.find(({ id }) => id === ids[index])
+  const uncover = () => setCover(null)
+  if (cover && !report) uncover()
 
   return (
     // The library can only animate to a fixed height, so the sheet fades in at its content's height.
@@ -36,6 +41,7 @@ export function ReportSheet({ ids, reports, onClose }) {
       customStyles={styles}
       customModalProps={{
         'aria-label': t('sheet.name'),
+        inert: cover !== null,
         animationType: 'fade',
         onRequestClose: onClose
       }}
@@ -55,7 +61,21 @@ export function ReportSheet({ ids, reports, onClose }) {
         {report ? (
           <>
             <ReportFacts report={report} />
-            <FlagControl reportId={report.id} />
+            {report.photoUrl !== null && (
+              <ReportPhoto
+                report={report}
+                isEnlarged={cover === 'photo'}
+                onEnlarge={() => setCover('photo')}
+                onShrink={uncover}
+              />
+            )}
+            <Hint>{t('general.disclaimer')}</Hint>
+            <FlagControl
+              reportId={report.id}
+              isAsking={cover === 'question'}
+              onAsk={() => setCover('question')}
+              onAnswered={uncover}
+            />
           </>
         ) : (
           <Notice tone="warning" title={t('sheet.gone')} text={t('sheet.goneNote')} />

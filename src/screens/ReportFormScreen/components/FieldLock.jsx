@@ -7,7 +7,7 @@ export function FieldLock({ isLocked, children }) {
   const styles = useStyles(makeStyles)
 
   return (
-    <View aria-hidden={isLocked} style={[styles.root, isLocked && styles.locked]}>
+    <View aria-hidden={isLocked} inert={isLocked} style={[styles.root, isLocked && styles.locked]}>
       {children}
     </View>
   )

@@ -1,0 +1,24 @@
+import { spawn } from 'node:child_process'
+import { readFile } from 'node:fs/promises'
+import { createInterface } from 'node:readline'
+
+import { expect, test } from './support/fixtures.js'
+
+test('the demo has its examples, and a green marker for someone with no position', async ({
+  install
+}) => {
+  const demo = spawn(process.execPath, ['demo/start.js'], { env: { ...process.env, PORT: '0' } })
+  try {
+    const lines = createInterface(demo.stdout)[Symbol.asyncIterator]()
+    const [url] = (await lines.next()).value.match(/http:[^,]+/)
+    const [, photoFile] = (await lines.next()).value.match(/photo: (.+)/)
+
+    const phone = await install({ url, position: null })
+    await phone.choose('30 dage')
+    await expect(phone.markers()).toHaveCount(36)
+    await phone.report({ photo: await readFile(photoFile) })
+    await expect(phone.text('Din markør: Verificeret')).toBeVisible()
+  } finally {
+    demo.kill()
+  }
+})

@@ -1,0 +1,25 @@
+import fc from 'fast-check'
+
+import { codeFromBytes, isCode, normaliseCode } from './code.js'
+
+test('any bytes give a code, which is recognised however it is written down', () => {
+  const gaps = fc.constantFrom('', ' ', '-', ' – ', '\u00a0', '\n', '\u200b', '\ufeff')
+  const property = fc.property(
+    fc.uint8Array({ minLength: 32, maxLength: 32 }),
+    gaps,
+    (bytes, gap) => {
+      const code = codeFromBytes(bytes)
+
+      expect(isCode(code)).toBe(true)
+      expect(normaliseCode(gap + [...code.toLowerCase()].join(gap) + gap)).toBe(code)
+    }
+  )
+  fc.assert(property, { seed: 1 })
+})
+
+test.each(['K7M2P', 'K7M2PQR', 'K7M2P0', 'K7M2PO', 'K7M2P1', 'K7M2PI', 'K7M2PL', 'K7M2PØ'])(
+  '%s is no code',
+  text => {
+    expect(isCode(text)).toBe(false)
+  }
+)
