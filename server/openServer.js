@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs'
+import { createSecureContext } from 'node:tls'
 import ipaddr from 'ipaddr.js'
 
 import { logToStderr } from './log.js'
@@ -9,17 +10,20 @@ import { openServices } from './services/openServices.js'
 // The whole server as a Fastify instance, not yet listening. Closing it closes its storage.
 export async function openServer({ settings, memory, webRoot, now = Date.now, log = logToStderr }) {
   if (!memory) refuseCleartext(settings)
-  const https = settings.tls && {
-    cert: readFileSync(settings.tls.certFile),
-    key: readFileSync(settings.tls.keyFile)
-  }
-
+  const https = settings.tls && readCertificate(settings.tls)
   const services = await openServices({ settings, memory, now, log })
+  return createHttpServer({ services, settings, https, webRoot, log })
+}
+
+function readCertificate({ certFile, keyFile }) {
   try {
-    return createHttpServer({ services, settings, https, webRoot, log })
+    const certificate = { cert: readFileSync(certFile), key: readFileSync(keyFile) }
+    createSecureContext(certificate)
+    return certificate
   } catch (error) {
-    await services.close()
-    throw error
+    throw new Mistake(
+      `TLS_CERT and TLS_KEY must be a PEM certificate and its key (${error.message}).`
+    )
   }
 }
 

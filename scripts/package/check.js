@@ -2,6 +2,7 @@
 // a certificate, and behind deploy/Caddyfile. Needs npm, openssl and caddy.
 import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
+import { once } from 'node:events'
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
@@ -67,6 +68,17 @@ test('speaks HTTPS, and only that, with a certificate', async context => {
   const { url } = await serve(context, { env: certificate })
   assert.equal((await newInstall(url, undefined, { ca }).report({ photo })).status, 201)
   await assert.rejects(call(`${url.replace('https:', 'http:')}/health`), { code: 'ECONNRESET' })
+})
+
+test('finishes an HTTPS upload on SIGTERM', async context => {
+  const server = await serve(context, { env: certificate })
+  const phone = newInstall(server.url, undefined, { ca })
+  const { request, answer } = phone.openReport({ headers: { expect: '100-continue' } })
+  await once(request, 'continue')
+  server.stop()
+  await sleep(300)
+  request.end(reportBody({ photo }))
+  assert.equal((await answer).status, 201)
 })
 
 test('behind Caddy', async context => {

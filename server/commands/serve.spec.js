@@ -39,6 +39,11 @@ describe('starting', () => {
   it.each([
     ['cleartext beyond loopback', { HOST: '0.0.0.0' }, /TLS_CERT and TLS_KEY, or TRUSTED_PROXY/],
     ['a missing certificate', { TLS_CERT: 'cert.pem', TLS_KEY: 'key.pem' }, /cert\.pem/],
+    [
+      'a file that is no certificate',
+      { TLS_CERT: __filename, TLS_KEY: __filename },
+      /must be a PEM/
+    ],
     ['a bad setting', { PORT: 'http' }, /PORT must be a whole number/]
   ])('refuses %s, and writes nothing', async (_, env, message) => {
     const host = aHost(env)

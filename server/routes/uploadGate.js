@@ -21,36 +21,46 @@ export function createUploadGate(stallMs) {
   return async function throughGate(body, work) {
     let held = 0
 
-    async function guard(read) {
-      if (body.headers['content-length'] > MOST_BODY_BYTES) throw new Refusal('too_large')
-
-      const stall = setTimeout(() => body.destroy(), stallMs)
-      const deadline = setTimeout(() => body.destroy(), LONGEST_UPLOAD_MS)
-      let onData
-      try {
-        return await new Promise((resolve, reject) => {
-          onData = ({ length }) => {
-            stall.refresh()
-            held += length
-            heldByAll += length
-            if (held > MOST_BODY_BYTES) reject(new Refusal('too_large'))
-            if (heldByAll > roomFor(held)) reject(unavailable())
-          }
-          body.on('data', onData)
-          read().then(resolve, reject)
-        })
-      } finally {
-        clearTimeout(stall)
-        clearTimeout(deadline)
-        body.off('data', onData).unpipe()
-      }
+    function refusalAfter(bytes) {
+      held += bytes
+      heldByAll += bytes
+      if (held > MOST_BODY_BYTES) return new Refusal('too_large')
+      return heldByAll > roomFor(held) ? unavailable() : null
     }
 
     try {
-      return await work(guard)
+      return await work(read => readWatched(body, read, { stallMs, refusalAfter }))
     } finally {
       heldByAll -= held
     }
+  }
+}
+
+async function readWatched(body, read, { stallMs, refusalAfter }) {
+  if (body.headers['content-length'] > MOST_BODY_BYTES) throw new Refusal('too_large')
+
+  let refuse
+  const refused = new Promise((resolve, reject) => (refuse = reject))
+  const [stall, deadline] = [stallMs, LONGEST_UPLOAD_MS].map(ms => setTimeout(cutOff, ms))
+
+  function cutOff() {
+    body.destroy()
+    refuse(new Refusal('invalid'))
+  }
+
+  function onData({ length }) {
+    stall.refresh()
+    const refusal = refusalAfter(length)
+    if (refusal) refuse(refusal)
+  }
+
+  body.on('data', onData)
+  try {
+    return await Promise.race([read(), refused])
+  } finally {
+    clearTimeout(stall)
+    clearTimeout(deadline)
+    body.off('data', onData).unpipe()
   }
 }
 
