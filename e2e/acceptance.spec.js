@@ -151,8 +151,8 @@ test('check 11: the map stops at the zoom where 500 m is about one marker', asyn
   await phone.tap('Se på kortet')
   await expect(phone.markers()).toHaveCount(2)
 
-  await phone.zoom('ind')
-  await phone.zoom('ind')
+  await phone.tap('Zoom ind')
+  await phone.tap('Zoom ind')
   await expect(phone.button('Zoom ind')).toBeDisabled()
   await phone.page.getByTestId('map').hover()
   await phone.page.mouse.wheel(0, -2000)

@@ -3,7 +3,7 @@ const EARTH_RADIUS_METRES = 6_371_008.8
 export const DENMARK = { south: 54.5, north: 57.8, west: 8.0, east: 15.2 }
 
 export const toRadians = degrees => (degrees * Math.PI) / 180
-export const toDegrees = radians => (radians * 180) / Math.PI
+const toDegrees = radians => (radians * 180) / Math.PI
 
 export function isInDenmark({ lat, lng }) {
   return lat >= DENMARK.south && lat <= DENMARK.north && lng >= DENMARK.west && lng <= DENMARK.east

@@ -110,12 +110,6 @@ export class Phone {
     await this.page.mouse.click(...centres.sort((a, b) => offCentre(a) - offCentre(b))[0])
   }
 
-  // Waits out the glide, during which Leaflet takes no other move.
-  async zoom(direction) {
-    await this.tap(`Zoom ${direction}`)
-    await this.page.waitForTimeout(400)
-  }
-
   async flagOpenReport() {
     await this.tap('Sæt spørgsmålstegn')
     await this.tap('Ja, markér')

@@ -93,7 +93,7 @@ async function reading(phone, stop, { url }) {
   await phone.tap('Luk')
 
   await phone.control('switch', 'Revirer').click()
-  for (let step = 0; step < 3; step++) await phone.zoom('ud')
+  for (let step = 0; step < 2; step++) await phone.tap('Zoom ud')
   await stop('map-territories', 'Revirer')
 }
 

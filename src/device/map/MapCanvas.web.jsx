@@ -5,7 +5,7 @@ import Leaflet from 'leaflet'
 import { useLook } from '../../styles'
 
 import { addBackdrop } from './backdrop.web'
-import { drawMarker } from './drawMarker.web'
+import { MarkerLayer } from './MarkerLayer.web'
 import { MAX_ZOOM, MIN_ZOOM } from './zoomLimits'
 
 import 'leaflet/dist/leaflet.css'
@@ -22,11 +22,9 @@ export const MapCanvas = memo(function MapCanvas({
 }) {
   const { colors } = useLook()
   const container = useRef(null)
-  const drawn = useRef(new Map())
   const [map, setMap] = useState(null)
 
   const reportView = useEffectEvent(onViewChange)
-  const reportMarkerPress = useEffectEvent(onMarkerPress)
 
   useEffect(() => {
     const leaflet = Leaflet.map(container.current, {
@@ -34,6 +32,8 @@ export const MapCanvas = memo(function MapCanvas({
       zoom: startView.zoom,
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
+      // During an animated zoom Leaflet drops the next move, such as a second tap on the button.
+      zoomAnimation: false,
       zoomControl: false,
       attributionControl: false,
       trackResize: false
@@ -66,19 +66,12 @@ export const MapCanvas = memo(function MapCanvas({
     return () => layer.remove()
   }, [map, territories, onTerritoryPress])
 
-  useEffect(() => {
-    if (!map) return
-    const before = drawn.current
-    drawn.current = new Map(
-      markers.map(marker => [
-        marker.key,
-        before.get(marker.key) ?? drawMarker(map, marker, () => reportMarkerPress(marker.key))
-      ])
-    )
-    for (const [key, layer] of before) if (!drawn.current.has(key)) layer.remove()
-  }, [map, markers])
-
   const palette = Object.entries(colors).map(([name, color]) => [`--${name}`, color])
 
-  return <div ref={container} data-testid="map" style={Object.fromEntries(palette)} />
+  return (
+    <>
+      <div ref={container} data-testid="map" style={Object.fromEntries(palette)} />
+      {map && <MarkerLayer map={map} markers={markers} onPress={onMarkerPress} />}
+    </>
+  )
 })

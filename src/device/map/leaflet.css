@@ -32,14 +32,22 @@
   text-shadow: 0 0 3px var(--land);
 }
 
+.marker {
+  position: absolute;
+  translate: -50% -50%;
+  padding: 0;
+  border: none;
+  background: center / contain;
+  cursor: pointer;
+}
+
 .group {
-  display: grid !important;
-  place-items: center;
-  box-sizing: border-box;
   border: 2px solid var(--onBar);
   border-radius: 50%;
   background: var(--bar);
   color: var(--onBar);
-  font-size: 13px;
-  font-weight: 700;
+  font:
+    700 13px Roboto,
+    system-ui,
+    sans-serif;
 }
