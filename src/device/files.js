@@ -26,3 +26,6 @@ export async function sweepFiles(patterns = LEFTOVERS) {
   const doomed = names.filter(name => patterns.some(pattern => pattern.test(name)))
   await Promise.allSettled(doomed.map(name => fs.unlink(`${folder}/${name}`)))
 }
+
+// Android's image loader keeps each photo that it has shown, whatever the server's headers say.
+export const clearImageCache = () => sweepFiles([/^image_cache$/])

@@ -21,3 +21,6 @@ export async function removeFile(uri) {
 export async function sweepFiles() {
   await Promise.all([...blobs.keys()].map(removeFile))
 }
+
+// A browser obeys the server, which tells it to store no photo.
+export async function clearImageCache() {}

@@ -2,7 +2,7 @@ import Geolocation from '@react-native-community/geolocation'
 import { Platform } from 'react-native'
 
 import { MINUTE } from '../../rules/limits'
-import { failure } from './failure'
+import { failure } from '../tools/failure'
 import { FIX_DEADLINE_MS, fixOf } from './fix'
 import { checkLocationAccess, openLocationSettings, requestLocationAccess } from './locationAccess'
 
@@ -10,6 +10,7 @@ export { checkLocationAccess, openLocationSettings, requestLocationAccess }
 
 const GOOD_ENOUGH_METRES = 100
 const SHARPENING_MS = 5000
+const NETWORK_DEADLINE_MS = 10_000
 
 Geolocation.setRNConfiguration({
   skipPermissionRequests: true,
@@ -18,14 +19,20 @@ Geolocation.setRNConfiguration({
   enableBackgroundLocationUpdates: false
 })
 
-export async function takeFix({ approximate }) {
+export async function takeFix({ approximate, signal }) {
   // Without the permission, Android would report location as off and iOS would stay silent.
   if (!['granted', 'approximate'].includes(await checkLocationAccess())) throw failure('denied')
-  return watchForFix(approximate)
+
+  return watchForFix({ approximate, signal, patienceMs: FIX_DEADLINE_MS }).catch(error => {
+    // A precise search on Android asks only the satellites. Under trees the masts may still know.
+    const hasSecondWay = Platform.OS === 'android' && !approximate && error.reason === 'timeout'
+    if (!hasSecondWay) throw error
+    return watchForFix({ approximate: true, signal, patienceMs: NETWORK_DEADLINE_MS })
+  })
 }
 
 // A watch, because a single request takes the first answer, however old or coarse.
-function watchForFix(approximate) {
+function watchForFix({ approximate, signal, patienceMs }) {
   let best, watch, deadline, sharpening
 
   return new Promise((resolve, reject) => {
@@ -45,7 +52,8 @@ function watchForFix(approximate) {
       if (code === POSITION_UNAVAILABLE && Platform.OS === 'android') reject(failure('off'))
     }
 
-    deadline = setTimeout(finish, FIX_DEADLINE_MS)
+    deadline = setTimeout(finish, patienceMs)
+    signal.addEventListener('abort', () => reject(failure('cancelled')))
     watch = Geolocation.watchPosition(handlePosition, handleError, {
       enableHighAccuracy: !approximate,
       distanceFilter: 0

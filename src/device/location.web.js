@@ -1,4 +1,4 @@
-import { failure } from './failure'
+import { failure } from '../tools/failure'
 import { FIX_DEADLINE_MS, fixOf } from './fix'
 
 const ACCESS_BY_STATE = { prompt: 'unasked', granted: 'granted', denied: 'blocked' }

@@ -1,4 +1,4 @@
-import { failingAs, failure } from './failure'
+import { failingAs, failure } from '../tools/failure'
 import { readBytes } from './files'
 import { encodeForm } from './multipart'
 import { post } from './post'
@@ -30,7 +30,7 @@ export async function upload({ url, headers, fields, photo, onProgress, signal }
   try {
     return await answer
   } catch (error) {
-    throw failure(signal.aborted ? 'cancelled' : 'network', error)
+    throw failure(signal.aborted ? 'cancelled' : 'no_answer', { cause: error })
   } finally {
     clearTimeout(watchdog)
     signal.removeEventListener('abort', cancel)

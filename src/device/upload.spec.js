@@ -71,11 +71,11 @@ test('does not take the position along to where it is redirected', async () => {
 
 test('fails offline, and when the answer is lost', async () => {
   await phone.setOnline(false)
-  expect(await send()).toBe('network')
+  expect(await send()).toBe('no_answer')
 
   await phone.setOnline(true)
   phone.network.dropNextAnswer()
-  expect(await send()).toBe('network')
+  expect(await send()).toBe('no_answer')
   expect(received.body).toEqual(FIELDS)
 })
 
@@ -111,7 +111,7 @@ describe('on a weak signal', () => {
   test('gives up when nothing has moved for 45 seconds', async () => {
     const answer = send()
     await jest.advanceTimersByTimeAsync(45_000)
-    expect(await answer).toBe('network')
+    expect(await answer).toBe('no_answer')
   })
 
   test('goes on for as long as something moves', async () => {

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 
-import { sweepPhotos } from '../device/photo'
+import { sweepFiles } from '../device/files'
 
 import { loadDraft } from './draft'
 import { restoreFlags } from './flags'
@@ -12,7 +12,7 @@ export function useLaunch() {
     queryKey: ['launch'],
     staleTime: Infinity,
     queryFn: async ({ client }) => {
-      const steps = [loadDraft(), restoreReports(client), restoreFlags(client), sweepPhotos()]
+      const steps = [loadDraft(), restoreReports(client), restoreFlags(client), sweepFiles()]
       const [draft] = await Promise.all(steps.map(step => step.catch(() => null)))
       return { draft }
     }

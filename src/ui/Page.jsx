@@ -25,7 +25,6 @@ export function Page({ title, onBack, footer, keepsEndInView, children }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         onLayout={handleResize}
-        onContentSizeChange={handleResize}
       >
         {children}
       </ScrollView>

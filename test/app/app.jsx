@@ -42,7 +42,7 @@ export const button = name => screen.getByRole('button', { name })
 // Waits until the control is there and enabled, as a person would.
 async function press(role, name) {
   const control = await screen.findByRole(role, { name, disabled: false })
-  await act(async () => fireEvent.press(control))
+  await act(async () => void fireEvent.press(control))
   // The store tells the screens of a change on the next timer.
   await act(() => new Promise(resolve => setTimeout(resolve)))
 }

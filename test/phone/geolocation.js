@@ -27,8 +27,10 @@ const startSearch = Platform.select({
   // A missing permission looks the same as location being off.
   android({ enableHighAccuracy }) {
     const isAllowed = enableHighAccuracy ? world.location.permission === 'granted' : mayLocate()
-    if (isAllowed && world.location.servicesOn) sendPosition()
-    else emitError(CODES.POSITION_UNAVAILABLE)
+    const { servicesOn, byNetwork } = world.location
+    if (!isAllowed || !servicesOn) emitError(CODES.POSITION_UNAVAILABLE)
+    else if (byNetwork && !enableHighAccuracy) emitPosition(byNetwork, Date.now())
+    else sendPosition()
   },
 
   ios() {

@@ -31,6 +31,8 @@ export function resetWorld() {
       position: { lat: 56.2634, lng: 8.4812, accuracy: 12 },
       // Where the phone was an hour ago, which iOS sends first.
       lastKnown: null,
+      // Where the masts put the phone, which Android tells only a search that is not precise.
+      byNetwork: null,
       isWatched: false
     },
     gallery: {

@@ -19,6 +19,7 @@ const toCamera = ({ lat, lng, zoom }) => ({
 
 // Draws what it is given and reports what the person does. It moves to each new `camera`.
 export const MapCanvas = memo(function MapCanvas({
+  isShowing,
   startView,
   camera,
   width,
@@ -45,6 +46,9 @@ export const MapCanvas = memo(function MapCanvas({
       onViewChange({ lat: latitude, lng: longitude, zoom: zoomShowing(longitudeDelta, width) })
     }
   }
+
+  // On Android a map that is covered before it is ready never draws a marker, so it starts over.
+  if (!isShowing && timesReady === 0) return null
 
   return (
     <MapView

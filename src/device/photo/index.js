@@ -1,6 +1,6 @@
 import { placeAndTimeOf } from '../../tools/exifValues'
-import { failingAs, failure } from '../failure'
-import { readBytes, removeFile, sizeOf, sweepFiles } from '../files'
+import { failingAs, failure } from '../../tools/failure'
+import { readBytes, removeFile, sizeOf } from '../files'
 import { chooseFromGallery } from './gallery'
 import { inspectJpeg } from './jpeg'
 import { readTags } from './readTags'
@@ -25,11 +25,7 @@ export async function pickPhoto() {
   }
 }
 
-export async function discardPhoto(photo) {
-  if (photo) await removeFile(photo.uri)
-}
-
-export const sweepPhotos = () => sweepFiles()
+export const discardPhoto = photo => removeFile(photo.uri)
 
 async function prepare(original) {
   if ((await sizeOf(original)) > MAX_BYTES) throw failure('too_large')

@@ -12,9 +12,9 @@ import { CodeField } from './components/CodeField'
 export function DeleteScreen({ navigation }) {
   const { t } = useTranslation()
   const [code, setCode] = useState('')
-  const { askToDelete, isDeleting, footer } = useConfirmedDeletion((_, deletedCode) => {
-    if (deletedCode === code) setCode('')
-  })
+  const { askToDelete, footer } = useConfirmedDeletion(deleted =>
+    setCode(typed => (typed === deleted ? '' : typed))
+  )
 
   return (
     <Page title={t('deletion.title')} onBack={navigation.goBack} footer={footer}>
@@ -25,7 +25,6 @@ export function DeleteScreen({ navigation }) {
         icon="delete-outline"
         label={t('deletion.action')}
         disabled={!isCode(code)}
-        busy={isDeleting}
         onPress={() => askToDelete(code)}
       />
       <SavedCodes onDelete={askToDelete} />

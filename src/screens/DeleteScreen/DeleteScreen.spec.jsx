@@ -58,10 +58,37 @@ test('a network failure offers a retry', async () => {
   await app.see('Rapport slettet')
 })
 
+test('a retry after a lost answer says that the report may be deleted, and forgets it', async () => {
+  const { code } = await app.reportByOther({ notes: 'Hemmeligt' })
+  await openDeletion()
+  phone.network.dropNextAnswer(DELETE)
+  await app.deleteByCode(code)
+  await app.tap('Prøv igen')
+
+  await app.see(/nåede dit forrige forsøg frem, og rapporten er slettet\.$/)
+  await waitFor(() => expect(phone.storage.get('v1/reports')).not.toContain('Hemmeligt'))
+})
+
+test('a slow deletion holds up no other, and its outcome also shows on Info', async () => {
+  const [slow, quick] = [await app.reportByOther(), await app.reportByOther()]
+  await openDeletion()
+  const release = phone.network.stallNext(DELETE)
+  await app.deleteByCode(slow.code)
+  await app.deleteByCode(quick.code)
+  await app.see('Rapport slettet')
+  await app.see('Sletter rapporten …')
+
+  await app.tap('Tilbage')
+  await app.tap('Tilbage')
+  release()
+  await waitFor(() => expect(screen.getAllByText('Rapport slettet')).toHaveLength(2))
+  expect(await app.storedReports()).toEqual([])
+})
+
 test('after ten wrong codes the wait is named', async () => {
   await openDeletion()
   for (let guess = 0; guess < 10; guess++) await app.thisInstall().deleteByCode('AAAAAA')
   await app.deleteByCode('BBBBBB')
 
-  await app.see(/^Der er prøvet for mange forkerte koder\. Prøv igen om/)
+  await app.see(/^For mange forkerte koder\. Prøv igen om/)
 })

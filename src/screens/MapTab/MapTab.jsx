@@ -18,10 +18,11 @@ import { MapButtons } from './components/MapButtons'
 import { ReportMap } from './components/ReportMap'
 import { ReportSheet } from './components/ReportSheet'
 import { useCamera } from './useCamera'
+import { useReportFromReceipt } from './useReportFromReceipt'
 
 const OWN_REPORT_ZOOM = 11
 
-export function MapTab({ navigation, route }) {
+export function MapTab({ navigation }) {
   const { t } = useTranslation()
   const now = useNow()
   const isFocused = useIsFocused()
@@ -44,17 +45,13 @@ export function MapTab({ navigation, route }) {
     : t(list.isFetching ? 'map.loading' : 'map.notLoaded')
   useEffect(() => navigation.setOptions({ subtitle }), [navigation, subtitle])
 
-  // The receipt names a report to show. Only the server knows where a kill landed, so this waits
-  // for a list that has it.
-  const wantedId = route.params?.reportId
-  const wanted = wantedId && reports?.find(({ id }) => id === wantedId)
-  const { moveTo } = cameraControl
-  useEffect(() => {
-    if (!wanted || !isFocused) return
-    setFilter(current => widenFilter(current, wanted, Date.now()))
-    moveTo({ lat: wanted.lat, lng: wanted.lng, zoom: OWN_REPORT_ZOOM }, { glides: false })
-    navigation.setParams({ reportId: undefined })
-  }, [wanted, isFocused, moveTo, navigation])
+  const isAwaitingOwn = useReportFromReceipt(list, report => {
+    setFilter(widenFilter(filter, report, Date.now()))
+    cameraControl.moveTo(
+      { lat: report.lat, lng: report.lng, zoom: OWN_REPORT_ZOOM },
+      { glides: false }
+    )
+  })
 
   const handleToggleTerritories = () => {
     setShowsTerritories(!showsTerritories)
@@ -74,6 +71,7 @@ export function MapTab({ navigation, route }) {
         {settings.hasMapKey && (
           <>
             <ReportMap
+              isShowing={isFocused}
               reports={shown}
               cameraControl={cameraControl}
               showsTerritories={showsTerritories}
@@ -88,7 +86,7 @@ export function MapTab({ navigation, route }) {
           {!settings.hasMapKey && (
             <Notice standing tone="warning" title={t('map.noKey')} text={t('map.noKeyNote')} />
           )}
-          <ListNotices list={list} isEmpty={shown.length === 0} isAwaitingOwn={Boolean(wantedId)} />
+          <ListNotices list={list} isEmpty={shown.length === 0} isAwaitingOwn={isAwaitingOwn} />
           {territory && (
             <Notice
               icon="vector-circle"

@@ -116,6 +116,21 @@ test('a network failure records and queues nothing, and offers a retry', async (
   expect(flagCount(id)).toBe(1)
 })
 
+test('a flag that fails after its sheet was closed offers a retry when it is opened', async () => {
+  const { id } = await openReport()
+  const release = phone.network.stallNext(`POST /reports/${id}/flag`)
+  await app.flagOpenReport()
+  await app.tap('Luk')
+  await app.tapMarker('unverified')
+  expect(app.button('Sæt spørgsmålstegn')).toBeBusy()
+
+  await app.tap('Luk')
+  await app.server.stop()
+  release()
+  await app.tapMarker('unverified')
+  await screen.findByRole('button', { name: 'Prøv igen' })
+})
+
 test('after a lost answer, a retry counts as done and finds the report red', async () => {
   const { id } = await openReport({ flags: 2 })
   phone.network.dropNextAnswer(`POST /reports/${id}/flag`)

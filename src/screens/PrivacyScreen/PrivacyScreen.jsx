@@ -35,6 +35,7 @@ export function PrivacyScreen({ navigation }) {
       ))}
       <Section title={t('privacy.operator')}>
         <AppText selectable>{operator || t('privacy.noOperator')}</AppText>
+        <AppText>{t('privacy.complaint')}</AppText>
       </Section>
     </Page>
   )

@@ -9,7 +9,7 @@ import { AppearanceRow } from '../components/AppearanceRow'
 import { useCopy } from '../components/useCopy'
 
 export function ReceiptScreen({ navigation, route }) {
-  const { receipt, earlierTry } = route.params
+  const { receipt } = route.params
   const { t } = useTranslation()
   const { isCopied, handleCopy } = useCopy(receipt.code)
   const styles = useStyles(makeStyles)
@@ -29,11 +29,8 @@ export function ReceiptScreen({ navigation, route }) {
       <AppText variant="heading" role="heading" style={styles.centred}>
         {heading}
       </AppText>
-      {earlierTry && (
-        <Notice
-          title={t('receipt.earlier')}
-          text={t(earlierTry.isEditedSince ? 'receipt.editedNote' : 'receipt.earlierNote')}
-        />
+      {receipt.edits && (
+        <Notice title={t('receipt.earlier')} text={t(`receipt.edits.${receipt.edits}`)} />
       )}
       <View style={styles.card}>
         <Hint>{t('receipt.code')}</Hint>

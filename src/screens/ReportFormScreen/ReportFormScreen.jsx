@@ -26,7 +26,7 @@ export function ReportFormScreen({ navigation, route }) {
   const { access } = useLocationAccess()
   const { form, isFilled, change, locating, picking } = useForm(route.params)
   const sending = useSend(form.id)
-  const { isDone, noteTry, mayHaveArrived } = useHandover(form, sending, route.params.draft)
+  const isDone = useHandover(form.id, sending.receipt)
   const [isTyping, setIsTyping] = useState(false)
 
   const missing = findMissing(form, {
@@ -37,7 +37,6 @@ export function ReportFormScreen({ navigation, route }) {
 
   const handleSend = () => {
     Keyboard.dismiss()
-    noteTry()
     sending.send(form)
   }
 
@@ -77,12 +76,7 @@ export function ReportFormScreen({ navigation, route }) {
           onFocusChange={setIsTyping}
         />
       </FieldLock>
-      <LeaveGuard
-        draftId={form.id}
-        isGuarding={isFilled && !isDone}
-        mayHaveArrived={mayHaveArrived}
-        onDiscard={sending.cancel}
-      />
+      <LeaveGuard formId={form.id} isGuarding={isFilled && !isDone} onDiscard={sending.cancel} />
     </Page>
   )
 }

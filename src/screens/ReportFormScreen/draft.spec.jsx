@@ -39,7 +39,13 @@ test('a restored draft can be discarded for good', async () => {
 })
 
 test('a draft that has grown too old asks for a new time', async () => {
-  const draft = { kind: 'sighting', observedAt: Date.now() - 35 * DAY, wolfCount: 1, notes: '' }
+  const draft = {
+    kind: 'sighting',
+    observedAt: Date.now() - 35 * DAY,
+    wolfCount: 1,
+    notes: '',
+    revision: 1
+  }
   phone.storage.set('v1/draft/7b0e4c1e-58f4-4c8e-9a43-0d1f4e6a2b77', JSON.stringify(draft))
   await app.openApp()
   await app.takeFix()

@@ -20,6 +20,12 @@ async function discardForm() {
   await app.tap('Kassér')
 }
 
+async function retryRefused(label = 'Prøv igen') {
+  phone.network.answerNextWith(app.refusal(429, 'rate_limited'), SEND)
+  await app.tap(label)
+  await app.see(/^Du har sendt for mange rapporter/)
+}
+
 // One report, whose code the phone holds, and nothing left over.
 async function expectSettled() {
   const [report, ...duplicates] = await app.storedReports()
@@ -45,6 +51,68 @@ test('an edit after a send that had arrived shows that first receipt, and says s
   await app.see(/Ændringer efter det forsøg er ikke med/)
   expect(await app.storedReports()).toMatchObject([{ notes: 'Første' }])
   await expectSettled()
+})
+
+test('an edit is also named as missing when the receipt is found after a restart', async () => {
+  await sendUnanswered()
+  app.type('Noter', 'Anden')
+  await app.restartApp()
+
+  await app.see(/nåe(t|de) frem$/)
+  if (screen.queryByText('Se kvitteringen')) await app.tap('Se kvitteringen')
+  await app.see(/Ændringer efter det forsøg er ikke med/)
+})
+
+test('where either of two different tries may have arrived, the receipt says that', async () => {
+  await sendUnanswered(phone.network.failNext)
+  app.type('Noter', 'Anden')
+  phone.network.dropNextAnswer(SEND)
+  await app.tap('Prøv igen')
+  await app.send('Prøv igen')
+
+  await app.see(/dine seneste ændringer er måske ikke med/)
+})
+
+test.each([
+  [
+    'a restart with no signal',
+    async () => {
+      await phone.setOnline(false)
+      await app.restartApp()
+    }
+  ],
+  ['a later refusal', () => retryRefused()]
+])(
+  'after %s, nobody is told that a report which may be public was not sent',
+  async (_, between) => {
+    await sendUnanswered()
+    await between()
+    await app.tap('Tilbage')
+
+    await app.see(/^Vi ved ikke, om rapporten nåede frem/)
+  }
+)
+
+test('a send that was only ever refused is known not to have arrived', async () => {
+  await app.startReport()
+  await retryRefused('Indsend')
+  await app.tap('Tilbage')
+
+  await app.see(/^Rapporten er ikke sendt/)
+  expect(app.storedKeys('send')).toEqual([])
+})
+
+test('the news of a late receipt goes when its report is deleted', async () => {
+  await sendUnanswered()
+  await discardForm()
+  await app.restartApp()
+  await app.see('Din rapport nåede frem')
+
+  await app.openTab('Info')
+  await app.tap(/^Slet rapporten med koden/)
+  await app.tap('Slet')
+  await app.see('Rapport slettet')
+  expect(screen.queryByText('Din rapport nåede frem')).toBeNull()
 })
 
 test('the code of a discarded form is found at the next launch', async () => {

@@ -118,7 +118,7 @@ test('a photo that the system has cleared away can be picked again', async () =>
   phone.clearCache()
 
   await app.tap('Indsend')
-  await app.see('Telefonen har ryddet fotoet væk. Vælg det igen.')
+  await app.see('Appens kopi af fotoet er væk. Vælg det igen.')
   await app.pickPhoto(await makePhoto())
   expect((await sendAndRead()).kind).toBe('kill')
 })

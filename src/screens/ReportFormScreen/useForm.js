@@ -10,7 +10,8 @@ export function useForm({ kind, draft }) {
   const [opening] = useState(() => ({ ...(draft ?? newDraft(kind)), fix: null, photo: null }))
   const [form, setForm] = useState(opening)
 
-  const change = fields => setForm(current => ({ ...current, ...fields }))
+  const change = fields =>
+    setForm(current => ({ ...current, ...fields, revision: current.revision + 1 }))
 
   const locating = useFixTaking(form.id, fix => fix && change({ fix }))
   const picking = useSoleMutation({

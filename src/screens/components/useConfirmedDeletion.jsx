@@ -3,20 +3,19 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { describeFailure } from '../../i18n/describe'
-import { useDeletion } from '../../store/codes'
+import { isUnanswered } from '../../store/api'
+import { useDeletions } from '../../store/codes'
 import { ActionButton, ConfirmDialog, Notice, PageFooter } from '../../ui'
 
-const WORTH_RETRYING = ['no_answer', 'server_error']
-
-// `askToDelete(code)` asks first. `footer` holds the question and then the outcome, for a Page.
+// `askToDelete(code)` asks first. `footer` holds the question and the outcomes, for a Page.
 export function useConfirmedDeletion(onDeleted) {
   const { t } = useTranslation()
   const [codeInQuestion, setCodeInQuestion] = useState(null)
-  const { mutate, reset, variables: code, isIdle, isPending, isSuccess, error } = useDeletion()
+  const { deletions, deleteReport, dismiss } = useDeletions()
 
-  const deleteReport = codeToDelete => {
+  const handleDelete = async code => {
     setCodeInQuestion(null)
-    mutate(codeToDelete, { onSuccess: onDeleted })
+    if (await deleteReport(code)) onDeleted?.(code)
   }
 
   const footer = (
@@ -27,29 +26,50 @@ export function useConfirmedDeletion(onDeleted) {
           text={t('deletion.warning')}
           confirmLabel={t('deletion.confirm')}
           onCancel={() => setCodeInQuestion(null)}
-          onConfirm={() => deleteReport(codeInQuestion)}
+          onConfirm={() => handleDelete(codeInQuestion)}
         />
       )}
-      {!isIdle && (
+      {deletions.length > 0 && (
         <PageFooter>
-          {isPending && <Notice icon="timer-sand" title={t('deletion.deleting')} />}
-          {isSuccess && <Notice icon="check" title={t('deletion.done')} onClose={reset} />}
-          {error && (
-            <Notice tone="warning" title={describeFailure('deletion', error)} onClose={reset}>
-              {WORTH_RETRYING.includes(error.reason) && (
-                <ActionButton label={t('general.retry')} onPress={() => deleteReport(code)} />
-              )}
-            </Notice>
-          )}
+          {deletions.map(deletion => (
+            <DeletionNotice
+              key={deletion.id}
+              deletion={deletion}
+              onRetry={() => handleDelete(deletion.id)}
+              onClose={() => dismiss(deletion.id)}
+            />
+          ))}
         </PageFooter>
       )}
     </>
   )
 
-  // One deletion at a time, so that each outcome is seen.
-  return {
-    askToDelete: code => !isPending && setCodeInQuestion(code),
-    isDeleting: isPending,
-    footer
-  }
+  return { askToDelete: setCodeInQuestion, footer }
+}
+
+function DeletionNotice({
+  deletion: { id: code, isPending, failure, earlierFailure },
+  onRetry,
+  onClose
+}) {
+  const { t } = useTranslation()
+
+  const text = t('deletion.about', { code })
+
+  if (isPending) return <Notice icon="timer-sand" title={t('deletion.deleting')} text={text} />
+  if (!failure)
+    return <Notice icon="check" title={t('deletion.done')} text={text} onClose={onClose} />
+
+  const mayBeDone = failure.reason === 'not_found' && isUnanswered(earlierFailure)
+
+  return (
+    <Notice
+      tone="warning"
+      title={describeFailure('deletion', failure)}
+      text={mayBeDone ? t('deletion.mayBeDone', { code }) : text}
+      onClose={onClose}
+    >
+      {isUnanswered(failure) && <ActionButton label={t('general.retry')} onPress={onRetry} />}
+    </Notice>
+  )
 }

@@ -3,11 +3,12 @@ import { DAYS_ON_MAP } from '../../../rules/limits'
 import { TOKEN_HEADER } from '../../../rules/token'
 import { settings } from '../../device/settings'
 import { upload } from '../../device/upload'
+import { failingAs, failure } from '../../tools/failure'
 import { installToken } from '../token'
 
-import { failAsStorage, Failure, readAnswer } from './answers'
+import { readAnswer } from './answers'
 
-export { failAsStorage } from './answers'
+export { isUnanswered } from './answers'
 
 const PATIENCE_MS = 30_000
 
@@ -33,10 +34,7 @@ export async function getReports(etag) {
 export async function postReport({ key, fields, photo, onProgress, signal }) {
   const url = `${settings.apiUrl}/reports`
   const headers = await withSendKey(key)
-  const answer = await upload({ url, headers, fields, photo, onProgress, signal }).catch(error => {
-    if (signal.aborted) throw new Failure('cancelled')
-    throw new Failure(error.reason === 'photo_gone' ? 'photo_gone' : 'no_answer')
-  })
+  const answer = await upload({ url, headers, fields, photo, onProgress, signal })
   return { ...readAnswer(answer, isReceipt), isRepeat: answer.status === 200 }
 }
 
@@ -57,7 +55,7 @@ export async function deleteByCode(code) {
 export const photoAddress = ({ photoUrl }, size) =>
   `${settings.apiUrl}${photoUrl}${size === 'small' ? '?size=small' : ''}`
 
-const withToken = async () => ({ [TOKEN_HEADER]: await installToken().catch(failAsStorage) })
+const withToken = async () => ({ [TOKEN_HEADER]: await installToken().catch(failingAs('storage')) })
 
 const withSendKey = async key => ({ ...(await withToken()), 'idempotency-key': key })
 
@@ -67,7 +65,8 @@ async function request(method, path, headers) {
   try {
     const response = await fetch(settings.apiUrl + path, {
       method,
-      headers,
+      // The system's own cache would keep a list, and in it a report that has since been deleted.
+      headers: { ...headers, 'cache-control': 'no-store' },
       signal: deadline.signal
     })
     return {
@@ -77,7 +76,7 @@ async function request(method, path, headers) {
       text: await response.text()
     }
   } catch {
-    throw new Failure('no_answer')
+    throw failure('no_answer')
   } finally {
     clearTimeout(timer)
   }

@@ -1,9 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 
+import { clearImageCache } from '../../device/files'
 import { deleteByCode } from '../api'
-import { forgetReport } from '../reports'
+import { forgetReport, reloadReports } from '../reports'
 import { shelf } from '../shelf'
-import { useSoleMutation } from '../useSoleMutation'
+import { useErrands } from '../useErrands'
 
 // The code is the record's id, so it outlives any damage to the rest.
 const codes = shelf('code')
@@ -23,23 +24,38 @@ export async function saveCode(client, { code, reportId, kind, createdAt }) {
 }
 
 // Deletes the report that a code belongs to. Nothing else ever clears a saved code.
-export function useDeletion() {
-  const client = useQueryClient()
-
-  const clear = async (code, reportId) => {
-    if (reportId) await forgetReport(client, reportId)
+async function deleteWith(client, code) {
+  const clear = async reportId => {
+    await Promise.all([forgetReport(client, reportId), clearImageCache()])
     // The report is gone either way; a code that stays behind does no harm.
     await codes.remove(code).catch(() => {})
     await client.invalidateQueries({ queryKey })
   }
 
-  return useSoleMutation({
-    mutationKey: ['delete'],
-    mutationFn: deleteByCode,
-    onSuccess: ({ id }, code) => clear(code, id),
-    onError: async (failure, code) => {
-      if (failure.reason !== 'not_found') return
-      await clear(code, client.getQueryData(queryKey)?.find(saved => saved.code === code)?.reportId)
+  const { id } = await deleteByCode(code).catch(async failure => {
+    if (failure.reason === 'not_found') {
+      await clear(client.getQueryData(queryKey)?.find(saved => saved.code === code)?.reportId)
+      // It may have been deleted by an earlier try, whose answer was lost.
+      reloadReports(client)
     }
+    throw failure
   })
+  await clear(id)
+}
+
+// Each of the `deletions` has its code as `id`.
+export function useDeletions() {
+  const client = useQueryClient()
+  const { errands, run, dismiss } = useErrands('delete')
+
+  const deleteReport = code => {
+    // Old outcomes make room, but for those that still need a retry.
+    const finished = errands.filter(
+      ({ isDone, failure }) => isDone || failure?.reason === 'not_found'
+    )
+    finished.forEach(({ id }) => dismiss(id))
+    return run(code, () => deleteWith(client, code))
+  }
+
+  return { deletions: errands, deleteReport, dismiss }
 }

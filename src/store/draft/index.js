@@ -13,18 +13,23 @@ export const newDraft = kind => ({
   kind,
   observedAt: toWholeMinute(Date.now()),
   wolfCount: WOLF_COUNT.min,
-  notes: ''
+  notes: '',
+  // Counts the edits, to tell later whether a send had them all.
+  revision: 0
 })
 
 // Names each field, so that the form's position and photo can never be written with them.
-export const saveDraft = ({ id, kind, observedAt, wolfCount, notes }) =>
-  drafts.put({ id, kind, observedAt, wolfCount, notes })
+export const saveDraft = ({ id, kind, observedAt, wolfCount, notes, revision }) =>
+  drafts.put({ id, kind, observedAt, wolfCount, notes, revision })
+
+export const revisionOfDraft = async key =>
+  (await drafts.list()).find(({ id }) => id === key)?.revision
 
 export const dropDraft = drafts.remove
 
-const isWhole = ({ kind, observedAt, wolfCount, notes }) =>
+const isWhole = ({ kind, observedAt, wolfCount, notes, revision }) =>
   KINDS.includes(kind) &&
-  [observedAt, wolfCount].every(Number.isFinite) &&
+  [observedAt, wolfCount, revision].every(Number.isFinite) &&
   typeof notes === 'string'
 
 export const loadDraft = async () => (await drafts.list()).find(isWhole) ?? null

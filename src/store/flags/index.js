@@ -4,7 +4,7 @@ import { DAY, DAYS_ON_MAP } from '../../../rules/limits'
 import { postFlag } from '../api'
 import { forgetReport, reloadReports, setReportStatus } from '../reports'
 import { shelf } from '../shelf'
-import { useSoleMutation } from '../useSoleMutation'
+import { useErrands } from '../useErrands'
 
 // By then the report has long left the map, however new it was when flagged.
 const KEPT_MS = 2 * DAYS_ON_MAP * DAY
@@ -22,34 +22,37 @@ export async function restoreFlags(client) {
   await Promise.all(stored.filter(flag => !isKept(flag)).map(({ id }) => flags.remove(id)))
 }
 
-export function useFlag(reportId) {
-  const client = useQueryClient()
-  const { data: flaggedIds = [] } = useQuery({ queryKey, queryFn: skipToken })
-
+async function flagReport(client, reportId) {
   const remember = async () => {
     // The server knows of the flag too, and would answer another try with "already flagged".
     await flags.put({ id: reportId, flaggedAt: Date.now() }).catch(() => {})
     client.setQueryData(queryKey, (ids = []) => [...ids, reportId])
   }
 
-  const { mutate, isPending, error } = useSoleMutation({
-    mutationKey: ['flag', reportId],
-    mutationFn: () => postFlag(reportId),
-    onSuccess: ({ status }) => Promise.all([setReportStatus(client, reportId, status), remember()]),
-    onError: async ({ reason }) => {
-      if (reason === 'not_found') await forgetReport(client, reportId)
-      if (reason === 'already_flagged') {
-        await remember()
-        // The lost answer may have been the one that turned it red.
-        reloadReports(client)
-      }
-    }
-  })
+  try {
+    const { status } = await postFlag(reportId)
+    await Promise.all([setReportStatus(client, reportId, status), remember()])
+  } catch (failure) {
+    if (failure.reason === 'not_found') await forgetReport(client, reportId)
+    if (failure.reason !== 'already_flagged') throw failure
+
+    await remember()
+    // The lost answer may have been the one that turned it red.
+    reloadReports(client)
+  }
+}
+
+export function useFlag(reportId) {
+  const client = useQueryClient()
+  const { data: flaggedIds = [] } = useQuery({ queryKey, queryFn: skipToken })
+  const { errands, run } = useErrands('flag')
+
+  const { isPending, failure } = errands.find(({ id }) => id === reportId) ?? {}
 
   return {
     isFlagged: flaggedIds.includes(reportId),
     isSending: isPending,
-    failure: error,
-    send: mutate
+    failure,
+    send: () => run(reportId, () => flagReport(client, reportId))
   }
 }

@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react'
+
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 
 import { checkLocationAccess, requestLocationAccess, takeFix } from '../../device/location'
@@ -32,13 +34,17 @@ export function useLocationAccess() {
 export function useFixTaking(formId, onFix) {
   const client = useQueryClient()
   const { askForAccess } = useLocationAccess()
+  // Leaving the form ends the search.
+  const [leaving] = useState(() => new AbortController())
+  useEffect(() => () => leaving.abort(), [leaving])
 
   return useSoleMutation({
     mutationKey: ['fix', formId],
     mutationFn: async () => {
       const access = await askForAccess()
       if (!isAllowed(access)) return null
-      return { ...(await takeFix({ approximate: access === 'approximate' })), takenAt: Date.now() }
+      const fix = await takeFix({ approximate: access === 'approximate', signal: leaving.signal })
+      return { ...fix, takenAt: Date.now() }
     },
     onSuccess: onFix,
     onError: ({ reason }) => {

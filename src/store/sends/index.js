@@ -1,2 +1,3 @@
 export { useLateReceipts, useLateReceiptSearch } from './lateReceipts'
+export { mayHaveArrived } from './pendingSends'
 export { useSend } from './useSend'

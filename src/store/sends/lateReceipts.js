@@ -3,6 +3,7 @@ import { useCallback } from 'react'
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
 
 import { MINUTE } from '../../../rules/limits'
+import { useSavedCodes } from '../codes'
 import { reloadReports } from '../reports'
 
 import { askAfterPendingSends } from './pendingSends'
@@ -29,11 +30,15 @@ export function useLateReceipts() {
   const client = useQueryClient()
   const found = useQuery({ ...SEARCH, enabled: false }).data ?? []
   const shownKeys = useQuery({ queryKey: SHOWN, queryFn: skipToken }).data ?? []
+  const { data: codes } = useSavedCodes()
 
   const markShown = useCallback(
     key => client.setQueryData(SHOWN, (keys = []) => [...keys, key]),
     [client]
   )
 
-  return { receipts: found.filter(({ key }) => !shownKeys.includes(key)), markShown }
+  const isDeleted = ({ code, isSaved }) => isSaved && codes?.every(saved => saved.code !== code)
+  const receipts = found.filter(receipt => !shownKeys.includes(receipt.key) && !isDeleted(receipt))
+
+  return { receipts, markShown }
 }

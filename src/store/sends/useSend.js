@@ -3,11 +3,12 @@ import { useRef, useState } from 'react'
 import { useQueryClient } from '@tanstack/react-query'
 
 import { cleanNotes } from '../../../rules/notes'
-import { failAsStorage, postReport } from '../api'
+import { failingAs } from '../../tools/failure'
+import { isUnanswered, postReport } from '../api'
 import { reloadReports } from '../reports'
 import { useSoleMutation } from '../useSoleMutation'
 
-import { fileReceipt, notePendingSend } from './pendingSends'
+import { fileReceipt, forgetTry, noteTry } from './pendingSends'
 
 // Sends the form whose idempotency key is `key`, as often as the person asks.
 export function useSend(key) {
@@ -21,20 +22,23 @@ export function useSend(key) {
       setProgress(0)
       cancelling.current = new AbortController()
       const { signal } = cancelling.current
-      const sentAt = Date.now()
 
       // Without this note a lost answer would be a lost code, so nothing is sent without it.
-      await notePendingSend(form).catch(failAsStorage)
-      const { isRepeat, ...answer } = await postReport({
+      const thisTry = await noteTry(form).catch(failingAs('storage'))
+      const request = {
         key,
         fields: toFields(form),
         photo: form.photo,
         onProgress: setProgress,
         signal
+      }
+      const answer = await postReport(request).catch(async failure => {
+        if (!isUnanswered(failure)) await forgetTry(thisTry)
+        throw failure
       })
 
       reloadReports(client)
-      return { ...(await fileReceipt(client, { key, kind: form.kind, sentAt }, answer)), isRepeat }
+      return fileReceipt(client, thisTry, answer, answer.isRepeat ? 'repeat' : 'answer')
     }
   })
 

@@ -59,7 +59,7 @@ export function FilterBar({ filter, showsTerritories, onFilter, onToggleTerritor
   )
 }
 
-const makeStyles = ({ colors, unit, insets }) => ({
+const makeStyles = ({ colors, type, unit, insets }) => ({
   root: {
     borderBottomWidth: 1,
     borderBottomColor: colors.outlineVariant,
@@ -71,5 +71,6 @@ const makeStyles = ({ colors, unit, insets }) => ({
     paddingRight: insets.right + unit
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: unit / 2 },
-  periods: { flexGrow: 3, marginRight: unit }
+  // Without a basis, a phone's layout engine measures this row as if it wrapped.
+  periods: { flexGrow: 3, flexBasis: type.control.fontSize * 12, marginRight: unit }
 })

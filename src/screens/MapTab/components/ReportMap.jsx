@@ -13,6 +13,7 @@ const NO_TERRITORIES = []
 const GROUP_ZOOM_STEP = 2
 
 export function ReportMap({
+  isShowing,
   reports,
   cameraControl,
   showsTerritories,
@@ -57,6 +58,7 @@ export function ReportMap({
     <View testID="map-frame" style={StyleSheet.absoluteFill} onLayout={handleLayout}>
       {size && (
         <MapCanvas
+          isShowing={isShowing}
           startView={START_VIEW}
           camera={camera}
           width={size.width}

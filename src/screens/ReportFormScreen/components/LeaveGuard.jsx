@@ -4,32 +4,35 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { dropDraft } from '../../../store/draft'
+import { mayHaveArrived } from '../../../store/sends'
 import { ConfirmDialog } from '../../../ui'
 
 // Asks before any way of leaving: the bar's arrow, Android's Back and the iOS swipe.
-export function LeaveGuard({ draftId, isGuarding, mayHaveArrived, onDiscard }) {
+export function LeaveGuard({ formId, isGuarding, onDiscard }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [heldAction, setHeldAction] = useState(null)
+  const [held, setHeld] = useState(null)
 
-  usePreventRemove(isGuarding, ({ data }) => setHeldAction(data.action))
+  usePreventRemove(isGuarding, async ({ data }) =>
+    setHeld({ action: data.action, isUnanswered: await mayHaveArrived(formId) })
+  )
 
-  if (!heldAction || !isGuarding) return null
+  if (!held || !isGuarding) return null
 
   const handleDiscard = () => {
-    setHeldAction(null)
+    setHeld(null)
     onDiscard()
-    dropDraft(draftId).catch(() => {})
-    navigation.dispatch(heldAction)
+    dropDraft(formId).catch(() => {})
+    navigation.dispatch(held.action)
   }
 
   return (
     <ConfirmDialog
       title={t('form.leave.title')}
-      text={t(mayHaveArrived ? 'form.leave.unanswered' : 'form.leave.text')}
+      text={t(held.isUnanswered ? 'form.leave.unanswered' : 'form.leave.text')}
       cancelLabel={t('form.leave.stay')}
       confirmLabel={t('form.leave.discard')}
-      onCancel={() => setHeldAction(null)}
+      onCancel={() => setHeld(null)}
       onConfirm={handleDiscard}
     />
   )

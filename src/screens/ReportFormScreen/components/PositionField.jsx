@@ -4,7 +4,7 @@ import { GRID_METRES } from '../../../../rules/blur'
 import { isInDenmark } from '../../../../rules/geography'
 import { MATCH_METRES } from '../../../../rules/photoMatch'
 import { formatClock } from '../../../tools/dates'
-import { formatDecimal, formatDistance } from '../../../tools/numbers'
+import { formatDistance } from '../../../tools/numbers'
 import { ActionButton, Hint, ListRow, Notice, Section, useAnnouncement } from '../../../ui'
 import { LocationNotice, LocationSettingsButton } from '../../components/LocationNotice'
 
@@ -57,12 +57,8 @@ function FixDetails({ fix, access }) {
     )
   }
 
-  // Two decimals, so that a screenshot gives away no more than the map does.
-  const details = t('form.position.details', {
-    north: formatDecimal(fix.lat, 2),
-    east: formatDecimal(fix.lng, 2),
-    clock: formatClock(fix.takenAt)
-  })
+  // No coordinates: a screenshot of the form would give the place away.
+  const details = t('form.position.details', { clock: formatClock(fix.takenAt) })
   const isApproximate = access === 'approximate'
 
   return (
