@@ -1,6 +1,5 @@
 export default {
   entry: [
-    'index.js',
     'web/main.js',
     'react-native.config.cjs',
     'demo/pretendPosition.js',
@@ -8,6 +7,14 @@ export default {
     'src/device/Notifier.js',
     // Metro and Vite pick these by platform, under the plain name.
     'src/**/*.{android,web}.{js,jsx}'
+  ],
+  // Jest hands these to the app in place of a library.
+  ignoreIssues: { 'test/phone/{maps.jsx,nitroImage.js}': ['exports'] },
+  ignoreDependencies: [
+    // Babel's output imports it.
+    '@babel/runtime',
+    // Read through createRequire, in web/countries.js.
+    'world-atlas'
   ],
   vite: { config: 'web/vite.config.js' }
 }
