@@ -49,9 +49,9 @@ export const PALETTES = {
     error: '#FFB4AB',
     onError: '#5F1410',
     backdrop: '#000000AA',
-    sea: '#0B1B22',
-    land: '#2A3439',
-    abroad: '#182226',
+    sea: '#08171E',
+    land: '#334047',
+    abroad: '#1B2529',
     coast: '#4B5E66',
     territory: '#C9A4F0'
   }

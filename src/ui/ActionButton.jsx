@@ -31,7 +31,7 @@ export function ActionButton({ label, icon, mode = 'outlined', busy, disabled, o
       aria-busy={busy}
       disabled={isOff}
       onPress={onPress}
-      style={[styles.root, styles[mode], isOff && styles.off]}
+      style={[styles.root, styles[mode], isOff && mode !== 'dangerText' && styles.off]}
     >
       <View style={styles.content}>
         {busy ? <Spinner color={ink} /> : icon && <Icon name={icon} color={ink} />}

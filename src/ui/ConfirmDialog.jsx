@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react'
 import { Modal, ScrollView, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
@@ -7,10 +8,19 @@ import { useStyles } from '../styles'
 import { ActionButton } from './ActionButton'
 import { AppText } from './AppText'
 
+// Long enough that the second half of a double tap cannot confirm what the first half asked.
+const ARMING_MS = 400
+
 // A Modal of its own, since Paper's dialog would open underneath the marker sheet.
 export function ConfirmDialog({ title, text, cancelLabel, confirmLabel, onCancel, onConfirm }) {
   const { t } = useTranslation()
+  const [isArmed, setIsArmed] = useState(false)
   const styles = useStyles(makeStyles)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsArmed(true), ARMING_MS)
+    return () => clearTimeout(timer)
+  }, [])
 
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onCancel}>
@@ -28,7 +38,12 @@ export function ConfirmDialog({ title, text, cancelLabel, confirmLabel, onCancel
               label={cancelLabel ?? t('general.cancel')}
               onPress={onCancel}
             />
-            <ActionButton mode="dangerText" label={confirmLabel} onPress={onConfirm} />
+            <ActionButton
+              mode="dangerText"
+              label={confirmLabel}
+              disabled={!isArmed}
+              onPress={onConfirm}
+            />
           </View>
         </View>
       </View>

@@ -31,6 +31,7 @@ export function InfoTab({ navigation }) {
         {APPEARANCES.map(appearance => (
           <AppearanceRow key={appearance} appearance={appearance} />
         ))}
+        <Hint>{t('info.groups')}</Hint>
       </Section>
       <Section title={t('info.more')}>
         <ListRow

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { DAY } from '../../../rules/limits'
 import * as app from '../../../test/app/app'
@@ -42,6 +42,12 @@ describe('Mine koder', () => {
     await app.see('Rapport slettet')
     expect(screen.queryByText(code)).toBeNull()
     expect([app.savedCodes(), await app.storedReports()]).toEqual([[], []])
+  })
+
+  test('a double tap on a code’s bin cannot also confirm', async () => {
+    fireEvent.press(await screen.findByRole('button', { name: /^Slet rapporten med koden/ }))
+
+    expect(app.button('Slet')).toBeDisabled()
   })
 
   test('clears a code that the server says it does not know', async () => {

@@ -68,7 +68,7 @@ test('flagging explains itself and asks first, and a double tap sends once', asy
   expect(flagsSent(id)).toBe(0)
 
   await app.tap('Sæt spørgsmålstegn')
-  const confirm = app.button('Ja, markér')
+  const confirm = await screen.findByRole('button', { name: 'Ja, markér', disabled: false })
   await act(async () => [1, 2].forEach(() => fireEvent.press(confirm)))
   await app.see(DONE)
   expect(flagsSent(id)).toBe(1)
