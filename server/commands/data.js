@@ -1,3 +1,4 @@
+import { resolve, sep } from 'node:path'
 import { createInterface } from 'node:readline'
 
 import { Mistake } from '../Mistake.js'
@@ -11,6 +12,11 @@ import { using, visiting } from './usingStore.js'
 export const exportData = visiting(store => process.stdout.write(exportCsv(store, Date.now())))
 
 export async function backup({ dataDir, secretFile }, folder) {
+  if (resolve(folder).startsWith(dataDir + sep)) {
+    throw new Mistake(
+      'A backup in the data folder would keep deleted reports there. Choose another.'
+    )
+  }
   const count = await using(visitStore(dataDir), store => writeBackup(store, folder))
   console.log(`Reports backed up to ${folder}: ${count}.`)
   console.log(`The secret is not in the backup. ${secretAdvice(secretFile)}`)
@@ -23,6 +29,9 @@ export async function restore({ dataDir, secretFile }, folder) {
     sweepOrphanPhotos(store)
     store.scrub()
     console.log(`Reports restored to ${dataDir}: ${store.reports.count()}.`)
+    const present = new Set(store.photos.keys())
+    const missing = store.reports.photoKeys().filter(key => !present.has(key))
+    if (missing.length > 0) console.log(`Photos missing from the backup: ${missing.length}.`)
     if (!secretFits(store, secretFile)) {
       console.log(`Before serving, put the secret that belongs to this backup at ${secretFile}.`)
     }
@@ -35,7 +44,8 @@ export async function resetSecret({ dataDir, secretFile }, { yes }) {
   }
   await using(claimStore(dataDir), async store => {
     console.log(
-      'With a new secret the reports stay, but all their deletion codes stop working, ' +
+      `The right secret is not at ${secretFile}. If it is elsewhere, stop and set SECRET_FILE.\n` +
+        'With a new secret the reports stay, but all their deletion codes stop working, ' +
         'and so do all blocks.'
     )
     if (!yes && !(await agrees('Go on? [y/N] '))) throw new Mistake('Nothing was changed.')

@@ -4,6 +4,7 @@ import {
   mkdirSync,
   readdirSync,
   readFileSync,
+  renameSync,
   rmSync,
   writeFileSync
 } from 'node:fs'
@@ -128,8 +129,11 @@ describe('backup and restore', () => {
     await host.run(['backup', folder])
     await server.report({ photo })
 
-    for (const wrong of [host.cwd, host.dataDir, join(host.dataDir, 'photos')]) {
+    for (const wrong of [host.cwd, host.dataDir]) {
       expectMistake(await host.run(['backup', wrong]), /something other than a backup/)
+    }
+    for (const inside of ['data/photos', 'data/backup']) {
+      expectMistake(await host.run(['backup', inside]), /in the data folder/)
     }
     expectMistake(await host.run(['restore', host.cwd]), /no backup in/)
     expectMistake(await host.run(['restore', folder]), /Stop it first/)
@@ -137,6 +141,50 @@ describe('backup and restore', () => {
     expectMistake(await host.run(['restore', folder]), /holds reports/)
     expect(await (await serve()).map()).toHaveLength(2)
     expect(photoFiles(host.dataDir)).toHaveLength(4)
+  })
+
+  it('keep the last copy when the server has started over on an empty database', async () => {
+    const server = await serve()
+    await server.report({ photo })
+    const folder = aFolder()
+    await host.run(['backup', folder])
+    await server.stop()
+    rmSync(host.dataDir, { recursive: true })
+    await (await serve()).stop()
+
+    expectMistake(await host.run(['backup', folder]), /backup of another database/)
+    expect((await host.run(['restore', folder])).stdout).toMatch(/restored to .*: 1\./)
+    expect(photoFiles(host.dataDir)).toHaveLength(2)
+    expect((await host.run(['backup', folder])).exitCode).toBe(0)
+  })
+
+  it('lose no photo to a server started where there is no database', async () => {
+    const server = await serve()
+    await server.report({ photo })
+    const folder = aFolder()
+    await host.run(['backup', folder])
+    await server.stop()
+    rmSync(join(host.dataDir, 'wolfmap.sqlite'))
+
+    for (const DATA_DIR of [folder, host.dataDir]) {
+      expectMistake(await host.run(['serve'], { env: { DATA_DIR } }), /but no database/)
+      expect(photoFiles(DATA_DIR)).toHaveLength(2)
+    }
+  })
+
+  it('say when photos are missing, and keep no half-copied one', async () => {
+    const server = await serve()
+    const { code } = await server.report({ photo })
+    const folder = aFolder()
+    await host.run(['backup', folder])
+    const [full, small] = photoFiles(folder).map(name => join(folder, 'photos', name))
+    renameSync(full, full.replace('.full.', '.draft.'))
+    rmSync(small)
+    expect((await aHost().run(['restore', folder])).stdout).toMatch(/missing from the backup: 1/)
+
+    await server.install().deleteByCode(code)
+    await host.run(['backup', folder])
+    expect(photoFiles(folder)).toEqual([])
   })
 
   it.each(['', 'not a database'])('refuse a backup of %p', async content => {
@@ -172,6 +220,14 @@ describe('the secret', () => {
     mkdirSync(fresh.dataDir)
     writeFileSync(secretOf(fresh), 'ulv')
     expectMistake(await fresh.run(['serve']), /too short/)
+  })
+
+  it('is set aside by a reset, never written over', async () => {
+    writeFileSync(secretOf(host), 'f'.repeat(64))
+    const { stdout } = await host.run(['reset-secret', '--yes'])
+
+    expect(stdout).toContain(`not at ${secretOf(host)}`)
+    expect(bytesIn(host.dataDir).includes('f'.repeat(64))).toBe(true)
   })
 
   it('is reset only when lost and agreed to, which brings the map back', async () => {

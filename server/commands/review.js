@@ -40,7 +40,11 @@ export const remove = visiting(async (store, id) => {
   createModeration({ store, now: Date.now }).remove(id)
   console.log(`Removed ${id}.`)
   // There may be no server running to do it.
-  for (let tries = 1; !store.scrub() && tries < SCRUB_TRIES; tries++) await sleep(100)
+  for (let tries = 0; tries < SCRUB_TRIES; tries++) {
+    if (store.scrub()) return
+    await sleep(100)
+  }
+  console.log('The database is busy, so its last bytes go when the server next gets to them.')
 })
 
 export const block = moderating((moderation, source) => {

@@ -20,7 +20,7 @@ import {
 import { createUploadGate, discardUnread } from './uploadGate.js'
 
 const WRITE_REFUSALS = ['invalid_token', 'rate_limited', 'unavailable']
-const FORM_REFUSALS = ['invalid', 'outside_denmark', 'photo_required']
+const FORM_REFUSALS = ['invalid', 'outside_denmark', 'photo_required', 'not_found']
 
 const SEND = {
   summary: 'Send a report',

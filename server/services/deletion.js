@@ -3,8 +3,13 @@ import { mapCutoff } from './lifetimes.js'
 import { Refusal } from './Refusal.js'
 
 // The row goes first: a crash then leaves a photo for the next start to sweep, not a broken report.
-export function eraseReport(store, { id, photoKey }) {
-  store.headroom.lendTo(() => store.reports.remove(id))
+export function eraseReport(store, { id, sendHash, photoKey }, now) {
+  store.headroom.lendTo(() =>
+    store.transaction(() => {
+      store.reports.remove(id)
+      store.spentSends.add(sendHash, now)
+    })
+  )
   if (photoKey) store.photos.remove(photoKey)
 }
 
@@ -21,6 +26,6 @@ export function deleteByCode({ store, keyring, limits, now }, caller, typedCode)
     limits.count('failedCode', caller)
     throw new Refusal('not_found', { message: 'Koden findes ikke' })
   }
-  eraseReport(store, report)
+  eraseReport(store, report, now())
   return report.id
 }

@@ -1,7 +1,11 @@
+import { once } from 'node:events'
+import { existsSync } from 'node:fs'
+import { join } from 'node:path'
 import Database from 'better-sqlite3'
 
 import { DAY, HOUR } from '../../rules/limits.js'
 import { makePhoto } from '../../test/photos.js'
+import { reportBody } from '../../test/server/install.js'
 import {
   aFolder,
   aHost,
@@ -13,7 +17,8 @@ import {
   photoFiles,
   times
 } from '../../test/server/scene.js'
-import { databaseIn } from '../storage/store.js'
+import { claimStore, databaseIn } from '../storage/store.js'
+import { startHousekeeping } from './housekeeping.js'
 
 const LIMITED = '429 rate_limited'
 
@@ -34,6 +39,48 @@ it('deletes the report, its flags and its photos, once, from any install', async
     status: 404,
     body: { error: 'not_found', message: 'Koden findes ikke' }
   })
+})
+
+describe('a deleted report does not come back', () => {
+  const key = 'one-form'
+
+  it('by a first try that was still on its way', async () => {
+    const server = await aServer()
+    const phone = server.install()
+    const { request, answer } = phone.openReport({ key, headers: { expect: '100-continue' } })
+    await once(request, 'continue')
+    await phone.deleteByCode((await phone.report({ key })).body.code)
+    request.end(reportBody())
+
+    expect([outcome(await answer), await server.map()]).toEqual(['404 not_found', []])
+  })
+
+  it('by a retry after the operator removed it', async () => {
+    const server = await aServer()
+    const phone = server.install()
+    server.moderation.remove((await phone.report({ key })).body.id)
+
+    expect([outcome(await phone.report({ key })), await server.map()]).toEqual([
+      '404 not_found',
+      []
+    ])
+  })
+})
+
+it('deletes on a disk that is full but for the headroom', async () => {
+  const dataDir = aFolder()
+  const server = await aServer({ dataDir })
+  const { code } = await server.report()
+  const { remove } = server.store.reports
+  server.store.reports.remove = id => {
+    if (!existsSync(join(dataDir, 'headroom'))) return remove(id)
+    throw Object.assign(new Error('database or disk is full'), { code: 'SQLITE_FULL' })
+  }
+
+  expect([outcome(await server.install().deleteByCode(code)), await server.map()]).toEqual([
+    '200',
+    []
+  ])
 })
 
 it('takes a code in lower case, with spaces and hyphens', async () => {
@@ -95,6 +142,24 @@ describe('no byte of a deleted report stays in the data folder', () => {
         []
       )
     })
+  })
+
+  it('within five seconds, by rewriting every page', () => {
+    const dataDir = aFolder()
+    const store = claimStore(dataDir)
+    const limits = { forgetOldAddresses() {} }
+    jest.useFakeTimers()
+    const stop = startHousekeeping({ store, limits, now: Date.now })
+    for (let turn = 0; turn < 500; turn++) store.counters.add(noteOf(turn), 'report', 0)
+    store.counters.removeUpTo(0)
+    jest.advanceTimersByTime(5000)
+
+    const bytes = bytesIn(dataDir)
+    const freePages = new Database(store.image().fill(1, 18, 20)).pragma('freelist_count')
+    stop()
+    store.close()
+    jest.useRealTimers()
+    expect([bytes.includes('note-'), freePages]).toEqual([false, [{ freelist_count: 0 }]])
   })
 
   it('when the server is killed before it has scrubbed', async () => {

@@ -6,8 +6,11 @@ import { Refusal } from './Refusal.js'
 const MOST_NETWORKS = 100_000
 
 // How long until one more fits in a sliding window, given the earlier times, oldest first.
-const waitFor = ({ max, windowMs }, times, now) =>
-  times.length < max ? 0 : times.at(-max) + windowMs - now
+function waitFor({ max, windowMs }, times, now) {
+  // Times from a clock that ran days ahead must not lock anyone out for days.
+  const oldest = times.length < max ? -Infinity : times.at(-max)
+  return oldest > now + windowMs ? 0 : oldest + windowMs - now
+}
 
 // What a caller, `{ tokenHash, network }`, may do. An action is a key of TOKEN_LIMITS.
 export function createLimits({ store, settings, now }) {

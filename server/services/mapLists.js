@@ -13,8 +13,9 @@ const leavesListAt = (report, { days }) =>
 
 const earliest = times => times.reduce((first, time) => Math.min(first, time), Infinity)
 
+// A clock that has been set back makes anything built since out of date.
 const isCurrent = (built, version, time) =>
-  built && built.version === version && time < built.staleAt
+  built && built.version === version && time >= built.builtAt && time < built.staleAt
 
 // Every open map polls the same few lists, so each is kept as finished bytes. It is made of a
 // slice for each day of observation, and a change builds only its own day again.
@@ -28,6 +29,7 @@ export function createMapLists({ store, now }) {
       .filter(report => passesFilter(report, filter, time))
     return {
       version,
+      builtAt: time,
       staleAt: earliest(reports.map(report => leavesListAt(report, filter))),
       text: Buffer.from(reports.map(report => `,${JSON.stringify(publish(report))}`).join(''))
     }
@@ -51,7 +53,7 @@ export function createMapLists({ store, now }) {
     if (isCurrent(old, version, time)) return old
 
     const slices = refreshSlices(filter, old?.slices, time)
-    const list = { version, slices, ...join([...slices.values()]) }
+    const list = { version, builtAt: time, slices, ...join([...slices.values()]) }
     lists.set(name, list)
     return list
   }

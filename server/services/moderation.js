@@ -42,7 +42,7 @@ export function createModeration({ store, now }) {
   return {
     disputed: () => store.reports.disputed(mapCutoff(now())).map(describe),
     show: id => describe(findReport(id)),
-    remove: id => eraseReport(store, findReport(id)),
+    remove: id => eraseReport(store, findReport(id), now()),
 
     // Gives how many flags it dismissed.
     dismiss: id =>

@@ -7,6 +7,7 @@ export function applyRetention(store, now) {
     store.reports.expireUpTo(mapCutoff(now))
     store.flags.unlinkExpired()
     store.tokens.removeIdleSince(mapCutoff(now))
+    store.spentSends.removeBefore(mapCutoff(now))
     store.counters.removeUpTo(now - DAY)
     const keys = store.reports.removeUpTo(keepingCutoff(now))
     store.reports.forgetDaysBefore(mapCutoff(now))

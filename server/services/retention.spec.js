@@ -43,6 +43,28 @@ it('shows a report until 30 days, and hides it then without waiting for the job'
   expect(server.store.reports.byId(receipt.id).status).toBe('disputed')
 })
 
+it('hides the photo and refuses flags once the observation is too old for any list', async () => {
+  const { id } = await server.report({
+    observedAt: Date.now() - 29 * DAY,
+    photo: await makePhoto()
+  })
+  server.clock.advance(DAY + MINUTE)
+
+  const answers = [await server.get(`/reports/${id}/photo`), await server.install().flag(id)]
+  expect(answers.map(outcome)).toEqual(['404 not_found', '404 not_found'])
+})
+
+it('lists and limits rightly after a clock that ran ahead is set back', async () => {
+  const phone = server.install()
+  server.clock.advance(10 * DAY)
+  await times(5, () => phone.report({ observedAt: server.clock.now() }))
+  expect(await server.map({ days: 2 })).toHaveLength(5)
+  server.clock.advance(-10 * DAY)
+
+  expect(await server.map({ days: 2 })).toMatchObject([{ id: receipt.id }])
+  expect(outcome(await phone.report())).toBe('201')
+})
+
 it('unlinks every token at 30 days, keeps the count, and still deletes by code', async () => {
   await restartAfter(30 * DAY)
 
@@ -52,6 +74,8 @@ it('unlinks every token at 30 days, keeps the count, and still deletes by code',
     flagCount: 3,
     flags: [{ source: null }, { source: null }, { source: null }]
   })
+  const { createdAt, flags } = server.moderation.show(receipt.id)
+  expect(flags.filter(flag => flag.createdAt !== createdAt)).toEqual([])
   expect(() => server.moderation.dismiss(receipt.id)).toThrow('expired')
   expect(outcome(await server.install().deleteByCode(receipt.code))).toBe('200')
 })

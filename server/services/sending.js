@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto'
 
 import { anonymise } from './anonymise.js'
 import { cleanPhoto } from './photoCleaning.js'
-import { unavailable } from './Refusal.js'
+import { Refusal, unavailable } from './Refusal.js'
+
+const untilEnded = attempts => Promise.allSettled(attempts.map(({ ended }) => ended))
 
 // A send is a caller plus the `key` of one form. However often it arrives, it makes one report.
 export function createSending({ store, keyring, limits, settings, now }) {
-  const sendHashByAttempt = new Map()
+  // Each is `{ sendHash, isRead, ended }`.
+  const attempts = new Set()
 
   function storedReceipt(send) {
     const report = store.reports.bySendHash(keyring.hashSend(send))
@@ -16,15 +19,16 @@ export function createSending({ store, keyring, limits, settings, now }) {
   }
 
   // Waits for attempts under way, since "it never arrived" must not turn out wrong a moment later.
-  async function findReceipt(send) {
+  async function findReceipt(send, isAwaited = () => true) {
     const sendHash = keyring.hashSend(send)
-    const attempts = [...sendHashByAttempt.keys()].filter(
-      attempt => sendHashByAttempt.get(attempt) === sendHash
-    )
-    return storedReceipt(send) ?? Promise.allSettled(attempts).then(() => storedReceipt(send))
+    const awaited = [...attempts].filter(other => other.sendHash === sendHash && isAwaited(other))
+    return storedReceipt(send) ?? untilEnded(awaited).then(() => storedReceipt(send))
   }
 
   function admit(send) {
+    if (store.spentSends.has(keyring.hashSend(send))) {
+      throw new Refusal('not_found', { message: 'Rapporten er slettet' })
+    }
     limits.refuseBlocked(send)
     limits.refuseExcess('report', send)
     if (store.spareBytes() < settings.diskReserveBytes) throw unavailable()
@@ -70,9 +74,11 @@ export function createSending({ store, keyring, limits, settings, now }) {
   }
 
   function startAttempt(send, readForm) {
-    const attempt = storeReport(send, readForm).finally(() => sendHashByAttempt.delete(attempt))
-    sendHashByAttempt.set(attempt, keyring.hashSend(send))
-    return attempt
+    const attempt = { sendHash: keyring.hashSend(send), isRead: false }
+    const read = () => readForm().finally(() => (attempt.isRead = true))
+    attempts.add(attempt)
+    attempt.ended = storeReport(send, read).finally(() => attempts.delete(attempt))
+    return attempt.ended
   }
 
   // Gives `{ receipt, isNew }`. `readForm` is not called for a send that can be answered without.
@@ -83,11 +89,12 @@ export function createSending({ store, keyring, limits, settings, now }) {
       // Not queued behind an earlier attempt, which may be hanging on a dead connection.
       return await startAttempt(send, readForm)
     } catch (error) {
-      const receipt = await findReceipt(send)
+      // Nor does a refusal wait for one, unless it has arrived whole and is being stored.
+      const receipt = await findReceipt(send, ({ isRead }) => isRead)
       if (!receipt) throw error
       return { receipt, isNew: false }
     }
   }
 
-  return { submit, findReceipt, finish: () => Promise.allSettled(sendHashByAttempt.keys()) }
+  return { submit, findReceipt, finish: () => untilEnded([...attempts]) }
 }

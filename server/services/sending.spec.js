@@ -1,3 +1,5 @@
+import { once } from 'node:events'
+
 import { setTimeout as sleep } from 'node:timers/promises'
 
 import { DAY } from '../../rules/limits.js'
@@ -162,4 +164,14 @@ describe('GET /receipt', () => {
     await samePhone.deleteByCode(body.code)
     expect(outcome(await samePhone.receipt('form'))).toBe('404 not_found')
   })
+})
+
+it('refuses a retry without waiting for a first try that hangs', async () => {
+  const phone = (await aServer()).install()
+  const hanging = phone.openReport({ key: 'one-form', headers: { expect: '100-continue' } })
+  await once(hanging.request, 'continue')
+
+  expect(outcome(await phone.report({ key: 'one-form', wolfCount: 0 }))).toBe('400 invalid')
+  hanging.request.end(reportBody())
+  expect(outcome(await hanging.answer)).toBe('201')
 })

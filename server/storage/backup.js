@@ -1,6 +1,5 @@
-import { existsSync, readdirSync, rmSync } from 'node:fs'
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { readFile } from 'node:fs/promises'
-import { join } from 'node:path'
 import Database from 'better-sqlite3'
 
 import { Mistake } from '../Mistake.js'
@@ -8,9 +7,7 @@ import { openDatabase, refuseNewer } from './database.js'
 import { replaceFile } from './durableFiles.js'
 import { LOCK_FILE, lockFolder } from './folderLock.js'
 import { reportTable } from './reportTable.js'
-import { databaseIn, photosIn, removePhotosExcept } from './store.js'
-
-const BACKUP_FILE = 'backup.sqlite'
+import { backupIn, databaseIn, photosIn, removePhotosExcept } from './store.js'
 
 // A database as bytes, opened in memory. SQLite opens none that is marked as using a write-ahead
 // log, which bytes 18 and 19 of its header do.
@@ -31,6 +28,7 @@ export async function writeBackup(store, folder) {
   refuseForeignFolder(folder)
   return whileLocked(folder, async () => {
     const copy = openImage(store.image())
+    refuseOtherDatabase(folder, copy)
     const photos = photosIn(folder)
     const reports = reportTable(copy)
     for (const { id, photoKey } of reports.kept(0)) {
@@ -40,7 +38,7 @@ export async function writeBackup(store, folder) {
     }
 
     copy.exec('PRAGMA temp_store = MEMORY; DELETE FROM rateCounters; VACUUM')
-    await replaceFile(join(folder, BACKUP_FILE), copy.serialize())
+    await replaceFile(backupIn(folder), copy.serialize())
     removePhotosExcept(photos, reports.photoKeys())
     return reports.count()
   })
@@ -49,16 +47,27 @@ export async function writeBackup(store, folder) {
 // Backing up removes photos, so it must never be aimed at a folder that holds anything else.
 function refuseForeignFolder(folder) {
   const names = existsSync(folder) ? readdirSync(folder).filter(name => name !== 'lost+found') : []
-  const isOurs = names.includes(LOCK_FILE) || names.includes(BACKUP_FILE)
+  const isOurs = names.includes(LOCK_FILE) || existsSync(backupIn(folder))
   if (names.length === 0 || (isOurs && !existsSync(databaseIn(folder)))) return
   throw new Mistake(`${folder} holds something other than a backup. Choose an empty folder.`)
 }
 
+const idOf = db => db.prepare('SELECT databaseId FROM state').pluck().get()
+
+// After a loss the server starts on an empty database, and that must not replace the one good copy.
+function refuseOtherDatabase(folder, copy) {
+  if (!existsSync(backupIn(folder))) return
+  if (idOf(inspect(readFileSync(backupIn(folder)), backupIn(folder))) === idOf(copy)) return
+  throw new Mistake(
+    `${folder} holds the backup of another database. Restore it, or empty the folder to give it up.`
+  )
+}
+
 export async function readBackup(folder, dataDir) {
-  const file = join(folder, BACKUP_FILE)
+  const file = backupIn(folder)
   if (!existsSync(file)) throw new Mistake(`There is no backup in ${folder}.`)
   const image = await readFile(file)
-  const photoKeys = inspect(image, file)
+  const photoKeys = reportTable(inspect(image, file)).photoKeys()
 
   await whileLocked(dataDir, async () => {
     clearEmptyDatabase(dataDir)
@@ -72,13 +81,11 @@ function inspect(image, file) {
   try {
     const copy = new Database(image)
     refuseNewer(copy, file)
-    if (copy.pragma('integrity_check', { simple: true }) === 'ok') {
-      return copy.prepare('SELECT photoKey FROM reports WHERE photoKey NOT NULL').pluck().all()
-    }
+    if (copy.pragma('integrity_check', { simple: true }) === 'ok' && idOf(copy)) return copy
   } catch (error) {
     if (error instanceof Mistake) throw error
   }
-  throw new Mistake(`${file} is damaged. Nothing was restored.`)
+  throw new Mistake(`${file} is damaged. Nothing was changed.`)
 }
 
 function clearEmptyDatabase(dataDir) {

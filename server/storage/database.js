@@ -16,7 +16,8 @@ export function openDatabase(file) {
     return db
   } catch (error) {
     db.close()
-    throw error
+    if (!['SQLITE_NOTADB', 'SQLITE_CORRUPT'].includes(error.code)) throw error
+    throw new Mistake(`${file} is damaged. Move its folder away, and restore a backup.`)
   }
 }
 

@@ -18,8 +18,9 @@ export function flagTable(db) {
       'UPDATE flags SET dismissed = 1 WHERE tokenHash = ? AND NOT dismissed RETURNING reportId'
     )
     .pluck()
+  // Its time goes too, since a rate counter holds the same time beside the token.
   const unlinkExpired = db.prepare(`
-    UPDATE flags SET tokenHash = NULL
+    UPDATE flags SET tokenHash = NULL, createdAt = (SELECT createdAt FROM reports WHERE id = reportId)
     WHERE tokenHash NOT NULL AND (SELECT status FROM reports WHERE id = reportId) = 'expired'`)
 
   return {

@@ -45,12 +45,15 @@ export const MIGRATIONS = [
   ) STRICT;
   CREATE INDEX rateCountersByToken ON rateCounters (tokenHash, action, countedAt);
 
+  CREATE TABLE spentSends (mark TEXT PRIMARY KEY, day INTEGER NOT NULL) STRICT, WITHOUT ROWID;
+
   CREATE TABLE state (
+    databaseId  TEXT NOT NULL,
     secretCheck TEXT,
     mapVersion  INTEGER NOT NULL,
     unscrubbed  INTEGER NOT NULL
   ) STRICT;
-  INSERT INTO state VALUES (NULL, 0, 0);
+  INSERT INTO state VALUES (hex(randomblob(16)), NULL, 0, 0);
 
   -- The mapVersion at which each day of observation (days since the epoch) last changed.
   CREATE TABLE dayVersions (day INTEGER PRIMARY KEY, version INTEGER NOT NULL) STRICT;
@@ -67,6 +70,12 @@ export const MIGRATIONS = [
   CREATE TRIGGER reportDeleted AFTER DELETE ON reports BEGIN
     UPDATE state SET mapVersion = mapVersion + 1, unscrubbed = unscrubbed + 1;
     REPLACE INTO dayVersions SELECT old.observedAt / 86400000, mapVersion FROM state;
+  END;
+  CREATE TRIGGER counterDeleted AFTER DELETE ON rateCounters BEGIN
+    UPDATE state SET unscrubbed = unscrubbed + 1;
+  END;
+  CREATE TRIGGER tokenDeleted AFTER DELETE ON abuseTokens BEGIN
+    UPDATE state SET unscrubbed = unscrubbed + 1;
   END;
   `
 ]

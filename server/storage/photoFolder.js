@@ -6,6 +6,9 @@ import { makePrivateFolder, replaceFile, syncToDisk, writePrivateFile } from './
 
 export const PHOTO_SIZES = ['full', 'small']
 
+// A half-copied file is named like its photo, so that it goes when the photo does.
+const DRAFT = 'draft'
+
 const PHOTO_NAME = /^([0-9a-f-]{36})\.\w+\.jpg$/
 
 export function photoFolder(folder) {
@@ -31,12 +34,12 @@ export function photoFolder(folder) {
     async copyFrom(other, key) {
       for (const size of PHOTO_SIZES.filter(size => !existsSync(pathOf(key, size)))) {
         const jpeg = await other.read(key, size)
-        if (jpeg) await replaceFile(pathOf(key, size), jpeg, join(folder, 'copying'))
+        if (jpeg) await replaceFile(pathOf(key, size), jpeg, pathOf(key, DRAFT))
       }
     },
 
     remove(key) {
-      for (const size of PHOTO_SIZES) rmSync(pathOf(key, size), { force: true })
+      for (const size of [...PHOTO_SIZES, DRAFT]) rmSync(pathOf(key, size), { force: true })
     }
   }
 }

@@ -1,6 +1,6 @@
 import { DAY } from '../../rules/limits.js'
 
-const STILL_SHOWN = "status != 'expired' AND createdAt > :createdAfter"
+const STILL_SHOWN = "status != 'expired' AND createdAt > :cutoff"
 
 export function reportTable(db) {
   const findBy = column => {
@@ -12,7 +12,9 @@ export function reportTable(db) {
                          createdAt, wolfCount, notes, photoKey, verified)
     VALUES (:id, :codeHash, :sendHash, :codeDraw, :tokenHash, :kind, :lat, :lng, :observedAt,
             :createdAt, :wolfCount, :notes, :photoKey, :verified)`)
-  const selectShown = db.prepare(`SELECT * FROM reports WHERE id = :id AND ${STILL_SHOWN}`)
+  const selectShown = db.prepare(
+    `SELECT * FROM reports WHERE id = :id AND ${STILL_SHOWN} AND observedAt >= :cutoff`
+  )
   const selectShownBetween = db.prepare(`
     SELECT id, kind, lat, lng, observedAt, createdAt, wolfCount, notes, photoKey, verified, status
     FROM reports WHERE observedAt >= :start AND observedAt < :end AND ${STILL_SHOWN}
@@ -40,11 +42,11 @@ export function reportTable(db) {
     byId: findBy('id'),
     byCodeHash: findBy('codeHash'),
     bySendHash: findBy('sendHash'),
-    shownById: (id, createdAfter) => selectShown.get({ id, createdAfter }),
-    shownOnDay: (day, createdAfter) =>
-      selectShownBetween.all({ start: day * DAY, end: (day + 1) * DAY, createdAfter }),
-    disputed: createdAfter => selectDisputed.all({ createdAfter }),
-    kept: createdAfter => selectKept.all(createdAfter),
+    shownById: (id, cutoff) => selectShown.get({ id, cutoff }),
+    shownOnDay: (day, cutoff) =>
+      selectShownBetween.all({ start: day * DAY, end: (day + 1) * DAY, cutoff }),
+    disputed: cutoff => selectDisputed.all({ cutoff }),
+    kept: cutoff => selectKept.all(cutoff),
     photoKeys: () => selectPhotoKeys.all(),
     count: () => selectCount.get(),
     // Changes whenever any process changes what the map shows.

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto'
-import { existsSync, readFileSync } from 'node:fs'
+import { existsSync, readFileSync, renameSync } from 'node:fs'
 import { dirname } from 'node:path'
 
 import { makePrivateFolder, replaceFile } from './durableFiles.js'
@@ -11,5 +11,7 @@ export const readSecret = file => (existsSync(file) ? readFileSync(file, 'utf8')
 
 export async function writeSecret(file, secret) {
   makePrivateFolder(dirname(file))
+  // What seems to be the wrong secret may yet be the only copy of a right one.
+  if (existsSync(file)) renameSync(file, `${file}.replaced-${randomBytes(4).toString('hex')}`)
   await replaceFile(file, `${secret}\n`)
 }

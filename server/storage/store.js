@@ -10,9 +10,11 @@ import { headroomIn, NO_HEADROOM } from './headroom.js'
 import { photoFolder, photosInMemory } from './photoFolder.js'
 import { reportTable } from './reportTable.js'
 import { createScrubber } from './scrubber.js'
+import { spentSendTable } from './spentSendTable.js'
 import { tokenTable } from './tokenTable.js'
 
 export const databaseIn = folder => join(folder, 'wolfmap.sqlite')
+export const backupIn = folder => join(folder, 'backup.sqlite')
 export const photosIn = folder => photoFolder(join(folder, 'photos'))
 
 export function removePhotosExcept(photos, keysInUse) {
@@ -31,13 +33,23 @@ export const openMemoryStore = () =>
 export function claimStore(dataDir) {
   const unlock = lockFolder(dataDir)
   try {
-    // SQLite gives its other files the mode of this one.
-    if (!existsSync(databaseIn(dataDir))) writeFileSync(databaseIn(dataDir), '', { mode: 0o600 })
+    if (!existsSync(databaseIn(dataDir))) startDatabase(dataDir)
     return openFolder(dataDir, unlock)
   } catch (error) {
     unlock()
     throw error
   }
+}
+
+function startDatabase(dataDir) {
+  // A new database would take every photo for an orphan, and sweep it away.
+  if (existsSync(backupIn(dataDir)) || photosIn(dataDir).keys().length > 0) {
+    throw new Mistake(
+      `${dataDir} holds a backup or photos, but no database. Check DATA_DIR, or run "wolfmap restore".`
+    )
+  }
+  // SQLite gives its other files the mode of this one.
+  writeFileSync(databaseIn(dataDir), '', { mode: 0o600 })
 }
 
 // For a command that works beside the server.
@@ -69,6 +81,7 @@ function assemble(db, disk, onClose) {
     flags: flagTable(db),
     tokens: tokenTable(db),
     counters: counterTable(db),
+    spentSends: spentSendTable(db),
     ...disk,
     scrub: createScrubber(db),
     // The whole database at one moment, as bytes.

@@ -147,6 +147,15 @@ test('a draft that had arrived is dropped at launch', async () => {
   await expectSettled()
 })
 
+test('a retry does not bring back a report that the operator has removed', async () => {
+  await sendUnanswered()
+  app.server.moderation.remove((await app.storedReports())[0].id)
+  await app.tap('Prøv igen')
+
+  await app.see('Rapporten nåede frem ved et tidligere forsøg og er siden slettet.')
+  expect(await app.storedReports()).toEqual([])
+})
+
 test('a restored draft is still the same send', async () => {
   await sendUnanswered()
   phone.network.failNext('GET /receipt')
