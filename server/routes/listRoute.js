@@ -25,12 +25,14 @@ const AS_GZIP = { ...AS_JSON, 'content-encoding': 'gzip' }
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i
 
 export async function listRoute(server, { listFor }) {
-  server.get('/reports', { schema: LIST }, ({ query, headers }, reply) => {
-    const { gzipped, etag, json } = listFor(query)
+  server.get('/reports', { schema: LIST }, async ({ query, headers }, reply) => {
+    const { gzipped, etag, json } = await listFor(query)
     reply.headers({ etag, 'cache-control': 'no-cache', vary: 'Accept-Encoding' })
 
-    if (headers['if-none-match']?.includes(etag)) reply.code(304).send()
-    else if (ACCEPTS_GZIP.test(headers['accept-encoding'])) reply.headers(AS_GZIP).send(gzipped)
-    else reply.headers(AS_JSON).send(json())
+    if (headers['if-none-match']?.includes(etag)) return reply.code(304).send()
+
+    const isGzipped = ACCEPTS_GZIP.test(headers['accept-encoding'])
+    reply.headers(isGzipped ? AS_GZIP : AS_JSON)
+    return isGzipped ? gzipped : json()
   })
 }

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto'
+import { setImmediate as endOfTurn } from 'node:timers/promises'
 
 import { passesFilter } from '../../rules/filters.js'
 import { DAY, DAYS_ON_MAP } from '../../rules/limits.js'
@@ -47,9 +48,21 @@ export function createMapLists({ store, now }) {
     return slices
   }
 
-  return function listFor(filter) {
+  // Polls that arrive together share one look at the database. It comes after the last of them
+  // has arrived, so none can miss a write that was acknowledged before it was sent.
+  let nextLook = null
+  function lookUpVersion() {
+    nextLook ??= endOfTurn().then(() => {
+      nextLook = null
+      return store.reports.mapVersion()
+    })
+    return nextLook
+  }
+
+  return async function listFor(filter) {
+    const version = await lookUpVersion()
     const name = `${filter.days} ${filter.type}`
-    const [old, version, time] = [lists.get(name), store.reports.mapVersion(), now()]
+    const [old, time] = [lists.get(name), now()]
     if (isCurrent(old, version, time)) return old
 
     const slices = refreshSlices(filter, old?.slices, time)
