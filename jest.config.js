@@ -35,6 +35,8 @@ const phone = platform => ({
 
 export default {
   testTimeout: 60_000,
+  // The default leaves one core idle, which on two cores is half of them.
+  maxWorkers: '100%',
   projects: [
     { ...shared, displayName: 'rules', testMatch: ['<rootDir>/rules/**/*.spec.js'] },
     { ...shared, displayName: 'server', testMatch: ['<rootDir>/server/**/*.spec.js'] },

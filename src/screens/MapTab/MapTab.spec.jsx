@@ -98,6 +98,15 @@ test('it refreshes every 60 s while it shows, and an unchanged list renders no m
   })
 })
 
+test('a list that never comes counts as failed', async () => {
+  phone.network.stallNext(LIST)
+  await app.withFastClock(async advance => {
+    await app.openApp()
+    await advance(91_000)
+    await app.see('Rapporterne kunne ikke hentes')
+  })
+})
+
 test('a map dragged out of Denmark comes back, and Bornholm is within reach', async () => {
   await app.openApp()
 

@@ -11,6 +11,8 @@ import { readAnswer } from './answers'
 export { isUnanswered } from './answers'
 
 const PATIENCE_MS = 30_000
+// A busy month's list is 150 KB, and one bar of signal may carry only a few a second.
+const LIST_PATIENCE_MS = 90_000
 
 const isReceipt = body => isCode(body.code) && typeof body.id === 'string'
 
@@ -21,7 +23,12 @@ export async function getReports(etag) {
     ...(await withToken().catch(() => ({}))),
     ...(etag && { 'if-none-match': etag })
   }
-  const answer = await request('GET', `/reports?days=${DAYS_ON_MAP}&type=all`, headers)
+  const answer = await request(
+    'GET',
+    `/reports?days=${DAYS_ON_MAP}&type=all`,
+    headers,
+    LIST_PATIENCE_MS
+  )
   if (answer.status === 304) return null
 
   const reports = readAnswer(answer, Array.isArray).map(report => ({
@@ -59,9 +66,9 @@ const withToken = async () => ({ [TOKEN_HEADER]: await installToken().catch(fail
 
 const withSendKey = async key => ({ ...(await withToken()), 'idempotency-key': key })
 
-async function request(method, path, headers) {
+async function request(method, path, headers, patienceMs = PATIENCE_MS) {
   const deadline = new AbortController()
-  const timer = setTimeout(() => deadline.abort(), PATIENCE_MS)
+  const timer = setTimeout(() => deadline.abort(), patienceMs)
   try {
     const response = await fetch(settings.apiUrl + path, {
       method,
