@@ -3,7 +3,7 @@ import { Platform } from 'react-native'
 
 import { MINUTE } from '../../rules/limits'
 import { failure } from '../tools/failure'
-import { FIX_DEADLINE_MS, fixOf } from './fix'
+import { FIX_DEADLINE_MS, fixOf, isAllowed } from './fix'
 import { checkLocationAccess, openLocationSettings, requestLocationAccess } from './locationAccess'
 
 export { checkLocationAccess, openLocationSettings, requestLocationAccess }
@@ -21,7 +21,7 @@ Geolocation.setRNConfiguration({
 
 export async function takeFix({ approximate, signal }) {
   // Without the permission, Android would report location as off and iOS would stay silent.
-  if (!['granted', 'approximate'].includes(await checkLocationAccess())) throw failure('denied')
+  if (!isAllowed(await checkLocationAccess())) throw failure('denied')
 
   return watchForFix({ approximate, signal, patienceMs: FIX_DEADLINE_MS }).catch(error => {
     // A precise search on Android asks only the satellites. Under trees the masts may still know.

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
+import { parseJson } from '../tools/json'
+
 // Part of every key. A release that changes a record's shape moves the records to the next version.
 const FORMAT_VERSION = 1
 
@@ -17,17 +19,9 @@ export function shelf(name) {
       const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix))
       const texts = await Promise.all(keys.map(key => AsyncStorage.getItem(key).catch(() => null)))
       return keys.map((key, index) => ({
-        ...readFields(texts[index]),
+        ...parseJson(texts[index]),
         id: key.slice(prefix.length)
       }))
     }
-  }
-}
-
-function readFields(text) {
-  try {
-    return JSON.parse(text)
-  } catch {
-    return {}
   }
 }

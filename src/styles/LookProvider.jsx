@@ -5,6 +5,8 @@ import { DefaultTheme } from '@react-navigation/native'
 import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { clamp } from '../tools/numbers'
+
 import { PALETTES } from './palettes'
 import { makeTypeScale } from './typeScale'
 import { useFontScale } from './useFontScale'
@@ -45,7 +47,7 @@ function makeLook(isDark, fontScale, insets) {
     colors,
     type: makeTypeScale(fontScale),
     // Grows slower than the text, which needs the room more.
-    unit: Math.round(8 * Math.min(Math.max(fontScale, 1), 1.125)),
+    unit: Math.round(8 * clamp(fontScale, 1, 1.125)),
     target: 48,
     radius: 8,
     paperTheme: { ...material, colors: { ...material.colors, ...colors } },

@@ -7,7 +7,7 @@ dayjs.locale({ ...danish, relativeTime: { ...danish.relativeTime, past: 'for %s 
 
 export const formatClock = time => dayjs(time).format('[kl.] HH.mm')
 
-export const formatDate = time => dayjs(time).format('D. MMMM YYYY')
+const formatDate = time => dayjs(time).format('D. MMMM YYYY')
 
 export const formatDateAndClock = time => `${formatDate(time)} ${formatClock(time)}`
 

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
 
 import { toRadians } from '../../rules/geography'
+import { clamp } from '../../src/tools/numbers'
 import { internals, world } from './world'
 
 export const SIZE = { width: 390, height: 640 }
@@ -31,7 +32,7 @@ export default function MapView({ ref, children, ...props }) {
   function move(change, isGesture) {
     const { minZoomLevel = 0, maxZoomLevel = 20, onRegionChangeComplete } = props
     const { center, zoom } = { ...world.camera, ...change }
-    world.camera = { center, zoom: Math.min(Math.max(zoom, minZoomLevel), maxZoomLevel) }
+    world.camera = { center, zoom: clamp(zoom, minZoomLevel, maxZoomLevel) }
     const region = regionOf(world.camera)
     Promise.resolve().then(() => onRegionChangeComplete?.(region, { isGesture }))
   }

@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import dayjs from 'dayjs'
 import { Platform } from 'react-native'
 
+import { clamp } from '../../src/tools/numbers'
 import { internals } from './world'
 
-const clamp = (time, min, max) => Math.min(Math.max(time, min), max)
 const join = (day, time) =>
   dayjs(`${dayjs(day).format('YYYY-MM-DD')}T${dayjs(time).format('HH:mm')}`).valueOf()
 

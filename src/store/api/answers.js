@@ -1,4 +1,5 @@
 import { failure } from '../../tools/failure'
+import { parseJson } from '../../tools/json'
 
 // After these failures the server may or may not have done what was asked.
 const UNANSWERED = ['no_answer', 'server_error', 'cancelled']
@@ -17,12 +18,4 @@ export function readAnswer({ status, retryAfter, text }, isExpected) {
     explanation: body.message,
     retryAfterSeconds: Number(retryAfter) || 0
   })
-}
-
-function parseJson(text) {
-  try {
-    return JSON.parse(text)
-  } catch {
-    return null
-  }
 }

@@ -2,14 +2,13 @@ import { useEffect, useState } from 'react'
 
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 
+import { isAllowed } from '../../device/fix'
 import { checkLocationAccess, requestLocationAccess, takeFix } from '../../device/location'
 import { useSoleMutation } from '../useSoleMutation'
 
 const queryKey = ['locationAccess']
 
 export const isRefused = access => access === 'denied' || access === 'blocked'
-
-const isAllowed = access => access === 'granted' || access === 'approximate'
 
 // Checked again on each return to the app, which may be from the system's settings.
 export function useLocationAccess() {

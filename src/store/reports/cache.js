@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { KINDS } from '../../../rules/limits'
+import { parseJson } from '../../tools/json'
 import { storageKey } from '../shelf'
 
 const KEY = storageKey('reports')
@@ -13,18 +14,20 @@ const isWhole = ({ id, kind, lat, lng, observedAt, wolfCount, notes, photoUrl })
   [lat, lng, observedAt, wolfCount].every(Number.isFinite) &&
   [notes, photoUrl].every(isTextOrNull)
 
+const isWholeList = list =>
+  Array.isArray(list?.reports) &&
+  isTextOrNull(list.etag) &&
+  list.reports.every(report => report && isWhole(report))
+
 // The server has the same list, so a cache that cannot be read or written is simply dropped.
 const drop = () => AsyncStorage.removeItem(KEY).catch(() => {})
 
 export const writeCache = list => AsyncStorage.setItem(KEY, JSON.stringify(list)).catch(drop)
 
 export async function readCache() {
-  try {
-    const list = JSON.parse(await AsyncStorage.getItem(KEY))
-    if (list === null || (isTextOrNull(list.etag) && list.reports.every(isWhole))) return list
-  } catch {
-    // Damaged, like a list that is not whole.
-  }
+  const list = parseJson(await AsyncStorage.getItem(KEY).catch(() => null))
+  if (isWholeList(list)) return list
+
   await drop()
   return null
 }
