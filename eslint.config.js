@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs'
+
 import js from '@eslint/js'
 import imports from 'eslint-plugin-import-x'
 import jest from 'eslint-plugin-jest'
@@ -14,24 +16,27 @@ const APP_LAYERS = [
   ['src/tools'],
   ['rules']
 ]
-const SERVER_LAYERS = [['server/routes'], ['server/services'], ['server/storage'], ['rules']]
+const SERVER_LAYERS = [
+  ['server/commands'],
+  ['server/routes'],
+  ['server/services'],
+  ['server/storage'],
+  ['rules']
+]
 
 const oneWay = layers =>
   layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() }))
 
-const SCREENS = ['Map', 'Report', 'Info']
-  .map(name => `${name}Tab`)
-  .concat(['ReportForm', 'Receipt', 'Privacy', 'Delete', 'DeadEnd'].map(name => `${name}Screen`))
+const SCREEN_FOLDERS = readdirSync(new URL('src/screens', import.meta.url))
 
 const ZONES = [
   ...oneWay(APP_LAYERS),
   ...oneWay(SERVER_LAYERS),
-  ...SCREENS.map(name => ({
+  ...SCREEN_FOLDERS.map(name => ({
     target: `src/screens/${name}`,
     from: 'src/screens',
-    except: [name, 'components']
+    except: [...new Set([name, 'components'])]
   })),
-  { target: 'src/screens/components', from: 'src/screens', except: ['components'] },
   { target: 'src/ui', from: 'src/store' },
   { target: 'src/store', from: 'src/ui' },
   { target: 'src', from: ['server', 'test', 'demo'] },
@@ -68,8 +73,18 @@ const PHONE_GLOBALS = Object.fromEntries(
   ].map(name => [name, 'readonly'])
 )
 
+// These work in Node and in browsers, but Hermes may lack them.
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] }
+].map(builtIn => ({ ...builtIn, message: 'It may fail in Hermes.' }))
+
 const SPECS = ['**/*.spec.{js,jsx}', 'test/**']
 const EXTENSIONS = ['.js', '.jsx']
+const RESOLVED_EXTENSIONS = [...EXTENSIONS, '.ios.js', '.ios.jsx']
 
 export default [
   { ignores: ['android', 'ios', 'vendor', '*/dist', 'test-results'] },
@@ -81,7 +96,7 @@ export default [
     settings: {
       'import-x/extensions': EXTENSIONS,
       'import-x/ignore': ['node_modules'],
-      'import-x/resolver-next': [imports.createNodeResolver({ extensions: EXTENSIONS })]
+      'import-x/resolver-next': [imports.createNodeResolver({ extensions: RESOLVED_EXTENSIONS })]
     },
     rules: {
       eqeqeq: 'error',
@@ -114,6 +129,11 @@ export default [
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error'
     }
+  },
+  {
+    files: ['{src,rules}/**/*.{js,jsx}'],
+    ignores: ['**/*.web.*', ...SPECS],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] }
   },
   { files: ['src/**'], languageOptions: { globals: PHONE_GLOBALS } },
   { ignores: ['src/**', 'rules/**'], languageOptions: { globals: globals.node } },

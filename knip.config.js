@@ -6,7 +6,7 @@ export default {
     // The spec asks for it, though nothing calls it.
     'src/device/Notifier.js',
     // Metro and Vite pick these by platform, under the plain name.
-    'src/**/*.{android,web}.{js,jsx}'
+    'src/**/*.{android,ios,web}.{js,jsx}'
   ],
   // Jest hands these to the app in place of a library.
   ignoreIssues: { 'test/phone/{maps.jsx,nitroImage.js}': ['exports'] },

@@ -1,5 +1,6 @@
 import { travel } from '../rules/geography.js'
-import { FLAGS_TO_DISPUTE, HOUR } from '../rules/limits.js'
+import { FLAGS_TO_DISPUTE } from '../rules/limits.js'
+import { HOUR } from '../rules/time.js'
 import { newInstall } from '../test/server/install.js'
 
 import { SAMPLE_AREAS } from './places.js'

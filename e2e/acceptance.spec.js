@@ -1,7 +1,7 @@
 import { snapToGrid } from '../rules/blur.js'
 import { isCode } from '../rules/code.js'
 import { metresBetween, travel } from '../rules/geography.js'
-import { DAY, HOUR } from '../rules/limits.js'
+import { DAY, HOUR } from '../rules/time.js'
 import { exifClock } from '../test/exifClock.js'
 import { makePhoto } from '../test/photos.js'
 import { JUTLAND, newInstall } from '../test/server/install.js'
@@ -79,7 +79,7 @@ test('check 7: the third install to flag turns the marker red, and none flags tw
   for (const appearance of ['unverified', 'unverified', 'disputed']) {
     const phone = await install()
     await phone.markers().click()
-    await phone.flagOpenReport()
+    await phone.map.flagOpenReport()
     await expect(phone.button('Tak – markeret')).toBeDisabled()
     await expectOnlyMarker(phone, appearance)
 
@@ -123,7 +123,7 @@ test('check 9: the sixth report within an hour is refused', async ({ install }) 
   await phone.openForm()
   await phone.takeFix()
   await phone.tap('Indsend')
-  await expect(phone.text(/^Du har sendt for mange rapporter\. Prøv igen om/)).toBeInViewport()
+  await expect(phone.text(/^Du har sendt for mange rapporter\. Prøv igen .*kl/)).toBeInViewport()
 })
 
 test('check 10: the filters for 2, 7 and 30 days show reports aged 1, 5 and 20 days', async ({

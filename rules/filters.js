@@ -1,10 +1,10 @@
-import { DAY } from './limits.js'
-import { standingOf } from './status.js'
+import { DAY } from './time.js'
+import { statusLabelOf } from './status.js'
 
 // Kills pass every type: they are always visible.
 const TYPE_TESTS = {
   all: () => true,
-  verified: report => report.kind === 'kill' || standingOf(report) === 'verified',
+  verified: report => report.kind === 'kill' || statusLabelOf(report) === 'verified',
   kills: report => report.kind === 'kill'
 }
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check'
 
 import { FILTER_DAYS, FILTER_TYPES, passesFilter, widenFilter } from './filters.js'
-import { DAY, KINDS } from './limits.js'
+import { KINDS } from './limits.js'
+import { DAY } from './time.js'
 import { appearanceOf, statusForFlags } from './status.js'
 
 const NOW = Date.parse('2026-07-01T10:00Z')

@@ -1,6 +1,4 @@
-export const MINUTE = 60_000
-export const HOUR = 60 * MINUTE
-export const DAY = 24 * HOUR
+import { DAY, HOUR, MINUTE } from './time.js'
 
 export const KINDS = ['sighting', 'kill']
 export const WOLF_COUNT = { min: 1, max: 20 }
@@ -11,6 +9,11 @@ export const PHOTO_LONGEST_SIDE = 1600
 
 export const DAYS_ON_MAP = 30
 export const DAYS_KEPT = 180
+
+// The server cuts off an upload after this long.
+export const MAX_UPLOAD_MS = 8 * MINUTE
+// By then a send has also had time to be stored, so one that the server does not know never arrived.
+export const MAX_SEND_MS = MAX_UPLOAD_MS + 7 * MINUTE
 
 export const FLAGS_TO_DISPUTE = 3
 

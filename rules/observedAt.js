@@ -1,4 +1,5 @@
-import { DAY, HOUR, MINUTE, OBSERVED_MAX_DAYS_AGO } from './limits.js'
+import { OBSERVED_MAX_DAYS_AGO } from './limits.js'
+import { DAY, HOUR, MINUTE } from './time.js'
 
 const CLOCK_DRIFT = 10 * MINUTE
 const GRACE = HOUR

@@ -1,5 +1,5 @@
 import { metresBetween } from './geography.js'
-import { HOUR } from './limits.js'
+import { HOUR } from './time.js'
 
 export const MATCH_METRES = 2000
 export const MATCH_HOURS = 3

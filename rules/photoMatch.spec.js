@@ -1,5 +1,5 @@
 import { metresBetween, travel } from './geography.js'
-import { HOUR } from './limits.js'
+import { HOUR } from './time.js'
 import { matchPhoto } from './photoMatch.js'
 
 const REPORT = { lat: 56.2634, lng: 8.4812, observedAt: Date.parse('2026-07-01T10:00Z') }

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { DAY, HOUR, MINUTE } from './limits.js'
+import { DAY, HOUR, MINUTE } from './time.js'
 import { cleanNotes, notesLength } from './notes.js'
 import { acceptObservedAt, choosableTimes } from './observedAt.js'
 import { findProblems } from './reportChecks.js'

@@ -7,13 +7,13 @@ export const statusForFlags = countingFlags =>
   countingFlags >= FLAGS_TO_DISPUTE ? 'disputed' : 'active'
 
 // Red overrides green and grey. A kill shows whether it is verified in words only.
-export function standingOf({ status, verified }) {
+export function statusLabelOf({ status, verified }) {
   if (status === 'disputed') return 'disputed'
   return verified ? 'verified' : 'unverified'
 }
 
 // The one marker that a report has on the map, in its sheet, on its receipt and in the legend.
 export function appearanceOf(report) {
-  if (report.kind !== 'kill') return standingOf(report)
+  if (report.kind !== 'kill') return statusLabelOf(report)
   return report.status === 'disputed' ? 'disputedKill' : 'kill'
 }

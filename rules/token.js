@@ -1,4 +1,3 @@
-export const TOKEN_HEADER = 'x-install-token'
 export const TOKEN_BYTES = 32
 
 // The last character is limited so that each 32 bytes have one spelling.

@@ -1,6 +1,6 @@
 import { makePhoto } from '../test/photos.js'
 import { call } from '../test/server/http.js'
-import { aFolder, aHost, bytesIn, outcome } from '../test/server/scene.js'
+import { tempFolder, testHost, bytesIn, outcome } from '../test/server/fixtures.js'
 
 const FIX = { lat: 56.4817263, lng: 9.2736451 }
 const ABROAD = { lat: 48.8583701, lng: 2.2944813 }
@@ -16,8 +16,8 @@ function spellingsOf(number) {
 }
 
 it('leaks no position, EXIF value, code, token or address to disk or log', async () => {
-  const temporary = aFolder()
-  const host = aHost({ TMPDIR: temporary, TRUSTED_PROXY: '127.0.0.1' })
+  const temporary = tempFolder()
+  const host = testHost({ TMPDIR: temporary, TRUSTED_PROXY: '127.0.0.1' })
   const server = await host.serve()
   const [owner, other] = [1, 2].map(() =>
     server.install(undefined, { headers: { 'x-forwarded-for': ADDRESS } })

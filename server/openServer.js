@@ -3,7 +3,7 @@ import { createSecureContext } from 'node:tls'
 import ipaddr from 'ipaddr.js'
 
 import { logToStderr } from './log.js'
-import { Mistake } from './Mistake.js'
+import { OperatorError } from './OperatorError.js'
 import { createHttpServer } from './routes/httpServer.js'
 import { openServices } from './services/openServices.js'
 
@@ -21,7 +21,7 @@ function readCertificate({ certFile, keyFile }) {
     createSecureContext(certificate)
     return certificate
   } catch (error) {
-    throw new Mistake(
+    throw new OperatorError(
       `TLS_CERT and TLS_KEY must be a PEM certificate and its key (${error.message}).`
     )
   }
@@ -31,7 +31,7 @@ function refuseCleartext({ host, tls, trustedProxies }) {
   const isLoopback =
     host === 'localhost' || (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback')
   if (isLoopback || tls || trustedProxies) return
-  throw new Mistake(
+  throw new OperatorError(
     `On ${host}, positions would cross the network unencrypted. ` +
       'Set TLS_CERT and TLS_KEY, or TRUSTED_PROXY.'
   )

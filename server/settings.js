@@ -4,7 +4,7 @@ import { parseEnv } from 'node:util'
 import envSchema from 'env-schema'
 import ipaddr from 'ipaddr.js'
 
-import { Mistake } from './Mistake.js'
+import { OperatorError } from './OperatorError.js'
 
 const wholeNumber = (fallback, minimum, maximum = 1e9) => ({
   type: 'integer',
@@ -37,7 +37,7 @@ export function readEnvironment() {
 export function parseSettings(environment) {
   const env = validate(environment)
   if (Boolean(env.TLS_CERT) !== Boolean(env.TLS_KEY)) {
-    throw new Mistake('Set both TLS_CERT and TLS_KEY, or neither.')
+    throw new OperatorError('Set both TLS_CERT and TLS_KEY, or neither.')
   }
 
   return {
@@ -65,7 +65,7 @@ function validate(environment) {
   } catch ({ errors: [{ instancePath }] }) {
     const name = instancePath.slice(1)
     const { minimum, maximum } = VARIABLES[name]
-    throw new Mistake(
+    throw new OperatorError(
       `${name} must be a whole number from ${minimum} to ${maximum}, not "${data[name]}".`
     )
   }
@@ -76,5 +76,5 @@ function parseProxy(text) {
   const [address] = proxy.split('/')
   const isAddress = ipaddr.IPv4.isValidFourPartDecimal(address) || ipaddr.IPv6.isValid(address)
   if (isAddress && (proxy === address || ipaddr.isValidCIDR(proxy))) return proxy
-  throw new Mistake(`TRUSTED_PROXY must list IP addresses or CIDR ranges, not "${proxy}".`)
+  throw new OperatorError(`TRUSTED_PROXY must list IP addresses or CIDR ranges, not "${proxy}".`)
 }

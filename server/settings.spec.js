@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs'
 import { join, resolve } from 'node:path'
 
-import { aHost } from '../test/server/scene.js'
+import { testHost } from '../test/server/fixtures.js'
 import { parseSettings } from './settings.js'
 
 it('has safe defaults, also for empty values', () => {
@@ -35,7 +35,7 @@ it.each([
 })
 
 it("reads a .env saved on Windows, beside the app's settings and under the environment", async () => {
-  const host = aHost()
+  const host = testHost()
   const lines = ['\ufeffDATA_DIR="mine ulve"', 'API_URL=', '# A comment', 'PORT=not a port']
   writeFileSync(join(host.cwd, '.env'), lines.join('\r\n'))
 

@@ -6,30 +6,31 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import './i18n'
 import { settings } from './device/settings'
 import { Navigation } from './Navigation'
-import { DeadEndScreen } from './screens/DeadEndScreen'
+import { FatalErrorScreen } from './screens/FatalErrorScreen'
 import { StoreProvider } from './store/StoreProvider'
-import { LookProvider } from './styles'
+import { AppThemeProvider } from './styles'
+import { logError } from './tools/logger'
 
 const showCrash = ({ resetErrorBoundary }) => (
-  <DeadEndScreen cause="crash" onRetry={resetErrorBoundary} />
+  <FatalErrorScreen cause="crash" onRetry={resetErrorBoundary} />
 )
 
 // The store is inside the boundary, so a retry starts as a launch does and restores the draft.
 export default function App() {
   return (
     <SafeAreaProvider>
-      <LookProvider>
+      <AppThemeProvider>
         <StatusBar barStyle="light-content" />
-        <ErrorBoundary fallbackRender={showCrash}>
+        <ErrorBoundary fallbackRender={showCrash} onError={logError}>
           {settings.apiUrl === null ? (
-            <DeadEndScreen cause="noServer" />
+            <FatalErrorScreen cause="noServer" />
           ) : (
             <StoreProvider>
               <Navigation />
             </StoreProvider>
           )}
         </ErrorBoundary>
-      </LookProvider>
+      </AppThemeProvider>
     </SafeAreaProvider>
   )
 }

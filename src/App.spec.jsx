@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import * as app from '../test/app/app'
+import * as app from '../test/app'
 import { phone } from '../test/phone/phone'
 
 import * as dates from './tools/dates'

@@ -1,25 +1,19 @@
-import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useTranslation } from 'react-i18next'
 
-import { TabHeader } from './screens/components/TabHeader'
+import { HomeTabs } from './HomeTabs'
 import { DeleteScreen } from './screens/DeleteScreen'
-import { InfoTab } from './screens/InfoTab'
-import { MapTab } from './screens/MapTab'
 import { PrivacyScreen } from './screens/PrivacyScreen'
 import { ReceiptScreen } from './screens/ReceiptScreen'
 import { ReportFormScreen } from './screens/ReportFormScreen'
-import { ReportTab } from './screens/ReportTab'
 import { useLateReceiptSearch } from './store/sends'
 import { useLaunch } from './store/useLaunch'
-import { useLook, useStyles } from './styles'
+import { useAppTheme } from './styles'
 
 const Stack = createNativeStackNavigator()
-const Tabs = createMaterialTopTabNavigator()
 
 export function Navigation() {
-  const { navigationTheme } = useLook()
+  const { navigationTheme } = useAppTheme()
   const launch = useLaunch()
   useLateReceiptSearch()
 
@@ -44,41 +38,3 @@ export function Navigation() {
     </NavigationContainer>
   )
 }
-
-function HomeTabs() {
-  const { t } = useTranslation()
-  const tabBarStyles = useStyles(makeTabBarStyles)
-
-  return (
-    <Tabs.Navigator
-      tabBar={props => <TabHeader {...props} />}
-      // The map takes every drag, so tabs cannot be swiped.
-      screenOptions={({ route }) => ({
-        ...tabBarStyles,
-        title: t(`tabs.${route.name}`),
-        swipeEnabled: false,
-        animationEnabled: false,
-        lazy: true
-      })}
-    >
-      <Tabs.Screen name="Map" component={MapTab} />
-      <Tabs.Screen name="Report" component={ReportTab} />
-      <Tabs.Screen name="Info" component={InfoTab} />
-    </Tabs.Navigator>
-  )
-}
-
-const makeTabBarStyles = ({ colors, type, target, insets, paperTheme }) => ({
-  tabBarAllowFontScaling: false,
-  tabBarActiveTintColor: colors.onBar,
-  tabBarInactiveTintColor: colors.onBarVariant,
-  tabBarLabelStyle: {
-    ...paperTheme.fonts.labelLarge,
-    ...type.control,
-    margin: 0,
-    textTransform: 'uppercase'
-  },
-  tabBarItemStyle: { minHeight: target, padding: 0 },
-  tabBarIndicatorStyle: { height: 6 },
-  tabBarStyle: { paddingLeft: insets.left, paddingRight: insets.right }
-})

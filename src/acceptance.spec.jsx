@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native'
 import { snapToGrid } from '../rules/blur'
 import { isCode } from '../rules/code'
 import { metresBetween, travel } from '../rules/geography'
-import { DAY, HOUR } from '../rules/limits'
-import * as app from '../test/app/app'
+import { DAY, HOUR } from '../rules/time'
+import * as app from '../test/app'
 import { phone } from '../test/phone/phone'
 import { makePhoto } from '../test/photos'
 
@@ -110,7 +110,7 @@ test('9. the sixth report within an hour is refused', async () => {
   await app.openForm()
   await app.takeFix()
   await app.tap('Indsend')
-  await app.see(/^Du har sendt for mange rapporter\. Prøv igen om (1 time|5\d minutter)\.$/)
+  await app.see(/^Du har sendt for mange rapporter\. Prøv igen (\d+\. \w+ )?kl\. \d\d\.\d\d\.$/)
   expect(await app.storedReports()).toHaveLength(5)
 })
 

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url'
 import { JUTLAND } from '../../test/server/install.js'
 
 import { PHONE } from './chromium.js'
+import { MapPage } from './MapPage.js'
 
 export const WEB_ROOT = fileURLToPath(new URL('../../web/dist', import.meta.url))
 
@@ -25,6 +26,7 @@ export class Phone {
 
   constructor(page, url) {
     this.page = page
+    this.map = new MapPage(this)
     this.faults = []
     page.on('pageerror', error => this.faults.push(error.message))
     page.on('console', message => {
@@ -70,7 +72,7 @@ export class Phone {
     await chooser.setFiles({ name, mimeType: '', buffer })
   }
 
-  // Gives a list that each report is added to, as the form data that leaves the phone.
+  // Returns a list that each report is added to, as the form data that leaves the phone.
   async watchUploads() {
     const uploads = []
     await this.page.route('**/reports', async route => {
@@ -82,7 +84,7 @@ export class Phone {
     return uploads
   }
 
-  // Gives the receipt's code.
+  // Returns the receipt's code.
   async send(label = 'Indsend') {
     await this.tap(label)
     return this.page.getByTestId('code').innerText()
@@ -96,23 +98,6 @@ export class Phone {
       await this.button('Fjern foto').waitFor({ timeout: 60_000 })
     }
     return this.send()
-  }
-
-  async tapMarkerNearCentre(appearance) {
-    const map = await this.page.getByTestId('map').boundingBox()
-    await this.markers(appearance).first().waitFor()
-    const centres = await this.markers(appearance).evaluateAll(markers =>
-      markers
-        .map(marker => marker.getBoundingClientRect())
-        .map(box => [box.x + box.width / 2, box.y + box.height / 2])
-    )
-    const offCentre = ([x, y]) => Math.hypot(x - map.x - map.width / 2, y - map.y - map.height / 2)
-    await this.page.mouse.click(...centres.sort((a, b) => offCentre(a) - offCentre(b))[0])
-  }
-
-  async flagOpenReport() {
-    await this.tap('Sæt spørgsmålstegn')
-    await this.tap('Ja, markér')
   }
 
   async openDeletion() {

@@ -4,7 +4,7 @@ import path from 'node:path'
 
 import { APPEARANCES } from '../../rules/status.js'
 
-import { checkBuiltIns, compileToBytecode } from './hermes.js'
+import { compileToBytecode } from './hermes.js'
 import { reactNative, readText, ROOT } from './project.js'
 
 const MAX_BYTES = 3_000_000
@@ -45,7 +45,6 @@ function checkContents({ ownFiles, packages }) {
   for (const marker of APPEARANCES.map(name => `assets/markers/${name}.png`)) {
     assert.ok(ownFiles.includes(marker), `${marker} is not in the bundle`)
   }
-  ownFiles.filter(file => /\.jsx?$/.test(file)).forEach(checkBuiltIns)
 }
 
 export async function checkBundle(bundle) {

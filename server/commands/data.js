@@ -1,30 +1,30 @@
 import { resolve, sep } from 'node:path'
 import { createInterface } from 'node:readline'
 
-import { Mistake } from '../Mistake.js'
+import { OperatorError } from '../OperatorError.js'
 import { applyRetention, sweepOrphanPhotos } from '../services/retention.js'
 import { exportCsv } from '../services/scienceExport.js'
 import { replaceSecret, secretAdvice, secretFits } from '../services/secret.js'
 import { readBackup, writeBackup } from '../storage/backup.js'
-import { claimStore, visitStore } from '../storage/store.js'
-import { using, visiting } from './usingStore.js'
+import { openExclusive, openShared } from '../storage/store.js'
+import { closeAfter, withStore } from './withStore.js'
 
-export const exportData = visiting(store => process.stdout.write(exportCsv(store, Date.now())))
+export const exportData = withStore(store => process.stdout.write(exportCsv(store, Date.now())))
 
 export async function backup({ dataDir, secretFile }, folder) {
   if (resolve(folder).startsWith(dataDir + sep)) {
-    throw new Mistake(
+    throw new OperatorError(
       'A backup in the data folder would keep deleted reports there. Choose another.'
     )
   }
-  const count = await using(visitStore(dataDir), store => writeBackup(store, folder))
+  const count = await closeAfter(openShared(dataDir), store => writeBackup(store, folder))
   console.log(`Reports backed up to ${folder}: ${count}.`)
   console.log(`The secret is not in the backup. ${secretAdvice(secretFile)}`)
 }
 
 export async function restore({ dataDir, secretFile }, folder) {
   await readBackup(folder, dataDir)
-  await using(claimStore(dataDir), store => {
+  await closeAfter(openExclusive(dataDir), store => {
     applyRetention(store, Date.now())
     sweepOrphanPhotos(store)
     store.scrub()
@@ -39,16 +39,18 @@ export async function restore({ dataDir, secretFile }, folder) {
 }
 
 export async function resetSecret({ dataDir, secretFile }, { yes }) {
-  if (await using(visitStore(dataDir), store => secretFits(store, secretFile))) {
-    throw new Mistake(`The secret ${secretFile} is not lost. To replace it, move it away first.`)
+  if (await closeAfter(openShared(dataDir), store => secretFits(store, secretFile))) {
+    throw new OperatorError(
+      `The secret ${secretFile} is not lost. To replace it, move it away first.`
+    )
   }
-  await using(claimStore(dataDir), async store => {
+  await closeAfter(openExclusive(dataDir), async store => {
     console.log(
       `The right secret is not at ${secretFile}. If it is elsewhere, stop and set SECRET_FILE.\n` +
         'With a new secret the reports stay, but all their deletion codes stop working, ' +
         'and so do all blocks.'
     )
-    if (!yes && !(await agrees('Go on? [y/N] '))) throw new Mistake('Nothing was changed.')
+    if (!yes && !(await agrees('Go on? [y/N] '))) throw new OperatorError('Nothing was changed.')
     await replaceSecret(store, secretFile)
     console.log(`Made a new secret. ${secretAdvice(secretFile)}`)
   })

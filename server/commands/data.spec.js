@@ -11,26 +11,26 @@ import {
 import { join } from 'node:path'
 import Database from 'better-sqlite3'
 
-import { DAY } from '../../rules/limits.js'
+import { DAY } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
 import {
-  aFolder,
-  aHost,
-  aServer,
+  tempFolder,
+  testHost,
+  testServer,
   bytesIn,
-  expectMistake,
+  expectOperatorError,
   outcome,
   photoFiles,
   times
-} from '../../test/server/scene.js'
+} from '../../test/server/fixtures.js'
 
 let host
 let photo
 beforeAll(async () => (photo = await makePhoto()))
-beforeEach(() => (host = aHost()))
+beforeEach(() => (host = testHost()))
 
 const secretOf = ({ dataDir }) => join(dataDir, 'secret')
-const serve = (where = host, options) => aServer({ dataDir: where.dataDir, ...options })
+const serve = (where = host, options) => testServer({ dataDir: where.dataDir, ...options })
 
 it('exports Danish dates and uncertainty, and nothing a user wrote', async () => {
   const server = await serve(host, { clockAhead: -100 * DAY })
@@ -61,10 +61,10 @@ describe('backup and restore', () => {
     await times(3, () => server.install().flag(id))
     const banned = server.install()
     server.blockToken(banned.token)
-    const folder = aFolder()
+    const folder = tempFolder()
     expect((await host.run(['backup', folder])).stdout).toMatch(/secret is not in the backup/)
 
-    const elsewhere = aHost()
+    const elsewhere = testHost()
     expect((await elsewhere.run(['restore', folder])).stdout).toMatch(/put the secret/)
     copyFileSync(secretOf(host), secretOf(elsewhere))
     const twin = await serve(elsewhere)
@@ -78,7 +78,7 @@ describe('backup and restore', () => {
 
   it('replace the last copy, and hold no secret, counter or deleted report', async () => {
     const server = await serve()
-    const folder = aFolder()
+    const folder = tempFolder()
     const { id, code } = await server.report({ photo, notes: 'regretted' })
     await server.report({ photo })
     await host.run(['backup', folder])
@@ -94,7 +94,7 @@ describe('backup and restore', () => {
 
   it('are consistent while reports come and go', async () => {
     const server = await serve()
-    const folder = aFolder()
+    const folder = tempFolder()
     let isDone = false
     const backingUp = host.run(['backup', folder]).finally(() => (isDone = true))
     const receipts = await times(10, () => server.report({ photo }))
@@ -110,10 +110,10 @@ describe('backup and restore', () => {
   it('restore nothing past its time', async () => {
     const server = await serve(host, { clockAhead: -181 * DAY })
     await server.report({ photo, notes: 'long ago', observedAt: server.clock.now() })
-    const folder = aFolder()
+    const folder = tempFolder()
     await host.run(['backup', folder])
 
-    const elsewhere = aHost()
+    const elsewhere = testHost()
     await elsewhere.run(['restore', folder])
     expect([folder, elsewhere.dataDir].map(where => bytesIn(where).includes('long ago'))).toEqual([
       true,
@@ -125,20 +125,20 @@ describe('backup and restore', () => {
   it('destroy nothing when aimed at the wrong folder', async () => {
     const server = await serve()
     await server.report({ photo })
-    const folder = aFolder()
+    const folder = tempFolder()
     await host.run(['backup', folder])
     await server.report({ photo })
 
     for (const wrong of [host.cwd, host.dataDir]) {
-      expectMistake(await host.run(['backup', wrong]), /something other than a backup/)
+      expectOperatorError(await host.run(['backup', wrong]), /something other than a backup/)
     }
     for (const inside of ['data/photos', 'data/backup']) {
-      expectMistake(await host.run(['backup', inside]), /in the data folder/)
+      expectOperatorError(await host.run(['backup', inside]), /in the data folder/)
     }
-    expectMistake(await host.run(['restore', host.cwd]), /no backup in/)
-    expectMistake(await host.run(['restore', folder]), /Stop it first/)
+    expectOperatorError(await host.run(['restore', host.cwd]), /no backup in/)
+    expectOperatorError(await host.run(['restore', folder]), /Stop it first/)
     await server.stop()
-    expectMistake(await host.run(['restore', folder]), /holds reports/)
+    expectOperatorError(await host.run(['restore', folder]), /holds reports/)
     expect(await (await serve()).map()).toHaveLength(2)
     expect(photoFiles(host.dataDir)).toHaveLength(4)
   })
@@ -146,13 +146,13 @@ describe('backup and restore', () => {
   it('keep the last copy when the server has started over on an empty database', async () => {
     const server = await serve()
     await server.report({ photo })
-    const folder = aFolder()
+    const folder = tempFolder()
     await host.run(['backup', folder])
     await server.stop()
     rmSync(host.dataDir, { recursive: true })
     await (await serve()).stop()
 
-    expectMistake(await host.run(['backup', folder]), /backup of another database/)
+    expectOperatorError(await host.run(['backup', folder]), /backup of another database/)
     expect((await host.run(['restore', folder])).stdout).toMatch(/restored to .*: 1\./)
     expect(photoFiles(host.dataDir)).toHaveLength(2)
     expect((await host.run(['backup', folder])).exitCode).toBe(0)
@@ -161,13 +161,13 @@ describe('backup and restore', () => {
   it('lose no photo to a server started where there is no database', async () => {
     const server = await serve()
     await server.report({ photo })
-    const folder = aFolder()
+    const folder = tempFolder()
     await host.run(['backup', folder])
     await server.stop()
     rmSync(join(host.dataDir, 'wolfmap.sqlite'))
 
     for (const DATA_DIR of [folder, host.dataDir]) {
-      expectMistake(await host.run(['serve'], { env: { DATA_DIR } }), /but no database/)
+      expectOperatorError(await host.run(['serve'], { env: { DATA_DIR } }), /but no database/)
       expect(photoFiles(DATA_DIR)).toHaveLength(2)
     }
   })
@@ -175,12 +175,12 @@ describe('backup and restore', () => {
   it('say when photos are missing, and keep no half-copied one', async () => {
     const server = await serve()
     const { code } = await server.report({ photo })
-    const folder = aFolder()
+    const folder = tempFolder()
     await host.run(['backup', folder])
     const [full, small] = photoFiles(folder).map(name => join(folder, 'photos', name))
     renameSync(full, full.replace('.full.', '.draft.'))
     rmSync(small)
-    expect((await aHost().run(['restore', folder])).stdout).toMatch(/missing from the backup: 1/)
+    expect((await testHost().run(['restore', folder])).stdout).toMatch(/missing from the backup: 1/)
 
     await server.install().deleteByCode(code)
     await host.run(['backup', folder])
@@ -188,9 +188,9 @@ describe('backup and restore', () => {
   })
 
   it.each(['', 'not a database'])('refuse a backup of %p', async content => {
-    const folder = aFolder()
+    const folder = tempFolder()
     writeFileSync(join(folder, 'backup.sqlite'), content)
-    expectMistake(await host.run(['restore', folder]), /damaged/)
+    expectOperatorError(await host.run(['restore', folder]), /damaged/)
     expect(existsSync(host.dataDir)).toBe(false)
   })
 })
@@ -206,20 +206,20 @@ describe('the secret', () => {
   it('stops the start when missing or changed, and works when pasted back', async () => {
     const secret = readFileSync(secretOf(host), 'utf8').trim()
     rmSync(secretOf(host))
-    expectMistake(await host.run(['serve']), /is missing.*reset-secret/)
+    expectOperatorError(await host.run(['serve']), /is missing.*reset-secret/)
     expect(readdirSync(host.dataDir)).not.toContain('secret')
     writeFileSync(secretOf(host), 'f'.repeat(64))
-    expectMistake(await host.run(['serve']), /is not the one/)
+    expectOperatorError(await host.run(['serve']), /is not the one/)
 
     writeFileSync(secretOf(host), `\ufeff${secret}\r\n`)
     expect(outcome(await (await serve()).install().deleteByCode(receipt.code))).toBe('200')
   })
 
   it('is not taken from a file that is too short', async () => {
-    const fresh = aHost()
+    const fresh = testHost()
     mkdirSync(fresh.dataDir)
     writeFileSync(secretOf(fresh), 'ulv')
-    expectMistake(await fresh.run(['serve']), /too short/)
+    expectOperatorError(await fresh.run(['serve']), /too short/)
   })
 
   it('is set aside by a reset, never written over', async () => {
@@ -231,10 +231,10 @@ describe('the secret', () => {
   })
 
   it('is reset only when lost and agreed to, which brings the map back', async () => {
-    expectMistake(await host.run(['reset-secret', '--yes']), /is not lost/)
+    expectOperatorError(await host.run(['reset-secret', '--yes']), /is not lost/)
     rmSync(secretOf(host))
     for (const input of ['', 'no\n']) {
-      expectMistake(await host.run(['reset-secret'], { input }), /Nothing was changed/)
+      expectOperatorError(await host.run(['reset-secret'], { input }), /Nothing was changed/)
     }
 
     const { stdout } = await host.run(['reset-secret'], { input: 'y\n' })

@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
 import { createModeration } from '../services/moderation.js'
-import { visiting } from './usingStore.js'
+import { withStore } from './withStore.js'
 
 const SCRUB_TRIES = 50
 
 const moderating = work =>
-  visiting((store, ...args) => work(createModeration({ store, now: Date.now }), ...args))
+  withStore((store, ...args) => work(createModeration({ store, now: Date.now }), ...args))
 
 const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`
 const asJson = value => JSON.stringify(value, null, 2)
@@ -36,7 +36,7 @@ export const dismiss = moderating((moderation, id) => {
   console.log(`Dismissed ${counted(moderation.dismiss(id), 'flag')}.`)
 })
 
-export const remove = visiting(async (store, id) => {
+export const remove = withStore(async (store, id) => {
   createModeration({ store, now: Date.now }).remove(id)
   console.log(`Removed ${id}.`)
   // There may be no server running to do it.

@@ -2,15 +2,15 @@ import { existsSync } from 'node:fs'
 
 import { makePhoto } from '../../test/photos.js'
 import {
-  aHost,
-  aServer,
+  testHost,
+  testServer,
   bytesIn,
-  expectMistake,
-  inTurn,
+  expectOperatorError,
+  inSequence,
   outcome,
   photoFiles,
   times
-} from '../../test/server/scene.js'
+} from '../../test/server/fixtures.js'
 
 describe('beside a running server, with three installs flagging two reports', () => {
   let host
@@ -20,8 +20,8 @@ describe('beside a running server, with three installs flagging two reports', ()
   let second
 
   beforeEach(async () => {
-    host = aHost()
-    server = await aServer({ dataDir: host.dataDir })
+    host = testHost()
+    server = await testServer({ dataDir: host.dataDir })
     gang = await times(3, () => server.install())
     first = await server.report({
       photo: await makePhoto(),
@@ -29,12 +29,12 @@ describe('beside a running server, with three installs flagging two reports', ()
     })
     second = await server.report()
     await server.report()
-    for (const { id } of [second, first]) await inTurn(3, turn => gang[turn].flag(id))
+    for (const { id } of [second, first]) await inSequence(3, turn => gang[turn].flag(id))
     expect(await statuses()).toEqual(['disputed', 'disputed'])
   })
 
   const statuses = () =>
-    inTurn(2, async turn => (await server.onMap([first, second][turn].id))?.status)
+    inSequence(2, async turn => (await server.onMap([first, second][turn].id))?.status)
   const printed = async (...args) => (await host.run(args)).stdout
   const shown = async id => JSON.parse(await printed('show', id, '--json'))
 
@@ -77,7 +77,7 @@ describe('beside a running server, with three installs flagging two reports', ()
     await printed('unblock', source)
     expect(outcome(await gang[0].report())).toBe('201')
     expect(await statuses()).toEqual(['active', 'disputed'])
-    expectMistake(await host.run(['unblock', source]), /is not blocked/)
+    expectOperatorError(await host.run(['unblock', source]), /is not blocked/)
   })
 
   it('removes a report as its code would', async () => {
@@ -97,13 +97,13 @@ describe('beside a running server, with three installs flagging two reports', ()
       [['show'], /missing required argument/],
       [['howl'], /unknown command/]
     ]
-    for (const [args, message] of MISTAKES) expectMistake(await host.run(args), message)
+    for (const [args, message] of MISTAKES) expectOperatorError(await host.run(args), message)
     expect(await statuses()).toEqual(['disputed', 'disputed'])
   })
 })
 
 it('makes no database where it finds none', async () => {
-  const host = aHost()
-  expectMistake(await host.run(['disputed']), /no database in .*DATA_DIR/)
+  const host = testHost()
+  expectOperatorError(await host.run(['disputed']), /no database in .*DATA_DIR/)
   expect(existsSync(host.dataDir)).toBe(false)
 })

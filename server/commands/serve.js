@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { Mistake } from '../Mistake.js'
+import { OperatorError } from '../OperatorError.js'
 
 export async function serve(settings, { memory, webRoot }) {
   if (webRoot && !existsSync(join(webRoot, 'index.html'))) {
-    throw new Mistake(`There is no browser build in ${webRoot}. Run "npm run build" first.`)
+    throw new OperatorError(`There is no browser build in ${webRoot}. Run "npm run build" first.`)
   }
 
   // Loaded here, so that the other commands start without Fastify and sharp.
@@ -15,7 +15,7 @@ export async function serve(settings, { memory, webRoot }) {
     await server.listen({ host: settings.host, port: settings.port })
   } catch (error) {
     await server.close()
-    throw new Mistake(`Cannot listen (${error.message}). Check HOST and PORT.`)
+    throw new OperatorError(`Cannot listen (${error.message}). Check HOST and PORT.`)
   }
 
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.close())

@@ -7,18 +7,18 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { makePhoto } from '../../test/photos.js'
 import { reportBody } from '../../test/server/install.js'
 import {
-  aHost,
+  testHost,
   eventually,
-  expectMistake,
+  expectOperatorError,
   outcome,
   photoFiles,
   times
-} from '../../test/server/scene.js'
+} from '../../test/server/fixtures.js'
 import { WOLFMAP } from '../../test/server/wolfmap.js'
 
 describe('starting', () => {
   it('makes a private folder and secret, and says to keep the secret, once', async () => {
-    const host = aHost()
+    const host = testHost()
     const { stderr } = await (await host.serve()).stop()
     const modeOf = name => (statSync(join(host.dataDir, name)).mode & 0o777).toString(8)
 
@@ -28,7 +28,7 @@ describe('starting', () => {
   })
 
   it('writes nothing with --memory', async () => {
-    const host = aHost()
+    const host = testHost()
     const server = await host.serve({ args: ['--memory'] })
     const { id } = await server.report({ photo: await makePhoto() })
 
@@ -46,22 +46,28 @@ describe('starting', () => {
     ],
     ['a bad setting', { PORT: 'http' }, /PORT must be a whole number/]
   ])('refuses %s, and writes nothing', async (_, env, message) => {
-    const host = aHost(env)
-    expectMistake(await host.run(['serve']), message)
+    const host = testHost(env)
+    expectOperatorError(await host.run(['serve']), message)
     expect(readdirSync(host.cwd)).toEqual([])
   })
 
   it('refuses a folder or a port that another server has', async () => {
-    const host = aHost()
+    const host = testHost()
     const { port } = new URL((await host.serve()).url)
 
-    expectMistake(await host.run(['serve'], { env: { PORT: '0' } }), /Another wolfmap is using/)
-    expectMistake(await host.run(['serve', '--memory'], { env: { PORT: port } }), /already in use/)
+    expectOperatorError(
+      await host.run(['serve'], { env: { PORT: '0' } }),
+      /Another wolfmap is using/
+    )
+    expectOperatorError(
+      await host.run(['serve', '--memory'], { env: { PORT: port } }),
+      /already in use/
+    )
   })
 })
 
 it('finishes a request under way on SIGTERM, and waits for no idle connection', async () => {
-  const host = aHost()
+  const host = testHost()
   const server = await host.serve()
   const silent = connect(new URL(server.url).port, '127.0.0.1')
   const { request, answer } = server.install().openReport({ headers: { expect: '100-continue' } })
@@ -77,7 +83,7 @@ it('finishes a request under way on SIGTERM, and waits for no idle connection', 
 })
 
 it('keeps all that it acknowledged through 20 SIGKILLs in mid-traffic', async () => {
-  const host = aHost()
+  const host = testHost()
   const photo = await makePhoto({ width: 320, height: 240 })
   const kept = new Map()
   const deleted = []
@@ -134,7 +140,7 @@ it('keeps all that it acknowledged through 20 SIGKILLs in mid-traffic', async ()
 
 describe('a full disk', () => {
   async function aHostWithOneReport() {
-    const host = aHost()
+    const host = testHost()
     const server = await host.serve()
     const receipt = await server.report({ photo: await makePhoto() })
     await server.stop()
@@ -170,7 +176,7 @@ describe('a full disk', () => {
 })
 
 it('sweeps orphan photos at start, and no file of anyone else', async () => {
-  const host = aHost()
+  const host = testHost()
   await (await host.serve()).stop()
   for (const name of ['00000000-0000-4000-8000-000000000000.full.jpg', 'notes.txt']) {
     writeFileSync(join(host.dataDir, 'photos', name), 'x')

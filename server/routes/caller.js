@@ -1,7 +1,8 @@
 import ipaddr from 'ipaddr.js'
 
-import { isToken, TOKEN_HEADER } from '../../rules/token.js'
-import { Refusal } from '../services/Refusal.js'
+import { TOKEN_HEADER } from '../../rules/headers.js'
+import { isToken } from '../../rules/token.js'
+import { ApiError } from '../services/ApiError.js'
 
 // One IPv6 subscriber has a whole /64 to choose addresses from.
 function networkOf(address) {
@@ -12,6 +13,6 @@ function networkOf(address) {
 
 export function identifyCaller(request, keyring) {
   const token = request.headers[TOKEN_HEADER]
-  if (!isToken(token)) throw new Refusal('invalid_token')
+  if (!isToken(token)) throw new ApiError('invalid_token')
   return { token, tokenHash: keyring.hashToken(token), network: networkOf(request.ip) }
 }

@@ -2,13 +2,14 @@ import helmet from '@fastify/helmet'
 import staticFiles from '@fastify/static'
 import Fastify from 'fastify'
 
-import { MINUTE } from '../../rules/limits.js'
-import { Refusal } from '../services/Refusal.js'
-import { closeGently } from './closeGently.js'
+import { MAX_UPLOAD_MS } from '../../rules/limits.js'
+import { MINUTE } from '../../rules/time.js'
+import { ApiError } from '../services/ApiError.js'
+import { gracefulShutdown } from './gracefulShutdown.js'
 import { installRoutes } from './installRoutes.js'
 import { listRoute } from './listRoute.js'
 import { publicRoutes } from './publicRoutes.js'
-import { answerFailures } from './refusals.js'
+import { createErrorHandler } from './errorHandler.js'
 
 const SELF = "'self'"
 const SECURITY_HEADERS = {
@@ -33,25 +34,25 @@ const SECURITY_HEADERS = {
 }
 
 export function createHttpServer({ services, settings, https, webRoot, log }) {
-  const answerFailure = answerFailures(log)
+  const handleError = createErrorHandler(log)
   const server = Fastify({
     https,
     trustProxy: settings.trustedProxies ?? false,
-    requestTimeout: 9 * MINUTE,
+    requestTimeout: MAX_UPLOAD_MS + MINUTE,
     connectionTimeout: 3 * MINUTE,
     return503OnClosing: false,
-    frameworkErrors: answerFailure
+    frameworkErrors: handleError
   })
 
   server.decorate('services', services)
   server.addHook('onClose', services.close)
-  closeGently(server)
+  gracefulShutdown(server)
   if (!settings.trustedProxies) warnOfUntrustedProxy(server, log)
 
-  server.setErrorHandler(answerFailure)
+  server.setErrorHandler(handleError)
   // Never `not_found`: the app takes that to mean that a saved code is spent.
   server.setNotFoundHandler(() => {
-    throw new Refusal('no_such_route')
+    throw new ApiError('no_such_route')
   })
   // The schemas of answers document them. Compiling each would only slow the start.
   server.setSerializerCompiler(() => JSON.stringify)

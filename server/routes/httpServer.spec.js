@@ -4,30 +4,30 @@ import { join } from 'node:path'
 import { promisify } from 'node:util'
 import fc from 'fast-check'
 
-import { TOKEN_HEADER } from '../../rules/token.js'
+import { TOKEN_HEADER } from '../../rules/headers.js'
 import { makePhoto } from '../../test/photos.js'
 import { call, MULTIPART } from '../../test/server/http.js'
 import { newToken, reportBody } from '../../test/server/install.js'
-import { aFolder, aServer, outcome } from '../../test/server/scene.js'
+import { tempFolder, testServer, outcome } from '../../test/server/fixtures.js'
 import { REPORT_FORM } from './schemas.js'
 
 const readJson = path => JSON.parse(readFileSync(path))
 const OPENAPI = readJson('docs/openapi.json')
 
 function aWebRoot() {
-  const webRoot = aFolder()
+  const webRoot = tempFolder()
   writeFileSync(join(webRoot, 'index.html'), '<title>Ulvekort</title>')
   return webRoot
 }
 
 it('has a current OpenAPI document (else run `npm run openapi`)', async () => {
-  const fresh = join(aFolder(), 'openapi.json')
+  const fresh = join(tempFolder(), 'openapi.json')
   await promisify(execFile)(process.execPath, ['scripts/openapi.js', fresh])
   expect(OPENAPI).toEqual(readJson(fresh))
 })
 
 it.each([false, true])('never calls an unknown route not_found (web: %s)', async hasWeb => {
-  const server = await aServer({ webRoot: hasWeb ? aWebRoot() : undefined })
+  const server = await testServer({ webRoot: hasWeb ? aWebRoot() : undefined })
   const headers = { [TOKEN_HEADER]: newToken() }
   for (const method of ['GET', 'POST', 'DELETE']) {
     const answer = await call(`${server.url}/v2/reports/by-code/AAAAAA`, { method, headers })
@@ -36,9 +36,9 @@ it.each([false, true])('never calls an unknown route not_found (web: %s)', async
 })
 
 it('serves the browser build only when asked, and lets it contact no other host', async () => {
-  expect((await (await aServer()).get('/')).status).toBe(404)
+  expect((await (await testServer()).get('/')).status).toBe(404)
 
-  const { headers, body } = await (await aServer({ webRoot: aWebRoot() })).get('/')
+  const { headers, body } = await (await testServer({ webRoot: aWebRoot() })).get('/')
   expect(String(body)).toContain('Ulvekort')
   expect(headers['content-security-policy']).toContain("default-src 'self'")
   expect(headers['content-security-policy']).not.toMatch(/https?:|\*|upgrade|'unsafe-eval/)
@@ -47,7 +47,7 @@ it('serves the browser build only when asked, and lets it contact no other host'
 it.each(['application/json', 'text/plain', 'application/octet-stream'])(
   'takes a flag and a deletion with no body, labelled %s',
   async type => {
-    const server = await aServer()
+    const server = await testServer()
     const { id, code } = await server.report()
     const phone = server.install(undefined, { headers: { 'content-type': type } })
     expect([await phone.flag(id), await phone.deleteByCode(code)].map(outcome)).toEqual([
@@ -58,7 +58,7 @@ it.each(['application/json', 'text/plain', 'application/octet-stream'])(
 )
 
 it('is healthy only while the database answers, and then tells no details', async () => {
-  const server = await aServer()
+  const server = await testServer()
   expect(await server.get('/health')).toMatchObject({ status: 200, body: { status: 'ok' } })
 
   server.store.close()
@@ -103,7 +103,7 @@ describe('seeded fuzzing gets only documented answers, and no 5xx', () => {
   )
 
   it.each(routes)('%s %s', async (method, template, responses) => {
-    const server = await aServer({ env: { TRUSTED_PROXY: '127.0.0.1' } })
+    const server = await testServer({ env: { TRUSTED_PROXY: '127.0.0.1' } })
     const photo = await makePhoto({ width: 32, height: 24 })
     const receipt = await server.report({ photo })
 

@@ -1,26 +1,26 @@
 import { randomUUID } from 'node:crypto'
 import multipart from '@fastify/multipart'
 
+import { IDEMPOTENCY_HEADER } from '../../rules/headers.js'
 import { deleteByCode } from '../services/deletion.js'
 import { flagReport } from '../services/flagging.js'
-import { Refusal } from '../services/Refusal.js'
+import { ApiError } from '../services/ApiError.js'
 import { identifyCaller } from './caller.js'
 import { readReportForm } from './reportForm.js'
 import {
   exactly,
   ID,
-  KEY_HEADER,
   NEEDS_TOKEN,
   receiptOf,
-  refusing,
+  errorResponses,
   REPORT_FORM,
   SEND_HEADERS,
   STATUS
 } from './schemas.js'
 import { createUploadGate, discardUnread } from './uploadGate.js'
 
-const WRITE_REFUSALS = ['invalid_token', 'rate_limited', 'unavailable']
-const FORM_REFUSALS = ['invalid', 'outside_denmark', 'photo_required', 'not_found']
+const WRITE_ERRORS = ['invalid_token', 'rate_limited', 'unavailable']
+const FORM_ERRORS = ['invalid', 'outside_denmark', 'photo_required', 'not_found']
 
 const SEND = {
   summary: 'Send a report',
@@ -29,15 +29,15 @@ const SEND = {
   response: {
     200: receiptOf('A repeat: the receipt of the first send'),
     201: receiptOf('Stored'),
-    ...refusing(...WRITE_REFUSALS, ...FORM_REFUSALS, 'blocked', 'too_large', 'unreadable_photo')
+    ...errorResponses(...WRITE_ERRORS, ...FORM_ERRORS, 'blocked', 'too_large', 'unreadable_photo')
   }
 }
 
 const RECEIPT = {
   summary: 'Ask whether a send arrived',
   security: NEEDS_TOKEN,
-  headers: { ...SEND_HEADERS, required: [KEY_HEADER] },
-  response: { 200: receiptOf('It did'), ...refusing('invalid', 'invalid_token', 'not_found') }
+  headers: { ...SEND_HEADERS, required: [IDEMPOTENCY_HEADER] },
+  response: { 200: receiptOf('It did'), ...errorResponses('invalid', 'invalid_token', 'not_found') }
 }
 
 const FLAG = {
@@ -45,21 +45,24 @@ const FLAG = {
   security: NEEDS_TOKEN,
   response: {
     200: exactly("The report's status now", { status: STATUS }),
-    ...refusing(...WRITE_REFUSALS, 'blocked', 'not_found', 'already_flagged', 'own_report')
+    ...errorResponses(...WRITE_ERRORS, 'blocked', 'not_found', 'already_flagged', 'own_report')
   }
 }
 
 const DELETE = {
   summary: 'Delete a report by its code',
   security: NEEDS_TOKEN,
-  response: { 200: exactly('Deleted', { id: ID }), ...refusing(...WRITE_REFUSALS, 'not_found') }
+  response: { 200: exactly('Deleted', { id: ID }), ...errorResponses(...WRITE_ERRORS, 'not_found') }
 }
 
 // The routes that need an install token.
 export async function installRoutes(server, services) {
   const { keyring, sending, settings } = services
   const throughGate = createUploadGate(settings.uploadStallMs)
-  const sendOf = ({ caller, headers }) => ({ ...caller, key: headers[KEY_HEADER] ?? randomUUID() })
+  const sendOf = ({ caller, headers }) => ({
+    ...caller,
+    key: headers[IDEMPOTENCY_HEADER] ?? randomUUID()
+  })
 
   server.register(multipart)
   server.decorateRequest('caller', null)
@@ -83,7 +86,7 @@ export async function installRoutes(server, services) {
 
   server.get('/receipt', { schema: RECEIPT }, async request => {
     const receipt = await sending.findReceipt(sendOf(request))
-    if (!receipt) throw new Refusal('not_found')
+    if (!receipt) throw new ApiError('not_found')
     return receipt
   })
 

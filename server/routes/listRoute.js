@@ -1,5 +1,5 @@
 import { DEFAULT_FILTER, FILTER_DAYS, FILTER_TYPES } from '../../rules/filters.js'
-import { refusing, REPORT } from './schemas.js'
+import { errorResponses, REPORT } from './schemas.js'
 
 const LIST = {
   summary: 'List the reports on the map',
@@ -13,7 +13,7 @@ const LIST = {
   response: {
     200: { description: 'Newest first', type: 'array', items: REPORT },
     304: { description: 'Unchanged since the ETag in If-None-Match', type: 'null' },
-    ...refusing('invalid')
+    ...errorResponses('invalid')
   }
 }
 

@@ -1,13 +1,13 @@
 import fc from 'fast-check'
 
 import { FILTER_DAYS, passesFilter } from '../../rules/filters.js'
-import { DAY, HOUR, MINUTE } from '../../rules/limits.js'
+import { DAY, HOUR, MINUTE } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
 import { JUTLAND } from '../../test/server/install.js'
-import { aServer, times } from '../../test/server/scene.js'
+import { testServer, times } from '../../test/server/fixtures.js'
 
 let server
-beforeEach(async () => (server = await aServer()))
+beforeEach(async () => (server = await testServer()))
 
 const notesIn = async query => (await server.map(query)).map(report => report.notes)
 const dispute = ({ id }) => times(3, () => server.install().flag(id))

@@ -1,6 +1,6 @@
 import { publishedPhoto } from '../services/published.js'
 import { PHOTO_SIZES } from '../storage/photoFolder.js'
-import { exactly, refusing } from './schemas.js'
+import { exactly, errorResponses } from './schemas.js'
 
 const PHOTO = {
   summary: "Get a report's photo",
@@ -13,7 +13,7 @@ const PHOTO = {
       description: 'Upright, with no metadata',
       content: { 'image/jpeg': { schema: { type: 'string', format: 'binary' } } }
     },
-    ...refusing('invalid', 'not_found')
+    ...errorResponses('invalid', 'not_found')
   }
 }
 
@@ -21,7 +21,7 @@ const HEALTH = {
   summary: 'Check that the database answers',
   response: {
     200: exactly('It does', { status: { type: 'string', enum: ['ok'] } }),
-    ...refusing('unavailable')
+    ...errorResponses('unavailable')
   }
 }
 

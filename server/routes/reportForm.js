@@ -1,10 +1,10 @@
-import { invalid, Refusal } from '../services/Refusal.js'
+import { invalid, ApiError } from '../services/ApiError.js'
 import { REPORT_FORM } from './schemas.js'
 
-export const MOST_PHOTO_BYTES = 15 * 2 ** 20
+export const MAX_PHOTO_BYTES = 15 * 2 ** 20
 
 const PARSING = {
-  limits: { fileSize: MOST_PHOTO_BYTES, fieldSize: 16 * 1024, parts: 20 },
+  limits: { fileSize: MAX_PHOTO_BYTES, fieldSize: 16 * 1024, parts: 20 },
   isPartAFile: name => name === 'photo'
 }
 
@@ -22,8 +22,8 @@ function toTime(text) {
 // The upload as the values that the rules take. What cannot be read is NaN, for them to judge.
 export async function readReportForm(request) {
   const parts = await readParts(request).catch(error => {
-    if (error instanceof Refusal) throw error
-    throw error.statusCode === 413 ? new Refusal('too_large') : invalid('multipart/form-data')
+    if (error instanceof ApiError) throw error
+    throw error.statusCode === 413 ? new ApiError('too_large') : invalid('multipart/form-data')
   })
 
   return {

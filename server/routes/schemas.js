@@ -1,7 +1,8 @@
 import { CODE_ALPHABET, CODE_LENGTH } from '../../rules/code.js'
 import { DENMARK } from '../../rules/geography.js'
+import { IDEMPOTENCY_HEADER } from '../../rules/headers.js'
 import { KINDS, NOTES_MAX_LENGTH, WOLF_COUNT } from '../../rules/limits.js'
-import { REFUSALS } from '../services/Refusal.js'
+import { API_ERRORS } from '../services/ApiError.js'
 
 export const exactly = (description, properties) => ({
   description,
@@ -56,11 +57,10 @@ export const receiptOf = description =>
     verified: { type: 'boolean' }
   })
 
-export const KEY_HEADER = 'idempotency-key'
 export const SEND_HEADERS = {
   type: 'object',
   properties: {
-    [KEY_HEADER]: {
+    [IDEMPOTENCY_HEADER]: {
       type: 'string',
       pattern: '^[!-~]{1,200}$',
       description: 'Random, and the same for each try of one form'
@@ -71,8 +71,8 @@ export const SEND_HEADERS = {
 export const NEEDS_TOKEN = [{ installToken: [] }]
 
 // The `response` entries for these errors, one for each status.
-export function refusing(...errors) {
-  const statusOf = error => REFUSALS[error][0]
+export function errorResponses(...errors) {
+  const statusOf = error => API_ERRORS[error][0]
   return Object.fromEntries(
     errors.map(statusOf).map(status => {
       const alike = errors.filter(error => statusOf(error) === status)

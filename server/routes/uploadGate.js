@@ -1,16 +1,14 @@
 import { finished } from 'node:stream'
 
-import { MINUTE } from '../../rules/limits.js'
-import { Refusal, unavailable } from '../services/Refusal.js'
-import { MOST_PHOTO_BYTES } from './reportForm.js'
+import { MAX_UPLOAD_MS } from '../../rules/limits.js'
+import { ApiError, unavailable } from '../services/ApiError.js'
+import { MAX_PHOTO_BYTES } from './reportForm.js'
 
-const MOST_BODY_BYTES = MOST_PHOTO_BYTES + 64 * 1024
-const MOST_BYTES_HELD = 128 * 2 ** 20
+const MAX_BODY_BYTES = MAX_PHOTO_BYTES + 64 * 1024
+const MAX_BYTES_HELD = 128 * 2 ** 20
 // The app's own photos are under this size. Larger ones may not crowd them out.
 const USUAL_BODY_BYTES = 2 ** 20
-const roomFor = bytes => (bytes > USUAL_BODY_BYTES ? MOST_BYTES_HELD / 2 : MOST_BYTES_HELD)
-// The app takes a send that it has not heard of in 15 minutes to have failed.
-const LONGEST_UPLOAD_MS = 8 * MINUTE
+const roomFor = bytes => (bytes > USUAL_BODY_BYTES ? MAX_BYTES_HELD / 2 : MAX_BYTES_HELD)
 const TIME_TO_READ_ANSWER_MS = 2000
 
 // Bounds the size and time of each upload, and the memory that all of them hold together.
@@ -24,7 +22,7 @@ export function createUploadGate(stallMs) {
     function refusalAfter(bytes) {
       held += bytes
       heldByAll += bytes
-      if (held > MOST_BODY_BYTES) return new Refusal('too_large')
+      if (held > MAX_BODY_BYTES) return new ApiError('too_large')
       return heldByAll > roomFor(held) ? unavailable() : null
     }
 
@@ -37,15 +35,15 @@ export function createUploadGate(stallMs) {
 }
 
 async function readWatched(body, read, { stallMs, refusalAfter }) {
-  if (body.headers['content-length'] > MOST_BODY_BYTES) throw new Refusal('too_large')
+  if (body.headers['content-length'] > MAX_BODY_BYTES) throw new ApiError('too_large')
 
   let refuse
   const refused = new Promise((resolve, reject) => (refuse = reject))
-  const [stall, deadline] = [stallMs, LONGEST_UPLOAD_MS].map(ms => setTimeout(cutOff, ms))
+  const [stall, deadline] = [stallMs, MAX_UPLOAD_MS].map(ms => setTimeout(cutOff, ms))
 
   function cutOff() {
     body.destroy()
-    refuse(new Refusal('invalid'))
+    refuse(new ApiError('invalid'))
   }
 
   function onData({ length }) {
@@ -71,7 +69,7 @@ export async function discardUnread(body, response) {
   let discarded = 0
   body.on('data', function discard({ length }) {
     discarded += length
-    if (discarded <= 2 * MOST_BODY_BYTES) return
+    if (discarded <= 2 * MAX_BODY_BYTES) return
     body.off('data', discard).pause()
     setTimeout(() => body.destroy(), TIME_TO_READ_ANSWER_MS).unref()
   })
@@ -79,6 +77,6 @@ export async function discardUnread(body, response) {
 
   // A proxy hangs up right after the answer, and so does Node if asked to. There it must wait.
   const willHangUp = 'x-forwarded-for' in body.headers || !response.shouldKeepAlive
-  const isHonest = body.headers['content-length'] <= MOST_BODY_BYTES
+  const isHonest = body.headers['content-length'] <= MAX_BODY_BYTES
   if (willHangUp && isHonest) await new Promise(done => finished(body, done))
 }

@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { makePhoto } from '../../test/photos.js'
 import { encodeMultipart, MULTIPART } from '../../test/server/http.js'
 import { reportBody } from '../../test/server/install.js'
-import { aServer, eventually, outcome, times } from '../../test/server/scene.js'
+import { testServer, eventually, outcome, times } from '../../test/server/fixtures.js'
 
 const MB = 2 ** 20
 const TOO_LARGE = '413 too_large'
@@ -23,7 +23,7 @@ function post(server, body, headers) {
 
 describe('size', () => {
   it('refuses a declared gigabyte before any of it is sent', async () => {
-    const server = await aServer()
+    const server = await testServer()
     const { request, answer } = server
       .install()
       .openReport({ headers: { 'content-length': 1024 * MB } })
@@ -36,7 +36,7 @@ describe('size', () => {
     ['field', unfinished(reportBody({ notes: 'a'.repeat(200) }))],
     ['preamble', Buffer.from('x')]
   ])('refuses an endless %s, and stops reading it', async (_, start) => {
-    const server = await aServer()
+    const server = await testServer()
     const { request, answer } = server.install().openReport()
     let sent = 0
     const filler = Buffer.alloc(MB, 'a')
@@ -54,7 +54,7 @@ describe('size', () => {
 
   it('refuses 10,000 fields', async () => {
     const fields = Array.from({ length: 10_000 }, (_, index) => [`field${index}`, 'x'])
-    expect(outcome(await post(await aServer(), encodeMultipart(fields)))).toBe(TOO_LARGE)
+    expect(outcome(await post(await testServer(), encodeMultipart(fields)))).toBe(TOO_LARGE)
   })
 })
 
@@ -67,12 +67,12 @@ it.each([
   ['two photos', encodeMultipart(Array(2).fill(['photo', Buffer.alloc(9)]))],
   ['__proto__', reportBody({ ['__proto__']: 'x', kind: undefined })]
 ])('refuses a body of %s', async (_, body, headers = {}) => {
-  expect(outcome(await post(await aServer(), body, headers))).toBe('400 invalid')
+  expect(outcome(await post(await testServer(), body, headers))).toBe('400 invalid')
 })
 
 describe('a weak signal', () => {
   it('cuts off a stalled upload, which then never arrived', async () => {
-    const server = await aServer({ env: { UPLOAD_STALL_SECONDS: '1' } })
+    const server = await testServer({ env: { UPLOAD_STALL_SECONDS: '1' } })
     const phone = server.install()
     const { request, answer } = phone.openReport({ key: 'form' })
     request.write(unfinished(reportBody({ photo: await makePhoto() })))
@@ -82,7 +82,7 @@ describe('a weak signal', () => {
   })
 
   it('accepts an upload that outlasts the stall limit but keeps moving', async () => {
-    const server = await aServer({ env: { UPLOAD_STALL_SECONDS: '2' } })
+    const server = await testServer({ env: { UPLOAD_STALL_SECONDS: '2' } })
     const body = reportBody({ photo: await paddedPhoto(400_000) })
     const { request, answer } = server.install().openReport()
     for (let start = 0; start < body.length; start += 10_000) {
@@ -96,7 +96,7 @@ describe('a weak signal', () => {
   it.each(['keep-alive', 'close'])(
     'gets an early refusal to a phone that reads only after sending (%s)',
     async connection => {
-      const server = await aServer()
+      const server = await testServer()
       const { token } = server.install()
       server.blockToken(token)
       const body = reportBody({ photo: await paddedPhoto(700_000) })
@@ -124,7 +124,7 @@ describe('a weak signal', () => {
 })
 
 it('turns large uploads away past capacity, while reads and usual reports go on', async () => {
-  const server = await aServer()
+  const server = await testServer()
   const body = reportBody({ photo: await paddedPhoto(14 * MB) })
   const uploads = await times(8, () => server.install().openReport())
   for (const { request } of uploads) request.write(unfinished(body))

@@ -5,7 +5,7 @@ import { cleanNotes } from '../../rules/notes.js'
 import { acceptObservedAt } from '../../rules/observedAt.js'
 import { matchPhoto } from '../../rules/photoMatch.js'
 import { findProblems } from '../../rules/reportChecks.js'
-import { invalid, Refusal } from './Refusal.js'
+import { invalid, ApiError } from './ApiError.js'
 
 const secureRandom = () => randomBytes(6).readUIntBE(0, 6) / 2 ** 48
 
@@ -14,7 +14,7 @@ export function anonymise(form, now) {
   const hasPhoto = Boolean(form.photo)
   const [problem] = findProblems({ ...form, hasPhoto }, now)
   if (problem)
-    throw problem.error === 'invalid' ? invalid(problem.field) : new Refusal(problem.error)
+    throw problem.error === 'invalid' ? invalid(problem.field) : new ApiError(problem.error)
 
   return {
     kind: form.kind,

@@ -1,14 +1,14 @@
 import { snapToGrid } from '../../rules/blur.js'
 import { metresBetween, travel } from '../../rules/geography.js'
-import { DAY, HOUR, MINUTE } from '../../rules/limits.js'
+import { DAY, HOUR, MINUTE } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
 import { JUTLAND } from '../../test/server/install.js'
-import { aServer, outcome, times } from '../../test/server/scene.js'
+import { testServer, outcome, times } from '../../test/server/fixtures.js'
 
 let server
 let photo
 beforeAll(async () => (photo = await makePhoto({ width: 64, height: 48 })))
-beforeEach(async () => (server = await aServer()))
+beforeEach(async () => (server = await testServer()))
 
 const published = async fields => server.onMap((await server.report(fields)).id)
 
@@ -77,7 +77,7 @@ describe('a stored report', () => {
 })
 
 describe('a refused report stores nothing', () => {
-  async function expectRefusal(fields, body) {
+  async function expectApiError(fields, body) {
     const install = server.install()
     expect(await install.report(fields)).toMatchObject({ status: 400, body })
     expect(server.store.reports.count()).toBe(0)
@@ -100,24 +100,24 @@ describe('a refused report stores nothing', () => {
     ['observedAt', Date.now() + HOUR],
     ['observedAt', Date.now() - 30 * DAY - 61 * MINUTE]
   ])('%s = %p', (field, value) =>
-    expectRefusal({ [field]: value }, { error: 'invalid', message: `Ugyldigt felt: ${field}` })
+    expectApiError({ [field]: value }, { error: 'invalid', message: `Ugyldigt felt: ${field}` })
   )
 
   it.each(['å'.repeat(501), `a${' '.repeat(20_000)}b`])('notes too long (%#)', notes =>
-    expectRefusal({ notes }, { error: 'invalid', message: 'Ugyldigt felt: notes' })
+    expectApiError({ notes }, { error: 'invalid', message: 'Ugyldigt felt: notes' })
   )
 
   it('30 February, which is not 2 March', () => {
     server.clock.advance(Date.parse('2031-03-05') - Date.now())
-    return expectRefusal({ observedAt: '2031-02-30T12:00:00Z' }, { error: 'invalid' })
+    return expectApiError({ observedAt: '2031-02-30T12:00:00Z' }, { error: 'invalid' })
   })
 
   it.each([{ lat: 54.49999 }, { lat: 57.80001 }, { lng: 7.99999 }, { lng: 15.20001 }])(
     'outside Denmark: %j',
-    fix => expectRefusal(fix, { error: 'outside_denmark', message: 'Kun observationer i Danmark' })
+    fix => expectApiError(fix, { error: 'outside_denmark', message: 'Kun observationer i Danmark' })
   )
 
-  it('a kill with no photo', () => expectRefusal({ kind: 'kill' }, { error: 'photo_required' }))
+  it('a kill with no photo', () => expectApiError({ kind: 'kill' }, { error: 'photo_required' }))
 
   it.each(['', 'short', `${'A'.repeat(42)}B=`, 'A'.repeat(44)])('the token %p', async token => {
     const install = server.install(token)

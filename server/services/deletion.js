@@ -1,19 +1,19 @@
 import { normaliseCode } from '../../rules/code.js'
 import { mapCutoff } from './lifetimes.js'
-import { Refusal } from './Refusal.js'
+import { ApiError } from './ApiError.js'
 
 // The row goes first: a crash then leaves a photo for the next start to sweep, not a broken report.
 export function eraseReport(store, { id, sendHash, photoKey }, now) {
-  store.headroom.lendTo(() =>
+  store.headroom.releaseIfFull(() =>
     store.transaction(() => {
       store.reports.remove(id)
-      store.spentSends.add(sendHash, now)
+      store.deletedSends.add(sendHash, now)
     })
   )
   if (photoKey) store.photos.remove(photoKey)
 }
 
-// Gives the id of the deleted report.
+// Returns the id of the deleted report.
 export function deleteByCode({ store, keyring, limits, now }, caller, typedCode) {
   const report = store.reports.byCodeHash(keyring.hashCode(normaliseCode(typedCode)))
 
@@ -24,7 +24,7 @@ export function deleteByCode({ store, keyring, limits, now }, caller, typedCode)
 
   if (!report) {
     limits.count('failedCode', caller)
-    throw new Refusal('not_found', { message: 'Koden findes ikke' })
+    throw new ApiError('not_found', { message: 'Koden findes ikke' })
   }
   eraseReport(store, report, now())
   return report.id

@@ -3,28 +3,28 @@ import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 import Database from 'better-sqlite3'
 
-import { DAY, HOUR } from '../../rules/limits.js'
+import { DAY, HOUR } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
 import { reportBody } from '../../test/server/install.js'
 import {
-  aFolder,
-  aHost,
-  aServer,
+  tempFolder,
+  testHost,
+  testServer,
   bytesIn,
   eventually,
-  inTurn,
+  inSequence,
   outcome,
   photoFiles,
   times
-} from '../../test/server/scene.js'
-import { claimStore, databaseIn } from '../storage/store.js'
+} from '../../test/server/fixtures.js'
+import { openExclusive, databaseIn } from '../storage/store.js'
 import { startHousekeeping } from './housekeeping.js'
 
 const LIMITED = '429 rate_limited'
 
 it('deletes the report, its flags and its photos, once, from any install', async () => {
-  const dataDir = aFolder()
-  const server = await aServer({ dataDir })
+  const dataDir = tempFolder()
+  const server = await testServer({ dataDir })
   const { id, code } = await server.report({ photo: await makePhoto() })
   const other = await server.report()
   await server.install().flag(id)
@@ -45,7 +45,7 @@ describe('a deleted report does not come back', () => {
   const key = 'one-form'
 
   it('by a first try that was still on its way', async () => {
-    const server = await aServer()
+    const server = await testServer()
     const phone = server.install()
     const { request, answer } = phone.openReport({ key, headers: { expect: '100-continue' } })
     await once(request, 'continue')
@@ -56,7 +56,7 @@ describe('a deleted report does not come back', () => {
   })
 
   it('by a retry after the operator removed it', async () => {
-    const server = await aServer()
+    const server = await testServer()
     const phone = server.install()
     server.moderation.remove((await phone.report({ key })).body.id)
 
@@ -68,8 +68,8 @@ describe('a deleted report does not come back', () => {
 })
 
 it('deletes on a disk that is full but for the headroom', async () => {
-  const dataDir = aFolder()
-  const server = await aServer({ dataDir })
+  const dataDir = tempFolder()
+  const server = await testServer({ dataDir })
   const { code } = await server.report()
   const { remove } = server.store.reports
   server.store.reports.remove = id => {
@@ -84,7 +84,7 @@ it('deletes on a disk that is full but for the headroom', async () => {
 })
 
 it('takes a code in lower case, with spaces and hyphens', async () => {
-  const server = await aServer()
+  const server = await testServer()
   const { code } = await server.report()
   const typed = ` ${code.slice(0, 3)}-${code.slice(3)} `.toLowerCase()
   expect(outcome(await server.install().deleteByCode(typed))).toBe('200')
@@ -94,7 +94,7 @@ describe('past the limit on failed codes', () => {
   const useUpGuesses = phone => times(10, () => phone.deleteByCode('AAAAAA'))
 
   it('answers right and wrong codes alike for an hour', async () => {
-    const server = await aServer()
+    const server = await testServer()
     const { code } = await server.report()
     const guesser = server.install()
     await useUpGuesses(guesser)
@@ -110,7 +110,7 @@ describe('past the limit on failed codes', () => {
     [29, '200'],
     [30, LIMITED]
   ])("answers the report's own install after %d days with %s", async (days, expected) => {
-    const server = await aServer({ env: { ADDRESS_FAILED_CODES_PER_HOUR: '10' } })
+    const server = await testServer({ env: { ADDRESS_FAILED_CODES_PER_HOUR: '10' } })
     const owner = server.install()
     const { code } = (await owner.report()).body
     server.clock.advance(days * DAY)
@@ -124,11 +124,11 @@ describe('no byte of a deleted report stays in the data folder', () => {
   const noteOf = turn => `note-${turn}-${'ulv '.repeat(100)}`
 
   it('while the server runs, with its neighbours kept', async () => {
-    const host = aHost()
+    const host = testHost()
     const server = await host.serve()
     const withPhoto = await server.report({ photo: await makePhoto() })
     const { body: jpeg } = await server.get(`/reports/${withPhoto.id}/photo`)
-    const receipts = await inTurn(60, turn => server.report({ notes: noteOf(turn) }))
+    const receipts = await inSequence(60, turn => server.report({ notes: noteOf(turn) }))
     const turns = [...receipts.keys()]
     expect(bytesIn(host.dataDir).includes(jpeg)).toBe(true)
 
@@ -145,8 +145,8 @@ describe('no byte of a deleted report stays in the data folder', () => {
   })
 
   it('within five seconds, by rewriting every page', () => {
-    const dataDir = aFolder()
-    const store = claimStore(dataDir)
+    const dataDir = tempFolder()
+    const store = openExclusive(dataDir)
     const limits = { forgetOldAddresses() {} }
     jest.useFakeTimers()
     const stop = startHousekeeping({ store, limits, now: Date.now })
@@ -163,7 +163,7 @@ describe('no byte of a deleted report stays in the data folder', () => {
   })
 
   it('when the server is killed before it has scrubbed', async () => {
-    const host = aHost()
+    const host = testHost()
     const server = await host.serve()
     await server.install().deleteByCode((await server.report({ notes: noteOf(1) })).code)
     await server.stop('SIGKILL')
@@ -173,8 +173,8 @@ describe('no byte of a deleted report stays in the data folder', () => {
   })
 
   it('when a reader is in the way at first', async () => {
-    const dataDir = aFolder()
-    const server = await aServer({ dataDir })
+    const dataDir = tempFolder()
+    const server = await testServer({ dataDir })
     const { code } = await server.report({ notes: noteOf(1) })
     const reader = new Database(databaseIn(dataDir))
     reader.exec('BEGIN; SELECT * FROM reports')

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto'
 
-import { DAY } from '../../rules/limits.js'
+import { DAY } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
 import { JUTLAND } from '../../test/server/install.js'
-import { aServer, inTurn, outcome, tally, times } from '../../test/server/scene.js'
+import { testServer, inSequence, outcome, tally, times } from '../../test/server/fixtures.js'
 
 let server
-beforeEach(async () => (server = await aServer()))
+beforeEach(async () => (server = await testServer()))
 
 const flagCount = id => server.moderation.show(id).flagCount
 
@@ -65,7 +65,7 @@ it('after a dismissal, refuses the old flaggers and takes three new ones', async
 
   expect((await server.onMap(id)).status).toBe('active')
   for (const phone of flaggers) expect(outcome(await phone.flag(id))).toBe('409 already_flagged')
-  const answers = await inTurn(3, () => server.install().flag(id))
+  const answers = await inSequence(3, () => server.install().flag(id))
   expect(answers.map(({ body }) => body.status)).toEqual(['active', 'active', 'disputed'])
 })
 

@@ -1,11 +1,11 @@
-import { HOUR, MINUTE } from '../../rules/limits.js'
+import { HOUR, MINUTE } from '../../rules/time.js'
 import { classOf } from '../log.js'
 import { applyRetention } from './retention.js'
 
 // Often enough to scrub within five seconds of a deletion, seldom enough to take several at once.
 const ROUND_MS = 2000
 
-// Runs the chores now and then for as long as the server is up. Gives the function that stops it.
+// Runs the chores now and then for as long as the server is up. Returns the function that stops it.
 export function startHousekeeping({ store, limits, now, log }) {
   const chores = [
     chore('addresses', MINUTE, limits.forgetOldAddresses),

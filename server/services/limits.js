@@ -1,9 +1,10 @@
 import { LRUCache } from 'lru-cache'
 
-import { HOUR, TOKEN_LIMITS } from '../../rules/limits.js'
-import { Refusal } from './Refusal.js'
+import { TOKEN_LIMITS } from '../../rules/limits.js'
+import { HOUR } from '../../rules/time.js'
+import { ApiError } from './ApiError.js'
 
-const MOST_NETWORKS = 100_000
+const MAX_NETWORKS = 100_000
 
 // How long until one more fits in a sliding window, given the earlier times, oldest first.
 function waitFor({ max, windowMs }, times, now) {
@@ -15,13 +16,13 @@ function waitFor({ max, windowMs }, times, now) {
 // What a caller, `{ tokenHash, network }`, may do. An action is a key of TOKEN_LIMITS.
 export function createLimits({ store, settings, now }) {
   // Addresses are personal data, so their counts never leave memory.
-  const timesByNetwork = new LRUCache({ max: MOST_NETWORKS })
+  const timesByNetwork = new LRUCache({ max: MAX_NETWORKS })
   const networkKey = (action, { network }) => `${action} ${network}`
   const networkTimes = (action, caller) => timesByNetwork.get(networkKey(action, caller)) ?? []
 
   return {
     refuseBlocked({ tokenHash }) {
-      if (store.tokens.isBlocked(tokenHash)) throw new Refusal('blocked')
+      if (store.tokens.isBlocked(tokenHash)) throw new ApiError('blocked')
     },
 
     refuseExcess(action, caller) {
@@ -31,7 +32,7 @@ export function createLimits({ store, settings, now }) {
         ...TOKEN_LIMITS[action].map(limit => waitFor(limit, tokenTimes, now())),
         waitFor(ceiling, networkTimes(action, caller), now())
       )
-      if (waitMs > 0) throw new Refusal('rate_limited', { waitMs })
+      if (waitMs > 0) throw new ApiError('rate_limited', { waitMs })
     },
 
     count(action, caller) {

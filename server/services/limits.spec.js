@@ -1,13 +1,20 @@
-import { DAY, HOUR, MINUTE } from '../../rules/limits.js'
+import { DAY, HOUR, MINUTE } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
-import { aFolder, aServer, inTurn, outcome, tally, times } from '../../test/server/scene.js'
+import {
+  tempFolder,
+  testServer,
+  inSequence,
+  outcome,
+  tally,
+  times
+} from '../../test/server/fixtures.js'
 
 const LIMITED = '429 rate_limited'
 const minutesToWait = ({ headers }) => Math.ceil(headers['retry-after'] / 60)
 
 describe('per token', () => {
   it('accepts 5 of 50 reports sent at once, and keeps only their photos', async () => {
-    const server = await aServer()
+    const server = await testServer()
     const phone = server.install()
     const photo = await makePhoto({ width: 64, height: 48 })
 
@@ -16,7 +23,7 @@ describe('per token', () => {
   })
 
   it('slides the hour, and says how long to wait', async () => {
-    const server = await aServer()
+    const server = await testServer()
     const phone = server.install()
     await phone.report()
     server.clock.advance(48 * MINUTE)
@@ -29,9 +36,9 @@ describe('per token', () => {
   })
 
   it('refuses the 21st report of a day', async () => {
-    const server = await aServer()
+    const server = await testServer()
     const phone = server.install()
-    const answers = await inTurn(20, () => {
+    const answers = await inSequence(20, () => {
       server.clock.advance(15 * MINUTE)
       return phone.report()
     })
@@ -44,26 +51,26 @@ describe('per token', () => {
   })
 
   it('counts no refused report, refunds no deleted one, and survives a restart', async () => {
-    const dataDir = aFolder()
-    const server = await aServer({ dataDir })
+    const dataDir = tempFolder()
+    const server = await testServer({ dataDir })
     const phone = server.install()
     await times(6, () => phone.report({ lat: 0 }))
     const answers = await times(5, () => phone.report())
     await phone.deleteByCode(answers[0].body.code)
     await server.stop()
 
-    const restarted = await aServer({ dataDir })
+    const restarted = await testServer({ dataDir })
     expect(tally(answers)).toEqual({ 201: 5 })
     expect(outcome(await restarted.install(phone.token).report())).toBe(LIMITED)
   })
 
   it('counts reports, flags and failed codes apart', async () => {
-    const server = await aServer()
+    const server = await testServer()
     const phone = server.install()
     const targets = await times(31, () => server.report())
 
     const guesses = await times(11, () => phone.deleteByCode('AAAAAA'))
-    const flags = await inTurn(31, turn => phone.flag(targets[turn].id))
+    const flags = await inSequence(31, turn => phone.flag(targets[turn].id))
     const reports = await times(6, () => phone.report())
 
     expect(tally(guesses)).toEqual({ '404 not_found': 10, [LIMITED]: 1 })
@@ -76,10 +83,10 @@ describe('per token', () => {
 describe('per address', () => {
   const from = (server, address) =>
     server.install(undefined, { headers: { 'x-forwarded-for': address } })
-  const behindProxy = env => aServer({ env: { TRUSTED_PROXY: '127.0.0.1', ...env } })
+  const behindProxy = env => testServer({ env: { TRUSTED_PROXY: '127.0.0.1', ...env } })
 
   it('has an hourly ceiling for each action, whatever the token', async () => {
-    const server = await aServer({
+    const server = await testServer({
       env: {
         ADDRESS_REPORTS_PER_HOUR: '2',
         ADDRESS_FLAGS_PER_HOUR: '3',

@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto'
 import { setImmediate as endOfTurn } from 'node:timers/promises'
 
 import { passesFilter } from '../../rules/filters.js'
-import { DAY, DAYS_ON_MAP } from '../../rules/limits.js'
+import { DAYS_ON_MAP } from '../../rules/limits.js'
+import { DAY } from '../../rules/time.js'
 import { mapCutoff } from './lifetimes.js'
 import { gzipPieces } from './piecewiseGzip.js'
 import { publish } from './published.js'
@@ -20,7 +21,7 @@ const isCurrent = (built, version, time) =>
 
 // Every open map polls the same few lists, so each is kept as finished bytes. It is made of a
 // slice for each day of observation, and a change builds only its own day again.
-// Gives the function from a filter to its `{ gzipped, etag, json() }`.
+// Returns the function from a filter to its `{ gzipped, etag, json() }`.
 export function createMapLists({ store, now }) {
   const lists = new Map()
 

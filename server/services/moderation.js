@@ -1,4 +1,4 @@
-import { Mistake } from '../Mistake.js'
+import { OperatorError } from '../OperatorError.js'
 import { eraseReport } from './deletion.js'
 import { recountFlags } from './flagging.js'
 import { mapCutoff } from './lifetimes.js'
@@ -12,13 +12,14 @@ export const sourceOf = tokenHash => tokenHash && tokenHash.slice(0, SOURCE_LENG
 export function createModeration({ store, now }) {
   function findReport(id) {
     const report = store.reports.byId(id)
-    if (!report) throw new Mistake(`There is no report ${id}.`)
+    if (!report) throw new OperatorError(`There is no report ${id}.`)
     return report
   }
 
   function findToken(source) {
     const [tokenHash] = source.length === SOURCE_LENGTH ? store.tokens.startingWith(source) : []
-    if (!tokenHash) throw new Mistake(`There is no source ${source}. "wolfmap show" lists them.`)
+    if (!tokenHash)
+      throw new OperatorError(`There is no source ${source}. "wolfmap show" lists them.`)
     return tokenHash
   }
 
@@ -44,11 +45,11 @@ export function createModeration({ store, now }) {
     show: id => describe(findReport(id)),
     remove: id => eraseReport(store, findReport(id), now()),
 
-    // Gives how many flags it dismissed.
+    // Returns how many flags it dismissed.
     dismiss: id =>
       store.transaction(() => {
         if (findReport(id).status === 'expired') {
-          throw new Mistake(`Report ${id} has expired, and its flag count is final.`)
+          throw new OperatorError(`Report ${id} has expired, and its flag count is final.`)
         }
         const dismissed = store.flags.dismissOn(id)
         recountFlags(store, id)
@@ -66,7 +67,7 @@ export function createModeration({ store, now }) {
 
     unblock(source) {
       const tokenHash = findToken(source)
-      if (!store.tokens.isBlocked(tokenHash)) throw new Mistake(`${source} is not blocked.`)
+      if (!store.tokens.isBlocked(tokenHash)) throw new OperatorError(`${source} is not blocked.`)
       store.tokens.setBlocked(tokenHash, false)
     },
 

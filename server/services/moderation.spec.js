@@ -1,7 +1,8 @@
 import fc from 'fast-check'
 
-import { DAY, FLAGS_TO_DISPUTE } from '../../rules/limits.js'
-import { aServer, outcome, times } from '../../test/server/scene.js'
+import { FLAGS_TO_DISPUTE } from '../../rules/limits.js'
+import { DAY } from '../../rules/time.js'
+import { testServer, outcome, times } from '../../test/server/fixtures.js'
 import { sourceOf } from './moderation.js'
 
 const INSTALLS = 6
@@ -57,13 +58,13 @@ const aStep = fc.record({
   which: fc.nat(11)
 })
 
-function expectedStanding({ id, counts }) {
+function expectedFlagState({ id, counts }) {
   const flagCount = [...counts.values()].filter(Boolean).length
   return { id, flagCount, status: flagCount >= FLAGS_TO_DISPUTE ? 'disputed' : 'active' }
 }
 
 it('keeps each status in line with the flags that count, in any order of events', async () => {
-  const server = await aServer()
+  const server = await testServer()
   const changesSeen = new Set()
 
   async function play(steps) {
@@ -86,7 +87,7 @@ it('keeps each status in line with the flags that count, in any order of events'
         lastStatus.set(id, status)
         return { id, status, flagCount: server.moderation.show(id).flagCount }
       })
-      const expected = model.reports.filter(report => !report.isDeleted).map(expectedStanding)
+      const expected = model.reports.filter(report => !report.isDeleted).map(expectedFlagState)
       expect(actual).toEqual(expected.reverse())
     }
   }

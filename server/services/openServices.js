@@ -1,4 +1,4 @@
-import { claimStore, openMemoryStore } from '../storage/store.js'
+import { openExclusive, openMemoryStore } from '../storage/store.js'
 import { startHousekeeping } from './housekeeping.js'
 import { createLimits } from './limits.js'
 import { createMapLists } from './mapLists.js'
@@ -7,7 +7,7 @@ import { openKeyring, throwawayKeyring } from './secret.js'
 import { createSending } from './sending.js'
 
 export async function openServices({ settings, memory, now, log }) {
-  const store = memory ? openMemoryStore() : claimStore(settings.dataDir)
+  const store = memory ? openMemoryStore() : openExclusive(settings.dataDir)
   try {
     const keyring = memory ? throwawayKeyring() : await openKeyring(store, settings.secretFile, log)
     sweepOrphanPhotos(store)

@@ -2,9 +2,9 @@ import pLimit from 'p-limit'
 import sharp from 'sharp'
 
 import { PHOTO_LONGEST_SIDE } from '../../rules/limits.js'
-import { Refusal, unavailable } from './Refusal.js'
+import { ApiError, unavailable } from './ApiError.js'
 
-const MOST_PIXELS = 64_000_000
+const MAX_PIXELS = 64_000_000
 const SMALL_LONGEST_SIDE = 480
 // Some formats are decoded whole, at up to 8 bytes a pixel. Two such would not fit in memory.
 const HUGE_PIXELS = 16_000_000
@@ -16,25 +16,25 @@ sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp'].map(type => `VipsForeignLoad$
 sharp.cache(false)
 
 // The lines are short, so that an upload is answered within minutes even at the back of one.
-function createLine({ atATime, mostWaiting }) {
-  const limit = pLimit(atATime)
-  return work => (limit.pendingCount < mostWaiting ? limit(work) : Promise.reject(unavailable()))
+function createQueue({ concurrency, maxWaiting }) {
+  const limit = pLimit(concurrency)
+  return work => (limit.pendingCount < maxWaiting ? limit(work) : Promise.reject(unavailable()))
 }
 
-const inLine = createLine({ atATime: 2, mostWaiting: 64 })
-const inLineOfHuge = createLine({ atATime: 1, mostWaiting: 2 })
+const enqueue = createQueue({ concurrency: 2, maxWaiting: 64 })
+const enqueueHuge = createQueue({ concurrency: 1, maxWaiting: 2 })
 
-// Gives `{ full, small }`: upright JPEGs that hold the upload's pixels and nothing else.
+// Returns `{ full, small }`: upright JPEGs that hold the upload's pixels and nothing else.
 export async function cleanPhoto(upload) {
   const { width, height } = await readHeader(upload).catch(refuseUnreadable)
-  if (width * height > MOST_PIXELS) throw new Refusal('too_large')
+  if (width * height > MAX_PIXELS) throw new ApiError('too_large')
 
-  const clean = () => inLine(() => redraw(upload).catch(refuseUnreadable))
-  return width * height > HUGE_PIXELS ? inLineOfHuge(clean) : clean()
+  const clean = () => enqueue(() => redraw(upload).catch(refuseUnreadable))
+  return width * height > HUGE_PIXELS ? enqueueHuge(clean) : clean()
 }
 
 function refuseUnreadable() {
-  throw new Refusal('unreadable_photo')
+  throw new ApiError('unreadable_photo')
 }
 
 const readHeader = async upload => sharp(upload, { limitInputPixels: false }).metadata()

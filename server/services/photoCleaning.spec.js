@@ -3,11 +3,11 @@ import sharp from 'sharp'
 
 import { isUpright, makePhoto } from '../../test/photos.js'
 import { JUTLAND } from '../../test/server/install.js'
-import { aServer, outcome } from '../../test/server/scene.js'
+import { testServer, outcome } from '../../test/server/fixtures.js'
 import { cleanPhoto } from './photoCleaning.js'
 
 let server
-beforeEach(async () => (server = await aServer()))
+beforeEach(async () => (server = await testServer()))
 
 async function served(photo, query = '') {
   const { photoUrl } = await server.onMap((await server.report({ photo })).id)

@@ -1,5 +1,5 @@
 import { mapCutoff } from './lifetimes.js'
-import { Refusal } from './Refusal.js'
+import { ApiError } from './ApiError.js'
 
 // All that anyone may read of a report.
 export const publish = report => ({
@@ -18,6 +18,6 @@ export const publish = report => ({
 export async function publishedPhoto({ store, now }, id, size) {
   const key = store.reports.shownById(id, mapCutoff(now()))?.photoKey
   const jpeg = key && (await store.photos.read(key, size))
-  if (!jpeg) throw new Refusal('not_found', { message: 'Fotoet findes ikke' })
+  if (!jpeg) throw new ApiError('not_found', { message: 'Fotoet findes ikke' })
   return jpeg
 }

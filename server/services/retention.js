@@ -1,4 +1,4 @@
-import { DAY } from '../../rules/limits.js'
+import { DAY } from '../../rules/time.js'
 import { removePhotosExcept } from '../storage/store.js'
 import { keepingCutoff, mapCutoff } from './lifetimes.js'
 
@@ -7,7 +7,7 @@ export function applyRetention(store, now) {
     store.reports.expireUpTo(mapCutoff(now))
     store.flags.unlinkExpired()
     store.tokens.removeIdleSince(mapCutoff(now))
-    store.spentSends.removeBefore(mapCutoff(now))
+    store.deletedSends.removeBefore(mapCutoff(now))
     store.counters.removeUpTo(now - DAY)
     const keys = store.reports.removeUpTo(keepingCutoff(now))
     store.reports.forgetDaysBefore(mapCutoff(now))

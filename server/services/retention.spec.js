@@ -1,14 +1,14 @@
-import { DAY, MINUTE } from '../../rules/limits.js'
+import { DAY, MINUTE } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
 import {
-  aFolder,
-  aServer,
+  tempFolder,
+  testServer,
   bytesIn,
   eventually,
   outcome,
   photoFiles,
   times
-} from '../../test/server/scene.js'
+} from '../../test/server/fixtures.js'
 import { sourceOf } from './moderation.js'
 
 let dataDir
@@ -18,8 +18,8 @@ let tokenHashes
 
 // One disputed report with a photo. The first hash is its creator's.
 beforeEach(async () => {
-  dataDir = aFolder()
-  server = await aServer({ dataDir })
+  dataDir = tempFolder()
+  server = await testServer({ dataDir })
   const [creator, ...flaggers] = await times(4, () => server.install())
   receipt = (await creator.report({ notes: 'ved åen', photo: await makePhoto() })).body
   for (const phone of flaggers) await phone.flag(receipt.id)
@@ -28,7 +28,7 @@ beforeEach(async () => {
 
 async function restartAfter(ms) {
   await server.stop()
-  server = await aServer({ dataDir, clockAhead: ms })
+  server = await testServer({ dataDir, clockAhead: ms })
 }
 
 const tracesOf = values => values.filter(value => bytesIn(dataDir).includes(value))

@@ -1,8 +1,8 @@
-import { Mistake } from '../Mistake.js'
+import { OperatorError } from '../OperatorError.js'
 import { drawSecret, readSecret, writeSecret } from '../storage/secretFile.js'
 import { createKeyring } from './keyring.js'
 
-const SHORTEST_SECRET = 32
+const MIN_SECRET_LENGTH = 32
 
 export const secretAdvice = file =>
   `Keep a copy of ${file} apart from the backups. Without it no deletion code works.`
@@ -18,7 +18,7 @@ export function secretFits(store, file) {
 export async function openKeyring(store, file, log) {
   if (store.reports.count() > 0 && !secretFits(store, file)) {
     const fault = readSecret(file) === null ? 'is missing' : 'is not the one these reports need'
-    throw new Mistake(
+    throw new OperatorError(
       `The secret ${file} ${fault}, so no deletion code would work. ` +
         'Put the right one back, or run "wolfmap reset-secret" if it is lost.'
     )
@@ -32,8 +32,8 @@ export async function openKeyring(store, file, log) {
 
 function adopt(store, file) {
   const secret = readSecret(file)
-  if (secret.length < SHORTEST_SECRET) {
-    throw new Mistake(`The secret ${file} is too short. Remove it, and a new one is made.`)
+  if (secret.length < MIN_SECRET_LENGTH) {
+    throw new OperatorError(`The secret ${file} is too short. Remove it, and a new one is made.`)
   }
   const keyring = createKeyring(secret)
   if (store.secretCheck() !== keyring.check) store.setSecretCheck(keyring.check)

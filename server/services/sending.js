@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { anonymise } from './anonymise.js'
 import { cleanPhoto } from './photoCleaning.js'
-import { Refusal, unavailable } from './Refusal.js'
+import { ApiError, unavailable } from './ApiError.js'
 
 const untilEnded = attempts => Promise.allSettled(attempts.map(({ ended }) => ended))
 
@@ -26,8 +26,8 @@ export function createSending({ store, keyring, limits, settings, now }) {
   }
 
   function admit(send) {
-    if (store.spentSends.has(keyring.hashSend(send))) {
-      throw new Refusal('not_found', { message: 'Rapporten er slettet' })
+    if (store.deletedSends.has(keyring.hashSend(send))) {
+      throw new ApiError('not_found', { message: 'Rapporten er slettet' })
     }
     limits.refuseBlocked(send)
     limits.refuseExcess('report', send)
@@ -81,7 +81,7 @@ export function createSending({ store, keyring, limits, settings, now }) {
     return attempt.ended
   }
 
-  // Gives `{ receipt, isNew }`. `readForm` is not called for a send that can be answered without.
+  // Returns `{ receipt, isNew }`. `readForm` is not called for a send that can be answered without.
   async function submit(send, readForm) {
     const earlier = storedReceipt(send)
     if (earlier) return { receipt: earlier, isNew: false }

@@ -2,25 +2,25 @@ import { once } from 'node:events'
 
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import { DAY } from '../../rules/limits.js'
+import { DAY } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
 import { reportBody } from '../../test/server/install.js'
 import {
-  aFolder,
-  aServer,
+  tempFolder,
+  testServer,
   eventually,
-  inTurn,
+  inSequence,
   outcome,
   tally,
   times
-} from '../../test/server/scene.js'
+} from '../../test/server/fixtures.js'
 
 let server
 let phone
 let photo
 beforeAll(async () => (photo = await makePhoto()))
 beforeEach(async () => {
-  server = await aServer()
+  server = await testServer()
   phone = server.install()
 })
 
@@ -48,7 +48,10 @@ describe('a repeated send', () => {
   it('spends no quota, and comes before limits, blocks and validation', async () => {
     const first = await phone.report({ key: 'form' })
     await times(10, () => phone.report({ key: 'form' }))
-    expect(tally(await inTurn(5, () => phone.report()))).toEqual({ 201: 4, '429 rate_limited': 1 })
+    expect(tally(await inSequence(5, () => phone.report()))).toEqual({
+      201: 4,
+      '429 rate_limited': 1
+    })
 
     server.blockToken(phone.token)
     expect(await phone.report({ key: 'form', lat: 'x' })).toMatchObject({
@@ -151,12 +154,12 @@ describe('GET /receipt', () => {
   })
 
   it('answers after a restart and after expiry, until the report is deleted', async () => {
-    const dataDir = aFolder()
-    const first = await aServer({ dataDir })
+    const dataDir = tempFolder()
+    const first = await testServer({ dataDir })
     const { body } = await first.install(phone.token).report({ key: 'form' })
     await first.stop()
 
-    const later = await aServer({ dataDir, clockAhead: 179 * DAY })
+    const later = await testServer({ dataDir, clockAhead: 179 * DAY })
     const samePhone = later.install(phone.token)
     await eventually(() => expect(later.store.reports.byId(body.id).tokenHash).toBeNull())
     expect(await samePhone.receipt('form')).toMatchObject({ status: 200, body })
@@ -167,7 +170,7 @@ describe('GET /receipt', () => {
 })
 
 it('refuses a retry without waiting for a first try that hangs', async () => {
-  const phone = (await aServer()).install()
+  const phone = (await testServer()).install()
   const hanging = phone.openReport({ key: 'one-form', headers: { expect: '100-continue' } })
   await once(hanging.request, 'continue')
 

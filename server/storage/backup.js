@@ -2,7 +2,7 @@ import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { readFile } from 'node:fs/promises'
 import Database from 'better-sqlite3'
 
-import { Mistake } from '../Mistake.js'
+import { OperatorError } from '../OperatorError.js'
 import { openDatabase, refuseNewer } from './database.js'
 import { replaceFile } from './durableFiles.js'
 import { LOCK_FILE, lockFolder } from './folderLock.js'
@@ -23,7 +23,7 @@ async function whileLocked(folder, work) {
 }
 
 // The folder holds a whole backup at every moment: the new photos come first, then the database
-// is swapped, and only then do the old photos go. Gives the number of reports.
+// is swapped, and only then do the old photos go. Returns the number of reports.
 export async function writeBackup(store, folder) {
   refuseForeignFolder(folder)
   return whileLocked(folder, async () => {
@@ -49,7 +49,7 @@ function refuseForeignFolder(folder) {
   const names = existsSync(folder) ? readdirSync(folder).filter(name => name !== 'lost+found') : []
   const isOurs = names.includes(LOCK_FILE) || existsSync(backupIn(folder))
   if (names.length === 0 || (isOurs && !existsSync(databaseIn(folder)))) return
-  throw new Mistake(`${folder} holds something other than a backup. Choose an empty folder.`)
+  throw new OperatorError(`${folder} holds something other than a backup. Choose an empty folder.`)
 }
 
 const idOf = db => db.prepare('SELECT databaseId FROM state').pluck().get()
@@ -58,14 +58,14 @@ const idOf = db => db.prepare('SELECT databaseId FROM state').pluck().get()
 function refuseOtherDatabase(folder, copy) {
   if (!existsSync(backupIn(folder))) return
   if (idOf(inspect(readFileSync(backupIn(folder)), backupIn(folder))) === idOf(copy)) return
-  throw new Mistake(
+  throw new OperatorError(
     `${folder} holds the backup of another database. Restore it, or empty the folder to give it up.`
   )
 }
 
 export async function readBackup(folder, dataDir) {
   const file = backupIn(folder)
-  if (!existsSync(file)) throw new Mistake(`There is no backup in ${folder}.`)
+  if (!existsSync(file)) throw new OperatorError(`There is no backup in ${folder}.`)
   const image = await readFile(file)
   const photoKeys = reportTable(inspect(image, file)).photoKeys()
 
@@ -83,9 +83,9 @@ function inspect(image, file) {
     refuseNewer(copy, file)
     if (copy.pragma('integrity_check', { simple: true }) === 'ok' && idOf(copy)) return copy
   } catch (error) {
-    if (error instanceof Mistake) throw error
+    if (error instanceof OperatorError) throw error
   }
-  throw new Mistake(`${file} is damaged. Nothing was changed.`)
+  throw new OperatorError(`${file} is damaged. Nothing was changed.`)
 }
 
 function clearEmptyDatabase(dataDir) {
@@ -94,7 +94,9 @@ function clearEmptyDatabase(dataDir) {
   const count = reportTable(db).count()
   db.close()
   if (count > 0) {
-    throw new Mistake(`${dataDir} holds reports that a restore would destroy. Move it away first.`)
+    throw new OperatorError(
+      `${dataDir} holds reports that a restore would destroy. Move it away first.`
+    )
   }
   rmSync(file)
 }

@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3'
 
-import { Mistake } from '../Mistake.js'
+import { OperatorError } from '../OperatorError.js'
 import { MIGRATIONS } from './migrations.js'
 
 export function openDatabase(file) {
@@ -17,7 +17,7 @@ export function openDatabase(file) {
   } catch (error) {
     db.close()
     if (!['SQLITE_NOTADB', 'SQLITE_CORRUPT'].includes(error.code)) throw error
-    throw new Mistake(`${file} is damaged. Move its folder away, and restore a backup.`)
+    throw new OperatorError(`${file} is damaged. Move its folder away, and restore a backup.`)
   }
 }
 
@@ -25,7 +25,7 @@ const versionOf = db => db.pragma('user_version', { simple: true })
 
 export function refuseNewer(db, file) {
   if (versionOf(db) <= MIGRATIONS.length) return
-  throw new Mistake(
+  throw new OperatorError(
     `${file} is from a newer release (format ${versionOf(db)}; ` +
       `this one reads up to ${MIGRATIONS.length}). Upgrade wolfmap.`
   )

@@ -2,7 +2,7 @@ import { cpSync, readFileSync } from 'node:fs'
 import Database from 'better-sqlite3'
 
 import { isUpright } from '../../test/photos.js'
-import { aFolder, aServer, outcome } from '../../test/server/scene.js'
+import { tempFolder, testServer, outcome } from '../../test/server/fixtures.js'
 import { openDatabase } from './database.js'
 import { MIGRATIONS } from './migrations.js'
 import { databaseIn } from './store.js'
@@ -12,9 +12,9 @@ const RELEASED = 'test/fixtures/release-1.0.0'
 
 it('opens the data of release 1.0.0 with its map, photo, block, receipt and code', async () => {
   const { writtenAt, map, kill, blockedToken } = JSON.parse(readFileSync(`${RELEASED}.json`))
-  const dataDir = aFolder()
+  const dataDir = tempFolder()
   cpSync(RELEASED, dataDir, { recursive: true })
-  const server = await aServer({ dataDir, clockAhead: Date.parse(writtenAt) - Date.now() })
+  const server = await testServer({ dataDir, clockAhead: Date.parse(writtenAt) - Date.now() })
 
   expect(await server.map()).toEqual(map)
   expect(await isUpright((await server.get(`/reports/${kill.receipt.id}/photo`)).body)).toBe(true)
@@ -24,14 +24,14 @@ it('opens the data of release 1.0.0 with its map, photo, block, receipt and code
 })
 
 it('syncs every commit through a write-ahead log', () => {
-  const db = openDatabase(databaseIn(aFolder()))
+  const db = openDatabase(databaseIn(tempFolder()))
   const pragmas = ['journal_mode', 'synchronous'].map(name => db.pragma(name, { simple: true }))
   db.close()
   expect(pragmas).toEqual(['wal', 2])
 })
 
 it('refuses a newer database, and leaves it untouched', () => {
-  const file = databaseIn(aFolder())
+  const file = databaseIn(tempFolder())
   new Database(file).exec(`PRAGMA user_version = ${MIGRATIONS.length + 1}`).close()
   const before = readFileSync(file)
 
@@ -40,7 +40,7 @@ it('refuses a newer database, and leaves it untouched', () => {
 })
 
 it('leaves no half of a migration that fails', () => {
-  const file = databaseIn(aFolder())
+  const file = databaseIn(tempFolder())
   new Database(file).exec('CREATE TABLE state (inTheWay)').close()
   expect(() => openDatabase(file)).toThrow('already exists')
 

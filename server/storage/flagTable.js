@@ -29,9 +29,9 @@ export function flagTable(db) {
     on: reportId => selectOnReport.all(reportId),
 
     add: flag => insert.run(flag),
-    // Gives how many were dismissed.
+    // Returns how many were dismissed.
     dismissOn: reportId => dismissOnReport.run(reportId).changes,
-    // Gives the ids of the reports that lost a flag.
+    // Returns the ids of the reports that lost a flag.
     dismissFrom: tokenHash => dismissByToken.all(tokenHash),
     unlinkExpired: () => unlinkExpired.run()
   }

@@ -1,12 +1,12 @@
 import { join } from 'node:path'
 import Database from 'better-sqlite3'
 
-import { Mistake } from '../Mistake.js'
+import { OperatorError } from '../OperatorError.js'
 import { makePrivateFolder } from './durableFiles.js'
 
 export const LOCK_FILE = 'wolfmap.lock'
 
-// Gives the function that unlocks. The lock is SQLite's, which unlike a pid file cannot outlive
+// Returns the function that unlocks. The lock is SQLite's, which unlike a pid file cannot outlive
 // its process.
 export function lockFolder(folder) {
   makePrivateFolder(folder)
@@ -17,7 +17,7 @@ export function lockFolder(folder) {
   } catch (error) {
     lock.close()
     if (error.code !== 'SQLITE_BUSY') throw error
-    throw new Mistake(`Another wolfmap is using ${folder}. Stop it first.`)
+    throw new OperatorError(`Another wolfmap is using ${folder}. Stop it first.`)
   }
   return () => lock.close()
 }

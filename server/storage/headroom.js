@@ -14,7 +14,7 @@ export function headroomIn(folder) {
       writeFileSync(file, Buffer.alloc(HEADROOM_BYTES))
     },
 
-    lendTo(write) {
+    releaseIfFull(write) {
       try {
         return write()
       } catch (error) {
@@ -26,4 +26,4 @@ export function headroomIn(folder) {
   }
 }
 
-export const NO_HEADROOM = { keep() {}, lendTo: write => write() }
+export const NO_HEADROOM = { keep() {}, releaseIfFull: write => write() }

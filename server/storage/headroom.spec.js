@@ -1,10 +1,10 @@
 import { readdirSync } from 'node:fs'
 
-import { aFolder } from '../../test/server/scene.js'
+import { tempFolder } from '../../test/server/fixtures.js'
 import { headroomIn } from './headroom.js'
 
 function aDiskFullOf(code) {
-  const folder = aFolder()
+  const folder = tempFolder()
   const headroom = headroomIn(folder)
   headroom.keep()
   function write() {
@@ -18,7 +18,7 @@ it.each(['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE'])(
   'gives up its room at %s, and takes it again',
   code => {
     const { folder, headroom, write } = aDiskFullOf(code)
-    expect(headroom.lendTo(write)).toBe('written')
+    expect(headroom.releaseIfFull(write)).toBe('written')
     headroom.keep()
     expect(readdirSync(folder)).toEqual(['headroom'])
   }
@@ -26,6 +26,6 @@ it.each(['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE'])(
 
 it('keeps its room when a write fails for another reason', () => {
   const { folder, headroom, write } = aDiskFullOf('SQLITE_BUSY')
-  expect(() => headroom.lendTo(write)).toThrow('SQLITE_BUSY')
+  expect(() => headroom.releaseIfFull(write)).toThrow('SQLITE_BUSY')
   expect(readdirSync(folder)).toEqual(['headroom'])
 })

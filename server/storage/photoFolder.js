@@ -19,7 +19,7 @@ export function photoFolder(folder) {
     pathOf,
     keys: () => readdirSync(folder).flatMap(name => PHOTO_NAME.exec(name)?.[1] ?? []),
 
-    // Gives nothing if the report was deleted a moment ago.
+    // Returns nothing if the report was deleted a moment ago.
     read: (key, size) =>
       readFile(pathOf(key, size)).catch(error => {
         if (error.code !== 'ENOENT') throw error

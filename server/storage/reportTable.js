@@ -1,4 +1,4 @@
-import { DAY } from '../../rules/limits.js'
+import { DAY } from '../../rules/time.js'
 
 const STILL_SHOWN = "status != 'expired' AND createdAt > :cutoff"
 
@@ -27,7 +27,7 @@ export function reportTable(db) {
   const selectMapVersion = db.prepare('SELECT mapVersion FROM state').pluck()
   const selectDayVersions = db.prepare('SELECT day, version FROM dayVersions').raw()
   const deleteDayVersions = db.prepare('DELETE FROM dayVersions WHERE day < ?')
-  const updateStanding = db.prepare(
+  const updateFlagState = db.prepare(
     'UPDATE reports SET flagCount = :flagCount, status = :status WHERE id = :id'
   )
   const updateExpired = db.prepare(`
@@ -54,11 +54,11 @@ export function reportTable(db) {
     dayVersions: () => new Map(selectDayVersions.all()),
 
     add: report => insert.run({ ...report, verified: Number(report.verified) }),
-    setStanding: standing => updateStanding.run(standing),
+    setFlagState: state => updateFlagState.run(state),
     expireUpTo: createdAt => updateExpired.run(createdAt),
     forgetDaysBefore: time => deleteDayVersions.run(Math.floor(time / DAY)),
     remove: id => deleteOne.run(id),
-    // Gives the photo keys of the removed reports.
+    // Returns the photo keys of the removed reports.
     removeUpTo: createdAt => deleteOld.all(createdAt).filter(Boolean)
   }
 }

@@ -14,12 +14,12 @@ export function createScrubber(db) {
 
   function truncateLog() {
     // Waiting here for a reader, such as a backup, would hold up every request.
-    const patience = db.pragma('busy_timeout', { simple: true })
+    const timeout = db.pragma('busy_timeout', { simple: true })
     db.pragma('busy_timeout = 0')
     try {
       isLogClean = !db.pragma('wal_checkpoint(TRUNCATE)')[0].busy
     } finally {
-      db.pragma(`busy_timeout = ${patience}`)
+      db.pragma(`busy_timeout = ${timeout}`)
     }
   }
 

@@ -1,7 +1,7 @@
 import { existsSync, statfsSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { Mistake } from '../Mistake.js'
+import { OperatorError } from '../OperatorError.js'
 import { counterTable } from './counterTable.js'
 import { openDatabase } from './database.js'
 import { flagTable } from './flagTable.js'
@@ -10,7 +10,7 @@ import { headroomIn, NO_HEADROOM } from './headroom.js'
 import { photoFolder, photosInMemory } from './photoFolder.js'
 import { reportTable } from './reportTable.js'
 import { createScrubber } from './scrubber.js'
-import { spentSendTable } from './spentSendTable.js'
+import { deletedSendTable } from './deletedSendTable.js'
 import { tokenTable } from './tokenTable.js'
 
 export const databaseIn = folder => join(folder, 'wolfmap.sqlite')
@@ -30,7 +30,7 @@ export const openMemoryStore = () =>
   })
 
 // For the one process that may add and sweep photos. Makes the folder if need be.
-export function claimStore(dataDir) {
+export function openExclusive(dataDir) {
   const unlock = lockFolder(dataDir)
   try {
     if (!existsSync(databaseIn(dataDir))) startDatabase(dataDir)
@@ -44,7 +44,7 @@ export function claimStore(dataDir) {
 function startDatabase(dataDir) {
   // A new database would take every photo for an orphan, and sweep it away.
   if (existsSync(backupIn(dataDir)) || photosIn(dataDir).keys().length > 0) {
-    throw new Mistake(
+    throw new OperatorError(
       `${dataDir} holds a backup or photos, but no database. Check DATA_DIR, or run "wolfmap restore".`
     )
   }
@@ -53,9 +53,11 @@ function startDatabase(dataDir) {
 }
 
 // For a command that works beside the server.
-export function visitStore(dataDir) {
+export function openShared(dataDir) {
   if (!existsSync(databaseIn(dataDir))) {
-    throw new Mistake(`There is no database in ${dataDir}. Set DATA_DIR to the server's folder.`)
+    throw new OperatorError(
+      `There is no database in ${dataDir}. Set DATA_DIR to the server's folder.`
+    )
   }
   return openFolder(dataDir)
 }
@@ -67,7 +69,7 @@ function openFolder(dataDir, onClose) {
     return bavail * bsize - statSync(databaseIn(dataDir)).size
   }
   const disk = { photos: photosIn(dataDir), headroom: headroomIn(dataDir), spareBytes }
-  const db = disk.headroom.lendTo(() => openDatabase(databaseIn(dataDir)))
+  const db = disk.headroom.releaseIfFull(() => openDatabase(databaseIn(dataDir)))
   return assemble(db, disk, onClose)
 }
 
@@ -81,7 +83,7 @@ function assemble(db, disk, onClose) {
     flags: flagTable(db),
     tokens: tokenTable(db),
     counters: counterTable(db),
-    spentSends: spentSendTable(db),
+    deletedSends: deletedSendTable(db),
     ...disk,
     scrub: createScrubber(db),
     // The whole database at one moment, as bytes.
@@ -101,4 +103,4 @@ const OUT_OF_ORDER =
   /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN)|E(NOSPC|DQUOT|FBIG|IO|ROFS|MFILE)$)/
 
 // Whether the disk is at fault, so that trying again later can help.
-export const isStorageFault = error => OUT_OF_ORDER.test(error.code)
+export const isStorageError = error => OUT_OF_ORDER.test(error.code)

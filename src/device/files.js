@@ -1,6 +1,7 @@
 import { Platform } from 'react-native'
 import BlobUtil from 'react-native-blob-util'
 import { toByteArray } from 'react-native-quick-base64'
+import { logError } from '../tools/logger'
 
 const { fs } = BlobUtil
 
@@ -18,7 +19,7 @@ export const sizeOf = async uri => (await fs.stat(pathOf(uri))).size
 export const readBytes = async uri => toByteArray(await fs.readFile(pathOf(uri), 'base64'))
 
 // What cannot be removed now is tried again by the next launch's sweep.
-export const removeFile = uri => fs.unlink(pathOf(uri)).catch(() => {})
+export const removeFile = uri => fs.unlink(pathOf(uri)).catch(logError)
 
 export async function sweepFiles(patterns = LEFTOVERS) {
   const folder = temporaryFolder()

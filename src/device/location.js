@@ -1,8 +1,8 @@
 import Geolocation from '@react-native-community/geolocation'
 import { Platform } from 'react-native'
 
-import { MINUTE } from '../../rules/limits'
-import { failure } from '../tools/failure'
+import { MINUTE } from '../../rules/time'
+import { AppError } from '../tools/errors'
 import { FIX_DEADLINE_MS, fixOf, isAllowed } from './fix'
 import { checkLocationAccess, openLocationSettings, requestLocationAccess } from './locationAccess'
 
@@ -21,22 +21,22 @@ Geolocation.setRNConfiguration({
 
 export async function takeFix({ approximate, signal }) {
   // Without the permission, Android would report location as off and iOS would stay silent.
-  if (!isAllowed(await checkLocationAccess())) throw failure('denied')
+  if (!isAllowed(await checkLocationAccess())) throw new AppError('denied')
 
-  return watchForFix({ approximate, signal, patienceMs: FIX_DEADLINE_MS }).catch(error => {
+  return watchForFix({ approximate, signal, timeoutMs: FIX_DEADLINE_MS }).catch(error => {
     // A precise search on Android asks only the satellites. Under trees the masts may still know.
     const hasSecondWay = Platform.OS === 'android' && !approximate && error.reason === 'timeout'
     if (!hasSecondWay) throw error
-    return watchForFix({ approximate: true, signal, patienceMs: NETWORK_DEADLINE_MS })
+    return watchForFix({ approximate: true, signal, timeoutMs: NETWORK_DEADLINE_MS })
   })
 }
 
 // A watch, because a single request takes the first answer, however old or coarse.
-function watchForFix({ approximate, signal, patienceMs }) {
+function watchForFix({ approximate, signal, timeoutMs }) {
   let best, watch, deadline, sharpening
 
   return new Promise((resolve, reject) => {
-    const finish = () => (best ? resolve(best) : reject(failure('timeout')))
+    const finish = () => (best ? resolve(best) : reject(new AppError('timeout')))
 
     function handlePosition(position) {
       if (isStale(position, approximate)) return
@@ -47,13 +47,13 @@ function watchForFix({ approximate, signal, patienceMs }) {
     }
 
     function handleError({ code, PERMISSION_DENIED, POSITION_UNAVAILABLE }) {
-      if (code === PERMISSION_DENIED) reject(failure('denied'))
+      if (code === PERMISSION_DENIED) reject(new AppError('denied'))
       // On iOS this code only means "not yet", and the search goes on.
-      if (code === POSITION_UNAVAILABLE && Platform.OS === 'android') reject(failure('off'))
+      if (code === POSITION_UNAVAILABLE && Platform.OS === 'android') reject(new AppError('off'))
     }
 
-    deadline = setTimeout(finish, patienceMs)
-    signal.addEventListener('abort', () => reject(failure('cancelled')))
+    deadline = setTimeout(finish, timeoutMs)
+    signal.addEventListener('abort', () => reject(new AppError('cancelled')))
     watch = Geolocation.watchPosition(handlePosition, handleError, {
       enableHighAccuracy: !approximate,
       distanceFilter: 0

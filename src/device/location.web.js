@@ -1,4 +1,4 @@
-import { failure } from '../tools/failure'
+import { AppError } from '../tools/errors'
 import { FIX_DEADLINE_MS, fixOf } from './fix'
 
 const ACCESS_BY_STATE = { prompt: 'unasked', granted: 'granted', denied: 'blocked' }
@@ -8,7 +8,7 @@ const locate = options =>
   new Promise((resolve, reject) =>
     navigator.geolocation.getCurrentPosition(
       resolve,
-      ({ code }) => reject(failure(REASON_BY_CODE[code])),
+      ({ code }) => reject(new AppError(REASON_BY_CODE[code])),
       options
     )
   )

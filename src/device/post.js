@@ -1,7 +1,7 @@
 import BlobUtil from 'react-native-blob-util'
 import { fromByteArray } from 'react-native-quick-base64'
 
-import { MINUTE } from '../../rules/limits'
+import { MINUTE } from '../../rules/time'
 
 // The caller decides when to give up. A redirect would take the exact position somewhere else.
 const OPTIONS = { timeout: 5 * MINUTE, followRedirect: false }
@@ -18,6 +18,6 @@ export function post({ url, headers, contentType, body, onSent }) {
 async function readAnswer(response) {
   const { status, headers } = response.info()
   // Header names keep the case that the server or its proxy gave them.
-  const name = Object.keys(headers).find(name => name.toLowerCase() === 'retry-after')
-  return { status, retryAfter: headers[name] ?? null, text: await response.text() }
+  const entries = Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value])
+  return { status, headers: new Map(entries), text: await response.text() }
 }

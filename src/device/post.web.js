@@ -5,7 +5,7 @@ export function post({ url, headers, contentType, body, onSent }) {
     request.onload = () =>
       resolve({
         status: request.status,
-        retryAfter: request.getResponseHeader('retry-after'),
+        headers: { get: name => request.getResponseHeader(name) },
         text: request.responseText
       })
     request.onerror = reject

@@ -1,4 +1,4 @@
-import { failingAs, failure } from '../tools/failure'
+import { AppError, rethrowAs } from '../tools/errors'
 import { readBytes } from './files'
 import { encodeForm } from './multipart'
 import { post } from './post'
@@ -8,14 +8,14 @@ const SLOWEST_BYTES_PER_MS = 4
 
 // Progress counts bytes handed to the system. On a weak signal its buffer can still be draining
 // long after the last of them, so a large body gets longer to be answered.
-const patienceAt = (sent, total) =>
+const timeoutAt = (sent, total) =>
   sent < total ? STALL_MS : Math.max(STALL_MS, total / SLOWEST_BYTES_PER_MS)
 
-// Resolves to `{ status, retryAfter, text }` for any HTTP answer.
+// Resolves to `{ status, headers, text }` for any HTTP answer.
 export async function upload({ url, headers, fields, photo, onProgress, signal }) {
   // Android empties the cache when the disk runs low.
-  const jpeg = photo && (await readBytes(photo.uri).catch(failingAs('photo_gone')))
-  if (signal.aborted) throw failure('cancelled')
+  const jpeg = photo && (await readBytes(photo.uri).catch(rethrowAs('photo_gone')))
+  if (signal.aborted) throw new AppError('cancelled')
 
   const { answer, cancel } = post({ url, headers, ...encodeForm(fields, jpeg), onSent: handleSent })
   let watchdog = setTimeout(cancel, STALL_MS)
@@ -23,14 +23,14 @@ export async function upload({ url, headers, fields, photo, onProgress, signal }
 
   function handleSent(sent, total) {
     clearTimeout(watchdog)
-    watchdog = setTimeout(cancel, patienceAt(sent, total))
+    watchdog = setTimeout(cancel, timeoutAt(sent, total))
     onProgress(sent / total)
   }
 
   try {
     return await answer
-  } catch (error) {
-    throw failure(signal.aborted ? 'cancelled' : 'no_answer', { cause: error })
+  } catch {
+    throw new AppError(signal.aborted ? 'cancelled' : 'no_answer')
   } finally {
     clearTimeout(watchdog)
     signal.removeEventListener('abort', cancel)

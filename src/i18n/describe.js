@@ -1,10 +1,11 @@
 import i18next from 'i18next'
 
-import { DAY, MINUTE } from '../../rules/limits'
+import { DAY, MINUTE } from '../../rules/time'
+import { formatWhen } from '../tools/dates'
 
 const { t } = i18next
 
-// Rounds up, so that a wait is never too short and a gap just past a limit never reads as the limit.
+// Rounds up, so that a gap just past a limit never reads as the limit.
 export function describeSpan(ms) {
   if (ms >= 2 * DAY) return t('span.days', { count: Math.round(ms / DAY) })
 
@@ -15,10 +16,12 @@ export function describeSpan(ms) {
   return allMinutes % 60 === 0 ? hours : t('span.both', { hours, minutes })
 }
 
-// The words that `subject` has for a failed call, or else the general ones.
-export function describeFailure(subject, { reason, explanation, retryAfterSeconds = 0 }) {
-  return t([`${subject}.failure.${reason}`, `failure.${reason}`, 'failure.other'], {
+// The message for a failed call: the one under `subject`, or else the general one.
+export function describeFailure(subject, { reason, explanation, retryAt, isSharedLimit }) {
+  const key = isSharedLimit ? 'shared_limit' : reason
+  return t([`${subject}.failure.${key}`, `failure.${key}`, 'failure.other'], {
     explanation,
-    wait: describeSpan(retryAfterSeconds * 1000)
+    // Rounded up, so that a try at the stated minute succeeds.
+    when: retryAt && formatWhen(Math.ceil(retryAt / MINUTE) * MINUTE)
   })
 }

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '../../rules/limits'
+import { DAY, HOUR, MINUTE } from '../../rules/time'
 
 // Hermes has no plural rules.
 delete Intl.PluralRules

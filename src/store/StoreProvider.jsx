@@ -3,20 +3,30 @@ import { AppState } from 'react-native'
 
 import {
   focusManager,
+  MutationCache,
   onlineManager,
+  QueryCache,
   QueryClient,
   QueryClientProvider
 } from '@tanstack/react-query'
 
 import { watchConnection } from '../device/connection'
+import { logError } from '../tools/logger'
 
 // By default react-query holds an offline mutation and sends it later. Here nothing is ever
 // queued or repeated: it is tried once, and the person decides what happens next.
 const ONCE = { networkMode: 'always', retry: false }
 const DEFAULTS = { queries: { ...ONCE, gcTime: Infinity }, mutations: { ...ONCE, gcTime: 0 } }
 
+const createClient = () =>
+  new QueryClient({
+    defaultOptions: DEFAULTS,
+    queryCache: new QueryCache({ onError: logError }),
+    mutationCache: new MutationCache({ onError: logError })
+  })
+
 export function StoreProvider({ children }) {
-  const [client] = useState(() => new QueryClient({ defaultOptions: DEFAULTS }))
+  const [client] = useState(createClient)
 
   useEffect(() => {
     onlineManager.setEventListener(watchConnection)

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
 import { isToken } from '../../rules/token'
-import * as app from '../../test/app/app'
+import * as app from '../../test/app'
 import phoneV1 from '../../test/app/storageV1.json'
 import { phone } from '../../test/phone/phone'
 

@@ -15,7 +15,7 @@ export function useErrands(name) {
     client.setQueryData(queryKey, all => [...all, errand])
   }
 
-  // Gives whether it was done.
+  // Returns whether it was done.
   async function run(id, work) {
     const earlier = client.getQueryData(queryKey)?.find(errand => errand.id === id)
     if (earlier?.isPending) return false

@@ -6,7 +6,7 @@ import { loadDraft } from './draft'
 import { restoreFlags } from './flags'
 import { restoreReports } from './reports'
 
-// Gives `{ draft }` once the first screen can show. No step that fails keeps the app from opening.
+// Returns `{ draft }` once the first screen can show. No step that fails keeps the app from opening.
 export function useLaunch() {
   const { data } = useQuery({
     queryKey: ['launch'],

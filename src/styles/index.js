@@ -1,2 +1,2 @@
-export { LookProvider, useLook, useStyles } from './LookProvider'
+export { AppThemeProvider, useAppTheme, useStyles } from './AppThemeProvider'
 export { MARKER_IMAGES, MARKER_SIZE } from './markerImages'

@@ -1,5 +1,5 @@
 // Imports name their extensions here, so that plain Node can load this file too.
-import { HOUR, MINUTE } from '../../rules/limits.js'
+import { HOUR, MINUTE } from '../../rules/time.js'
 import { isRealPosition } from '../../rules/photoMatch.js'
 
 const DATE_AND_TIME = /^(\d{4})\D(\d\d)\D(\d\d)\D(\d\d):(\d\d):(\d\d)/

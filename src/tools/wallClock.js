@@ -1,6 +1,6 @@
 import dayjs from 'dayjs'
 
-import { HOUR } from '../../rules/limits'
+import { HOUR } from '../../rules/time'
 
 // What the phone's clock shows at that time, such as "2026-10-25T02:30".
 export const wallClockOf = time => dayjs(time).format('YYYY-MM-DDTHH:mm')

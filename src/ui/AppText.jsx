@@ -1,10 +1,10 @@
 import { Text } from 'react-native-paper'
 
-import { useLook } from '../styles'
+import { useAppTheme } from '../styles'
 
 // The type scale already holds the system's text size, so the system must not apply it again.
 export function AppText({ variant = 'body', color = 'onSurface', style, ...textProps }) {
-  const { type, colors } = useLook()
+  const { type, colors } = useAppTheme()
 
   return (
     <Text

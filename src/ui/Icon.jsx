@@ -1,9 +1,9 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static'
 
-import { useLook } from '../styles'
+import { useAppTheme } from '../styles'
 
 export function Icon({ name, color = 'onSurfaceVariant', size = 24 }) {
-  const { colors } = useLook()
+  const { colors } = useAppTheme()
 
   return <MaterialDesignIcons name={name} color={colors[color]} size={size} aria-hidden />
 }

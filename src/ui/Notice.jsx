@@ -2,7 +2,7 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { useLook, useStyles } from '../styles'
+import { useAppTheme, useStyles } from '../styles'
 
 import { AppText } from './AppText'
 import { Icon } from './Icon'
@@ -14,18 +14,18 @@ const TONES = {
   warning: { icon: 'alert-outline', ink: 'onWarningContainer', ground: 'warningContainer' }
 }
 
-// A notice is news, and is spoken as it appears, unless it is a `standing` part of its screen.
-export function Notice({ tone = 'info', icon, title, text, standing, onClose, children }) {
+// A notice is news, and is spoken as it appears, unless it is a `isStatic` part of its screen.
+export function Notice({ tone = 'info', icon, title, text, isStatic, onClose, children }) {
   const { t } = useTranslation()
-  const { colors } = useLook()
+  const { colors } = useAppTheme()
   const styles = useStyles(makeStyles)
-  useAnnouncement(standing ? null : [title, text].filter(Boolean).join('. '))
+  useAnnouncement(isStatic ? null : [title, text].filter(Boolean).join('. '))
 
   const { ink, ground, icon: toneIcon } = TONES[tone]
 
   return (
     <View
-      role={standing ? undefined : 'alert'}
+      role={isStatic ? undefined : 'alert'}
       style={[styles.root, { backgroundColor: colors[ground] }]}
     >
       <View style={styles.message}>

@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native'
 
-import { LookProvider, useStyles } from '../styles'
+import { AppThemeProvider, useStyles } from '../styles'
 
 // Stays in view under a Page. Its `children` scroll if they must, and its `action` never does.
 export function PageFooter({ action, children }) {
@@ -13,7 +13,7 @@ export function PageFooter({ action, children }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.notes}
       >
-        <LookProvider mostFontScale={1.3}>{children}</LookProvider>
+        <AppThemeProvider maxFontScale={1.3}>{children}</AppThemeProvider>
       </ScrollView>
       {action}
     </View>

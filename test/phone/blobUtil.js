@@ -5,7 +5,7 @@ import { DeviceEventEmitter } from 'react-native'
 import { folders } from './disk'
 import { carry } from './network'
 import { emitsEvents } from './system'
-import { internals } from './world'
+import { internals } from './deviceState'
 
 // As a proxy may write them.
 const capitalised = headers =>

@@ -7,7 +7,7 @@ import { Platform } from 'react-native'
 import sharp from 'sharp'
 
 import { folders } from './disk'
-import { internals, world } from './world'
+import { internals, deviceState } from './deviceState'
 
 const PICKED_URI = 'content://com.android.providers.media.documents/document/image%3A42'
 // How the entries for latitude and longitude begin: the tag, then "three rationals".
@@ -39,7 +39,7 @@ function withPositionZeroed(photo) {
 
 export const imagePicker = {
   async launchImageLibrary({ quality, maxWidth, maxHeight }, answer) {
-    const { next, isBroken } = world.gallery
+    const { next, isBroken } = deviceState.gallery
     if (isBroken) return answer({ errorCode: 'others' })
     if (!next) return answer({ didCancel: true })
 
@@ -54,8 +54,8 @@ const coded = code => Object.assign(new Error(code), { code })
 
 export const documentPicker = {
   async pick({ mode }) {
-    if (world.gallery.isBroken) throw coded('UNABLE_TO_OPEN_FILE_TYPE')
-    if (!world.gallery.next) throw coded('OPERATION_CANCELED')
+    if (deviceState.gallery.isBroken) throw coded('UNABLE_TO_OPEN_FILE_TYPE')
+    if (!deviceState.gallery.next) throw coded('OPERATION_CANCELED')
     // The other mode is diverted to the Photo Picker.
     revealsPosition = mode === 'open' && internals.hasMediaLocation
     return [{ uri: PICKED_URI, name: 'Ulv på marken.jpg', nativeType: 'image/jpeg' }]
@@ -66,7 +66,7 @@ export const documentPicker = {
     const folder = join(base, randomUUID())
     mkdirSync(folder)
 
-    const { next } = world.gallery
+    const { next } = deviceState.gallery
     const bytes = revealsPosition ? next : withPositionZeroed(next)
     const localUri = writeCopy(join(folder, fileName), bytes)
     return bytes.length > 0

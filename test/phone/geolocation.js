@@ -1,9 +1,9 @@
 import { DeviceEventEmitter, Platform } from 'react-native'
 
-import { HOUR } from '../../rules/limits'
+import { HOUR } from '../../rules/time'
 import { mayLocate } from './permissions'
 import { emitsEvents } from './system'
-import { world } from './world'
+import { deviceState } from './deviceState'
 
 const CODES = { PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3 }
 const APPROXIMATE_METRES = 2000
@@ -11,7 +11,7 @@ const APPROXIMATE_METRES = 2000
 const emitError = code => DeviceEventEmitter.emit('geolocationError', { code, ...CODES })
 
 function emitPosition({ lat, lng, accuracy = 12 }, timestamp) {
-  const finest = world.location.permission === 'approximate' ? APPROXIMATE_METRES : 0
+  const finest = deviceState.location.permission === 'approximate' ? APPROXIMATE_METRES : 0
   DeviceEventEmitter.emit('geolocationDidChange', {
     coords: { latitude: lat, longitude: lng, accuracy: Math.max(accuracy, finest) },
     timestamp
@@ -19,22 +19,24 @@ function emitPosition({ lat, lng, accuracy = 12 }, timestamp) {
 }
 
 export function sendPosition() {
-  const { isWatched, position } = world.location
+  const { isWatched, position } = deviceState.location
   if (isWatched && position) emitPosition(position, Date.now())
 }
 
 const startSearch = Platform.select({
   // A missing permission looks the same as location being off.
   android({ enableHighAccuracy }) {
-    const isAllowed = enableHighAccuracy ? world.location.permission === 'granted' : mayLocate()
-    const { servicesOn, byNetwork } = world.location
+    const isAllowed = enableHighAccuracy
+      ? deviceState.location.permission === 'granted'
+      : mayLocate()
+    const { servicesOn, byNetwork } = deviceState.location
     if (!isAllowed || !servicesOn) emitError(CODES.POSITION_UNAVAILABLE)
     else if (byNetwork && !enableHighAccuracy) emitPosition(byNetwork, Date.now())
     else sendPosition()
   },
 
   ios() {
-    const { servicesOn, lastKnown, position } = world.location
+    const { servicesOn, lastKnown, position } = deviceState.location
     if (!servicesOn || !mayLocate()) return
     if (lastKnown) emitPosition(lastKnown, Date.now() - HOUR)
     if (position) sendPosition()
@@ -47,11 +49,11 @@ export const geolocation = {
   setConfiguration() {},
 
   startObserving(options) {
-    world.location.isWatched = true
+    deviceState.location.isWatched = true
     Promise.resolve(options).then(startSearch)
   },
 
   stopObserving() {
-    world.location.isWatched = false
+    deviceState.location.isWatched = false
   }
 }

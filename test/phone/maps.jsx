@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
 
 import { toRadians } from '../../rules/geography'
 import { clamp } from '../../src/tools/numbers'
-import { internals, world } from './world'
+import { internals, deviceState } from './deviceState'
 
 export const SIZE = { width: 390, height: 640 }
 const DEGREES_ACROSS_AT_ZOOM_0 = (360 * SIZE.width) / 256
@@ -14,7 +14,7 @@ export const Polygon = 'Polygon'
 export const PROVIDER_GOOGLE = 'google'
 
 export function Marker({ ref, ...props }) {
-  world.renders.markers++
+  deviceState.renders.markers++
   useImperativeHandle(ref, () => ({ hideCallout() {} }))
   return <NativeMarker {...props} />
 }
@@ -26,14 +26,14 @@ function regionOf({ center, zoom }) {
 }
 
 export default function MapView({ ref, children, ...props }) {
-  world.renders.map++
+  deviceState.renders.map++
   const [isReady, setIsReady] = useState(false)
 
   function move(change, isGesture) {
     const { minZoomLevel = 0, maxZoomLevel = 20, onRegionChangeComplete } = props
-    const { center, zoom } = { ...world.camera, ...change }
-    world.camera = { center, zoom: clamp(zoom, minZoomLevel, maxZoomLevel) }
-    const region = regionOf(world.camera)
+    const { center, zoom } = { ...deviceState.camera, ...change }
+    deviceState.camera = { center, zoom: clamp(zoom, minZoomLevel, maxZoomLevel) }
+    const region = regionOf(deviceState.camera)
     Promise.resolve().then(() => onRegionChangeComplete?.(region, { isGesture }))
   }
 

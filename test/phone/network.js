@@ -1,5 +1,5 @@
 import { emitsEvents } from './system'
-import { connectionState, internals, world } from './world'
+import { connectionState, internals, deviceState } from './deviceState'
 
 const realFetch = global.fetch
 const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]']
@@ -11,30 +11,30 @@ const PORTAL = {
 
 const networkError = () => new TypeError('Network request failed')
 
-function planMishap(route, happen) {
-  internals.mishaps.push({ route, happen })
+function planFault(route, happen) {
+  internals.networkFaults.push({ route, happen })
 }
 
 // Each befalls the next request whose method and path begin with `route`, such as 'POST /reports'.
-export const mishaps = {
+export const networkFaults = {
   // The request never arrives.
-  failNext: (route = '') => planMishap(route, () => Promise.reject(networkError())),
+  failNext: (route = '') => planFault(route, () => Promise.reject(networkError())),
 
   // The server does its work, and its answer is lost.
   dropNextAnswer: (route = '') =>
-    planMishap(route, send => send().then(() => Promise.reject(networkError()))),
+    planFault(route, send => send().then(() => Promise.reject(networkError()))),
 
   // Something in between answers, with `{ status, headers, body }`.
   answerNextWith: (answer, route = '') =>
-    planMishap(route, async () => ({ headers: {}, body: '', ...answer })),
+    planFault(route, async () => ({ headers: {}, body: '', ...answer })),
 
-  answerNextWithPortal: route => mishaps.answerNextWith(PORTAL, route),
+  answerNextWithPortal: route => networkFaults.answerNextWith(PORTAL, route),
 
   // The request hangs on its way out. Returns a function that lets it go on.
   stallNext(route = '') {
     let release
     const released = new Promise(resolve => (release = resolve))
-    planMishap(route, send => released.then(send))
+    planFault(route, send => released.then(send))
     return release
   }
 }
@@ -43,7 +43,7 @@ export const mishaps = {
 export async function carry(url, { method = 'GET', signal, ...options } = {}) {
   const { hostname, pathname } = new URL(url)
   const request = `${method} ${pathname}`
-  world.requests.push(request)
+  deviceState.requests.push(request)
   if (!internals.isOnline || !LOOPBACK.includes(hostname)) throw networkError()
 
   async function send() {
@@ -54,9 +54,9 @@ export async function carry(url, { method = 'GET', signal, ...options } = {}) {
     return { status: response.status, headers: Object.fromEntries(response.headers), body }
   }
 
-  const index = internals.mishaps.findIndex(({ route }) => request.startsWith(route))
-  const [mishap] = index < 0 ? [] : internals.mishaps.splice(index, 1)
-  return Promise.race([abortionOf(signal), mishap ? mishap.happen(send) : send()])
+  const index = internals.networkFaults.findIndex(({ route }) => request.startsWith(route))
+  const [fault] = index < 0 ? [] : internals.networkFaults.splice(index, 1)
+  return Promise.race([abortionOf(signal), fault ? fault.happen(send) : send()])
 }
 
 const abortionOf = signal =>

@@ -47,7 +47,7 @@ class Image {
     return imageOf(this.open().composite([{ input: pixels, raw, left, top }]))
   }
 
-  // Gives a path, not a URI.
+  // Returns a path, not a URI.
   async saveToTemporaryFileAsync(format, quality = 100) {
     const name = isAndroid ? `nitro_image_${randomInt(2 ** 40)}` : randomUUID().toUpperCase()
     const path = join(folders.temporary, `${name}.${format}`)

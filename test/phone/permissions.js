@@ -1,20 +1,20 @@
 import { Platform } from 'react-native'
 
-import { internals, world } from './world'
+import { internals, deviceState } from './deviceState'
 
 const FINE = 'android.permission.ACCESS_FINE_LOCATION'
 const COARSE = 'android.permission.ACCESS_COARSE_LOCATION'
 const MEDIA_LOCATION = 'android.permission.ACCESS_MEDIA_LOCATION'
 const WHEN_IN_USE = 'ios.permission.LOCATION_WHEN_IN_USE'
 
-export const mayLocate = () => ['granted', 'approximate'].includes(world.location.permission)
+export const mayLocate = () => ['granted', 'approximate'].includes(deviceState.location.permission)
 
 async function openSettings() {
-  world.openedSettings.push('app')
+  deviceState.openedSettings.push('app')
 }
 
 function androidStatuses(names, refusal) {
-  const isGranted = { [FINE]: world.location.permission === 'granted', [COARSE]: mayLocate() }
+  const isGranted = { [FINE]: deviceState.location.permission === 'granted', [COARSE]: mayLocate() }
   return Object.fromEntries(names.map(name => [name, isGranted[name] ? 'granted' : refusal]))
 }
 
@@ -25,7 +25,7 @@ const android = {
   checkMultiple: async names => androidStatuses(names, 'denied'),
 
   async requestMultiple(names) {
-    const { location } = world
+    const { location } = deviceState
     // Since Android 12, a request for the precise position alone is ignored.
     if (names.includes(COARSE) && ['unasked', 'denied'].includes(location.permission)) {
       const isSecondRefusal = location.permission === 'denied' && location.answer === 'denied'
@@ -36,7 +36,7 @@ const android = {
 
   async request(name) {
     if (name !== MEDIA_LOCATION) return (await android.requestMultiple([name]))[name]
-    internals.hasMediaLocation = world.gallery.allowsMediaLocation
+    internals.hasMediaLocation = deviceState.gallery.allowsMediaLocation
     return internals.hasMediaLocation ? 'granted' : 'denied'
   }
 }
@@ -46,13 +46,14 @@ const ios = {
 
   async check(name) {
     if (name !== WHEN_IN_USE) throw new Error(`No ${name} permission handler detected.`)
-    if (!world.location.servicesOn) return 'blocked'
-    if (world.location.permission === 'unasked') return 'denied'
+    if (!deviceState.location.servicesOn) return 'blocked'
+    if (deviceState.location.permission === 'unasked') return 'denied'
     return mayLocate() ? 'granted' : 'blocked'
   },
 
   async request(name) {
-    if ((await ios.check(name)) === 'denied') world.location.permission = world.location.answer
+    if ((await ios.check(name)) === 'denied')
+      deviceState.location.permission = deviceState.location.answer
     return ios.check(name)
   },
 
@@ -60,7 +61,7 @@ const ios = {
     if ((await ios.check(WHEN_IN_USE)) !== 'granted') {
       throw new Error('Location permission has been blocked by the user')
     }
-    return world.location.permission === 'granted' ? 'full' : 'reduced'
+    return deviceState.location.permission === 'granted' ? 'full' : 'reduced'
   }
 }
 

@@ -4,15 +4,15 @@ import { AppState, DeviceEventEmitter, Modal } from 'react-native'
 import { moveUploads } from './blobUtil'
 import { emptyDisk, listFiles } from './disk'
 import { sendPosition } from './geolocation'
-import { mishaps } from './network'
+import { networkFaults } from './network'
 import { chooseTime, dismissTimeDialog } from './timeDialogs'
-import { announceConnection, buildSettings, internals, world } from './world'
+import { announceConnection, buildSettings, internals, deviceState } from './deviceState'
 
-// The person and their surroundings. Its plain values are in world.js, and are reset before each
+// The person and their surroundings. Its plain values are in deviceState.js, and are reset before each
 // test. Await each action, which lets React finish what it sets off.
-export const phone = Object.assign(world, {
+export const phone = Object.assign(deviceState, {
   buildSettings,
-  network: { ...mishaps, moveUploads },
+  network: { ...networkFaults, moveUploads },
   files: listFiles,
   clearCache: emptyDisk,
   chooseTime,
@@ -33,7 +33,7 @@ export const phone = Object.assign(world, {
   // A new reading from the GPS, which also reaches a search that is under way.
   moveTo: position =>
     act(async () => {
-      world.location.position = position
+      deviceState.location.position = position
       sendPosition()
     }),
 

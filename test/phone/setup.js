@@ -10,7 +10,7 @@ import { netInfo, phoneFetch } from './network'
 import { permissions } from './permissions'
 import { clipboard, config, installSystemDoubles, quickBase64 } from './system'
 import { dateDialog, timeDialog } from './timeDialogs'
-import { resetWorld } from './world'
+import { resetDeviceState } from './deviceState'
 
 // Where it can, a double replaces only a library's native half, so that its JavaScript runs.
 Object.assign(NativeModules, {
@@ -44,5 +44,5 @@ global.navigator = { product: 'ReactNative' }
 global.fetch = phoneFetch
 installSystemDoubles()
 
-beforeEach(resetWorld)
+beforeEach(resetDeviceState)
 afterAll(() => rmSync(appFolder, { recursive: true }))

@@ -1,6 +1,6 @@
 import { AppState, DeviceEventEmitter, Linking } from 'react-native'
 
-import { buildSettings, resetWorld, world } from './world'
+import { buildSettings, resetDeviceState, deviceState } from './deviceState'
 
 // What a native module needs for React Native to listen to it.
 export const emitsEvents = { addListener() {}, removeListeners() {} }
@@ -9,8 +9,8 @@ export const config = { getConfig: () => ({ config: buildSettings }) }
 
 export const clipboard = {
   ...emitsEvents,
-  getString: async () => world.clipboard,
-  setString: text => (world.clipboard = text)
+  getString: async () => deviceState.clipboard,
+  setString: text => (deviceState.clipboard = text)
 }
 
 export const quickBase64 = {
@@ -22,14 +22,14 @@ export function installSystemDoubles() {
   AppState.addEventListener = (event, listener) =>
     DeviceEventEmitter.addListener(event === 'change' ? 'appStateDidChange' : event, listener)
 
-  Linking.openURL = async url => world.openedUrls.push(url)
+  Linking.openURL = async url => deviceState.openedUrls.push(url)
   Linking.sendIntent = async action => {
     if (action !== 'android.settings.LOCATION_SOURCE_SETTINGS') {
       throw new Error(`Could not launch Intent with action ${action}.`)
     }
-    world.openedSettings.push('location')
+    deviceState.openedSettings.push('location')
   }
 
   // The app reads its settings as it is imported, before the first test.
-  resetWorld()
+  resetDeviceState()
 }

@@ -3,7 +3,7 @@ import dayjs from 'dayjs'
 import { Platform } from 'react-native'
 
 import { clamp } from '../../src/tools/numbers'
-import { internals } from './world'
+import { internals } from './deviceState'
 
 const join = (day, time) =>
   dayjs(`${dayjs(day).format('YYYY-MM-DD')}T${dayjs(time).format('HH:mm')}`).valueOf()

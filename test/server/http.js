@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers'
 import { gunzipSync } from 'node:zlib'
 
 // Node's own client, since React Native's test environment may replace FormData and Blob.
-// Gives the open request, to write a body to, and the promise of `{ status, headers, body }`.
+// Returns the open request, to write a body to, and the promise of `{ status, headers, body }`.
 export function openRequest(url, options) {
   const request = (url.startsWith('https:') ? https : http).request(url, options)
   const answer = once(request, 'response').then(([response]) => readAnswer(response))

@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto'
 import { stringify } from 'node:querystring'
 
-import { TOKEN_BYTES, TOKEN_HEADER } from '../../rules/token.js'
+import { IDEMPOTENCY_HEADER, TOKEN_HEADER } from '../../rules/headers.js'
+import { TOKEN_BYTES } from '../../rules/token.js'
 import { call, encodeMultipart, MULTIPART, openRequest } from './http.js'
 
 export const JUTLAND = { lat: 56.31234, lng: 8.47891 }
@@ -26,7 +27,7 @@ export function newInstall(url, token = newToken(), connection = {}) {
     headers: { ...connection.headers, [TOKEN_HEADER]: token, ...headers }
   })
   const ask = (method, path, headers) => call(url + path, optionsFor(method, headers))
-  const keyHeader = key => key !== undefined && { 'idempotency-key': key }
+  const keyHeader = key => key !== undefined && { [IDEMPOTENCY_HEADER]: key }
 
   // A report whose body the test writes itself, at its own pace.
   const openReport = ({ key, headers } = {}) =>

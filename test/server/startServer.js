@@ -29,6 +29,10 @@ export async function startServer({ dataDir, webRoot, port = 0, env, clockAhead 
     now: clock.now,
     log: entry => logs.push(entry)
   })
+  // The app sets its clock by this header, which Node fills from the real clock.
+  fastify.addHook('onRequest', async (request, reply) => {
+    reply.header('date', new Date(clock.now()).toUTCString())
+  })
   const url = await fastify.listen({ host: '127.0.0.1', port })
 
   const { store, keyring } = fastify.services

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 
 import MapView, { Polygon, PROVIDER_GOOGLE } from 'react-native-maps'
 
-import { useLook } from '../../styles'
+import { useAppTheme } from '../../styles'
 import { zoomShowing } from '../../tools/mercator'
 
 import { googleStyle } from './googleStyle'
@@ -29,7 +29,7 @@ export const MapCanvas = memo(function MapCanvas({
   onMarkerPress,
   onTerritoryPress
 }) {
-  const { colors } = useLook()
+  const { colors } = useAppTheme()
   const map = useRef(null)
   // Android builds the map anew after it was covered, and forgets a move made meanwhile.
   const [timesReady, setTimesReady] = useState(0)

@@ -2,7 +2,7 @@ import { memo, useEffect, useEffectEvent, useRef, useState } from 'react'
 
 import Leaflet from 'leaflet'
 
-import { useLook } from '../../styles'
+import { useAppTheme } from '../../styles'
 
 import { addBackdrop } from './backdrop.web'
 import { MarkerLayer } from './MarkerLayer.web'
@@ -20,7 +20,7 @@ export const MapCanvas = memo(function MapCanvas({
   onMarkerPress,
   onTerritoryPress
 }) {
-  const { colors } = useLook()
+  const { colors } = useAppTheme()
   const container = useRef(null)
   const [map, setMap] = useState(null)
 

@@ -1,7 +1,7 @@
 import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker'
 import { PERMISSIONS, request } from 'react-native-permissions'
 
-import { failure } from '../../tools/failure'
+import { AppError } from '../../tools/errors'
 import { sweepFiles, UUID_NAMED } from '../files'
 
 // Android's Photo Picker zeroes a photo's position, so this opens the document picker.
@@ -26,5 +26,5 @@ async function copyToCache(uri) {
 
   // Part of the file may have been written, in a folder that the library does not name.
   await sweepFiles([UUID_NAMED])
-  throw failure('unreadable', { cause: copyError })
+  throw new AppError('unreadable', { cause: copyError })
 }

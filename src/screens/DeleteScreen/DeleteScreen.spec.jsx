@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import * as app from '../../../test/app/app'
+import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 
 const DELETE = 'DELETE /reports'
@@ -90,5 +90,5 @@ test('after ten wrong codes the wait is named', async () => {
   for (let guess = 0; guess < 10; guess++) await app.thisInstall().deleteByCode('AAAAAA')
   await app.deleteByCode('BBBBBB')
 
-  await app.see(/^For mange forkerte koder\. Prøv igen om/)
+  await app.see(/^For mange forkerte koder\. Prøv igen (\d+\. \w+ )?kl\. \d\d\.\d\d\.$/)
 })

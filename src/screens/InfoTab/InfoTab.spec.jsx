@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import { DAY } from '../../../rules/limits'
-import * as app from '../../../test/app/app'
+import { DAY } from '../../../rules/time'
+import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 
 const DELETE = 'DELETE /reports'
@@ -60,9 +60,9 @@ describe('Mine koder', () => {
 
   test.each([
     ['a web page’s 404', { status: 404, body: '<h1>Not found</h1>' }],
-    ['the 404 of an unknown route', app.refusal(404, 'no_such_route')],
+    ['the 404 of an unknown route', app.apiError(404, 'no_such_route')],
     ['a captive portal’s 200', { status: 200, body: '<h1>Log på</h1>' }],
-    ['a server error', app.refusal(503, 'unavailable')]
+    ['a server error', app.apiError(503, 'unavailable')]
   ])('keeps a code through %s', async (_, answer) => {
     phone.network.answerNextWith(answer, DELETE)
     await deleteSaved()

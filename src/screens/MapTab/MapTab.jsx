@@ -9,7 +9,7 @@ import { settings } from '../../device/settings'
 import { useReports } from '../../store/reports'
 import { useStyles } from '../../styles'
 import { Notice } from '../../ui'
-import { useNow } from '../components/useNow'
+import { useNow } from '../../store/clock'
 
 import { FilterBar } from './components/FilterBar'
 import { FloatingNotices } from './components/FloatingNotices'
@@ -84,7 +84,7 @@ export function MapTab({ navigation }) {
         <FloatingNotices>
           {/* Google's map crashes the app when it has no key. */}
           {!settings.hasMapKey && (
-            <Notice standing tone="warning" title={t('map.noKey')} text={t('map.noKeyNote')} />
+            <Notice isStatic tone="warning" title={t('map.noKey')} text={t('map.noKeyNote')} />
           )}
           <ListNotices list={list} isEmpty={shown.length === 0} isAwaitingOwn={isAwaitingOwn} />
           {territory && (

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { MINUTE } from '../../../rules/limits'
-import * as app from '../../../test/app/app'
+import { MINUTE } from '../../../rules/time'
+import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 import { makePhoto } from '../../../test/photos'
 
@@ -46,13 +46,13 @@ test('loading, failed and empty are three different states', async () => {
 test.each([
   ['no answer', () => phone.network.failNext(LIST)],
   ['a captive portal', () => phone.network.answerNextWithPortal(LIST)],
-  ['a server error', () => phone.network.answerNextWith(app.refusal(503, 'unavailable'), LIST)]
-])('after %s a cold start shows the saved reports, red ones red', async (_, mishap) => {
+  ['a server error', () => phone.network.answerNextWith(app.apiError(503, 'unavailable'), LIST)]
+])('after %s a cold start shows the saved reports, red ones red', async (_, fault) => {
   await app.flagByOthers((await app.reportByOther()).id, 3)
   await app.openApp()
   await app.expectMarkers('disputed')
 
-  mishap()
+  fault()
   await app.restartApp()
   await app.see(OFFLINE)
   await app.expectMarkers('disputed')

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Image, Platform } from 'react-native'
 
-import { DAY } from '../../../rules/limits'
-import * as app from '../../../test/app/app'
+import { DAY } from '../../../rules/time'
+import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 import { makePhoto } from '../../../test/photos'
 import { JUTLAND } from '../../../test/server/install'
@@ -159,7 +159,7 @@ test('the 31st flag of a day names the wait', async () => {
   }
   await app.flagOpenReport()
 
-  await app.see(/^Du har sat for mange spørgsmålstegn\. Prøv igen om 2[34] timer/)
+  await app.see(/^Du har sat for mange spørgsmålstegn\. Prøv igen (\d+\. \w+ )?kl\. \d\d\.\d\d\.$/)
 })
 
 test('a blocked install is told so', async () => {

@@ -4,7 +4,7 @@ import { appearanceOf, APPEARANCES } from '../../../rules/status'
 import { MARKER_SIZE } from '../../styles'
 import { project } from '../../tools/mercator'
 
-const MOST_UNGROUPED = 300
+const MAX_UNGROUPED = 300
 // Markers just past the edge are drawn too, so that a short drag shows no bare map.
 const MARGIN = 120
 const GROUP_RADIUS = 56
@@ -25,7 +25,7 @@ export function layOutMarkers(reports, view, { width, height }) {
   }
 
   const near = reports.filter(isNear)
-  if (near.length <= MOST_UNGROUPED) return near.map(toMarker)
+  if (near.length <= MAX_UNGROUPED) return near.map(toMarker)
 
   return [
     ...groupSightings(reports.filter(isGroupable), Math.round(view.zoom)).filter(isNear),

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import { DAY } from '../../../rules/limits'
-import * as app from '../../../test/app/app'
+import { DAY } from '../../../rules/time'
+import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 import { makePhoto } from '../../../test/photos'
 

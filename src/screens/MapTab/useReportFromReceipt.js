@@ -3,14 +3,14 @@ import { useEffect, useEffectEvent } from 'react'
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native'
 
 // Calls `onFound` with the report that a receipt asked to see. Only the server knows where a kill
-// landed, so this waits for a list that has it. Gives whether it is still waiting.
-export function useReportFromReceipt({ reports, isFetching, isCutOff }, onFound) {
+// landed, so this waits for a list that has it. Returns whether it is still waiting.
+export function useReportFromReceipt({ reports, isFetching, isOffline }, onFound) {
   const navigation = useNavigation()
   const isFocused = useIsFocused()
   const wantedId = useRoute().params?.reportId
 
   const wanted = wantedId && reports?.find(({ id }) => id === wantedId)
-  const isListFresh = !isFetching && !isCutOff
+  const isListFresh = !isFetching && !isOffline
   const isOver = isFocused && Boolean(wanted || (wantedId && isListFresh))
 
   const finish = useEffectEvent(() => {

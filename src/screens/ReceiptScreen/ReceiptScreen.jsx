@@ -50,7 +50,7 @@ export function ReceiptScreen({ navigation, route }) {
         />
       </View>
       <Notice
-        standing={receipt.isSaved}
+        isStatic={receipt.isSaved}
         tone="warning"
         icon="key-outline"
         title={t('receipt.warning')}

@@ -1,5 +1,5 @@
-import { DAY } from '../../../rules/limits'
-import * as app from '../../../test/app/app'
+import { DAY } from '../../../rules/time'
+import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 
 test('the code is saved before it shows, and can be copied', async () => {

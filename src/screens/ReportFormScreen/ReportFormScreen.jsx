@@ -17,8 +17,8 @@ import { PositionField } from './components/PositionField'
 import { SendFooter } from './components/SendFooter'
 import { TimeField } from './components/TimeField'
 import { useForm } from './useForm'
-import { useHandover } from './useHandover'
-import { findMissing } from './whatIsMissing'
+import { useReceiptRedirect } from './useReceiptRedirect'
+import { findMissing } from './validation'
 
 // Opened with the `kind` of a new report, or with the `draft` of one that the system cut short.
 export function ReportFormScreen({ navigation, route }) {
@@ -26,7 +26,7 @@ export function ReportFormScreen({ navigation, route }) {
   const { access } = useLocationAccess()
   const { form, isFilled, change, locating, picking } = useForm(route.params)
   const sending = useSend(form.id)
-  const isDone = useHandover(form.id, sending.receipt)
+  const isDone = useReceiptRedirect(form.id, sending.receipt)
   const [isTyping, setIsTyping] = useState(false)
 
   const missing = findMissing(form, {
@@ -55,7 +55,7 @@ export function ReportFormScreen({ navigation, route }) {
         )}
         {form.kind === 'kill' && (
           <Notice
-            standing
+            isStatic
             icon="eye-outline"
             title={t('form.killNotice.title')}
             text={t('form.killNotice.text', { offset: KILL_OFFSET_METRES / 1000 })}

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
-import { DAY } from '../../../rules/limits'
-import * as app from '../../../test/app/app'
+import { DAY } from '../../../rules/time'
+import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 
 const goBack = () => (Platform.OS === 'android' ? phone.pressBack() : app.tap('Tilbage'))

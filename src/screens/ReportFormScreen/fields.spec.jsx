@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
-import { DAY, HOUR, MINUTE } from '../../../rules/limits'
+import { DAY, HOUR, MINUTE } from '../../../rules/time'
 import { toWholeMinute } from '../../../rules/observedAt'
-import * as app from '../../../test/app/app'
+import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 
 async function sendAndRead() {

@@ -1,15 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { MINUTE } from '../../../rules/limits'
-import * as app from '../../../test/app/app'
+import { MINUTE } from '../../../rules/time'
+import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 
 const SEND = 'POST /reports'
 
-async function sendUnanswered(mishap = phone.network.dropNextAnswer) {
+async function sendUnanswered(fault = phone.network.dropNextAnswer) {
   await app.startReport()
   app.type('Noter', 'Første')
-  mishap(SEND)
+  fault(SEND)
   await app.tap('Indsend')
   await app.see(/^Vi fik ikke svar/)
 }
@@ -21,7 +21,7 @@ async function discardForm() {
 }
 
 async function retryRefused(label = 'Prøv igen') {
-  phone.network.answerNextWith(app.refusal(429, 'rate_limited'), SEND)
+  phone.network.answerNextWith(app.apiError(429, 'rate_limited'), SEND)
   await app.tap(label)
   await app.see(/^Du har sendt for mange rapporter/)
 }

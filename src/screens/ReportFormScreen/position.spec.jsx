@@ -3,7 +3,7 @@ import { Platform } from 'react-native'
 
 import { snapToGrid } from '../../../rules/blur'
 import { travel } from '../../../rules/geography'
-import * as app from '../../../test/app/app'
+import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 
 const REFUSED = 'Appen har ikke adgang til din position'

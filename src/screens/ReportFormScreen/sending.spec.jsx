@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import * as app from '../../../test/app/app'
+import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 
 const SEND = 'POST /reports'
@@ -38,21 +38,26 @@ test.each([
   ['a proxy’s 403', answer({ status: 403, body: '<h1>Forbidden</h1>' }), NO_ANSWER, 'Prøv igen'],
   ['JSON that is no receipt', answer({ status: 200, body: '{"ok":true}' }), NO_ANSWER, 'Prøv igen'],
   ['a proxy’s 502', answer({ status: 502, body: 'Bad gateway' }), SERVER_ERROR, 'Prøv igen'],
-  ['a full server', answer(app.refusal(503, 'unavailable')), SERVER_ERROR, 'Prøv igen'],
+  ['a full server', answer(app.apiError(503, 'unavailable')), SERVER_ERROR, 'Prøv igen'],
   [
     'a rate limit',
-    answer(app.refusal(429, 'rate_limited', { 'Retry-After': '700' })),
-    'Du har sendt for mange rapporter. Prøv igen om 12 minutter.',
+    answer(app.apiError(429, 'rate_limited', { 'Retry-After': '700' })),
+    /^Du har sendt for mange rapporter\. Prøv igen (\d+\. \w+ )?kl\. \d\d\.\d\d\.$/,
     'Prøv igen'
   ],
-  ['outside Denmark', answer(app.refusal(400, 'outside_denmark')), /^Kun observationer/, 'Indsend'],
+  [
+    'outside Denmark',
+    answer(app.apiError(400, 'outside_denmark')),
+    /^Kun observationer/,
+    'Indsend'
+  ],
   [
     'an unreadable photo',
-    answer(app.refusal(415, 'unreadable_photo')),
+    answer(app.apiError(415, 'unreadable_photo')),
     /ikke læse fotoet/,
     'Indsend'
   ],
-  ['an invalid field', answer(app.refusal(400, 'invalid')), /^Afvist\. Tjek også/, 'Indsend']
+  ['an invalid field', answer(app.apiError(400, 'invalid')), /^Afvist\. Tjek også/, 'Indsend']
 ])('%s has its message, and the form stays', async (_, arrange, message, nextStep) => {
   await app.startReport()
   app.type('Noter', 'Ved åen')

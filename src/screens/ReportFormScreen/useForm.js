@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react'
 import { discardPhoto, pickPhoto } from '../../device/photo'
 import { newDraft, saveDraft } from '../../store/draft'
 import { useFixTaking } from '../../store/location'
-import { useSoleMutation } from '../../store/useSoleMutation'
+import { useSingleFlightMutation } from '../../store/useSingleFlightMutation'
+import { logError } from '../../tools/logger'
 
 // What the person has entered. The fix and the photo live here only, and end with the form.
 export function useForm({ kind, draft }) {
@@ -14,7 +15,7 @@ export function useForm({ kind, draft }) {
     setForm(current => ({ ...current, ...fields, revision: current.revision + 1 }))
 
   const locating = useFixTaking(form.id, fix => fix && change({ fix }))
-  const picking = useSoleMutation({
+  const picking = useSingleFlightMutation({
     mutationKey: ['pick', form.id],
     mutationFn: pickPhoto,
     onSuccess: photo => photo && change({ photo })
@@ -22,7 +23,7 @@ export function useForm({ kind, draft }) {
 
   useEffect(() => {
     // Only a safety net: the form works without it, and a send reports a phone that cannot save.
-    if (form !== opening) saveDraft(form).catch(() => {})
+    if (form !== opening) saveDraft(form).catch(logError)
   }, [form, opening])
 
   useEffect(() => {

@@ -1,17 +1,18 @@
 import { Linking } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
+import { logError } from '../../tools/logger'
 
 import { ActionButton, Notice } from '../../ui'
 
 // A tablet with no dialler refuses the link, and the number is on the button anyway.
-const handleCall = () => Linking.openURL('tel:112').catch(() => {})
+const handleCall = () => Linking.openURL('tel:112').catch(logError)
 
 export function SafetyCard() {
   const { t } = useTranslation()
 
   return (
-    <Notice standing tone="warning" title={t('safety.title')} text={t('safety.text')}>
+    <Notice isStatic tone="warning" title={t('safety.title')} text={t('safety.text')}>
       <ActionButton icon="phone" label={t('safety.call')} onPress={handleCall} />
     </Notice>
   )

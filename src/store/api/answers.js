@@ -1,21 +1,30 @@
-import { failure } from '../../tools/failure'
+import { SECOND } from '../../../rules/time'
+import { AppError } from '../../tools/errors'
 import { parseJson } from '../../tools/json'
+import { serverNow } from '../../tools/serverClock'
 
 // After these failures the server may or may not have done what was asked.
 const UNANSWERED = ['no_answer', 'server_error', 'cancelled']
 
 export const isUnanswered = failure => UNANSWERED.includes(failure?.reason)
 
-// Gives the body, or fails with the API's `error` as its reason. Only JSON of the expected shape
-// is the server's word: a captive portal or a proxy can answer anything, with any status.
-export function readAnswer({ status, retryAfter, text }, isExpected) {
+// Returns the body, or throws with the API's `error` as the reason. Only JSON of the expected shape
+// is trusted, since a captive portal or a proxy can answer anything, with any status.
+export function readAnswer({ status, headers, text }, isExpected) {
   const body = parseJson(text)
   if (status >= 200 && status < 300 && body && isExpected(body)) return body
 
-  if (status >= 500) throw failure('server_error')
-  if (typeof body?.error !== 'string') throw failure('no_answer')
-  throw failure(body.error, {
+  if (status >= 500 && body?.error !== 'paused') throw new AppError('server_error')
+  if (typeof body?.error !== 'string') throw new AppError('no_answer')
+
+  const retryAfter = Number(headers.get('retry-after'))
+  throw new AppError(body.error, {
     explanation: body.message,
-    retryAfterSeconds: Number(retryAfter) || 0
+    retryAt: retryAfter ? serverNow() + retryAfter * SECOND : null,
+    isSharedLimit: body.limit === 'shared',
+    isDeleted: body.deleted === true
   })
 }
+
+// A report as the API lists it, with its time in milliseconds.
+export const parseReport = report => ({ ...report, observedAt: Date.parse(report.observedAt) })

@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { KINDS } from '../../../rules/limits'
 import { parseJson } from '../../tools/json'
-import { storageKey } from '../shelf'
+import { logError } from '../../tools/logger'
+import { storageKey } from '../recordStore'
 
 const KEY = storageKey('reports')
 
@@ -20,7 +21,7 @@ const isWholeList = list =>
   list.reports.every(report => report && isWhole(report))
 
 // The server has the same list, so a cache that cannot be read or written is simply dropped.
-const drop = () => AsyncStorage.removeItem(KEY).catch(() => {})
+const drop = () => AsyncStorage.removeItem(KEY).catch(logError)
 
 export const writeCache = list => AsyncStorage.setItem(KEY, JSON.stringify(list)).catch(drop)
 

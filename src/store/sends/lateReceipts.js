@@ -2,18 +2,18 @@ import { useCallback } from 'react'
 
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
 
-import { MINUTE } from '../../../rules/limits'
+import { MINUTE } from '../../../rules/time'
 import { useSavedCodes } from '../codes'
 import { reloadReports } from '../reports'
 
-import { askAfterPendingSends } from './pendingSends'
+import { recoverReceipts } from './pendingSends'
 
 const SHOWN = ['shownReceipts']
 
 const SEARCH = {
   queryKey: ['lateReceipts'],
   queryFn: async ({ client, queryKey }) => {
-    const found = await askAfterPendingSends(client)
+    const found = await recoverReceipts(client)
     if (found.length > 0) reloadReports(client)
     const earlier = client.getQueryData(queryKey) ?? []
     return [...earlier.filter(({ key }) => !found.some(news => news.key === key)), ...found]

@@ -1,17 +1,15 @@
-import { MINUTE } from '../../../rules/limits'
-import { getReceipt } from '../api'
+import { MAX_SEND_MS } from '../../../rules/limits'
+import { logError } from '../../tools/logger'
+import { getReceipt } from './sendsApi'
 import { saveCode } from '../codes'
 import { dropDraft, revisionOfDraft } from '../draft'
-import { shelf } from '../shelf'
-
-// Until then the server may still be working on the send, and "not found" proves nothing.
-const LONGEST_SEND_MS = 15 * MINUTE
+import { recordStore } from '../recordStore'
 
 // One record for each try, so that giving up on an old try cannot forget a newer one. All that
 // finding the receipt takes is in the id.
-const tries = shelf('send')
+const tries = recordStore('send')
 
-export async function noteTry({ id: key, kind, revision }) {
+export async function recordAttempt({ id: key, kind, revision }) {
   const sentAt = Date.now()
   const id = `${key}/${kind}/${sentAt}`
   await tries.put({ id, revision })
@@ -19,36 +17,36 @@ export async function noteTry({ id: key, kind, revision }) {
 }
 
 // A try that stays behind is only asked after once more.
-export const forgetTry = ({ id }) => tries.remove(id).catch(() => {})
+export const removeAttempt = ({ id }) => tries.remove(id).catch(logError)
 
-async function listTries() {
+async function listAttempts() {
   return (await tries.list()).map(({ id, revision }) => {
     const [key, kind, sentAt] = id.split('/')
     return { id, key, kind, sentAt: Number(sentAt), revision }
   })
 }
 
-const triesOf = async key => (await listTries()).filter(pending => pending.key === key)
+const attemptsOf = async key => (await listAttempts()).filter(pending => pending.key === key)
 
 // In doubt the answer is yes: nobody may be told that a public report was never sent.
 export const mayHaveArrived = key =>
-  triesOf(key).then(
+  attemptsOf(key).then(
     found => found.length > 0,
     () => true
   )
 
 // Whether the report has the form's last edits, given the tries that may be the one that arrived.
-function findEdits(suspects, draftRevision) {
-  const last = draftRevision ?? Math.max(...suspects.map(({ revision }) => revision))
-  const current = suspects.filter(({ revision }) => revision === last)
-  if (current.length === suspects.length) return 'included'
+function findEdits(candidates, draftRevision) {
+  const last = draftRevision ?? Math.max(...candidates.map(({ revision }) => revision))
+  const current = candidates.filter(({ revision }) => revision === last)
+  if (current.length === candidates.length) return 'included'
   return current.length === 0 ? 'missing' : 'maybeMissing'
 }
 
 // `source` is what brought the receipt: the first `answer`, a `repeat`, or a later `search`. After
 // those two an earlier try had arrived, and the receipt has `edits`.
-export async function fileReceipt(client, thisTry, { code, id, verified }, source) {
-  const { key, kind, sentAt } = thisTry
+export async function saveReceipt(client, attempt, { code, id, verified }, source) {
+  const { key, kind, sentAt } = attempt
   const receipt = { key, code, reportId: id, kind, verified, isSaved: false }
   if (source !== 'answer') receipt.edits = 'maybeMissing'
 
@@ -57,11 +55,11 @@ export async function fileReceipt(client, thisTry, { code, id, verified }, sourc
     await saveCode(client, { ...receipt, createdAt: sentAt })
     receipt.isSaved = true
 
-    const settled = await triesOf(key)
-    const suspects = settled.filter(other => source === 'search' || other.id !== thisTry.id)
-    receipt.edits &&= findEdits(suspects, await revisionOfDraft(key))
+    const settled = await attemptsOf(key)
+    const candidates = settled.filter(other => source === 'search' || other.id !== attempt.id)
+    receipt.edits &&= findEdits(candidates, await revisionOfDraft(key))
     await dropDraft(key)
-    await Promise.all(settled.map(forgetTry))
+    await Promise.all(settled.map(removeAttempt))
   } catch {
     // The receipt shows all the same, and says so if its code is not saved.
   }
@@ -69,17 +67,17 @@ export async function fileReceipt(client, thisTry, { code, id, verified }, sourc
 }
 
 // Asks after each send that got no answer, and gives the receipts of those that had arrived.
-export async function askAfterPendingSends(client) {
+export async function recoverReceipts(client) {
   const receipts = []
-  for (const pending of await listTries()) {
+  for (const pending of await listAttempts()) {
     const isUnderWay = client.isMutating({ mutationKey: ['send', pending.key] })
     if (isUnderWay || receipts.some(({ key }) => key === pending.key)) continue
 
-    const isOverdue = Date.now() - pending.sentAt > LONGEST_SEND_MS
+    const isOverdue = Date.now() - pending.sentAt > MAX_SEND_MS
     try {
-      receipts.push(await fileReceipt(client, pending, await getReceipt(pending.key), 'search'))
+      receipts.push(await saveReceipt(client, pending, await getReceipt(pending.key), 'search'))
     } catch (failure) {
-      if (failure.reason === 'not_found' && isOverdue) await forgetTry(pending)
+      if (failure.reason === 'not_found' && isOverdue) await removeAttempt(pending)
     }
   }
   return receipts

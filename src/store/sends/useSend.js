@@ -3,12 +3,13 @@ import { useRef, useState } from 'react'
 import { useQueryClient } from '@tanstack/react-query'
 
 import { cleanNotes } from '../../../rules/notes'
-import { failingAs } from '../../tools/failure'
-import { isUnanswered, postReport } from '../api'
+import { rethrowAs } from '../../tools/errors'
+import { isUnanswered } from '../api'
 import { reloadReports } from '../reports'
-import { useSoleMutation } from '../useSoleMutation'
+import { useSingleFlightMutation } from '../useSingleFlightMutation'
 
-import { fileReceipt, forgetTry, noteTry } from './pendingSends'
+import { saveReceipt, removeAttempt, recordAttempt } from './pendingSends'
+import { postReport } from './sendsApi'
 
 // Sends the form whose idempotency key is `key`, as often as the person asks.
 export function useSend(key) {
@@ -16,7 +17,7 @@ export function useSend(key) {
   const [progress, setProgress] = useState(0)
   const cancelling = useRef(null)
 
-  const { mutate, data, error, isPending, variables } = useSoleMutation({
+  const { mutate, data, error, isPending, variables } = useSingleFlightMutation({
     mutationKey: ['send', key],
     mutationFn: async form => {
       setProgress(0)
@@ -24,7 +25,7 @@ export function useSend(key) {
       const { signal } = cancelling.current
 
       // Without this note a lost answer would be a lost code, so nothing is sent without it.
-      const thisTry = await noteTry(form).catch(failingAs('storage'))
+      const attempt = await recordAttempt(form).catch(rethrowAs('storage'))
       const request = {
         key,
         fields: toFields(form),
@@ -33,12 +34,12 @@ export function useSend(key) {
         signal
       }
       const answer = await postReport(request).catch(async failure => {
-        if (!isUnanswered(failure)) await forgetTry(thisTry)
+        if (!isUnanswered(failure)) await removeAttempt(attempt)
         throw failure
       })
 
       reloadReports(client)
-      return fileReceipt(client, thisTry, answer, answer.isRepeat ? 'repeat' : 'answer')
+      return saveReceipt(client, attempt, answer, answer.isRepeat ? 'repeat' : 'answer')
     }
   })
 

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { OtpInput } from 'react-native-otp-entry'
 
 import { CODE_ALPHABET, CODE_LENGTH, normaliseCode } from '../../../../rules/code'
-import { useLook, useStyles } from '../../../styles'
+import { useAppTheme, useStyles } from '../../../styles'
 import { Notice } from '../../../ui'
 
 export function CodeField({ code, onChange }) {
   const { t } = useTranslation()
-  const { colors } = useLook()
+  const { colors } = useAppTheme()
   const theme = useStyles(makeTheme)
   const boxes = useRef(null)
   const [refusal, setRefusal] = useState(null)

@@ -26,7 +26,7 @@ export function FlagControl({ reportId, isAsking, onAsk, onAnswered }) {
 
   return (
     <>
-      {isOwn && <Notice standing={!failure} text={t('flag.own')} />}
+      {isOwn && <Notice isStatic={!failure} text={t('flag.own')} />}
       {failure && !isOwn && <Notice tone="warning" text={describeFailure('flag', failure)} />}
       <ActionButton
         icon={canRetry ? 'refresh' : 'help-circle-outline'}

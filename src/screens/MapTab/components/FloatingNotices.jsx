@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native'
 
-import { LookProvider, useStyles } from '../../../styles'
+import { AppThemeProvider, useStyles } from '../../../styles'
 
 // Over the top of the map and clear of its buttons. What does not fit scrolls.
 export function FloatingNotices({ children }) {
@@ -9,7 +9,7 @@ export function FloatingNotices({ children }) {
   return (
     <View style={styles.root}>
       <ScrollView style={styles.scroller} contentContainerStyle={styles.notices}>
-        <LookProvider mostFontScale={1.3}>{children}</LookProvider>
+        <AppThemeProvider maxFontScale={1.3}>{children}</AppThemeProvider>
       </ScrollView>
     </View>
   )

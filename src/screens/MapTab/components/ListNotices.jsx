@@ -6,11 +6,11 @@ import { ActionButton, Notice } from '../../../ui'
 export function ListNotices({ list, isEmpty, isAwaitingOwn }) {
   const { t } = useTranslation()
 
-  const { reports, isFetching, isCutOff, isFromEarlierLaunch, refresh } = list
+  const { reports, isFetching, isOffline, isFromEarlierLaunch, refresh } = list
   const loading = <Notice icon="timer-sand" title={t('map.loading')} />
 
   if (!reports) {
-    if (isFetching || !isCutOff) return loading
+    if (isFetching || !isOffline) return loading
     return (
       <Notice
         tone="warning"
@@ -23,7 +23,7 @@ export function ListNotices({ list, isEmpty, isAwaitingOwn }) {
     )
   }
 
-  if (isCutOff) {
+  if (isOffline) {
     return (
       <Notice
         tone="warning"

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 
 import { APPEARANCES } from '../../../../rules/status'
-import { useLook, useStyles } from '../../../styles'
+import { useAppTheme, useStyles } from '../../../styles'
 import { AppText, MarkerIcon, RoundButton } from '../../../ui'
 
 // On a lower window, or with larger text, an open legend would cover Denmark.
@@ -12,7 +12,7 @@ const HEIGHT_FOR_LEGEND = 720
 
 export function MapButtons({ cameraControl: { view, moveTo, canZoomIn, canZoomOut }, list }) {
   const { t } = useTranslation()
-  const { fontScale } = useLook()
+  const { fontScale } = useAppTheme()
   const { height } = useWindowDimensions()
   const [showsLegend, setShowsLegend] = useState(height / fontScale >= HEIGHT_FOR_LEGEND)
   const styles = useStyles(makeStyles)

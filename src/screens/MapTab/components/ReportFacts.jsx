@@ -2,12 +2,12 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { standingOf } from '../../../../rules/status'
+import { statusLabelOf } from '../../../../rules/status'
 import { useStyles } from '../../../styles'
 import { formatDateAndClock } from '../../../tools/dates'
 import { AppText, Hint, Icon, useAnnouncement } from '../../../ui'
 
-const STANDING_ICONS = {
+const STATUS_ICONS = {
   verified: 'check-circle-outline',
   unverified: 'minus-circle-outline',
   disputed: 'help-circle'
@@ -16,16 +16,16 @@ const STANDING_ICONS = {
 export function ReportFacts({ report }) {
   const { t } = useTranslation()
 
-  const standing = standingOf(report)
-  const isDisputed = standing === 'disputed'
+  const statusLabel = statusLabelOf(report)
+  const isDisputed = statusLabel === 'disputed'
   const color = isDisputed ? 'error' : undefined
   useAnnouncement(isDisputed ? t('sheet.disputed') : null)
 
   return (
     <>
-      <Fact icon={STANDING_ICONS[standing]} color={color}>
+      <Fact icon={STATUS_ICONS[statusLabel]} color={color}>
         <AppText variant="strong" color={color}>
-          {t(`standing.${standing}`)}
+          {t(`statusLabel.${statusLabel}`)}
         </AppText>
         {isDisputed && <Hint>{t('sheet.disputed')}</Hint>}
       </Fact>

@@ -3,7 +3,7 @@ import { Image, Modal, Pressable, StyleSheet, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { photoAddress } from '../../../store/api'
+import { photoAddress } from '../../../store/reports'
 import { useStyles } from '../../../styles'
 import { ActionButton, Notice, RoundButton } from '../../../ui'
 

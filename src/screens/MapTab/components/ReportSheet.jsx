@@ -8,7 +8,7 @@ import { appearanceOf } from '../../../../rules/status'
 import { useStyles } from '../../../styles'
 import { formatAge } from '../../../tools/dates'
 import { AppText, Hint, MarkerIcon, Notice, RoundButton } from '../../../ui'
-import { useNow } from '../../components/useNow'
+import { useNow } from '../../../store/clock'
 
 import { FlagControl } from './FlagControl'
 import { ReportFacts } from './ReportFacts'

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { dropDraft } from '../../../store/draft'
 import { mayHaveArrived } from '../../../store/sends'
+import { logError } from '../../../tools/logger'
 import { ConfirmDialog } from '../../../ui'
 
 // Asks before any way of leaving: the bar's arrow, Android's Back and the iOS swipe.
@@ -22,7 +23,7 @@ export function LeaveGuard({ formId, isGuarding, onDiscard }) {
   const handleDiscard = () => {
     setHeld(null)
     onDiscard()
-    dropDraft(formId).catch(() => {})
+    dropDraft(formId).catch(logError)
     navigation.dispatch(held.action)
   }
 

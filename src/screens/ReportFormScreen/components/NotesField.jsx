@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next'
 
 import { NOTES_MAX_LENGTH } from '../../../../rules/limits'
 import { notesLength } from '../../../../rules/notes'
-import { useLook, useStyles } from '../../../styles'
+import { useAppTheme, useStyles } from '../../../styles'
 import { Hint, Section } from '../../../ui'
 
 // No `maxLength`: it counts an emoji as two, and would cut a pasted note without a word.
 export function NotesField({ kind, notes, onChange, onFocusChange }) {
   const { t } = useTranslation()
-  const { colors } = useLook()
+  const { colors } = useAppTheme()
   const styles = useStyles(makeStyles)
 
   const length = notesLength(notes)

@@ -9,7 +9,7 @@ import { ActionButton, Hint, Notice, PageFooter } from '../../../ui'
 
 // Failures that lie in what was entered: trying again cannot help, and an edit clears them.
 const ENTRY_FAULTS = ['invalid', 'outside_denmark', 'unreadable_photo', 'too_large', 'photo_gone']
-const FINAL_REFUSALS = ['blocked', 'not_found']
+const FINAL_ERRORS = ['blocked', 'not_found']
 const FIGURES = { days: OBSERVED_MAX_DAYS_AGO, max: NOTES_MAX_LENGTH }
 
 export function SendFooter({ form, missing, sending, onSend }) {
@@ -19,7 +19,7 @@ export function SendFooter({ form, missing, sending, onSend }) {
   const { isSending, failure } = sending
   const isEntryFault = ENTRY_FAULTS.includes(failure?.reason)
   const isFailureCurrent = failure && (!isEntryFault || sending.sentForm === form)
-  const canRetry = failure && !isEntryFault && !FINAL_REFUSALS.includes(failure.reason)
+  const canRetry = failure && !isEntryFault && !FINAL_ERRORS.includes(failure.reason)
   const restingLabel = t(canRetry ? 'general.retry' : 'form.send')
 
   // The button stays where it is while sending, so that a second tap cannot hit "Annullér".

@@ -8,7 +8,7 @@ import { TimePicker } from '../../../device/TimePicker'
 import { formatAge, formatDateAndClock } from '../../../tools/dates'
 import { clamp } from '../../../tools/numbers'
 import { ListRow, Notice, Section } from '../../../ui'
-import { useNow } from '../../components/useNow'
+import { useNow } from '../../../store/clock'
 
 export function TimeField({ time, onChange }) {
   const { t } = useTranslation()

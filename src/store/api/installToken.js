@@ -1,15 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
+import { TOKEN_HEADER } from '../../../rules/headers'
 import { isToken, TOKEN_BYTES } from '../../../rules/token'
 import { randomBytes, toBase64 } from '../../device/random'
-import { storageKey } from '../shelf'
+import { rethrowAs } from '../../tools/errors'
+import { storageKey } from '../recordStore'
 
 const KEY = storageKey('token')
 
 let reading = null
 
-// Callers share one reading, or two at first launch would each make a token.
-export function installToken() {
+export const tokenHeader = async () => ({
+  [TOKEN_HEADER]: await installToken().catch(rethrowAs('storage'))
+})
+
+// Callers share one read. Otherwise two calls at the first launch would each create a token.
+function installToken() {
   reading ??= readOrCreate().finally(() => {
     reading = null
   })

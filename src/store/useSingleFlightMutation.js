@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 
 // A mutation that a double tap runs once: the second tap comes before any button is disabled.
-export function useSoleMutation(options) {
+export function useSingleFlightMutation(options) {
   const client = useQueryClient()
   const mutation = useMutation(options)
 

@@ -1,2 +1,2 @@
 // Something the operator can put right. Its message is the one line that the command prints.
-export class Mistake extends Error {}
+export class OperatorError extends Error {}

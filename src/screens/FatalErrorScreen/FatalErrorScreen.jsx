@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ActionButton, Notice, Page } from '../../ui'
 
 // Shown in place of the whole app, when it has crashed or was built without a server.
-export function DeadEndScreen({ cause, onRetry }) {
+export function FatalErrorScreen({ cause, onRetry }) {
   const { t } = useTranslation()
 
   return (

@@ -3,7 +3,7 @@ import { AppState, DeviceEventEmitter } from 'react-native'
 import { emptyDisk } from './disk'
 
 // What the doubles know and the tests may read or change. `phone` is this object.
-export const world = {}
+export const deviceState = {}
 
 // The doubles' own bookkeeping.
 export const internals = {}
@@ -11,7 +11,7 @@ export const internals = {}
 // The app keeps this very object, so it is changed and never replaced.
 export const buildSettings = {}
 
-export function resetWorld() {
+export function resetDeviceState() {
   Object.assign(buildSettings, {
     API_URL: undefined,
     GOOGLE_MAPS_KEY_ANDROID: 'android-key',
@@ -20,7 +20,7 @@ export function resetWorld() {
     OPERATOR_CONTACT: 'kontakt@ulvekort.example'
   })
 
-  Object.assign(world, {
+  Object.assign(deviceState, {
     location: {
       // One of 'unasked', 'granted', 'approximate', 'denied' and 'blocked'.
       permission: 'unasked',
@@ -58,7 +58,7 @@ export function resetWorld() {
 
   Object.assign(internals, {
     isOnline: true,
-    mishaps: [],
+    networkFaults: [],
     uploads: new Map(),
     hasMediaLocation: false,
     dialog: null,

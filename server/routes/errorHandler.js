@@ -1,20 +1,20 @@
 import { classOf } from '../log.js'
-import { invalid, Refusal, unavailable } from '../services/Refusal.js'
-import { isStorageFault } from '../storage/store.js'
+import { invalid, ApiError, unavailable } from '../services/ApiError.js'
+import { isStorageError } from '../storage/store.js'
 
-function toRefusal(error) {
-  if (error instanceof Refusal) return error
-  if (isStorageFault(error)) return unavailable()
+function toApiError(error) {
+  if (error instanceof ApiError) return error
+  if (isStorageError(error)) return unavailable()
   if (error.validation) {
     const [{ instancePath, params }] = error.validation
     return invalid(params.missingProperty ?? instancePath.slice(1))
   }
-  return new Refusal(error.statusCode < 500 ? 'invalid' : 'internal')
+  return new ApiError(error.statusCode < 500 ? 'invalid' : 'internal')
 }
 
 // The error handler. Nothing that the caller sent reaches the answer or the log.
-export const answerFailures = log => (error, request, reply) => {
-  const { status, code, message, waitMs } = toRefusal(error)
+export const createErrorHandler = log => (error, request, reply) => {
+  const { status, code, message, waitMs } = toApiError(error)
   const { url } = request.routeOptions
   log({ route: url ? `${request.method} ${url}` : null, status, error: classOf(error) })
 

@@ -1,5 +1,5 @@
 // Every `error` that the API answers with, and its status and message.
-export const REFUSALS = {
+export const API_ERRORS = {
   invalid: [400, 'Ugyldig forespørgsel'],
   outside_denmark: [400, 'Kun observationer i Danmark'],
   photo_required: [400, 'Et foto er påkrævet ved aflivning'],
@@ -16,14 +16,14 @@ export const REFUSALS = {
   unavailable: [503, 'Serveren kan ikke tage imod lige nu. Prøv igen om lidt']
 }
 
-export class Refusal extends Error {
+export class ApiError extends Error {
   constructor(code, { message, waitMs } = {}) {
-    const [status, usualMessage] = REFUSALS[code]
+    const [status, usualMessage] = API_ERRORS[code]
     super(message ?? usualMessage)
     Object.assign(this, { code, status, waitMs })
   }
 }
 
-export const invalid = field => new Refusal('invalid', { message: `Ugyldigt felt: ${field}` })
+export const invalid = field => new ApiError('invalid', { message: `Ugyldigt felt: ${field}` })
 
-export const unavailable = () => new Refusal('unavailable', { waitMs: 30_000 })
+export const unavailable = () => new ApiError('unavailable', { waitMs: 30_000 })

@@ -14,7 +14,7 @@ afterEach(async () => {
   while (cleanups.length > 0) await cleanups.pop()()
 })
 
-export function aFolder() {
+export function tempFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'wolfmap-'))
   cleanups.push(() => rmSync(folder, { recursive: true }))
   return folder
@@ -29,7 +29,7 @@ function withClients(server) {
     map,
     get: (path, headers) => call(server.url + path, { headers }),
     onMap: async id => (await map()).find(report => report.id === id),
-    // From a new install. Gives the receipt.
+    // From a new install. Returns the receipt.
     async report(fields) {
       const { status, body } = await install().report(fields)
       expect(status).toBe(201)
@@ -38,15 +38,15 @@ function withClients(server) {
   }
 }
 
-export async function aServer(options) {
+export async function testServer(options) {
   const server = await startServer(options)
   cleanups.push(server.stop)
   return withClients(server)
 }
 
 // A working folder, to run `wolfmap` in as its operator would.
-export function aHost(hostEnv) {
-  const cwd = aFolder()
+export function testHost(hostEnv) {
+  const cwd = tempFolder()
   const here = options => ({ cwd, ...options, env: { ...hostEnv, ...options?.env } })
   return {
     cwd,
@@ -62,7 +62,7 @@ export function aHost(hostEnv) {
 
 export const times = (count, make) => Promise.all(Array.from({ length: count }, make))
 
-export async function inTurn(count, make) {
+export async function inSequence(count, make) {
   const results = []
   for (let turn = 0; turn < count; turn++) results.push(await make(turn))
   return results
@@ -98,7 +98,7 @@ export const bytesIn = folder =>
       .map(entry => readFileSync(join(entry.parentPath, entry.name)))
   )
 
-export function expectMistake({ exitCode, stderr }, message) {
+export function expectOperatorError({ exitCode, stderr }, message) {
   expect(stderr).toMatch(message)
   expect(stderr.trim().split('\n')).toHaveLength(1)
   expect(exitCode).toBe(1)

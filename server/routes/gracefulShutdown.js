@@ -2,7 +2,7 @@ const GRACE_MS = 30_000
 const CHECK_EVERY_MS = 50
 
 // On close, lets the requests under way finish, and waits for no connection that has none.
-export function closeGently(fastify) {
+export function gracefulShutdown(fastify) {
   const { server } = fastify
   const sockets = new Set()
   server.on('connection', socket => {

@@ -9,7 +9,7 @@ export const storageKey = name => `v${FORMAT_VERSION}/${name}`
 
 // Records of one sort, each under a key of its own, so that no write can lose or damage another.
 // A damaged record is read as its bare `{ id }` and stays where it is.
-export function shelf(name) {
+export function recordStore(name) {
   const prefix = storageKey(`${name}/`)
 
   return {

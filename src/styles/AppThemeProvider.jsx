@@ -11,32 +11,32 @@ import { PALETTES } from './palettes'
 import { makeTypeScale } from './typeScale'
 import { useFontScale } from './useFontScale'
 
-const LookContext = createContext()
+const AppThemeContext = createContext()
 
-// Nest one with `mostFontScale` around what must stay small, such as notices that cover the map.
-export function LookProvider({ mostFontScale = Infinity, children }) {
+// Nest one with `maxFontScale` around what must stay small, such as notices that cover the map.
+export function AppThemeProvider({ maxFontScale = Infinity, children }) {
   const isDark = useColorScheme() === 'dark'
-  const fontScale = Math.min(useFontScale(), mostFontScale)
+  const fontScale = Math.min(useFontScale(), maxFontScale)
   const insets = useSafeAreaInsets()
 
-  const look = useMemo(() => makeLook(isDark, fontScale, insets), [isDark, fontScale, insets])
+  const theme = useMemo(() => makeTheme(isDark, fontScale, insets), [isDark, fontScale, insets])
 
   return (
-    <LookContext value={look}>
-      <ThemeProvider theme={look.paperTheme}>{children}</ThemeProvider>
-    </LookContext>
+    <AppThemeContext value={theme}>
+      <ThemeProvider theme={theme.paperTheme}>{children}</ThemeProvider>
+    </AppThemeContext>
   )
 }
 
-export const useLook = () => useContext(LookContext)
+export const useAppTheme = () => useContext(AppThemeContext)
 
-// `makeStyles` is a pure function of the look, declared at the foot of each component's file.
+// `makeStyles` is a pure function of the theme, declared at the foot of each component's file.
 export function useStyles(makeStyles) {
-  const look = useLook()
-  return useMemo(() => makeStyles(look), [makeStyles, look])
+  const theme = useAppTheme()
+  return useMemo(() => makeStyles(theme), [makeStyles, theme])
 }
 
-function makeLook(isDark, fontScale, insets) {
+function makeTheme(isDark, fontScale, insets) {
   const colors = PALETTES[isDark ? 'dark' : 'light']
   const material = isDark ? MD3DarkTheme : MD3LightTheme
 

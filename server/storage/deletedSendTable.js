@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto'
 
-import { DAY } from '../../rules/limits.js'
+import { DAY } from '../../rules/time.js'
 
 // Hashed again and dated by the day, so that a row holds nothing of the report it stood for.
 const markOf = sendHash => createHash('sha256').update(sendHash).digest('hex')
 
 // Sends whose reports were deleted. A late try of one must not bring its report back.
-export function spentSendTable(db) {
+export function deletedSendTable(db) {
   const insert = db.prepare('REPLACE INTO spentSends VALUES (?, ?)')
   const selectOne = db.prepare('SELECT 1 FROM spentSends WHERE mark = ?')
   const deleteOld = db.prepare('DELETE FROM spentSends WHERE day < ?')

@@ -1,6 +1,6 @@
-import { visitStore } from '../storage/store.js'
+import { openShared } from '../storage/store.js'
 
-export async function using(store, work) {
+export async function closeAfter(store, work) {
   try {
     return await work(store)
   } finally {
@@ -9,7 +9,7 @@ export async function using(store, work) {
 }
 
 // Makes a command of work that needs only the store, and can be done while the server runs.
-export const visiting =
+export const withStore =
   work =>
   (settings, ...args) =>
-    using(visitStore(settings.dataDir), store => work(store, ...args))
+    closeAfter(openShared(settings.dataDir), store => work(store, ...args))

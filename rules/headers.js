@@ -1,0 +1,2 @@
+export const TOKEN_HEADER = 'x-install-token'
+export const IDEMPOTENCY_HEADER = 'idempotency-key'

@@ -1,1 +1,0 @@
-export { DeadEndScreen } from './DeadEndScreen'

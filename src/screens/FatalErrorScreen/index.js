@@ -1,0 +1,1 @@
+export { FatalErrorScreen } from './FatalErrorScreen'

@@ -1,0 +1,1 @@
+export const serverNow = () => Date.now()

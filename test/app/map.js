@@ -1,0 +1,25 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import { tap } from './app'
+
+export const markers = (appearance = '[a-zA-Z]+') =>
+  screen.queryAllByTestId(new RegExp(`^marker-${appearance}$`))
+
+export const expectMarkers = (...appearances) =>
+  waitFor(() =>
+    expect(
+      markers()
+        .map(({ props }) => props.testID.replace('marker-', ''))
+        .sort()
+    ).toEqual(appearances.sort())
+  )
+
+export async function tapMarker(appearance) {
+  const [marker] = await screen.findAllByTestId(`marker-${appearance}`)
+  await act(async () => fireEvent.press(marker))
+}
+
+export async function flagOpenReport() {
+  await tap('Sæt spørgsmålstegn')
+  await tap('Ja, markér')
+}
