@@ -3,11 +3,12 @@ const EARTH_RADIUS_METRES = 6_371_008.8
 export const DENMARK = { south: 54.5, north: 57.8, west: 8.0, east: 15.2 }
 
 export const toRadians = degrees => (degrees * Math.PI) / 180
-const toDegrees = radians => (radians * 180) / Math.PI
+export const toDegrees = radians => (radians * 180) / Math.PI
 
-export function isInDenmark({ lat, lng }) {
-  return lat >= DENMARK.south && lat <= DENMARK.north && lng >= DENMARK.west && lng <= DENMARK.east
-}
+export const isWithin = ({ lat, lng }, { south, north, west, east }) =>
+  lat >= south && lat <= north && lng >= west && lng <= east
+
+export const isInDenmark = position => isWithin(position, DENMARK)
 
 export function metresBetween(from, to) {
   const haversine =

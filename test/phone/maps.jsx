@@ -1,11 +1,19 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState
+} from 'react'
+import { Platform } from 'react-native'
 
-import { toRadians } from '../../rules/geography'
+import { boundsOfView } from '../../src/tools/mercator'
 import { clamp } from '../../src/tools/numbers'
-import { internals, deviceState } from './deviceState'
+import { deviceState, internals } from './deviceState'
 
 export const SIZE = { width: 390, height: 640 }
-const DEGREES_ACROSS_AT_ZOOM_0 = (360 * SIZE.width) / 256
 
 // Host components, so that a test can find them by type and read their props.
 const NativeMap = 'MapView'
@@ -13,50 +21,81 @@ const NativeMarker = 'Marker'
 export const Polygon = 'Polygon'
 export const PROVIDER_GOOGLE = 'google'
 
-export function Marker({ ref, ...props }) {
+const MoveContext = createContext()
+
+export function Marker({ ref, onPress, ...props }) {
   deviceState.renders.markers++
+  const move = useContext(MoveContext)
   useImperativeHandle(ref, () => ({ hideCallout() {} }))
-  return <NativeMarker {...props} />
+
+  const handlePress = () => {
+    onPress?.()
+    // iOS centres on a tapped marker, whatever `moveOnMarkerPress` says.
+    if (Platform.OS === 'ios') move({ center: props.coordinate })
+  }
+
+  return <NativeMarker {...props} onPress={handlePress} />
 }
 
+// Both platforms report the mean of the visible bounds, which is south of the camera's centre.
 function regionOf({ center, zoom }) {
-  const longitudeDelta = DEGREES_ACROSS_AT_ZOOM_0 / 2 ** zoom
-  const squeeze = (SIZE.height / SIZE.width) * Math.cos(toRadians(center.latitude))
-  return { ...center, longitudeDelta, latitudeDelta: longitudeDelta * squeeze }
+  const view = { lat: center.latitude, lng: center.longitude, zoom }
+  const { south, north, west, east } = boundsOfView(view, SIZE)
+  return {
+    latitude: (south + north) / 2,
+    longitude: (west + east) / 2,
+    latitudeDelta: north - south,
+    longitudeDelta: east - west
+  }
+}
+
+// The person sees and moves the map that was mounted last.
+const mountedMaps = []
+
+function showTopmostMap() {
+  const topmost = mountedMaps.at(-1)
+  deviceState.camera = topmost?.camera ?? null
+  internals.moveCamera = topmost?.handleGesture
 }
 
 export default function MapView({ ref, children, ...props }) {
   deviceState.renders.map++
   const [isReady, setIsReady] = useState(false)
+  const map = useRef({}).current
+  map.props = props
 
-  function move(change, isGesture) {
-    const { minZoomLevel = 0, maxZoomLevel = 20, onRegionChangeComplete } = props
-    const { center, zoom } = { ...deviceState.camera, ...change }
-    deviceState.camera = { center, zoom: clamp(zoom, minZoomLevel, maxZoomLevel) }
-    const region = regionOf(deviceState.camera)
-    Promise.resolve().then(() => onRegionChangeComplete?.(region, { isGesture }))
-  }
+  const [move] = useState(() => (change, isGesture = false) => {
+    const { minZoomLevel = 0, maxZoomLevel = 20 } = map.props
+    const { center, zoom } = { ...map.camera, ...change }
+    map.camera = { center, zoom: clamp(zoom, minZoomLevel, maxZoomLevel) }
+    showTopmostMap()
+    const region = regionOf(map.camera)
+    Promise.resolve().then(() => map.props.onRegionChangeComplete?.(region, { isGesture }))
+  })
 
   // Until the map is ready, commands are lost.
-  const command = camera => isReady && move(camera, false)
-
-  useImperativeHandle(ref, () => ({
-    animateCamera: command,
-    setCamera: command
-  }))
-
-  const handleGesture = useEffectEvent(camera => move(camera, true))
+  const command = camera => isReady && move(camera)
+  useImperativeHandle(ref, () => ({ animateCamera: command, setCamera: command }))
 
   const becomeReady = useEffectEvent(() => {
-    move(props.initialCamera, false)
+    map.handleGesture = camera => move(camera, true)
+    move(props.initialCamera)
     setIsReady(true)
     props.onMapReady?.()
   })
 
   useEffect(() => {
-    internals.moveCamera = handleGesture
+    mountedMaps.push(map)
     becomeReady()
-  }, [])
+    return () => {
+      mountedMaps.splice(mountedMaps.indexOf(map), 1)
+      showTopmostMap()
+    }
+  }, [map])
 
-  return <NativeMap {...props}>{isReady && children}</NativeMap>
+  return (
+    <NativeMap {...props}>
+      <MoveContext value={move}>{isReady && children}</MoveContext>
+    </NativeMap>
+  )
 }

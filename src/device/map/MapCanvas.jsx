@@ -1,10 +1,10 @@
 import { memo, useEffect, useRef, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 
 import MapView, { Polygon, PROVIDER_GOOGLE } from 'react-native-maps'
 
 import { useAppTheme } from '../../styles'
-import { zoomShowing } from '../../tools/mercator'
+import { viewOfBounds } from '../../tools/mercator'
 
 import { googleStyle } from './googleStyle'
 import { MapMarker } from './MapMarker'
@@ -17,38 +17,47 @@ const toCamera = ({ lat, lng, zoom }) => ({
   pitch: 0
 })
 
-// Draws what it is given and reports what the person does. It moves to each new `camera`.
-export const MapCanvas = memo(function MapCanvas({
-  isShowing,
-  startView,
+// Draws what it is given and reports what the person does. It starts at `view`, and moves to each
+// new `camera`.
+export const MapCanvas = memo(function MapCanvas({ isCovered, ...props }) {
+  // Android detaches a screen that another covers, and a detached map can lose its markers and
+  // crash (react-native-maps issue 5863). A new map is built when the screen returns.
+  return isCovered && Platform.OS === 'android' ? null : <GoogleMap {...props} />
+})
+
+function GoogleMap({
+  view,
   camera,
   width,
-  markers,
-  territories,
+  markers = [],
+  territories = [],
   onViewChange,
   onMarkerPress,
   onTerritoryPress
 }) {
   const { colors } = useAppTheme()
   const map = useRef(null)
-  // Android builds the map anew after it was covered, and forgets a move made meanwhile.
-  const [timesReady, setTimesReady] = useState(0)
+  const [initial] = useState({ view, camera })
+  // Until the map is ready, a move would be lost.
+  const [isReady, setIsReady] = useState(false)
 
   useEffect(() => {
-    if (!camera || timesReady === 0) return
-    if (camera.glides) map.current.animateCamera(toCamera(camera), { duration: 250 })
+    if (!isReady || camera === initial.camera) return
+    if (camera.isAnimated) map.current.animateCamera(toCamera(camera), { duration: 250 })
     else map.current.setCamera(toCamera(camera))
-  }, [camera, timesReady])
+  }, [camera, initial, isReady])
 
-  const handleRegionChange = ({ latitude, longitude, longitudeDelta }) => {
-    // A map that is not laid out shows no degrees at all.
-    if (longitudeDelta > 0) {
-      onViewChange({ lat: latitude, lng: longitude, zoom: zoomShowing(longitudeDelta, width) })
+  // The region's latitude is the mean of its bounds, which is south of the camera's centre.
+  const handleRegionChange = ({ latitude, longitude, latitudeDelta, longitudeDelta }) => {
+    const bounds = {
+      south: latitude - latitudeDelta / 2,
+      north: latitude + latitudeDelta / 2,
+      west: longitude - longitudeDelta / 2,
+      east: longitude + longitudeDelta / 2
     }
+    // A map that is not laid out yet reports an empty region.
+    if (longitudeDelta > 0) onViewChange(viewOfBounds(bounds, { width }))
   }
-
-  // On Android a map that is covered before it is ready never draws a marker, so it starts over.
-  if (!isShowing && timesReady === 0) return null
 
   return (
     <MapView
@@ -59,14 +68,14 @@ export const MapCanvas = memo(function MapCanvas({
       customMapStyle={googleStyle(colors)}
       // The style above has the theme's colours, and Google's own dark mode would replace them.
       userInterfaceStyle="light"
-      initialCamera={toCamera(startView)}
+      initialCamera={toCamera(initial.view)}
       minZoomLevel={MIN_ZOOM}
       maxZoomLevel={MAX_ZOOM}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setTimesReady(times => times + 1)}
+      onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={handleRegionChange}
     >
       {territories.map(territory => (
@@ -94,4 +103,4 @@ export const MapCanvas = memo(function MapCanvas({
       ))}
     </MapView>
   )
-})
+}

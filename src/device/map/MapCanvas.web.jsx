@@ -12,9 +12,9 @@ import 'leaflet/dist/leaflet.css'
 import './leaflet.css'
 
 export const MapCanvas = memo(function MapCanvas({
-  startView,
+  view,
   camera,
-  markers,
+  markers = [],
   territories,
   onViewChange,
   onMarkerPress,
@@ -23,6 +23,7 @@ export const MapCanvas = memo(function MapCanvas({
   const { colors } = useAppTheme()
   const container = useRef(null)
   const [map, setMap] = useState(null)
+  const [startView] = useState(view)
 
   const reportView = useEffectEvent(onViewChange)
 
@@ -32,6 +33,7 @@ export const MapCanvas = memo(function MapCanvas({
       zoom: startView.zoom,
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
+      zoomSnap: 0,
       // During an animated zoom Leaflet drops the next move, such as a second tap on the button.
       zoomAnimation: false,
       zoomControl: false,
@@ -55,7 +57,7 @@ export const MapCanvas = memo(function MapCanvas({
   }, [startView])
 
   useEffect(() => {
-    if (camera) map?.setView(camera, camera.zoom, { animate: Boolean(camera.glides) })
+    if (camera) map?.setView(camera, camera.zoom, { animate: camera.isAnimated })
   }, [map, camera])
 
   useEffect(() => {

@@ -71,7 +71,6 @@ export function MapTab({ navigation }) {
         {settings.hasMapKey && (
           <>
             <ReportMap
-              isShowing={isFocused}
               reports={shown}
               cameraControl={cameraControl}
               showsTerritories={showsTerritories}

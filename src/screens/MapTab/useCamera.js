@@ -1,12 +1,10 @@
 import { useCallback, useState } from 'react'
 
-import { useFocusEffect } from '@react-navigation/native'
-
 import { DENMARK } from '../../../rules/geography'
 import { MAX_ZOOM, MIN_ZOOM } from '../../device/map'
 import { clamp } from '../../tools/numbers'
 
-export const START_VIEW = { lat: 56.1, lng: 11.55, zoom: MIN_ZOOM }
+const START_VIEW = { lat: 56.1, lng: 11.55, zoom: 6 }
 
 // In degrees. The margin lets an offset kill at the border be centred. The tolerance keeps a map
 // that lands a hair outside from being sent back for ever.
@@ -28,7 +26,7 @@ export function useCamera() {
 
   const moveTo = useCallback((target, { glides } = { glides: true }) => {
     setView(withinLimits(target))
-    setCamera({ ...withinLimits(target), glides })
+    setCamera({ ...withinLimits(target), isAnimated: glides })
   }, [])
 
   const handleViewChange = useCallback(
@@ -40,9 +38,6 @@ export function useCamera() {
     },
     [moveTo]
   )
-
-  // A map that is rebuilt when the person returns must not replay an old move.
-  useFocusEffect(useCallback(() => () => setCamera(null), []))
 
   return {
     view,

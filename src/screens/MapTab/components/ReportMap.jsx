@@ -7,13 +7,11 @@ import { APPEARANCES } from '../../../../rules/status'
 import territories from '../../../data/territories.json'
 import { MapCanvas } from '../../../device/map'
 import { layOutMarkers, reportsUnderFinger } from '../markerLayout'
-import { START_VIEW } from '../useCamera'
 
 const NO_TERRITORIES = []
 const GROUP_ZOOM_STEP = 2
 
 export function ReportMap({
-  isShowing,
   reports,
   cameraControl,
   showsTerritories,
@@ -58,8 +56,7 @@ export function ReportMap({
     <View testID="map-frame" style={StyleSheet.absoluteFill} onLayout={handleLayout}>
       {size && (
         <MapCanvas
-          isShowing={isShowing}
-          startView={START_VIEW}
+          view={view}
           camera={camera}
           width={size.width}
           markers={markers}

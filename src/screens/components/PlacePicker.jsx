@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent } from 'react'
+import { View } from 'react-native'
+
+import { MapCanvas } from '../../device/map'
+import { settings } from '../../device/settings'
+import { useStyles } from '../../styles'
+import { Icon } from '../../ui'
+
+import { MapFrame } from './map/MapFrame'
+import { NoMapKeyNotice } from './map/NoMapKeyNotice'
+import { useMapCamera } from './map/useMapCamera'
+import { ZoomButtons } from './map/ZoomButtons'
+
+// A map under a fixed crosshair. `onChange` gets the `{ lat, lng, zoom }` under it, at the start and
+// whenever the map settles.
+export function PlacePicker({ startView, onChange }) {
+  const styles = useStyles(makeStyles)
+
+  if (!settings.hasMapKey) {
+    return (
+      <View style={styles.notice}>
+        <NoMapKeyNotice />
+      </View>
+    )
+  }
+
+  return (
+    <MapFrame>
+      {size => <CrosshairMap size={size} startView={startView} onChange={onChange} />}
+    </MapFrame>
+  )
+}
+
+function CrosshairMap({ size, startView, onChange }) {
+  const mapCamera = useMapCamera({ size, startView })
+  const styles = useStyles(makeStyles)
+
+  const { view, camera, handleViewChange } = mapCamera
+  const reportView = useEffectEvent(onChange)
+  useEffect(() => void reportView(view), [view])
+
+  return (
+    <>
+      <MapCanvas view={view} camera={camera} width={size.width} onViewChange={handleViewChange} />
+      <View testID="crosshair" style={styles.crosshair}>
+        <Icon name="crosshairs" color="primary" size={56} />
+        <View style={styles.dot} />
+      </View>
+      <ZoomButtons isRow mapCamera={mapCamera} style={styles.buttons} />
+    </>
+  )
+}
+
+const makeStyles = ({ colors, unit, insets }) => ({
+  notice: { flex: 1, padding: unit },
+  crosshair: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none'
+  },
+  dot: {
+    position: 'absolute',
+    width: 6,
+    height: 6,
+    borderRadius: 3,
+    backgroundColor: colors.primary
+  },
+  buttons: { position: 'absolute', right: insets.right + unit, bottom: unit * 1.5 }
+})
