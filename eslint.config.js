@@ -45,6 +45,7 @@ const ZONES = [
 ]
 
 const DEVICE_LIBRARIES = [
+  '@react-native-clipboard/clipboard',
   '@react-native-community/datetimepicker',
   '@react-native-community/geolocation',
   '@react-native-community/netinfo',

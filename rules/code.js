@@ -3,8 +3,8 @@ export const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789'
 export const CODE_LENGTH = 6
 
 const CODE_PATTERN = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`)
-// Notes apps turn a hyphen into a dash, and messengers add zero-width characters.
-const SEPARATORS = /[\s\-\u00ad\u200b-\u2015\u2060\u2212]/g
+// Notes apps turn a hyphen into a dash or a minus, and messengers add invisible formatting.
+const SEPARATORS = /[\s\p{Dash}\p{Cf}\p{Default_Ignorable_Code_Point}]/gu
 
 export const normaliseCode = typed => typed.replace(SEPARATORS, '').toUpperCase()
 

@@ -10,6 +10,7 @@ import { FatalErrorScreen } from './screens/FatalErrorScreen'
 import { StoreProvider } from './store/StoreProvider'
 import { AppThemeProvider } from './styles'
 import { logError } from './tools/logger'
+import { DoubleTapGuard } from './ui'
 
 const showCrash = ({ resetErrorBoundary }) => (
   <FatalErrorScreen cause="crash" onRetry={resetErrorBoundary} />
@@ -26,7 +27,9 @@ export default function App() {
             <FatalErrorScreen cause="noServer" />
           ) : (
             <StoreProvider>
-              <Navigation />
+              <DoubleTapGuard>
+                <Navigation />
+              </DoubleTapGuard>
             </StoreProvider>
           )}
         </ErrorBoundary>

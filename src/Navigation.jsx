@@ -13,13 +13,15 @@ import { useAppTheme } from './styles'
 const Stack = createNativeStackNavigator()
 
 export function Navigation() {
-  const { navigationTheme } = useAppTheme()
   const launch = useLaunch()
+
+  return launch ? <RootStack draft={launch.draft} /> : null
+}
+
+function RootStack({ draft }) {
+  const { navigationTheme } = useAppTheme()
   useLateReceiptSearch()
 
-  if (!launch) return null
-
-  const { draft } = launch
   const routes = [{ name: 'Home' }, ...(draft ? [{ name: 'ReportForm', params: { draft } }] : [])]
 
   return (

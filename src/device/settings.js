@@ -18,6 +18,5 @@ export const settings = {
       Platform.select({ android: Config.GOOGLE_MAPS_KEY_ANDROID, ios: Config.GOOGLE_MAPS_KEY_IOS })
     )
   },
-  operatorName: Config.OPERATOR_NAME,
-  operatorContact: Config.OPERATOR_CONTACT
+  operator: { name: Config.OPERATOR_NAME, contact: Config.OPERATOR_CONTACT }
 }

@@ -2,6 +2,5 @@
 export const settings = {
   apiUrl: '',
   hasMapKey: true,
-  operatorName: import.meta.env.OPERATOR_NAME,
-  operatorContact: import.meta.env.OPERATOR_CONTACT
+  operator: { name: import.meta.env.OPERATOR_NAME, contact: import.meta.env.OPERATOR_CONTACT }
 }

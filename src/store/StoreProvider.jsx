@@ -12,6 +12,9 @@ import {
 
 import { watchConnection } from '../device/connection'
 import { logError } from '../tools/logger'
+import { subscribeToClock } from '../tools/serverClock'
+
+import { saveClock } from './clock'
 
 // By default react-query holds an offline mutation and sends it later. Here nothing is ever
 // queued or repeated: it is tried once, and the person decides what happens next.
@@ -34,6 +37,7 @@ export function StoreProvider({ children }) {
       const listener = AppState.addEventListener('change', state => setFocused(state === 'active'))
       return () => listener.remove()
     })
+    return subscribeToClock(saveClock)
   }, [])
 
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>

@@ -8,7 +8,7 @@ import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { Spinner } from './Spinner'
 
-const INKS = {
+const TEXT_COLORS = {
   main: 'onPrimary',
   danger: 'onError',
   outlined: 'primary',
@@ -17,25 +17,34 @@ const INKS = {
 }
 
 // Paper's own button cuts a label to one line, which large text does not survive.
-export function ActionButton({ label, icon, mode = 'outlined', busy, disabled, onPress }) {
+export function ActionButton({
+  label,
+  spokenLabel = label,
+  icon,
+  mode = 'outlined',
+  busy,
+  disabled,
+  onPress
+}) {
   const styles = useStyles(makeStyles)
 
-  const isOff = Boolean(disabled || busy)
-  const ink = isOff ? 'onSurfaceVariant' : INKS[mode]
+  const isDisabled = Boolean(disabled || busy)
+  const hasBackground = mode !== 'text' && mode !== 'dangerText'
+  const color = isDisabled ? 'onSurfaceVariant' : TEXT_COLORS[mode]
 
   return (
     <TouchableRipple
       borderless
       role="button"
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-busy={busy}
-      disabled={isOff}
+      disabled={isDisabled}
       onPress={onPress}
-      style={[styles.root, styles[mode], isOff && mode !== 'dangerText' && styles.off]}
+      style={[styles.root, styles[mode], isDisabled && hasBackground && styles.disabled]}
     >
       <View style={styles.content}>
-        {busy ? <Spinner color={ink} /> : icon && <Icon name={icon} color={ink} />}
-        <AppText variant="button" color={ink} style={styles.label}>
+        {busy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}
+        <AppText variant="button" color={color} style={styles.label}>
           {label}
         </AppText>
       </View>
@@ -48,7 +57,7 @@ const makeStyles = ({ colors, unit, target }) => ({
   main: { minHeight: 56, backgroundColor: colors.primary },
   danger: { minHeight: 56, backgroundColor: colors.error },
   outlined: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
-  off: { borderColor: colors.surfaceVariant, backgroundColor: colors.surfaceVariant },
+  disabled: { borderColor: colors.surfaceVariant, backgroundColor: colors.surfaceVariant },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

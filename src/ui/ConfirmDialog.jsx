@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { Modal, ScrollView, View } from 'react-native'
+import { Modal, ScrollView, StyleSheet, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
@@ -7,18 +7,28 @@ import { useStyles } from '../styles'
 
 import { ActionButton } from './ActionButton'
 import { AppText } from './AppText'
+import { DOUBLE_TAP_MS, useDoubleTapGuardOnUnmount } from './DoubleTapGuard'
 
-// Long enough that the second half of a double tap cannot confirm what the first half asked.
-const ARMING_MS = 400
-
-// A Modal of its own, since Paper's dialog would open underneath the marker sheet.
-export function ConfirmDialog({ title, text, cancelLabel, confirmLabel, onCancel, onConfirm }) {
+// Uses a Modal of its own, since Paper's dialog would open underneath the report sheet.
+export function ConfirmDialog({
+  title,
+  text,
+  cancelLabel,
+  confirmLabel,
+  confirmDisabled,
+  isDestructive = true,
+  onCancel,
+  onConfirm,
+  children
+}) {
   const { t } = useTranslation()
-  const [isArmed, setIsArmed] = useState(false)
+  const [isJustOpened, setIsJustOpened] = useState(true)
   const styles = useStyles(makeStyles)
+  useDoubleTapGuardOnUnmount()
 
+  // The second half of a double tap must not answer what the first half asked.
   useEffect(() => {
-    const timer = setTimeout(() => setIsArmed(true), ARMING_MS)
+    const timer = setTimeout(() => setIsJustOpened(false), DOUBLE_TAP_MS)
     return () => clearTimeout(timer)
   }, [])
 
@@ -30,7 +40,8 @@ export function ConfirmDialog({ title, text, cancelLabel, confirmLabel, onCancel
             <AppText variant="heading" role="heading">
               {title}
             </AppText>
-            <AppText>{text}</AppText>
+            {text && <AppText>{text}</AppText>}
+            {children}
           </ScrollView>
           <View style={styles.buttons}>
             <ActionButton
@@ -39,13 +50,14 @@ export function ConfirmDialog({ title, text, cancelLabel, confirmLabel, onCancel
               onPress={onCancel}
             />
             <ActionButton
-              mode="dangerText"
+              mode={isDestructive ? 'dangerText' : 'text'}
               label={confirmLabel}
-              disabled={!isArmed}
+              disabled={isJustOpened || confirmDisabled}
               onPress={onConfirm}
             />
           </View>
         </View>
+        {isJustOpened && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </View>
     </Modal>
   )

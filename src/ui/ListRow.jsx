@@ -9,7 +9,15 @@ import { Hint } from './Hint'
 import { Icon } from './Icon'
 
 // `leading` takes the icon's place. `children` go at the end, or below where the line is too short.
-export function ListRow({ icon, leading, title, description, children, ...pressProps }) {
+export function ListRow({
+  icon,
+  leading,
+  title,
+  description,
+  trailingIcon = 'chevron-right',
+  children,
+  ...pressProps
+}) {
   const styles = useStyles(makeStyles)
 
   const row = (
@@ -22,7 +30,7 @@ export function ListRow({ icon, leading, title, description, children, ...pressP
         </View>
         {children}
       </View>
-      {pressProps.onPress && <Icon name="chevron-right" />}
+      {pressProps.onPress && trailingIcon && <Icon name={trailingIcon} />}
     </View>
   )
 

@@ -2,7 +2,7 @@ import { Image } from 'react-native'
 
 import { MARKER_IMAGES, MARKER_SIZE } from '../styles'
 
-// Always stands beside the words that say the same.
+// Hidden from screen readers, since the text beside it always says the same.
 export function MarkerIcon({ appearance, size = MARKER_SIZE }) {
   return (
     <Image

@@ -10,41 +10,45 @@ import { RoundButton } from './RoundButton'
 import { useAnnouncement } from './useAnnouncement'
 
 const TONES = {
-  info: { icon: 'information-outline', ink: 'onPrimaryContainer', ground: 'primaryContainer' },
-  warning: { icon: 'alert-outline', ink: 'onWarningContainer', ground: 'warningContainer' }
+  info: {
+    icon: 'information-outline',
+    color: 'onPrimaryContainer',
+    background: 'primaryContainer'
+  },
+  warning: { icon: 'alert-outline', color: 'onWarningContainer', background: 'warningContainer' }
 }
 
-// A notice is news, and is spoken as it appears, unless it is a `isStatic` part of its screen.
+// A screen reader announces a notice as it appears. Set `isStatic` for one that is always there.
 export function Notice({ tone = 'info', icon, title, text, isStatic, onClose, children }) {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const styles = useStyles(makeStyles)
   useAnnouncement(isStatic ? null : [title, text].filter(Boolean).join('. '))
 
-  const { ink, ground, icon: toneIcon } = TONES[tone]
+  const { color, background, icon: toneIcon } = TONES[tone]
 
   return (
     <View
       role={isStatic ? undefined : 'alert'}
-      style={[styles.root, { backgroundColor: colors[ground] }]}
+      style={[styles.root, { backgroundColor: colors[background] }]}
     >
       <View style={styles.message}>
-        <Icon name={icon ?? toneIcon} color={ink} size={22} />
+        <Icon name={icon ?? toneIcon} color={color} size={22} />
         <View style={styles.texts}>
           {title && (
-            <AppText variant="strong" color={ink}>
+            <AppText variant="strong" color={color}>
               {title}
             </AppText>
           )}
           {text && (
-            <AppText variant="small" color={ink}>
+            <AppText variant="small" color={color}>
               {text}
             </AppText>
           )}
         </View>
         {onClose && (
           <View style={styles.close}>
-            <RoundButton icon="close" color={ink} label={t('general.close')} onPress={onClose} />
+            <RoundButton icon="close" color={color} label={t('general.close')} onPress={onClose} />
           </View>
         )}
       </View>

@@ -1,38 +1,36 @@
-import { TouchableRipple } from 'react-native-paper'
+import { IconButton } from 'react-native-paper'
 
-import { useStyles } from '../styles'
+import { useAppTheme, useStyles } from '../styles'
 
 import { Icon } from './Icon'
 import { Spinner } from './Spinner'
 
 export function RoundButton({ icon, label, color = 'primary', raised, busy, ...pressProps }) {
+  const { colors } = useAppTheme()
   const styles = useStyles(makeStyles)
 
+  const renderIcon = () =>
+    busy ? (
+      <Spinner color={color} />
+    ) : (
+      <Icon name={icon} color={pressProps.disabled ? 'outlineVariant' : color} />
+    )
+
   return (
-    <TouchableRipple
-      borderless
-      role="button"
-      aria-label={label}
+    <IconButton
+      icon={renderIcon}
+      iconColor={colors[color]}
+      accessibilityLabel={label}
       aria-busy={busy}
+      // Paper's default would overlap the next button's target.
+      hitSlop={0}
       style={[styles.root, raised && styles.raised]}
       {...pressProps}
-    >
-      {busy ? (
-        <Spinner color={color} />
-      ) : (
-        <Icon name={icon} color={pressProps.disabled ? 'outlineVariant' : color} />
-      )}
-    </TouchableRipple>
+    />
   )
 }
 
 const makeStyles = ({ colors, target }) => ({
-  root: {
-    width: target,
-    height: target,
-    borderRadius: target / 2,
-    alignItems: 'center',
-    justifyContent: 'center'
-  },
+  root: { width: target, height: target, margin: 0, borderRadius: target / 2 },
   raised: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outline }
 })

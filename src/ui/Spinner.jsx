@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native'
 
 import { useAppTheme } from '../styles'
 
-// Stands in for an icon; the control around it says what is going on.
+// Hidden from screen readers, since the control around it is marked as busy.
 export function Spinner({ color }) {
   const { colors } = useAppTheme()
 

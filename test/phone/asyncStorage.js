@@ -1,4 +1,13 @@
+import { Platform } from 'react-native'
+
 import { deviceState } from './deviceState'
+
+// Android reads rows through a window of this size, and fails on a row that does not fit.
+const CURSOR_WINDOW_BYTES = 2 * 2 ** 20
+
+const isTooBig = key =>
+  Platform.OS === 'android' &&
+  Buffer.byteLength(deviceState.storage.get(key) ?? '') >= CURSOR_WINDOW_BYTES
 
 function refuseIf(fails, keys, message) {
   if (typeof fails === 'function' ? keys.some(fails) : fails) throw new Error(message)
@@ -6,6 +15,7 @@ function refuseIf(fails, keys, message) {
 
 async function getMany(keys) {
   refuseIf(deviceState.storage.failsReads, keys, 'disk I/O error')
+  refuseIf(isTooBig, keys, 'Row too big to fit into CursorWindow')
   return Object.fromEntries(keys.map(key => [key, deviceState.storage.get(key) ?? null]))
 }
 
@@ -14,6 +24,7 @@ async function setMany(entries) {
   if (Object.values(entries).some(value => typeof value !== 'string')) {
     throw new TypeError('AsyncStorage holds only strings')
   }
+  await deviceState.storage.beforeWrite?.(entries)
   Object.entries(entries).forEach(([key, value]) => deviceState.storage.set(key, value))
 }
 

@@ -43,7 +43,8 @@ export function resetDeviceState() {
       allowsMediaLocation: true
     },
     // The raw values. Set `failsWrites` or `failsReads` to true, or to a function of the key.
-    storage: Object.assign(new Map(), { failsWrites: false, failsReads: false }),
+    // `beforeWrite(entries)` is awaited before each write, to watch or to delay it.
+    storage: Object.assign(new Map(), { failsWrites: false, failsReads: false, beforeWrite: null }),
     clipboard: '',
     // 'app' or 'location' for each page of the system's settings that was opened.
     openedSettings: [],

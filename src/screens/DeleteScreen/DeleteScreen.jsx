@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { CODE_LENGTH, isCode } from '../../../rules/code'
-import { ActionButton, AppText, Page } from '../../ui'
+import { ActionButton, AppText, Page, PageFooter } from '../../ui'
 import { SavedCodes } from '../components/SavedCodes'
 import { useConfirmedDeletion } from '../components/useConfirmedDeletion'
 
@@ -12,12 +12,16 @@ import { CodeField } from './components/CodeField'
 export function DeleteScreen({ navigation }) {
   const { t } = useTranslation()
   const [code, setCode] = useState('')
-  const { askToDelete, footer } = useConfirmedDeletion(deleted =>
+  const { askToDelete, dialog, notice } = useConfirmedDeletion(deleted =>
     setCode(typed => (typed === deleted ? '' : typed))
   )
 
   return (
-    <Page title={t('deletion.title')} onBack={navigation.goBack} footer={footer}>
+    <Page
+      title={t('deletion.title')}
+      onBack={navigation.goBack}
+      footer={notice && <PageFooter>{notice}</PageFooter>}
+    >
       <AppText>{t('deletion.intro', { length: CODE_LENGTH })}</AppText>
       <CodeField code={code} onChange={setCode} />
       <ActionButton
@@ -28,6 +32,7 @@ export function DeleteScreen({ navigation }) {
         onPress={() => askToDelete(code)}
       />
       <SavedCodes onDelete={askToDelete} />
+      {dialog}
     </Page>
   )
 }

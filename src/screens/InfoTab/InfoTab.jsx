@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { version } from '../../../package.json'
 import { DAYS_ON_MAP } from '../../../rules/limits'
 import { APPEARANCES } from '../../../rules/status'
-import { AppText, Hint, ListRow, Page, Section } from '../../ui'
+import { AppText, Hint, ListRow, Page, PageFooter, Section } from '../../ui'
 import { AppearanceRow } from '../components/AppearanceRow'
 import { SafetyCard } from '../components/SafetyCard'
 import { SavedCodes } from '../components/SavedCodes'
@@ -11,10 +11,10 @@ import { useConfirmedDeletion } from '../components/useConfirmedDeletion'
 
 export function InfoTab({ navigation }) {
   const { t } = useTranslation()
-  const { askToDelete, footer } = useConfirmedDeletion()
+  const { askToDelete, dialog, notice } = useConfirmedDeletion()
 
   return (
-    <Page footer={footer}>
+    <Page footer={notice && <PageFooter>{notice}</PageFooter>}>
       <Section title={t('info.about')}>
         <AppText>{t('info.aboutText', { days: DAYS_ON_MAP })}</AppText>
         <Hint>{t('general.disclaimer')}</Hint>
@@ -41,6 +41,7 @@ export function InfoTab({ navigation }) {
         />
         <ListRow icon="tag-outline" title={t('info.version')} description={version} />
       </Section>
+      {dialog}
     </Page>
   )
 }

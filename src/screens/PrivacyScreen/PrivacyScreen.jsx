@@ -18,7 +18,7 @@ const FIGURES = {
 export function PrivacyScreen({ navigation }) {
   const { t } = useTranslation()
 
-  const operator = [settings.operatorName, settings.operatorContact].filter(Boolean).join('\n')
+  const operator = [settings.operator.name, settings.operator.contact].filter(Boolean).join('\n')
 
   return (
     <Page title={t('privacy.title')} onBack={navigation.goBack}>

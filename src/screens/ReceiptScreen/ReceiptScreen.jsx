@@ -11,7 +11,7 @@ import { useCopy } from '../components/useCopy'
 export function ReceiptScreen({ navigation, route }) {
   const { receipt } = route.params
   const { t } = useTranslation()
-  const { isCopied, handleCopy } = useCopy(receipt.code)
+  const { outcome, icon, handleCopy } = useCopy(receipt.code)
   const styles = useStyles(makeStyles)
 
   const heading = t(`receipt.sent.${receipt.kind}`)
@@ -43,11 +43,7 @@ export function ReceiptScreen({ navigation, route }) {
         >
           {receipt.code}
         </AppText>
-        <ActionButton
-          icon={isCopied ? 'check' : 'content-copy'}
-          label={t(isCopied ? 'code.copied' : 'code.copy')}
-          onPress={handleCopy}
-        />
+        <ActionButton icon={icon} label={outcome ?? t('code.copy')} onPress={handleCopy} />
       </View>
       <Notice
         isStatic={receipt.isSaved}

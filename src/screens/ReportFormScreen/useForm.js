@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 
 import { discardPhoto, pickPhoto } from '../../device/photo'
 import { newDraft, saveDraft } from '../../store/draft'
-import { useFixTaking } from '../../store/location'
+import { useLocate } from '../../store/location'
 import { useSingleFlightMutation } from '../../store/useSingleFlightMutation'
 import { logError } from '../../tools/logger'
 
@@ -14,7 +14,7 @@ export function useForm({ kind, draft }) {
   const change = fields =>
     setForm(current => ({ ...current, ...fields, revision: current.revision + 1 }))
 
-  const locating = useFixTaking(form.id, fix => fix && change({ fix }))
+  const locating = useLocate(fix => fix && change({ fix: { ...fix, takenAt: Date.now() } }))
   const picking = useSingleFlightMutation({
     mutationKey: ['pick', form.id],
     mutationFn: pickPhoto,

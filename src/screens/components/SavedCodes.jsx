@@ -1,16 +1,35 @@
+import { useState } from 'react'
 import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
+import { Divider } from 'react-native-paper'
 
-import { useSavedCodes } from '../../store/codes'
+import { describeFailure } from '../../i18n/describe'
+import { useForgetCode, useSavedCodes } from '../../store/codes'
 import { formatDateAndClock } from '../../tools/dates'
-import { ActionButton, AppText, Hint, ListRow, Notice, RoundButton, Section } from '../../ui'
+import {
+  ActionButton,
+  AppText,
+  ConfirmDialog,
+  Hint,
+  ListRow,
+  Notice,
+  RoundButton,
+  Section
+} from '../../ui'
 
 import { useCopy } from './useCopy'
 
 export function SavedCodes({ onDelete }) {
   const { t } = useTranslation()
   const { data: codes, isError, refetch } = useSavedCodes()
+  const forgetting = useForgetCode()
+  const [codeToForget, setCodeToForget] = useState(null)
+
+  const handleForget = () => {
+    setCodeToForget(null)
+    forgetting.mutate(codeToForget)
+  }
 
   return (
     <Section title={t('codes.title')}>
@@ -19,40 +38,60 @@ export function SavedCodes({ onDelete }) {
           <ActionButton label={t('general.retry')} onPress={() => refetch()} />
         </Notice>
       )}
+      {forgetting.isError && (
+        <Notice
+          tone="warning"
+          text={describeFailure('codes', forgetting.error)}
+          onClose={forgetting.reset}
+        />
+      )}
       {codes?.length === 0 && <Hint>{t('codes.none')}</Hint>}
       {codes?.map(saved => (
-        <SavedCodeItem key={saved.code} {...saved} onDelete={onDelete} />
+        <SavedCodeItem key={saved.code} {...saved} onForget={setCodeToForget} onDelete={onDelete} />
       ))}
+      {codeToForget && (
+        <ConfirmDialog
+          title={t('codes.forgetQuestion', { code: codeToForget })}
+          text={t('codes.forgetWarning')}
+          confirmLabel={t('codes.forget')}
+          onCancel={() => setCodeToForget(null)}
+          onConfirm={handleForget}
+        />
+      )}
     </Section>
   )
 }
 
-function SavedCodeItem({ code, kind, createdAt, onDelete }) {
+function SavedCodeItem({ code, kind, createdAt, onForget, onDelete }) {
   const { t } = useTranslation()
-  const { isCopied, handleCopy } = useCopy(code)
+  const { outcome, icon, handleCopy } = useCopy(code)
 
   // A damaged record still has its code.
   const details =
     kind && t('codes.details', { kind: t(`kind.${kind}`), date: formatDateAndClock(createdAt) })
 
   return (
-    <ListRow
-      title={<AppText variant="figure">{code}</AppText>}
-      description={isCopied ? t('code.copied') : details}
-    >
-      <View style={{ flexDirection: 'row' }}>
-        <RoundButton
-          icon={isCopied ? 'check' : 'content-copy'}
-          label={t('code.copyNamed', { code })}
-          onPress={handleCopy}
+    <View>
+      <ListRow title={<AppText variant="figure">{code}</AppText>} description={outcome ?? details}>
+        <RoundButton icon={icon} label={t('code.copyNamed', { code })} onPress={handleCopy} />
+      </ListRow>
+      <View style={styles.actions}>
+        <ActionButton
+          mode="text"
+          label={t('codes.forget')}
+          spokenLabel={t('codes.forgetNamed', { code })}
+          onPress={() => onForget(code)}
         />
-        <RoundButton
-          icon="delete-outline"
-          color="error"
-          label={t('codes.delete', { code })}
+        <ActionButton
+          mode="dangerText"
+          label={t('codes.delete')}
+          spokenLabel={t('codes.deleteNamed', { code })}
           onPress={() => onDelete(code)}
         />
       </View>
-    </ListRow>
+      <Divider />
+    </View>
   )
 }
+
+const styles = { actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' } }

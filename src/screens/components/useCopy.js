@@ -1,27 +1,27 @@
-import { useEffect, useState } from 'react'
+import { useEffect } from 'react'
 
-import Clipboard from '@react-native-clipboard/clipboard'
+import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
+import { SECOND } from '../../../rules/time'
+import { copyText } from '../../device/clipboard'
 import { useAnnouncement } from '../../ui'
 
-const CONFIRMATION_MS = 4000
+const CONFIRMATION_MS = 4 * SECOND
 
+// `outcome` says for a few seconds whether the code was copied. A browser may refuse.
 export function useCopy(code) {
   const { t } = useTranslation()
-  const [isCopied, setIsCopied] = useState(false)
-  useAnnouncement(isCopied ? t('code.copied') : null)
+  const { mutate, reset, isSuccess, isError } = useMutation({ mutationFn: copyText })
+
+  const outcome = isSuccess || isError ? t(isSuccess ? 'code.copied' : 'code.copyFailed') : null
+  useAnnouncement(outcome)
 
   useEffect(() => {
-    if (!isCopied) return
-    const timer = setTimeout(() => setIsCopied(false), CONFIRMATION_MS)
+    if (!outcome) return
+    const timer = setTimeout(reset, CONFIRMATION_MS)
     return () => clearTimeout(timer)
-  }, [isCopied])
+  }, [outcome, reset])
 
-  const handleCopy = () => {
-    Clipboard.setString(code)
-    setIsCopied(true)
-  }
-
-  return { isCopied, handleCopy }
+  return { outcome, icon: isSuccess ? 'check' : 'content-copy', handleCopy: () => mutate(code) }
 }

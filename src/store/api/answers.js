@@ -1,7 +1,7 @@
 import { SECOND } from '../../../rules/time'
 import { AppError } from '../../tools/errors'
 import { parseJson } from '../../tools/json'
-import { serverNow } from '../../tools/serverClock'
+import { serverNow, syncClock } from '../../tools/serverClock'
 
 // After these failures the server may or may not have done what was asked.
 const UNANSWERED = ['no_answer', 'server_error', 'cancelled']
@@ -10,12 +10,17 @@ export const isUnanswered = failure => UNANSWERED.includes(failure?.reason)
 
 // Returns the body, or throws with the API's `error` as the reason. Only JSON of the expected shape
 // is trusted, since a captive portal or a proxy can answer anything, with any status.
-export function readAnswer({ status, headers, text }, isExpected) {
+export function readAnswer({ status, headers, text, startedAt }, isExpected) {
+  const endedAt = Date.now()
   const body = parseJson(text)
-  if (status >= 200 && status < 300 && body && isExpected(body)) return body
+  const isSuccess = status >= 200 && status < 300 && body && isExpected(body)
 
   if (status >= 500 && body?.error !== 'paused') throw new AppError('server_error')
-  if (typeof body?.error !== 'string') throw new AppError('no_answer')
+  if (!isSuccess && typeof body?.error !== 'string') throw new AppError('no_answer')
+
+  const serverTime = Date.parse(headers.get('date'))
+  if (serverTime) syncClock(serverTime, { startedAt, endedAt })
+  if (isSuccess) return body
 
   const retryAfter = Number(headers.get('retry-after'))
   throw new AppError(body.error, {

@@ -3,7 +3,7 @@ import { AppError } from '../../tools/errors'
 
 const TIMEOUT_MS = 30_000
 
-// Resolves to `{ status, headers, text }` for any HTTP answer.
+// Resolves to `{ status, headers, text, startedAt }` for any HTTP answer.
 export async function request(method, path, { headers, signal, timeoutMs = TIMEOUT_MS } = {}) {
   // React Native has neither AbortSignal.any nor AbortSignal.timeout.
   const controller = new AbortController()
@@ -12,6 +12,7 @@ export async function request(method, path, { headers, signal, timeoutMs = TIMEO
   signal?.addEventListener('abort', abort)
   if (signal?.aborted) abort()
 
+  const startedAt = Date.now()
   try {
     const response = await fetch(settings.apiUrl + path, {
       method,
@@ -19,7 +20,8 @@ export async function request(method, path, { headers, signal, timeoutMs = TIMEO
       headers: { ...headers, 'cache-control': 'no-store' },
       signal: controller.signal
     })
-    return { status: response.status, headers: response.headers, text: await response.text() }
+    const text = await response.text()
+    return { status: response.status, headers: response.headers, text, startedAt }
   } catch {
     // fetch reports every network fault as a bare TypeError.
     throw new AppError('no_answer')

@@ -1,1 +1,2 @@
+export { restoreClock, saveClock } from './clockStorage'
 export { useNow } from './useNow'

@@ -1,1 +1,2 @@
-export { saveCode, useDeletions, useSavedCodes } from './savedCodes'
+export { saveCode, useForgetCode, useSavedCodes } from './savedCodes'
+export { useDeletions } from './useDeletions'

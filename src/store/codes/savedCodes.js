@@ -1,18 +1,29 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 
-import { clearImageCache } from '../../device/files'
+import { DAYS_KEPT } from '../../../rules/limits'
+import { DAY, HOUR } from '../../../rules/time'
+import { rethrowAs } from '../../tools/errors'
 import { logError } from '../../tools/logger'
-import { deleteByCode } from './codesApi'
-import { removeReport, reloadReports } from '../reports'
+import { isClockSynced, serverNow } from '../../tools/serverClock'
 import { recordStore } from '../recordStore'
-import { useErrands } from '../useErrands'
 
-// The code is the record's id, so it outlives any damage to the rest.
+// The server erases old reports once an hour, so a report can outlive its 180 days by that much.
+const KEPT_MS = DAYS_KEPT * DAY + 2 * HOUR
+
+// The code is the record's id, so it survives any damage to the rest of the record.
 const codes = recordStore('code')
 const queryKey = ['codes']
 
-async function listCodes() {
-  return (await codes.list())
+// Both clocks must agree, so that one wrong clock cannot cost a code.
+const hasExpired = ({ createdAt }) =>
+  isClockSynced() && Math.min(serverNow(), Date.now()) - createdAt > KEPT_MS
+
+// Returns the saved codes, newest first, and removes those whose report no longer exists.
+export async function listCodes() {
+  const stored = await codes.list()
+  await Promise.all(stored.filter(hasExpired).map(({ id }) => codes.remove(id).catch(logError)))
+  return stored
+    .filter(record => !hasExpired(record))
     .map(({ id, ...details }) => ({ ...details, code: id }))
     .sort((a, b) => (b.createdAt ?? 0) - (a.createdAt ?? 0))
 }
@@ -24,39 +35,13 @@ export async function saveCode(client, { code, reportId, kind, createdAt }) {
   await client.invalidateQueries({ queryKey })
 }
 
-// Deletes the report that a code belongs to. Nothing else ever clears a saved code.
-async function deleteWith(client, code) {
-  const clear = async reportId => {
-    await Promise.all([removeReport(client, reportId), clearImageCache()])
-    // The report is gone either way; a code that stays behind does no harm.
-    await codes.remove(code).catch(logError)
-    await client.invalidateQueries({ queryKey })
-  }
-
-  const { id } = await deleteByCode(code).catch(async failure => {
-    if (failure.reason === 'not_found') {
-      await clear(client.getQueryData(queryKey)?.find(saved => saved.code === code)?.reportId)
-      // It may have been deleted by an earlier try, whose answer was lost.
-      reloadReports(client)
-    }
-    throw failure
-  })
-  await clear(id)
+export async function removeCode(client, code) {
+  await codes.remove(code).catch(rethrowAs('storage'))
+  await client.invalidateQueries({ queryKey })
 }
 
-// Each of the `deletions` has its code as `id`.
-export function useDeletions() {
+// Removes a code from the phone, and leaves its report.
+export function useForgetCode() {
   const client = useQueryClient()
-  const { errands, run, dismiss } = useErrands('delete')
-
-  const deleteReport = code => {
-    // Old outcomes make room, but for those that still need a retry.
-    const finished = errands.filter(
-      ({ isDone, failure }) => isDone || failure?.reason === 'not_found'
-    )
-    finished.forEach(({ id }) => dismiss(id))
-    return run(code, () => deleteWith(client, code))
-  }
-
-  return { deletions: errands, deleteReport, dismiss }
+  return useMutation({ mutationFn: code => removeCode(client, code) })
 }

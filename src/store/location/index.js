@@ -1,1 +1,2 @@
-export { isRefused, useFixTaking, useLocationAccess } from './locationHooks'
+export { useLocate } from './useLocate'
+export { isRefused, useLocationAccess } from './useLocationAccess'

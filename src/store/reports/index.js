@@ -4,6 +4,6 @@ export {
   removeReport,
   restoreReports,
   setReportStatus,
-  upsertReport,
-  useReports
+  upsertReport
 } from './reportsQuery'
+export { useReports } from './useReports'

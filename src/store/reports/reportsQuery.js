@@ -1,77 +1,48 @@
-import { useSyncExternalStore } from 'react'
+import { serverNow } from '../../tools/serverClock'
 
-import { onlineManager, useQuery } from '@tanstack/react-query'
-
-import { MINUTE } from '../../../rules/time'
-
-import { readCache, writeCache } from './cache'
+import { loadList, saveList } from './listStorage'
+import { applyAnswer, applyEdit, EMPTY_LIST } from './reportList'
 import { getReports } from './reportsApi'
 
+const queryKey = ['reports']
+
+const listIn = client => client.getQueryData(queryKey) ?? EMPTY_LIST
+
 // One list holds all 30 days, so that a filter answers at once, also offline.
-const LIST = {
-  queryKey: ['reports'],
-  // An unchanged list is the very same object already, so there is nothing to compare.
+export const REPORTS_QUERY = {
+  queryKey,
+  // What has not changed keeps its identity already, so a deep comparison would only cost time.
   structuralSharing: false,
-  queryFn: async query => {
-    const known = query.client.getQueryData(query.queryKey)
-    const { signal } = query
-    const fresh = await getReports(known?.etag, signal)
-    // An answer that an edit has overtaken must not bring a deleted report back into the cache.
-    if (fresh && !signal.aborted) writeCache(fresh)
-    return fresh ?? known
-  }
-}
-
-const watchOnline = listener => onlineManager.subscribe(listener)
-
-// `reports` is undefined until there are any to show. Nothing is fetched unless `isShowing`.
-export function useReports(isShowing) {
-  const isOnline = useSyncExternalStore(watchOnline, () => onlineManager.isOnline())
-  const { data, dataUpdatedAt, isError, isFetching, refetch } = useQuery({
-    ...LIST,
-    enabled: isShowing,
-    refetchInterval: MINUTE,
-    refetchOnReconnect: true
-  })
-
-  return {
-    reports: data?.reports,
-    isFetching,
-    isOffline: isError || !isOnline,
-    isFromEarlierLaunch: dataUpdatedAt === 0,
-    refresh: () => refetch()
+  queryFn: async ({ client, signal }) => {
+    const { cursor, edits } = listIn(client)
+    const answer = await getReports(cursor, signal)
+    const list = applyAnswer(listIn(client), answer, edits, serverNow())
+    if (!signal.aborted) saveList(list)
+    return list
   }
 }
 
 export async function restoreReports(client) {
-  const list = await readCache()
-  if (list) client.setQueryData(LIST.queryKey, list, { updatedAt: 0 })
+  client.setQueryData(queryKey, await loadList(), { updatedAt: 0 })
 }
 
-// Starts afresh, since a request that is under way may predate the change that is wanted.
+// A refresh that is under way may predate the wanted change. It finishes, and another follows.
 export async function reloadReports(client) {
-  await client.cancelQueries(LIST)
-  await client.prefetchQuery(LIST)
+  if (client.isFetching({ queryKey })) await client.prefetchQuery(REPORTS_QUERY)
+  await client.prefetchQuery(REPORTS_QUERY)
 }
 
-export const upsertReport = (client, report) =>
-  editReports(client, reports => [report, ...reports.filter(({ id }) => id !== report.id)])
+function editList(client, id, report) {
+  const list = applyEdit(listIn(client), id, report)
+  // An edit says nothing about the rest of the list, which is as old as it was.
+  const updatedAt = client.getQueryState(queryKey)?.dataUpdatedAt ?? 0
+  client.setQueryData(queryKey, list, { updatedAt })
+  return saveList(list)
+}
+
+export const upsertReport = (client, report) => editList(client, report.id, report)
+
+export const removeReport = (client, id) => editList(client, id, null)
 
 export const setReportStatus = (client, id, status) =>
-  editReports(client, reports =>
-    reports.map(report => (report.id === id ? { ...report, status } : report))
-  )
-
-export const removeReport = (client, id) =>
-  editReports(client, reports => reports.filter(report => report.id !== id))
-
-async function editReports(client, edit) {
-  await client.cancelQueries(LIST)
-  const known = client.getQueryData(LIST.queryKey)
-  if (!known) return client.invalidateQueries(LIST)
-
-  // The edited list is no longer the one that the server's tag names.
-  const edited = { etag: null, reports: edit(known.reports) }
-  client.setQueryData(LIST.queryKey, edited)
-  await writeCache(edited)
-}
+  upsertReport(client, { ...listIn(client).listed.find(report => report.id === id), status })

@@ -11,7 +11,11 @@ const headersFor = async key => ({ ...(await tokenHeader()), [IDEMPOTENCY_HEADER
 export async function postReport({ key, fields, photo, onProgress, signal }) {
   const url = `${settings.apiUrl}/reports`
   const headers = await headersFor(key)
-  const answer = await upload({ url, headers, fields, photo, onProgress, signal })
+  const startedAt = Date.now()
+  const answer = {
+    ...(await upload({ url, headers, fields, photo, onProgress, signal })),
+    startedAt
+  }
   return { ...readAnswer(answer, isReceipt), isRepeat: answer.status === 200 }
 }
 

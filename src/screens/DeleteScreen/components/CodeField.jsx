@@ -12,7 +12,7 @@ export function CodeField({ code, onChange }) {
   const { colors } = useAppTheme()
   const theme = useStyles(makeTheme)
   const boxes = useRef(null)
-  const [refusal, setRefusal] = useState(null)
+  const [error, setError] = useState(null)
 
   useEffect(() => {
     boxes.current.setValue(code)
@@ -20,10 +20,13 @@ export function CodeField({ code, onChange }) {
 
   // Replaces the library's handling, which drops a paste with a space in it.
   const handleChangeText = typed => {
-    const entered = normaliseCode(typed)
-    const fault = findFault(entered)
-    setRefusal(fault)
-    if (!fault) onChange(entered)
+    const entered = withoutEarlierText(normaliseCode(typed), code)
+    const newError = findError(entered)
+    if (newError) return setError(newError)
+
+    // The message outlasts the next keystroke, or someone who types quickly would never see it.
+    if (entered === '' || entered.length === CODE_LENGTH) setError(null)
+    onChange(entered)
   }
 
   return (
@@ -46,15 +49,26 @@ export function CodeField({ code, onChange }) {
           onChangeText: handleChangeText
         }}
       />
-      {refusal && (
-        <Notice tone="warning" text={t(`deletion.${refusal}`, { length: CODE_LENGTH })} />
-      )}
+      {error && <Notice tone="warning" text={t(`deletion.${error}`, { length: CODE_LENGTH })} />}
     </>
   )
 }
 
+// A whole code that is pasted into a field with text in it replaces that text.
+function withoutEarlierText(entered, earlier) {
+  const pastedLength = entered.length - earlier.length
+  if (pastedLength < CODE_LENGTH) return entered
+
+  // The caret is nearly always at the end, so the search for it starts there.
+  for (let caret = earlier.length; caret >= 0; caret--) {
+    const rest = entered.slice(0, caret) + entered.slice(caret + pastedLength)
+    if (rest === earlier) return entered.slice(caret, caret + pastedLength)
+  }
+  return entered
+}
+
 // A longer text is refused whole, since its first six letters could be someone else's code.
-function findFault(entered) {
+function findError(entered) {
   if (entered.length > CODE_LENGTH) return 'tooLong'
   return [...entered].every(character => CODE_ALPHABET.includes(character)) ? null : 'lookAlike'
 }

@@ -6,16 +6,16 @@ import { TouchableRipple } from 'react-native-paper'
 import { useStyles } from '../../../styles'
 import { AppText, Icon } from '../../../ui'
 
-const LOOKS = {
-  sighting: { icon: 'paw', ink: 'onPrimary' },
-  kill: { icon: 'close-thick', ink: 'onSurface' }
+const VARIANTS = {
+  sighting: { icon: 'paw', color: 'onPrimary' },
+  kill: { icon: 'close-thick', color: 'onSurface' }
 }
 
 export function KindButton({ kind, onPress }) {
   const { t } = useTranslation()
   const styles = useStyles(makeStyles)
 
-  const { icon, ink } = LOOKS[kind]
+  const { icon, color } = VARIANTS[kind]
 
   return (
     <TouchableRipple
@@ -27,14 +27,14 @@ export function KindButton({ kind, onPress }) {
       onPress={onPress}
     >
       <View style={styles.content}>
-        <Icon name={icon} color={ink} size={36} />
+        <Icon name={icon} color={color} size={36} />
         <View style={styles.texts}>
-          <AppText variant="heading" color={ink}>
+          <AppText variant="heading" color={color}>
             {t(`kind.${kind}`)}
           </AppText>
-          <AppText color={ink}>{t(`report.${kind}`)}</AppText>
+          <AppText color={color}>{t(`report.${kind}`)}</AppText>
         </View>
-        <Icon name="chevron-right" color={ink} />
+        <Icon name="chevron-right" color={color} />
       </View>
     </TouchableRipple>
   )

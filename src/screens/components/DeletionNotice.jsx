@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next'
+
+import { settings } from '../../device/settings'
+import { describeFailure } from '../../i18n/describe'
+import { isUnanswered } from '../../store/api'
+import { ActionButton, Notice } from '../../ui'
+
+import { useHasPassed } from './useHasPassed'
+
+export function DeletionNotice({ deletion: { code, isPending, failure }, onRetry, onClose }) {
+  const { t } = useTranslation()
+  const isWaitOver = useHasPassed(failure?.retryAt)
+
+  const about = t('deletion.about', { code })
+
+  if (isPending) return <Notice icon="timer-sand" title={t('deletion.deleting')} text={about} />
+  if (!failure) {
+    return <Notice icon="check" title={t('deletion.done')} text={about} onClose={onClose} />
+  }
+
+  return (
+    <Notice
+      tone="warning"
+      title={isWaitOver ? t('deletion.waitOver') : describeFailure('deletion', failure)}
+      text={failure.reason === 'not_found' ? explainUnknownCode(code, failure, t) : about}
+      onClose={onClose}
+    >
+      {(isUnanswered(failure) || isWaitOver) && (
+        <ActionButton label={t('general.retry')} onPress={onRetry} />
+      )}
+    </Notice>
+  )
+}
+
+function explainUnknownCode(code, { isDeleted, isSavedCode }, t) {
+  if (isDeleted) return t('deletion.alreadyDeleted', { code })
+  const contact = settings.operator.contact || t('deletion.theOperator')
+  return t(isSavedCode ? 'deletion.savedButUnknown' : 'deletion.unknown', { code, contact })
+}
