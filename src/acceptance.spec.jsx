@@ -115,7 +115,9 @@ test('9. the sixth report within an hour is refused', async () => {
 })
 
 test('10. the filters for 2, 7 and 30 days show reports aged 1, 5 and 20 days', async () => {
-  for (const days of [1, 5, 20]) await app.reportByOther({ observedAt: Date.now() - days * DAY })
+  for (const [index, days] of [1, 5, 20].entries()) {
+    await app.reportByOther({ lat: 55 + index, lng: 9, observedAt: Date.now() - days * DAY })
+  }
   await app.openApp()
 
   for (const [days, count] of [
