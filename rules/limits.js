@@ -9,6 +9,8 @@ export const PHOTO_LONGEST_SIDE = 1600
 
 export const DAYS_ON_MAP = 30
 export const DAYS_KEPT = 180
+// Long enough to block the source of a false kill. After it, nothing ties a kill to its install.
+export const KILL_SOURCE_HOURS = 48
 
 // The server cuts off an upload after this long.
 export const MAX_UPLOAD_MS = 8 * MINUTE

@@ -3,8 +3,14 @@ import { FLAGS_TO_DISPUTE } from './limits.js'
 // From the bottom of a pile of markers to its top.
 export const APPEARANCES = ['unverified', 'verified', 'kill', 'disputed', 'disputedKill']
 
-export const statusForFlags = countingFlags =>
-  countingFlags >= FLAGS_TO_DISPUTE ? 'disputed' : 'active'
+// Both count towards Disputed. The first is the default.
+export const FLAG_REASONS = ['wrong', 'offensive']
+
+// The operator's verdict, if there is one, outweighs the flags.
+export function statusForFlags(countingFlags, verdict) {
+  const isDisputed = verdict ? verdict === 'upheld' : countingFlags >= FLAGS_TO_DISPUTE
+  return isDisputed ? 'disputed' : 'active'
+}
 
 // Red overrides green and grey. A kill shows whether it is verified in words only.
 export function statusLabelOf({ status, verified }) {

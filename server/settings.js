@@ -24,6 +24,7 @@ const VARIABLES = {
   ADDRESS_REPORTS_PER_HOUR: wholeNumber(60, 1),
   ADDRESS_FLAGS_PER_HOUR: wholeNumber(120, 1),
   ADDRESS_FAILED_CODES_PER_HOUR: wholeNumber(60, 1),
+  ALL_FAILED_CODES_PER_HOUR: wholeNumber(300, 1),
   DISK_RESERVE_MB: wholeNumber(256, 0),
   UPLOAD_STALL_SECONDS: wholeNumber(60, 1, 120)
 }
@@ -52,6 +53,7 @@ export function parseSettings(environment) {
       flag: env.ADDRESS_FLAGS_PER_HOUR,
       failedCode: env.ADDRESS_FAILED_CODES_PER_HOUR
     },
+    serverCeilings: { failedCode: env.ALL_FAILED_CODES_PER_HOUR },
     diskReserveBytes: env.DISK_RESERVE_MB * 2 ** 20,
     uploadStallMs: env.UPLOAD_STALL_SECONDS * 1000
   }

@@ -11,6 +11,7 @@ it('has safe defaults, also for empty values', () => {
     dataDir: resolve('data'),
     secretFile: resolve('data/secret'),
     addressCeilings: { report: 60, flag: 120, failedCode: 60 },
+    serverCeilings: { failedCode: 300 },
     diskReserveBytes: 256 * 2 ** 20,
     uploadStallMs: 60_000
   })

@@ -45,12 +45,12 @@ it('exports Danish dates and uncertainty, and nothing a user wrote', async () =>
   const [header, sighting, kill, end] = (await host.run(['export'])).stdout.split('\n')
   expect(header).toBe(
     'eventDate,decimalLatitude,decimalLongitude,geodeticDatum,coordinateUncertaintyInMeters,' +
-      'basisOfRecord,scientificName,individualCount,vitality,kind,verified,disputed'
+      'basisOfRecord,scientificName,individualCount,vitality,kind,verified,disputed,placedByHand'
   )
   expect(sighting).toBe(
-    `${nextDay},56.313,8.47823,EPSG:4326,360,HumanObservation,Canis lupus,2,alive,sighting,false,true`
+    `${nextDay},56.313,8.47823,EPSG:4326,360,HumanObservation,Canis lupus,2,alive,sighting,false,true,false`
   )
-  expect(kill).toMatch(/,1360,HumanObservation,Canis lupus,1,dead,kill,false,false$/)
+  expect(kill).toMatch(/,1360,HumanObservation,Canis lupus,1,dead,kill,false,false,false$/)
   expect(end).toBe('')
 })
 

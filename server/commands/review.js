@@ -6,7 +6,9 @@ import { withStore } from './withStore.js'
 const SCRUB_TRIES = 50
 
 const moderating = work =>
-  withStore((store, ...args) => work(createModeration({ store, now: Date.now }), ...args))
+  withStore((store, ...args) =>
+    work(createModeration({ store, settings: {}, now: Date.now }), ...args)
+  )
 
 const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`
 const asJson = value => JSON.stringify(value, null, 2)
@@ -37,7 +39,7 @@ export const dismiss = moderating((moderation, id) => {
 })
 
 export const remove = withStore(async (store, id) => {
-  createModeration({ store, now: Date.now }).remove(id)
+  createModeration({ store, settings: {}, now: Date.now }).remove(id)
   console.log(`Removed ${id}.`)
   // There may be no server running to do it.
   for (let tries = 0; tries < SCRUB_TRIES; tries++) {

@@ -89,9 +89,9 @@ describe('beside a running server, with three installs flagging two reports', ()
 
   it('answers each mistake with one line', async () => {
     const MISTAKES = [
-      [['show', 'x'], /no report x/],
-      [['dismiss', 'x'], /no report x/],
-      [['remove', 'x'], /no report x/],
+      [['show', 'x'], /no report "x/],
+      [['dismiss', 'xxxx'], /no report x/],
+      [['remove', 'xxxx'], /no report x/],
       [['block', ''], /no source/],
       [['block', '%'.repeat(12)], /no source/],
       [['show'], /missing required argument/],

@@ -14,10 +14,13 @@ function toApiError(error) {
 
 // The error handler. Nothing that the caller sent reaches the answer or the log.
 export const createErrorHandler = log => (error, request, reply) => {
-  const { status, code, message, waitMs } = toApiError(error)
+  const { status, code, message, waitMs, details } = toApiError(error)
   const { url } = request.routeOptions
   log({ route: url ? `${request.method} ${url}` : null, status, error: classOf(error) })
 
   if (waitMs) reply.header('retry-after', Math.ceil(waitMs / 1000))
-  reply.code(status).header('cache-control', 'no-store').send({ error: code, message })
+  reply
+    .code(status)
+    .header('cache-control', 'no-store')
+    .send({ error: code, message, ...details })
 }

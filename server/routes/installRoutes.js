@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import multipart from '@fastify/multipart'
 
 import { IDEMPOTENCY_HEADER } from '../../rules/headers.js'
+import { FLAG_REASONS } from '../../rules/status.js'
 import { deleteByCode } from '../services/deletion.js'
 import { flagReport } from '../services/flagging.js'
 import { ApiError } from '../services/ApiError.js'
@@ -13,6 +14,7 @@ import {
   NEEDS_TOKEN,
   receiptOf,
   errorResponses,
+  REPORT,
   REPORT_FORM,
   SEND_HEADERS,
   STATUS
@@ -20,7 +22,8 @@ import {
 import { createUploadGate, discardUnread } from './uploadGate.js'
 
 const WRITE_ERRORS = ['invalid_token', 'rate_limited', 'unavailable']
-const FORM_ERRORS = ['invalid', 'outside_denmark', 'photo_required', 'not_found']
+const POST_ERRORS = [...WRITE_ERRORS, 'invalid', 'blocked', 'not_found', 'paused']
+const FORM_ERRORS = ['outside_denmark', 'photo_required', 'too_large', 'unreadable_photo']
 
 const SEND = {
   summary: 'Send a report',
@@ -29,7 +32,7 @@ const SEND = {
   response: {
     200: receiptOf('A repeat: the receipt of the first send'),
     201: receiptOf('Stored'),
-    ...errorResponses(...WRITE_ERRORS, ...FORM_ERRORS, 'blocked', 'too_large', 'unreadable_photo')
+    ...errorResponses(...POST_ERRORS, ...FORM_ERRORS)
   }
 }
 
@@ -43,9 +46,13 @@ const RECEIPT = {
 const FLAG = {
   summary: 'Question a report',
   security: NEEDS_TOKEN,
+  querystring: {
+    type: 'object',
+    properties: { reason: { type: 'string', enum: FLAG_REASONS, default: FLAG_REASONS[0] } }
+  },
   response: {
-    200: exactly("The report's status now", { status: STATUS }),
-    ...errorResponses(...WRITE_ERRORS, 'blocked', 'not_found', 'already_flagged', 'own_report')
+    200: exactly('The report as it is now', { status: STATUS, report: REPORT }),
+    ...errorResponses(...POST_ERRORS, 'already_flagged', 'own_report')
   }
 }
 
@@ -90,9 +97,10 @@ export async function installRoutes(server, services) {
     return receipt
   })
 
-  server.post('/reports/:id/flag', { schema: FLAG }, async ({ caller, params }) => ({
-    status: flagReport(services, caller, params.id)
-  }))
+  server.post('/reports/:id/flag', { schema: FLAG }, async ({ caller, params, query }) => {
+    const report = flagReport(services, caller, params.id, query.reason)
+    return { status: report.status, report }
+  })
 
   server.delete('/reports/by-code/:code', { schema: DELETE }, async ({ caller, params }) => ({
     id: deleteByCode(services, caller, params.code)

@@ -19,7 +19,12 @@ function toTime(text) {
   return new Date(date).getUTCDate() === Number(day) ? Date.parse(text) : NaN
 }
 
-// The upload as the values that the rules take. What cannot be read is NaN, for them to judge.
+function toBoolean(name, text = 'false') {
+  if (text !== 'true' && text !== 'false') throw invalid(name)
+  return text === 'true'
+}
+
+// Returns the upload's values. An unreadable number or time is NaN, which the rules then refuse.
 export async function readReportForm(request) {
   const parts = await readParts(request).catch(error => {
     if (error instanceof ApiError) throw error
@@ -33,6 +38,7 @@ export async function readReportForm(request) {
     observedAt: toTime(parts.observedAt),
     wolfCount: toNumber(parts.wolfCount),
     notes: parts.notes,
+    placedByHand: toBoolean('placedByHand', parts.placedByHand),
     photo: parts.photo,
     exif: {
       lat: toNumber(parts.exifLat),

@@ -3,6 +3,7 @@ import { DENMARK } from '../../rules/geography.js'
 import { IDEMPOTENCY_HEADER } from '../../rules/headers.js'
 import { KINDS, NOTES_MAX_LENGTH, WOLF_COUNT } from '../../rules/limits.js'
 import { API_ERRORS } from '../services/ApiError.js'
+import { REDACTABLE_PARTS } from '../services/published.js'
 
 export const exactly = (description, properties) => ({
   description,
@@ -18,6 +19,7 @@ export const STATUS = { type: 'string', enum: ['active', 'disputed'] }
 const TIME = { type: 'string', format: 'date-time' }
 const KIND = { type: 'string', enum: KINDS }
 const COUNT = { type: 'integer', minimum: WOLF_COUNT.min, maximum: WOLF_COUNT.max }
+const PLACED_BY_HAND = { type: 'boolean', description: "The place is not the device's own fix" }
 const NOTES = { type: 'string', maxLength: NOTES_MAX_LENGTH }
 
 export const REPORT = exactly('A report as anyone sees it', {
@@ -30,7 +32,14 @@ export const REPORT = exactly('A report as anyone sees it', {
   verified: { type: 'boolean' },
   status: STATUS,
   notes: { ...NOTES, nullable: true },
-  photoUrl: { type: 'string', nullable: true, description: 'A path on this server' }
+  photoUrl: { type: 'string', nullable: true, description: 'A path on this server' },
+  placedByHand: PLACED_BY_HAND,
+  covered: { type: 'boolean', description: 'Flagged as offensive, and not yet decided' },
+  redacted: {
+    type: 'array',
+    items: { type: 'string', enum: REDACTABLE_PARTS },
+    description: 'The parts that the operator has erased'
+  }
 })
 
 export const REPORT_FORM = {
@@ -43,6 +52,7 @@ export const REPORT_FORM = {
     observedAt: TIME,
     wolfCount: COUNT,
     notes: NOTES,
+    placedByHand: PLACED_BY_HAND,
     exifLat: { type: 'number' },
     exifLng: { type: 'number' },
     exifTakenAt: TIME,
@@ -54,7 +64,8 @@ export const receiptOf = description =>
   exactly(description, {
     code: { type: 'string', pattern: `^[${CODE_ALPHABET}]{${CODE_LENGTH}}$` },
     id: ID,
-    verified: { type: 'boolean' }
+    verified: { type: 'boolean' },
+    report: { ...REPORT, nullable: true, description: 'As listed, or null if too old for the map' }
   })
 
 export const SEND_HEADERS = {
@@ -70,6 +81,15 @@ export const SEND_HEADERS = {
 
 export const NEEDS_TOKEN = [{ installToken: [] }]
 
+const ERROR_DETAILS = {
+  rate_limited: {
+    limit: { type: 'string', enum: ['install', 'shared'], description: 'Whose limit it is' }
+  },
+  not_found: {
+    deleted: { type: 'boolean', description: 'For a code: its report is known to be deleted' }
+  }
+}
+
 // The `response` entries for these errors, one for each status.
 export function errorResponses(...errors) {
   const statusOf = error => API_ERRORS[error][0]
@@ -77,7 +97,8 @@ export function errorResponses(...errors) {
     errors.map(statusOf).map(status => {
       const alike = errors.filter(error => statusOf(error) === status)
       const body = { error: { type: 'string', enum: alike }, message: { type: 'string' } }
-      return [status, exactly(`Refused: ${alike.join(', ')}`, body)]
+      const properties = Object.assign({}, body, ...alike.map(error => ERROR_DETAILS[error]))
+      return [status, { ...exactly(`Refused: ${alike.join(', ')}`, body), properties }]
     })
   )
 }

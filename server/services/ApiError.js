@@ -5,6 +5,7 @@ export const API_ERRORS = {
   photo_required: [400, 'Et foto er påkrævet ved aflivning'],
   invalid_token: [401, 'Installationsnøglen mangler eller er ugyldig'],
   blocked: [403, 'Indsendelse blokeret'],
+  proxy_required: [403, 'Serveren kan kun bruges over HTTPS'],
   not_found: [404, 'Rapporten findes ikke'],
   no_such_route: [404, 'Adressen findes ikke'],
   already_flagged: [409, 'Du har allerede sat spørgsmålstegn ved denne rapport'],
@@ -13,14 +14,16 @@ export const API_ERRORS = {
   unreadable_photo: [415, 'Fotoet kan ikke læses'],
   rate_limited: [429, 'For mange forsøg. Prøv igen senere'],
   internal: [500, 'Der opstod en fejl på serveren'],
-  unavailable: [503, 'Serveren kan ikke tage imod lige nu. Prøv igen om lidt']
+  unavailable: [503, 'Serveren kan ikke tage imod lige nu. Prøv igen om lidt'],
+  paused: [503, 'Der er midlertidigt lukket. Prøv igen senere']
 }
 
+// `details` are further fields of the answer's body.
 export class ApiError extends Error {
-  constructor(code, { message, waitMs } = {}) {
+  constructor(code, { message, waitMs, details } = {}) {
     const [status, usualMessage] = API_ERRORS[code]
     super(message ?? usualMessage)
-    Object.assign(this, { code, status, waitMs })
+    Object.assign(this, { code, status, waitMs, details })
   }
 }
 

@@ -9,12 +9,13 @@ import { invalid, ApiError } from './ApiError.js'
 
 const secureRandom = () => randomBytes(6).readUIntBE(0, 6) / 2 ** 48
 
-// Checks a form and gives the part that may be stored. The raw fix and EXIF values end here.
+// Checks a form and returns the part that may be stored. The raw fix and EXIF values end here.
 export function anonymise(form, now) {
   const hasPhoto = Boolean(form.photo)
   const [problem] = findProblems({ ...form, hasPhoto }, now)
-  if (problem)
+  if (problem) {
     throw problem.error === 'invalid' ? invalid(problem.field) : new ApiError(problem.error)
+  }
 
   return {
     kind: form.kind,
@@ -22,6 +23,8 @@ export function anonymise(form, now) {
     observedAt: acceptObservedAt(form.observedAt, now),
     wolfCount: form.wolfCount,
     notes: cleanNotes(form.notes ?? '') || null,
-    verified: hasPhoto && matchPhoto(form.exif, form).verified
+    placedByHand: Boolean(form.placedByHand),
+    // A photo is verified against the device's fix, which a place chosen by hand is not.
+    verified: hasPhoto && !form.placedByHand && matchPhoto(form.exif, form).verified
   }
 }

@@ -20,7 +20,8 @@ describe('a stored report', () => {
     expect(receipt).toEqual({
       code: expect.stringMatching(/^[A-HJKMNP-Z2-9]{6}$/),
       id: expect.any(String),
-      verified: false
+      verified: false,
+      report: await server.onMap(receipt.id)
     })
     expect(await server.map()).toEqual([
       {
@@ -33,7 +34,10 @@ describe('a stored report', () => {
         verified: false,
         status: 'active',
         notes: null,
-        photoUrl: null
+        photoUrl: null,
+        placedByHand: false,
+        covered: false,
+        redacted: []
       }
     ])
   })
@@ -52,6 +56,18 @@ describe('a stored report', () => {
     [57.8, 15.2]
   ])('may lie on the corner %d, %d', async (lat, lng) => {
     expect(metresBetween(await published({ lat, lng }), { lat, lng })).toBeLessThan(360)
+  })
+
+  it('says that it was placed by hand, and is rounded like any other', async () => {
+    expect(await published({ placedByHand: true })).toMatchObject({
+      ...snapToGrid(JUTLAND),
+      placedByHand: true
+    })
+  })
+
+  it('has no marker on its receipt if it is too old for the map', async () => {
+    const receipt = await server.report({ observedAt: Date.now() - 30 * DAY - MINUTE })
+    expect([receipt.report, await server.map()]).toEqual([null, []])
   })
 
   it('takes a clock a little ahead as now', async () => {
@@ -81,9 +97,7 @@ describe('a refused report stores nothing', () => {
     const install = server.install()
     expect(await install.report(fields)).toMatchObject({ status: 400, body })
     expect(server.store.reports.count()).toBe(0)
-    expect(
-      server.store.counters.timesOf(server.keyring.hashToken(install.token), 'report')
-    ).toEqual([])
+    expect(server.store.tokens.startingWith(server.keyring.hashToken(install.token))).toEqual([])
   }
 
   const yesterday = new Date(Date.now() - DAY).toISOString()
@@ -93,6 +107,7 @@ describe('a refused report stores nothing', () => {
     ...[undefined, '', 'Kill', 'bear'].map(value => ['kind', value]),
     ...NOT_NUMBERS.flatMap(value => ['lat', 'lng', 'wolfCount'].map(field => [field, value])),
     ...[0, 21, -1, 1.5].map(value => ['wolfCount', value]),
+    ...['', '1', 'True'].map(value => ['placedByHand', value]),
     ['observedAt', undefined],
     ['observedAt', yesterday.slice(0, 10)],
     ['observedAt', yesterday.replace('Z', '')],
@@ -148,6 +163,8 @@ describe('verification', () => {
     ['3 h 01 after', false, exif(0, 181 * MINUTE)],
     ['3 h 01 before', false, exif(0, -181 * MINUTE)],
     ['a matching kill', true, { ...exif(300, HOUR), kind: 'kill' }],
+    ['a place chosen by hand', false, { ...exif(0, 0), placedByHand: true }],
+    ['a place not chosen by hand', true, { ...exif(0, 0), placedByHand: false }],
     ['no photo', false, { ...exif(0, 0), photo: undefined }],
     ['no EXIF', false, {}],
     ['GPS of 0,0', false, { ...exif(0, 0), exifLat: 0, exifLng: 0 }],

@@ -1,31 +1,25 @@
 import { normaliseCode } from '../../rules/code.js'
-import { mapCutoff } from './lifetimes.js'
+import { markOf } from '../storage/deletionMarkTable.js'
 import { ApiError } from './ApiError.js'
-
-// The row goes first: a crash then leaves a photo for the next start to sweep, not a broken report.
-export function eraseReport(store, { id, sendHash, photoKey }, now) {
-  store.headroom.releaseIfFull(() =>
-    store.transaction(() => {
-      store.reports.remove(id)
-      store.deletedSends.add(sendHash, now)
-    })
-  )
-  if (photoKey) store.photos.remove(photoKey)
-}
+import { carryOut } from './erasure.js'
+import { isOwnReport } from './keyring.js'
 
 // Returns the id of the deleted report.
 export function deleteByCode({ store, keyring, limits, now }, caller, typedCode) {
-  const report = store.reports.byCodeHash(keyring.hashCode(normaliseCode(typedCode)))
+  const codeHash = keyring.hashCode(normaliseCode(typedCode))
+  const report = store.reports.byCodeHash(codeHash)
 
-  // Past the limit a right guess must look like a wrong one. But guessers who share an address
-  // must not keep anyone from deleting a report of their own.
-  const isOwn = report?.tokenHash === caller.tokenHash && report.createdAt > mapCutoff(now())
-  if (!isOwn) limits.refuseExcess('failedCode', caller)
+  // Past a limit, a right guess must look like a wrong one. The install that sent the report is
+  // not guessing, so no limit applies to it.
+  if (!report || !isOwnReport(keyring, caller, report)) limits.refuseExcess('failedCode', caller)
 
   if (!report) {
+    // In memory first, so that a full disk does not make guessing free.
     limits.count('failedCode', caller)
-    throw new ApiError('not_found', { message: 'Koden findes ikke' })
+    store.counters.addFailedCode(caller.tokenHash, now())
+    const deleted = store.deletionMarks.has(markOf(codeHash))
+    throw new ApiError('not_found', { message: 'Koden findes ikke', details: { deleted } })
   }
-  eraseReport(store, report, now())
+  carryOut(store, [{ action: 'delete', report }], now())
   return report.id
 }

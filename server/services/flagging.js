@@ -1,30 +1,38 @@
 import { statusForFlags } from '../../rules/status.js'
-import { mapCutoff } from './lifetimes.js'
 import { ApiError } from './ApiError.js'
+import { isOwnReport } from './keyring.js'
+import { mapCutoff } from './lifetimes.js'
+import { publish } from './published.js'
 
-// Brings a report's count and status in line with its flags. Call it in the same transaction.
+// Brings a report's count, status and cover in line with its flags and the operator's verdict.
+// Call it in the transaction that changed them. Returns the status.
 export function recountFlags(store, id) {
-  const flagCount = store.flags.countingOn(id)
-  const status = statusForFlags(flagCount)
-  store.reports.setFlagState({ id, flagCount, status })
+  const { verdict } = store.reports.byId(id)
+  const { counting, pendingOffensive } = store.flags.countsOn(id)
+  const status = statusForFlags(counting, verdict)
+  const covered = pendingOffensive > 0 && verdict !== 'approved'
+  store.reports.setFlagState({ id, flagCount: counting, status, covered })
   return status
 }
 
-// Returns the report's status after the flag.
-export function flagReport({ store, limits, now }, caller, reportId) {
+// Returns the report as it is published after the flag.
+export function flagReport({ store, keyring, limits, now }, caller, reportId, reason) {
   const { tokenHash } = caller
-  return store.transaction(() => {
+  const flagged = store.transaction(() => {
     limits.refuseBlocked(caller)
     const report = store.reports.shownById(reportId, mapCutoff(now()))
     if (!report) throw new ApiError('not_found')
-    if (report.tokenHash === tokenHash) throw new ApiError('own_report')
-    // Before the limit, so that a retry of the day's last flag hears that it arrived.
+    if (isOwnReport(keyring, caller, report)) throw new ApiError('own_report')
+    // Before the pause and the limit, so that the retry of a flag that arrived is told so.
     if (store.flags.has(reportId, tokenHash)) throw new ApiError('already_flagged')
+    limits.refusePaused('flags')
     limits.refuseExcess('flag', caller)
 
-    store.flags.add({ reportId, tokenHash, createdAt: now() })
+    store.flags.add({ reportId, tokenHash, reason, createdAt: now() })
     store.tokens.markSeen(tokenHash, now())
-    limits.count('flag', caller)
-    return recountFlags(store, reportId)
+    recountFlags(store, reportId)
+    return store.reports.byId(reportId)
   })
+  limits.count('flag', caller)
+  return publish(flagged)
 }

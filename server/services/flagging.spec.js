@@ -19,7 +19,10 @@ it.each([
   const before = await server.onMap(id)
 
   for (const status of ['active', 'active', 'disputed', 'disputed']) {
-    expect((await server.install().flag(id)).body).toEqual({ status })
+    expect((await server.install().flag(id)).body).toEqual({
+      status,
+      report: { ...before, status }
+    })
     expect(await server.onMap(id)).toEqual({ ...before, status })
   }
 })

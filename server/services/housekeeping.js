@@ -8,7 +8,7 @@ const ROUND_MS = 2000
 // Runs the chores now and then for as long as the server is up. Returns the function that stops it.
 export function startHousekeeping({ store, limits, now, log }) {
   const chores = [
-    chore('addresses', MINUTE, limits.forgetOldAddresses),
+    chore('addresses', MINUTE, limits.forgetOldCounts),
     // Hourly, so that "24 hours" and "30 days" are true to the hour.
     chore('retention', HOUR, () => applyRetention(store, now())),
     chore('scrub', 0, store.scrub),

@@ -12,9 +12,14 @@ export function createKeyring(secret) {
     check: hash('check'),
     hashToken: token => hash('token', token),
     hashCode: code => hash('code', code),
-    // Ties no report to a token for anyone but the phone, which alone knows the key.
+    // These two need the raw token, which is never stored, so they tie no reports together.
+    markOwner: (token, reportId) => hash('owner', token, reportId),
     hashSend: ({ token, key }) => hash('send', token, key),
     // Derived, not random, so that a repeated send gets its code although none is stored.
     drawCode: ({ token, key }, draw) => codeFromBytes(sign('draw', token, key, draw))
   }
 }
+
+// Reports stored in format 1 have no owner mark, only the hash of their token.
+export const isOwnReport = (keyring, { token, tokenHash }, report) =>
+  report.tokenHash === tokenHash || report.ownerMark === keyring.markOwner(token, report.id)

@@ -50,18 +50,31 @@ describe('per token', () => {
     expect(outcome(await phone.report())).toBe('201')
   })
 
-  it('counts no refused report, refunds no deleted one, and survives a restart', async () => {
-    const dataDir = tempFolder()
-    const server = await testServer({ dataDir })
+  it('counts no refused report, and refunds no deleted or removed one', async () => {
+    const server = await testServer()
     const phone = server.install()
     await times(6, () => phone.report({ lat: 0 }))
     const answers = await times(5, () => phone.report())
     await phone.deleteByCode(answers[0].body.code)
+    server.moderation.remove(answers[1].body.id)
+
+    expect(tally(answers)).toEqual({ 201: 5 })
+    expect(outcome(await phone.report())).toBe(LIMITED)
+  })
+
+  it('remembers reports, flags and failed codes over a restart', async () => {
+    const dataDir = tempFolder()
+    const server = await testServer({ dataDir })
+    const phone = server.install()
+    const [last, ...targets] = await times(31, () => server.report())
+    await times(5, () => phone.report())
+    await times(10, () => phone.deleteByCode('AAAAAA'))
+    for (const { id } of targets) await phone.flag(id)
     await server.stop()
 
-    const restarted = await testServer({ dataDir })
-    expect(tally(answers)).toEqual({ 201: 5 })
-    expect(outcome(await restarted.install(phone.token).report())).toBe(LIMITED)
+    const again = (await testServer({ dataDir })).install(phone.token)
+    const answers = [again.report(), again.flag(last.id), again.deleteByCode('AAAAAA')]
+    expect(tally(await Promise.all(answers))).toEqual({ [LIMITED]: 3 })
   })
 
   it('counts reports, flags and failed codes apart', async () => {

@@ -1,79 +1,127 @@
 import { OperatorError } from '../OperatorError.js'
-import { eraseReport } from './deletion.js'
+import { carryOut } from './erasure.js'
 import { recountFlags } from './flagging.js'
-import { mapCutoff } from './lifetimes.js'
-import { publish } from './published.js'
+import { PAUSABLE } from './limits.js'
+import { findReports, findTokenHashes, sourceOf } from './lookup.js'
+import { REDACTABLE_PARTS } from './published.js'
+import { createReview } from './review.js'
 
-const SOURCE_LENGTH = 12
+const hasPart = (report, part) => Boolean(part === 'notes' ? report.notes : report.photoKey)
 
-// How the operator sees an install. Null once the report has expired.
-export const sourceOf = tokenHash => tokenHash && tokenHash.slice(0, SOURCE_LENGTH)
+// What the operator decides. `ids` and `sources` are one prefix or several, and a command with one
+// wrong prefix changes nothing.
+export function createModeration(context) {
+  const { store, now } = context
 
-export function createModeration({ store, now }) {
-  function findReport(id) {
-    const report = store.reports.byId(id)
-    if (!report) throw new OperatorError(`There is no report ${id}.`)
-    return report
-  }
+  // Returns the sum of what `change` returns for each report.
+  const decide = (action, ids, change) =>
+    store.transaction(() => {
+      let total = 0
+      for (const report of findReports(store, ids)) {
+        if (report.status === 'expired') {
+          throw new OperatorError(`Report ${report.id} has expired, and its flag count is final.`)
+        }
+        total += change(report)
+        recountFlags(store, report.id)
+        store.decisions.add(report, action, now())
+      }
+      return total
+    })
 
-  function findToken(source) {
-    const [tokenHash] = source.length === SOURCE_LENGTH ? store.tokens.startingWith(source) : []
-    if (!tokenHash)
-      throw new OperatorError(`There is no source ${source}. "wolfmap show" lists them.`)
-    return tokenHash
-  }
-
-  function describe(report) {
-    const { photoUrl, ...published } = publish(report)
-    return {
-      ...published,
-      createdAt: new Date(report.createdAt).toISOString(),
-      photoPath: report.photoKey && store.photos.pathOf(report.photoKey, 'full'),
-      flagCount: report.flagCount,
-      source: sourceOf(report.tokenHash),
-      flags: store.flags.on(report.id).map(flag => ({
-        source: sourceOf(flag.tokenHash),
-        createdAt: new Date(flag.createdAt).toISOString(),
-        dismissed: Boolean(flag.dismissed),
-        otherReports: flag.otherReports
-      }))
+  // Takes the report id of each flag that was dismissed.
+  function afterDismissing(action, reportIds) {
+    let disputesEnded = 0
+    for (const report of [...new Set(reportIds)].map(store.reports.byId)) {
+      if (recountFlags(store, report.id) !== report.status) disputesEnded++
+      store.decisions.add(report, action, now())
     }
+    return { flagsDismissed: reportIds.length, disputesEnded }
+  }
+
+  function removeAll(reports) {
+    carryOut(
+      store,
+      reports.map(report => ({ action: 'remove', report })),
+      now()
+    )
+    return reports.map(report => report.id)
   }
 
   return {
-    disputed: () => store.reports.disputed(mapCutoff(now())).map(describe),
-    show: id => describe(findReport(id)),
-    remove: id => eraseReport(store, findReport(id), now()),
+    ...createReview(context),
 
-    // Returns how many flags it dismissed.
-    dismiss: id =>
-      store.transaction(() => {
-        if (findReport(id).status === 'expired') {
-          throw new OperatorError(`Report ${id} has expired, and its flag count is final.`)
+    // These two return how many flags they dismissed.
+    dismiss: ids =>
+      decide('dismiss', ids, ({ id, verdict }) => {
+        if (verdict === 'upheld') store.reports.setVerdict(id, null)
+        return store.flags.dismissOn(id).length
+      }),
+    approve: ids =>
+      decide('approve', ids, ({ id }) => {
+        store.reports.setVerdict(id, 'approved')
+        return store.flags.dismissOn(id).length
+      }),
+
+    // Returns how many reports it upheld.
+    uphold: ids =>
+      decide('uphold', ids, ({ id, status }) => {
+        if (status !== 'disputed') {
+          throw new OperatorError(`Report ${id} is not disputed. Dismiss, approve or redact it.`)
         }
-        const dismissed = store.flags.dismissOn(id)
-        recountFlags(store, id)
-        return dismissed
+        store.reports.setVerdict(id, 'upheld')
+        store.flags.markReviewed(id)
+        return 1
       }),
 
-    block: source =>
-      store.transaction(() => {
-        const tokenHash = findToken(source)
-        store.tokens.setBlocked(tokenHash, true)
-        const flagged = store.flags.dismissFrom(tokenHash).map(findReport)
-        const cleared = flagged.filter(({ id, status }) => recountFlags(store, id) !== status)
-        return { flagsDismissed: flagged.length, disputesEnded: cleared.length }
-      }),
+    dismissSince: time =>
+      store.transaction(() => afterDismissing('dismiss', store.flags.dismissSince(time))),
 
-    unblock(source) {
-      const tokenHash = findToken(source)
-      if (!store.tokens.isBlocked(tokenHash)) throw new OperatorError(`${source} is not blocked.`)
-      store.tokens.setBlocked(tokenHash, false)
+    // These two return the ids of the reports that they removed.
+    remove: ids => removeAll(findReports(store, ids)),
+    // Skips any that has been deleted since the list was made.
+    removeListed: listed => removeAll(listed.flatMap(({ id }) => store.reports.byId(id) ?? [])),
+
+    // `chosen` is `{ notes, photo }`. Returns the `{ id, parts }` that were erased.
+    redact(ids, chosen) {
+      const wanted = REDACTABLE_PARTS.filter(part => chosen[part])
+      if (wanted.length === 0) throw new OperatorError('Give --notes, --photo or both.')
+      const redactions = findReports(store, ids).map(report => {
+        const parts = wanted.filter(part => hasPart(report, part))
+        if (parts.length > 0) return { report, parts }
+        throw new OperatorError(`Report ${report.id} has no ${wanted.join(' or ')}.`)
+      })
+      const erasures = redactions.flatMap(({ report, parts }) =>
+        parts.map(part => ({ action: `redact-${part}`, report }))
+      )
+      carryOut(store, erasures, now())
+      return redactions.map(({ report, parts }) => ({ id: report.id, parts }))
     },
 
-    blocked: () =>
-      store.tokens
-        .blocked()
-        .map(({ tokenHash, lastSeen }) => ({ source: sourceOf(tokenHash), lastSeen }))
+    block(sources, { removeReports } = {}) {
+      const tokenHashes = findTokenHashes(store, sources)
+      const dismissed = store.transaction(() => {
+        for (const tokenHash of tokenHashes) store.tokens.block(tokenHash, now())
+        return afterDismissing('block-flagger', tokenHashes.flatMap(store.flags.dismissFrom))
+      })
+      const sentBy = tokenHash => [...store.reports.sent({ tokenHash })]
+      const removed = removeReports ? removeAll(tokenHashes.flatMap(sentBy)) : []
+      return { sources: tokenHashes.map(sourceOf), ...dismissed, removed }
+    },
+
+    // Returns the sources.
+    unblock: sources =>
+      store.transaction(() =>
+        findTokenHashes(store, sources).map(tokenHash => {
+          const source = sourceOf(tokenHash)
+          if (!store.tokens.isBlocked(tokenHash))
+            throw new OperatorError(`${source} is not blocked.`)
+          store.tokens.unblock(tokenHash)
+          return source
+        })
+      ),
+
+    // Both take one of PAUSABLE or several.
+    pause: what => [what].flat().forEach(one => store.state.pause(one, now())),
+    resume: (what = PAUSABLE) => [what].flat().forEach(store.state.resume)
   }
 }

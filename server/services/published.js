@@ -1,6 +1,8 @@
 import { mapCutoff } from './lifetimes.js'
 import { ApiError } from './ApiError.js'
 
+export const REDACTABLE_PARTS = ['notes', 'photo']
+
 // All that anyone may read of a report.
 export const publish = report => ({
   id: report.id,
@@ -12,8 +14,17 @@ export const publish = report => ({
   verified: Boolean(report.verified),
   status: report.status,
   notes: report.notes,
-  photoUrl: report.photoKey && `/reports/${report.id}/photo`
+  photoUrl: report.photoKey && `/reports/${report.id}/photo`,
+  placedByHand: Boolean(report.placedByHand),
+  covered: Boolean(report.covered),
+  redacted: REDACTABLE_PARTS.filter(part => report[`${part}Redacted`])
 })
+
+// Returns the report as the map lists it, or null if it is not on the map.
+export function publishedReport({ store, now }, id) {
+  const report = store.reports.shownById(id, mapCutoff(now()))
+  return report ? publish(report) : null
+}
 
 export async function publishedPhoto({ store, now }, id, size) {
   const key = store.reports.shownById(id, mapCutoff(now()))?.photoKey

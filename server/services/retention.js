@@ -1,15 +1,20 @@
-import { DAY } from '../../rules/time.js'
+import { KILL_SOURCE_HOURS } from '../../rules/limits.js'
+import { HOUR } from '../../rules/time.js'
 import { removePhotosExcept } from '../storage/store.js'
 import { keepingCutoff, mapCutoff } from './lifetimes.js'
 
 export function applyRetention(store, now) {
   const photoKeys = store.transaction(() => {
-    store.reports.expireUpTo(mapCutoff(now))
-    store.flags.unlinkExpired()
+    store.counters.removeUpTo(now - HOUR)
+    store.reports
+      .unlinkKillsUpTo(now - KILL_SOURCE_HOURS * HOUR)
+      .forEach(store.tokens.resetLastSeen)
+    store.reports.expireUpTo(mapCutoff(now)).forEach(store.flags.unlinkOn)
     store.tokens.removeIdleSince(mapCutoff(now))
-    store.deletedSends.removeBefore(mapCutoff(now))
-    store.counters.removeUpTo(now - DAY)
+
     const keys = store.reports.removeUpTo(keepingCutoff(now))
+    store.decisions.removeUpTo(keepingCutoff(now))
+    store.deletionMarks.removeBefore(keepingCutoff(now))
     store.reports.forgetDaysBefore(mapCutoff(now))
     return keys
   })

@@ -25,7 +25,8 @@ const COLUMNS = {
   kind: report => report.kind,
   verified: report => String(Boolean(report.verified)),
   // From the count, since an expired report's status no longer tells.
-  disputed: report => String(statusForFlags(report.flagCount) === 'disputed')
+  disputed: report => String(statusForFlags(report.flagCount, report.verdict) === 'disputed'),
+  placedByHand: report => String(Boolean(report.placedByHand))
 }
 
 // No cell holds text that a user wrote, so none can be a spreadsheet formula.

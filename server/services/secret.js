@@ -11,7 +11,7 @@ export const throwawayKeyring = () => createKeyring(drawSecret())
 
 export function secretFits(store, file) {
   const secret = readSecret(file)
-  return secret !== null && createKeyring(secret).check === store.secretCheck()
+  return secret !== null && createKeyring(secret).check === store.state.read().secretCheck
 }
 
 // Makes a secret at the first start, but never in place of one that stored codes depend on.
@@ -36,7 +36,7 @@ function adopt(store, file) {
     throw new OperatorError(`The secret ${file} is too short. Remove it, and a new one is made.`)
   }
   const keyring = createKeyring(secret)
-  if (store.secretCheck() !== keyring.check) store.setSecretCheck(keyring.check)
+  if (!secretFits(store, file)) store.state.update({ secretCheck: keyring.check })
   return keyring
 }
 
@@ -44,5 +44,5 @@ export async function replaceSecret(store, file) {
   await writeSecret(file, drawSecret())
   adopt(store, file)
   // No token hashes to these any more, so listing them as blocked would mislead.
-  for (const { tokenHash } of store.tokens.blocked()) store.tokens.setBlocked(tokenHash, false)
+  for (const { tokenHash } of store.tokens.blocked()) store.tokens.unblock(tokenHash)
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto'
 
+import { markOf } from '../storage/deletionMarkTable.js'
 import { anonymise } from './anonymise.js'
 import { cleanPhoto } from './photoCleaning.js'
 import { ApiError, unavailable } from './ApiError.js'
+import { publishedReport } from './published.js'
 
 const untilEnded = attempts => Promise.allSettled(attempts.map(({ ended }) => ended))
 
@@ -15,7 +17,12 @@ export function createSending({ store, keyring, limits, settings, now }) {
     const report = store.reports.bySendHash(keyring.hashSend(send))
     if (!report) return null
     const { id, codeDraw, verified } = report
-    return { code: keyring.drawCode(send, codeDraw), id, verified: Boolean(verified) }
+    return {
+      code: keyring.drawCode(send, codeDraw),
+      id,
+      verified: Boolean(verified),
+      report: publishedReport({ store, now }, id)
+    }
   }
 
   // Waits for attempts under way, since "it never arrived" must not turn out wrong a moment later.
@@ -26,35 +33,39 @@ export function createSending({ store, keyring, limits, settings, now }) {
   }
 
   function admit(send) {
-    if (store.deletedSends.has(keyring.hashSend(send))) {
+    if (store.deletionMarks.has(markOf(keyring.hashSend(send)))) {
       throw new ApiError('not_found', { message: 'Rapporten er slettet' })
     }
     limits.refuseBlocked(send)
+    limits.refusePaused('reports')
     limits.refuseExcess('report', send)
     if (store.spareBytes() < settings.diskReserveBytes) throw unavailable()
   }
 
+  // A deleted report's code is not free, since its sender may try it again.
   function drawFreeCode(send, codeDraw = 0) {
     const codeHash = keyring.hashCode(keyring.drawCode(send, codeDraw))
-    return store.reports.byCodeHash(codeHash)
+    return store.reports.byCodeHash(codeHash) || store.deletionMarks.has(markOf(codeHash))
       ? drawFreeCode(send, codeDraw + 1)
       : { codeHash, codeDraw }
   }
 
-  // Asks everything again, for much can happen during an upload. Says whether it added the report.
+  // Checks again, since a repeat, a block or a limit may have come during the upload. Returns
+  // whether it added the report.
   function addOnce(send, report) {
     if (storedReceipt(send)) return false
     admit(send)
+    const id = randomUUID()
     store.reports.add({
       ...report,
       ...drawFreeCode(send),
-      id: randomUUID(),
+      id,
+      ownerMark: keyring.markOwner(send.token, id),
       sendHash: keyring.hashSend(send),
       tokenHash: send.tokenHash,
       createdAt: now()
     })
     store.tokens.markSeen(send.tokenHash, now())
-    limits.count('report', send)
     return true
   }
 
@@ -67,6 +78,7 @@ export function createSending({ store, keyring, limits, settings, now }) {
     try {
       if (form.photo) await store.photos.save(report.photoKey, await cleanPhoto(form.photo))
       isNew = store.transaction(() => addOnce(send, report))
+      if (isNew) limits.count('report', send)
       return { receipt: storedReceipt(send), isNew }
     } finally {
       if (form.photo && !isNew) store.photos.remove(report.photoKey)

@@ -162,7 +162,10 @@ describe('GET /receipt', () => {
     const later = await testServer({ dataDir, clockAhead: 179 * DAY })
     const samePhone = later.install(phone.token)
     await eventually(() => expect(later.store.reports.byId(body.id).tokenHash).toBeNull())
-    expect(await samePhone.receipt('form')).toMatchObject({ status: 200, body })
+    expect(await samePhone.receipt('form')).toMatchObject({
+      status: 200,
+      body: { ...body, report: null }
+    })
 
     await samePhone.deleteByCode(body.code)
     expect(outcome(await samePhone.receipt('form'))).toBe('404 not_found')

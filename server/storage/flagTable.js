@@ -1,38 +1,47 @@
+// A flag counts until it is dismissed, and is pending until the operator has decided on it.
+export const IS_PENDING = 'NOT dismissed AND NOT reviewed'
+
 export function flagTable(db) {
   const insert = db.prepare(`
-    INSERT INTO flags (reportId, tokenHash, createdAt) VALUES (:reportId, :tokenHash, :createdAt)`)
+    INSERT INTO flags (reportId, tokenHash, reason, createdAt)
+    VALUES (:reportId, :tokenHash, :reason, :createdAt)`)
   const selectOne = db.prepare('SELECT 1 FROM flags WHERE reportId = ? AND tokenHash = ?')
-  const selectCounting = db
-    .prepare('SELECT count(*) FROM flags WHERE reportId = ? AND NOT dismissed')
-    .pluck()
+  const selectCounts = db.prepare(`
+    SELECT count(*) FILTER (WHERE NOT dismissed) AS counting,
+           count(*) FILTER (WHERE reason = 'offensive' AND ${IS_PENDING}) AS pendingOffensive
+    FROM flags WHERE reportId = ?`)
   const selectOnReport = db.prepare(`
-    SELECT tokenHash, createdAt, dismissed,
+    SELECT tokenHash, reason, createdAt, dismissed,
       (SELECT count(*) FROM flags AS other
        WHERE other.tokenHash = flags.tokenHash AND other.reportId != flags.reportId) AS otherReports
     FROM flags WHERE reportId = ? ORDER BY createdAt, rowid`)
-  const dismissOnReport = db.prepare(
-    'UPDATE flags SET dismissed = 1 WHERE reportId = ? AND NOT dismissed'
-  )
-  const dismissByToken = db
-    .prepare(
-      'UPDATE flags SET dismissed = 1 WHERE tokenHash = ? AND NOT dismissed RETURNING reportId'
-    )
-    .pluck()
-  // Its time goes too, since a rate counter holds the same time beside the token.
-  const unlinkExpired = db.prepare(`
-    UPDATE flags SET tokenHash = NULL, createdAt = (SELECT createdAt FROM reports WHERE id = reportId)
-    WHERE tokenHash NOT NULL AND (SELECT status FROM reports WHERE id = reportId) = 'expired'`)
+  const updateReviewed = db.prepare('UPDATE flags SET reviewed = 1 WHERE reportId = ?')
+  // Its time goes too, since it could be matched to the same install's flags on other reports.
+  const updateUnlinked = db.prepare(`
+    UPDATE flags SET tokenHash = NULL, createdAt = :createdAt WHERE reportId = :id`)
+
+  // The flags of an expired report have no token, and their count is final.
+  function dismissWhere(condition) {
+    const update = db
+      .prepare(
+        `UPDATE flags SET dismissed = 1
+         WHERE ${condition} AND NOT dismissed AND tokenHash NOT NULL RETURNING reportId`
+      )
+      .pluck()
+    return value => update.all(value)
+  }
 
   return {
     has: (reportId, tokenHash) => Boolean(selectOne.get(reportId, tokenHash)),
-    countingOn: reportId => selectCounting.get(reportId),
+    countsOn: reportId => selectCounts.get(reportId),
     on: reportId => selectOnReport.all(reportId),
 
     add: flag => insert.run(flag),
-    // Returns how many were dismissed.
-    dismissOn: reportId => dismissOnReport.run(reportId).changes,
-    // Returns the ids of the reports that lost a flag.
-    dismissFrom: tokenHash => dismissByToken.all(tokenHash),
-    unlinkExpired: () => unlinkExpired.run()
+    // These three return the report id of each flag that they dismissed.
+    dismissOn: dismissWhere('reportId = ?'),
+    dismissFrom: dismissWhere('tokenHash = ?'),
+    dismissSince: dismissWhere('createdAt >= ?'),
+    markReviewed: reportId => updateReviewed.run(reportId),
+    unlinkOn: ({ id, createdAt }) => updateUnlinked.run({ id, createdAt })
   }
 }

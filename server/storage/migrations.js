@@ -77,5 +77,53 @@ export const MIGRATIONS = [
   CREATE TRIGGER tokenDeleted AFTER DELETE ON abuseTokens BEGIN
     UPDATE state SET unscrubbed = unscrubbed + 1;
   END;
+  `,
+  `
+  ALTER TABLE reports ADD placedByHand INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE reports ADD ownerMark TEXT;
+  ALTER TABLE reports ADD covered INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE reports ADD notesRedacted INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE reports ADD photoRedacted INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE reports ADD verdict TEXT CHECK (verdict IN ('approved', 'upheld'));
+  CREATE INDEX reportsByToken ON reports (tokenHash) WHERE tokenHash NOT NULL;
+  CREATE INDEX reportsToExpire ON reports (createdAt) WHERE status != 'expired';
+  CREATE INDEX killsToUnlink ON reports (createdAt) WHERE kind = 'kill' AND tokenHash NOT NULL;
+
+  ALTER TABLE flags ADD reason TEXT NOT NULL DEFAULT 'wrong';
+  ALTER TABLE flags ADD reviewed INTEGER NOT NULL DEFAULT 0;
+
+  -- No foreign key, since the record of a removal outlives its report.
+  CREATE TABLE decisions (
+    reportId  TEXT NOT NULL,
+    reportDay INTEGER NOT NULL,
+    action    TEXT NOT NULL,
+    decidedAt INTEGER NOT NULL
+  ) STRICT;
+  CREATE INDEX decisionsByReport ON decisions (reportId);
+
+  CREATE TABLE pauses (what TEXT PRIMARY KEY, since INTEGER NOT NULL) STRICT;
+
+  ALTER TABLE spentSends RENAME TO deletionMarks;
+
+  -- Reports and flags are counted from their own rows, so that a deleted one leaves no time.
+  DELETE FROM rateCounters WHERE action != 'failedCode';
+
+  ALTER TABLE state ADD trustedTime INTEGER;
+  ALTER TABLE state ADD retentionHeldMs INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE state ADD backedUpAt INTEGER;
+  UPDATE state SET trustedTime = (SELECT max(createdAt) FROM reports);
+
+  DROP TRIGGER statusChanged;
+  CREATE TRIGGER publicFieldChanged AFTER UPDATE ON reports
+  WHEN (new.status, new.covered, new.notes, new.photoKey)
+    IS NOT (old.status, old.covered, old.notes, old.photoKey) BEGIN
+    UPDATE state SET mapVersion = mapVersion + 1;
+    REPLACE INTO dayVersions SELECT new.observedAt / 86400000, mapVersion FROM state;
+  END;
+  CREATE TRIGGER fieldErased AFTER UPDATE ON reports
+  WHEN (new.status = 'expired', new.tokenHash, new.notes, new.photoKey)
+    IS NOT (old.status = 'expired', old.tokenHash, old.notes, old.photoKey) BEGIN
+    UPDATE state SET unscrubbed = unscrubbed + 1;
+  END;
   `
 ]

@@ -47,6 +47,7 @@ export function photoFolder(folder) {
 export function photosInMemory() {
   const photos = new Map()
   return {
+    pathOf: () => null,
     keys: () => [...photos.keys()],
     read: async (key, size) => photos.get(key)?.[size],
     save: async (key, jpegs) => photos.set(key, jpegs),

@@ -4,13 +4,15 @@ import { join } from 'node:path'
 import { OperatorError } from '../OperatorError.js'
 import { counterTable } from './counterTable.js'
 import { openDatabase } from './database.js'
+import { decisionTable } from './decisionTable.js'
+import { deletionMarkTable } from './deletionMarkTable.js'
 import { flagTable } from './flagTable.js'
 import { lockFolder } from './folderLock.js'
 import { headroomIn, NO_HEADROOM } from './headroom.js'
 import { photoFolder, photosInMemory } from './photoFolder.js'
 import { reportTable } from './reportTable.js'
 import { createScrubber } from './scrubber.js'
-import { deletedSendTable } from './deletedSendTable.js'
+import { stateTable } from './stateTable.js'
 import { tokenTable } from './tokenTable.js'
 
 export const databaseIn = folder => join(folder, 'wolfmap.sqlite')
@@ -74,8 +76,6 @@ function openFolder(dataDir, onClose) {
 }
 
 function assemble(db, disk, onClose) {
-  const selectSecretCheck = db.prepare('SELECT secretCheck FROM state').pluck()
-  const updateSecretCheck = db.prepare('UPDATE state SET secretCheck = ?')
   const transaction = db.transaction(work => work())
 
   return {
@@ -83,13 +83,13 @@ function assemble(db, disk, onClose) {
     flags: flagTable(db),
     tokens: tokenTable(db),
     counters: counterTable(db),
-    deletedSends: deletedSendTable(db),
+    decisions: decisionTable(db),
+    deletionMarks: deletionMarkTable(db),
+    state: stateTable(db),
     ...disk,
     scrub: createScrubber(db),
     // The whole database at one moment, as bytes.
     image: () => db.serialize(),
-    secretCheck: () => selectSecretCheck.get(),
-    setSecretCheck: check => updateSecretCheck.run(check),
     // Takes the write lock first, so that what `work` reads still holds when it writes.
     transaction: work => transaction.immediate(work),
     close() {

@@ -44,7 +44,7 @@ export function newInstall(url, token = newToken(), connection = {}) {
       request.end(reportBody(fields))
       return answer
     },
-    flag: id => ask('POST', `/reports/${id}/flag`),
+    flag: (id, reason) => ask('POST', `/reports/${id}/flag${reason ? `?reason=${reason}` : ''}`),
     deleteByCode: code => ask('DELETE', `/reports/by-code/${encodeURIComponent(code)}`),
     receipt: key => ask('GET', '/receipt', keyHeader(key)),
     list: query => ask('GET', `/reports?${stringify(query)}`)

@@ -1,12 +1,14 @@
 import { openServer } from '../../server/openServer.js'
-import { createModeration, sourceOf } from '../../server/services/moderation.js'
+import { sourceOf } from '../../server/services/lookup.js'
+import { createModeration } from '../../server/services/moderation.js'
 import { parseSettings } from '../../server/settings.js'
 
 // Every test client comes from the one loopback address.
 export const RAISED_CEILINGS = {
   ADDRESS_REPORTS_PER_HOUR: '1000000',
   ADDRESS_FLAGS_PER_HOUR: '1000000',
-  ADDRESS_FAILED_CODES_PER_HOUR: '1000000'
+  ADDRESS_FAILED_CODES_PER_HOUR: '1000000',
+  ALL_FAILED_CODES_PER_HOUR: '1000000'
 }
 
 function createClock(ahead) {
