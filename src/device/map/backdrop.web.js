@@ -3,7 +3,7 @@ import countries from 'virtual:countries'
 
 import towns from '../../data/towns.json'
 
-// The browser's map contacts no tile host: it is a bundled coastline and some town names.
+// The browser's map contacts no tile host. It is a bundled coastline, town names and a scale bar.
 export function addBackdrop(map) {
   Leaflet.geoJSON(countries, {
     interactive: false,
@@ -11,18 +11,26 @@ export function addBackdrop(map) {
     style: ({ properties }) => ({ className: properties.name === 'Denmark' ? 'land' : 'abroad' })
   }).addTo(map)
 
-  const labels = towns.map(({ name, lat, lng, fromZoom }) => {
-    const icon = Leaflet.divIcon({ className: 'town', html: name, iconSize: [120, 16] })
+  Leaflet.control.scale({ imperial: false }).addTo(map)
+  Leaflet.control.attribution({ prefix: 'GeoNames (CC BY 4.0) · Natural Earth' }).addTo(map)
+  addTowns(map)
+}
+
+function addTowns(map) {
+  const labels = towns.map(town => {
+    const html = Object.assign(document.createElement('span'), { textContent: town.name })
+    const icon = Leaflet.divIcon({ className: 'town', html, iconSize: [6, 6] })
     const options = { icon, pane: 'shadowPane', interactive: false, keyboard: false }
-    return { fromZoom, layer: Leaflet.marker([lat, lng], options) }
+    return { town, layer: Leaflet.marker(town, options) }
   })
 
   const showLabels = () => {
-    for (const { fromZoom, layer } of labels) {
-      if (map.getZoom() >= fromZoom) layer.addTo(map)
+    const nearView = map.getBounds().pad(0.5)
+    for (const { town, layer } of labels) {
+      if (map.getZoom() >= town.fromZoom && nearView.contains(town)) layer.addTo(map)
       else layer.remove()
     }
   }
   showLabels()
-  map.on('zoomend', showLabels)
+  map.on('moveend', showLabels)
 }
