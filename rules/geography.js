@@ -32,3 +32,28 @@ export function travel(from, metres, bearing) {
   )
   return { lat: toDegrees(toLat), lng: from.lng + toDegrees(eastward) }
 }
+
+// Clockwise from north, in radians from -π to π. Exact enough across Denmark.
+export const bearingBetween = (from, to) =>
+  Math.atan2((to.lng - from.lng) * Math.cos(toRadians((from.lat + to.lat) / 2)), to.lat - from.lat)
+
+export function boundsAround(positions) {
+  const bounds = { south: Infinity, north: -Infinity, west: Infinity, east: -Infinity }
+  for (const { lat, lng } of positions) {
+    bounds.south = Math.min(bounds.south, lat)
+    bounds.north = Math.max(bounds.north, lat)
+    bounds.west = Math.min(bounds.west, lng)
+    bounds.east = Math.max(bounds.east, lng)
+  }
+  return bounds
+}
+
+// A line east from a position inside the polygon crosses its edges an odd number of times.
+export function isInPolygon({ lat, lng }, corners) {
+  const crossed = corners.filter((from, index) => {
+    const to = corners.at(index - 1)
+    if (from.lat > lat === to.lat > lat) return false
+    return lng < from.lng + ((to.lng - from.lng) * (lat - from.lat)) / (to.lat - from.lat)
+  })
+  return crossed.length % 2 === 1
+}

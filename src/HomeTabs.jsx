@@ -1,21 +1,49 @@
-import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
+import { useMemo } from 'react'
+import { Animated, Platform } from 'react-native'
+
+import {
+  createMaterialTopTabNavigator,
+  MaterialTopTabBar
+} from '@react-navigation/material-top-tabs'
+import { useQueries } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
 import { TabHeader } from './screens/components/TabHeader'
 import { InfoTab } from './screens/InfoTab'
 import { MapTab } from './screens/MapTab'
 import { ReportTab } from './screens/ReportTab'
+import { FLAGS_QUERY } from './store/flags'
+import { HIDDEN_QUERY } from './store/hidden'
+import { MAP_SETTINGS_QUERY } from './store/map'
 import { useStyles } from './styles'
 
 const Tabs = createMaterialTopTabNavigator()
 
+const ORDER_IN_BAR = ['Map', 'Report', 'Info']
+// A browser scrolls a box whose overflow is merely hidden, to bring a control into view.
+const NO_SIDEWAYS_SCROLL = Platform.select({ web: { overflow: 'clip' } })
+
 export function HomeTabs() {
   const { t } = useTranslation()
   const tabBarStyles = useStyles(makeTabBarStyles)
+  const isLoaded = useQueries({
+    queries: [MAP_SETTINGS_QUERY, HIDDEN_QUERY, FLAGS_QUERY],
+    combine: results => results.every(({ isSuccess }) => isSuccess)
+  })
+
+  // The map must not flash the default view or a hidden report.
+  if (!isLoaded) return null
 
   return (
     <Tabs.Navigator
-      tabBar={props => <TabHeader {...props} />}
+      initialRouteName="Map"
+      backBehavior="initialRoute"
+      style={NO_SIDEWAYS_SCROLL}
+      tabBar={props => (
+        <TabHeader navigation={props.navigation}>
+          <TabBar {...props} />
+        </TabHeader>
+      )}
       // The map takes every drag, so tabs cannot be swiped.
       screenOptions={({ route }) => ({
         ...tabBarStyles,
@@ -25,11 +53,23 @@ export function HomeTabs() {
         lazy: true
       })}
     >
-      <Tabs.Screen name="Map" component={MapTab} />
+      {/* Android's pager detaches all pages but the open one and its neighbours, and the navigator
+          does not pass on the prop that changes this. A detached map can lose its markers and
+          crash, so the map is the middle page. */}
       <Tabs.Screen name="Report" component={ReportTab} />
+      <Tabs.Screen name="Map" component={MapTab} />
       <Tabs.Screen name="Info" component={InfoTab} />
     </Tabs.Navigator>
   )
+}
+
+// Shows the tabs in the bar's order, which is not the pager's.
+function TabBar({ state, ...props }) {
+  const routes = ORDER_IN_BAR.map(name => state.routes.find(route => route.name === name))
+  const index = routes.indexOf(state.routes[state.index])
+  const position = useMemo(() => new Animated.Value(index), [index])
+
+  return <MaterialTopTabBar {...props} state={{ ...state, routes, index }} position={position} />
 }
 
 const makeTabBarStyles = ({ colors, type, target, insets, paperTheme }) => ({

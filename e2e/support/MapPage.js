@@ -18,6 +18,11 @@ export class MapPage {
     await this.phone.page.mouse.click(...centres.sort((a, b) => offCentre(a) - offCentre(b))[0])
   }
 
+  async chooseType(name) {
+    await this.phone.tap(/^Type: /)
+    await this.phone.choose(name)
+  }
+
   async flagOpenReport() {
     await this.phone.tap('Sæt spørgsmålstegn')
     await this.phone.tap('Ja, markér')

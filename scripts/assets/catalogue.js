@@ -3,8 +3,9 @@ import { readFile } from 'node:fs/promises'
 import sharp from 'sharp'
 
 import { APPEARANCES } from '../../rules/status.js'
+import { MARKER_SIZE } from '../../src/styles/markerSize.js'
 
-import { MARKER_SIZE, MARKERS } from './markers.js'
+import { MARKERS } from './markers.js'
 import { adaptiveIconLayer, BARE_WOLF, FACE, ROUNDED_ICON, SQUARE_ICON, STENCIL } from './wolf.js'
 
 const ANDROID = 'android/app/src/main'

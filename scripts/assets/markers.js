@@ -1,12 +1,11 @@
 import { mdiCheckBold, mdiCloseThick, mdiPaw } from '@mdi/js'
 
+import { MARKER_SIZE } from '../../src/styles/markerSize.js'
+
 const GREY = '#626D74'
 const GREEN = '#17793A'
 const RED = '#C4231C'
 const DARK = '#1B2226'
-
-/** The side of a marker's canvas in dp. The report's position is its centre. */
-export const MARKER_SIZE = 44
 
 const rimmed = (shape, colour) =>
   `<g fill="${colour}" stroke="#fff" stroke-width="2.4" filter="url(#shadow)">${shape}</g>`

@@ -1,2 +1,3 @@
 export { AppThemeProvider, useAppTheme, useStyles } from './AppThemeProvider'
-export { MARKER_IMAGES, MARKER_SIZE } from './markerImages'
+export { MARKER_IMAGES } from './markerImages'
+export { MARKER_SIZE } from './markerSize'

@@ -4,6 +4,4 @@ import kill from '../../assets/markers/kill.png'
 import unverified from '../../assets/markers/unverified.png'
 import verified from '../../assets/markers/verified.png'
 
-export const MARKER_SIZE = 44
-
 export const MARKER_IMAGES = { unverified, verified, kill, disputed, disputedKill }

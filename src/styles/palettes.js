@@ -26,7 +26,12 @@ export const PALETTES = {
     land: '#FAF8F0',
     abroad: '#E6E8E4',
     coast: '#9DB4BE',
-    territory: '#7A4BA8'
+    territory: '#7A4BA8',
+    position: '#1A6FE0',
+    newTag: '#FFD23F',
+    onNewTag: '#171D20',
+    group: '#0B4F63',
+    onGroup: '#FFFFFF'
   },
   dark: {
     bar: '#0C3441',
@@ -53,6 +58,11 @@ export const PALETTES = {
     land: '#334047',
     abroad: '#1B2529',
     coast: '#4B5E66',
-    territory: '#C9A4F0'
+    territory: '#C9A4F0',
+    position: '#5FA4FF',
+    newTag: '#FFD23F',
+    onNewTag: '#171D20',
+    group: '#0F6680',
+    onGroup: '#FFFFFF'
   }
 }

@@ -11,6 +11,8 @@ const TEXT_PAIRS = [
   ['onBarVariant', 'bar'],
   ['onPrimary', 'primary'],
   ['onError', 'error'],
+  ['onGroup', 'group'],
+  ['onNewTag', 'newTag'],
   ['onPrimaryContainer', 'primaryContainer'],
   ['onWarningContainer', 'warningContainer'],
   ['onSurface', 'surfaceVariant'],
@@ -21,7 +23,9 @@ const TEXT_PAIRS = [
 const LINE_PAIRS = [
   ['outline', 'background'],
   ['outline', 'surface'],
-  ['territory', 'land']
+  ['territory', 'land'],
+  ['position', 'land'],
+  ['primary', 'land']
 ]
 
 // WCAG's relative luminance.

@@ -4,7 +4,18 @@ import relativeTime from 'dayjs/plugin/relativeTime'
 
 import { serverNow } from './serverClock'
 
-dayjs.extend(relativeTime)
+// An age is rounded down, and counted in hours for two days and in days from then on.
+dayjs.extend(relativeTime, {
+  rounding: Math.floor,
+  thresholds: [
+    { l: 's', r: 59, d: 'second' },
+    { l: 'm', r: 119 },
+    { l: 'mm', r: 59, d: 'minute' },
+    { l: 'h', r: 119 },
+    { l: 'hh', r: 47, d: 'hour' },
+    { l: 'dd', d: 'day' }
+  ]
+})
 dayjs.locale({ ...danish, relativeTime: { ...danish.relativeTime, past: 'for %s siden' } })
 
 export const formatClock = time => dayjs(time).format('[kl.] HH.mm')
@@ -19,5 +30,5 @@ export const formatWhen = time =>
     ? formatClock(time)
     : `${dayjs(time).format('D. MMMM')} ${formatClock(time)}`
 
-// A phone whose clock is behind must not say that a wolf will be seen in two minutes.
-export const formatAge = (time, now) => dayjs(Math.min(time, now)).from(now)
+// A time just after `now` reads as now. Counting from 1970 keeps summer time out of the days.
+export const formatAge = (time, now) => dayjs(0).from(Math.max(0, now - time))

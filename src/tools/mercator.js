@@ -1,4 +1,4 @@
-import { toDegrees, toRadians } from '../../rules/geography'
+import { toDegrees, toRadians } from '../../rules/geography.js'
 
 // A view is `{ lat, lng, zoom }`, a size `{ width, height }` in dp, and bounds
 // `{ south, north, west, east }` in degrees.

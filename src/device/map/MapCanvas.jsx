@@ -7,15 +7,11 @@ import { useAppTheme } from '../../styles'
 import { viewOfBounds } from '../../tools/mercator'
 
 import { googleStyle } from './googleStyle'
-import { MapMarker } from './MapMarker'
+import { MapMarker, OwnPositionMarker } from './MapMarker'
 import { MAX_ZOOM, MIN_ZOOM } from './zoomLimits'
 
-const toCamera = ({ lat, lng, zoom }) => ({
-  center: { latitude: lat, longitude: lng },
-  zoom,
-  heading: 0,
-  pitch: 0
-})
+const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng })
+const toCamera = view => ({ center: toCoordinate(view), zoom: view.zoom, heading: 0, pitch: 0 })
 
 // Draws what it is given and reports what the person does. It starts at `view`, and moves to each
 // new `camera`.
@@ -31,6 +27,8 @@ function GoogleMap({
   width,
   markers = [],
   territories = [],
+  selectedTerritory,
+  ownPosition,
   onViewChange,
   onMarkerPress,
   onTerritoryPress
@@ -82,24 +80,17 @@ function GoogleMap({
         <Polygon
           key={territory.id}
           testID={`territory-${territory.id}`}
-          coordinates={territory.geometry.coordinates[0].map(([longitude, latitude]) => ({
-            latitude,
-            longitude
-          }))}
+          coordinates={territory.corners.map(toCoordinate)}
           strokeColor={colors.territory}
-          strokeWidth={2}
-          fillColor={`${colors.territory}33`}
+          strokeWidth={territory === selectedTerritory ? 4 : 2}
+          fillColor={`${colors.territory}${territory === selectedTerritory ? '66' : '26'}`}
           tappable
           onPress={() => onTerritoryPress(territory)}
         />
       ))}
-      {markers.map(({ key, lat, lng, appearance, count, rank, label }) => (
-        <MapMarker
-          key={key}
-          id={key}
-          {...{ lat, lng, appearance, count, rank, label }}
-          onPress={onMarkerPress}
-        />
+      {ownPosition && <OwnPositionMarker coordinate={toCoordinate(ownPosition)} />}
+      {markers.map(({ key, ...marker }) => (
+        <MapMarker key={key} id={key} {...marker} onPress={onMarkerPress} />
       ))}
     </MapView>
   )

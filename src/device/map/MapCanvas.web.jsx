@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { memo, useEffect, useRef, useState } from 'react'
 
 import Leaflet from 'leaflet'
 
@@ -16,6 +16,8 @@ export const MapCanvas = memo(function MapCanvas({
   camera,
   markers = [],
   territories,
+  selectedTerritory,
+  ownPosition,
   onViewChange,
   onMarkerPress,
   onTerritoryPress
@@ -24,8 +26,6 @@ export const MapCanvas = memo(function MapCanvas({
   const container = useRef(null)
   const [map, setMap] = useState(null)
   const [startView] = useState(view)
-
-  const reportView = useEffectEvent(onViewChange)
 
   useEffect(() => {
     const leaflet = Leaflet.map(container.current, {
@@ -41,7 +41,6 @@ export const MapCanvas = memo(function MapCanvas({
       trackResize: false
     })
     addBackdrop(leaflet)
-    leaflet.on('moveend', () => reportView({ ...leaflet.getCenter(), zoom: leaflet.getZoom() }))
 
     // A covered screen has no size, and fitting the map to that would move it.
     const resizing = new ResizeObserver(([{ contentRect }]) => {
@@ -57,23 +56,39 @@ export const MapCanvas = memo(function MapCanvas({
   }, [startView])
 
   useEffect(() => {
+    const reportView = () => onViewChange({ ...map.getCenter(), zoom: map.getZoom() })
+    map?.on('moveend', reportView)
+    return () => map?.off('moveend', reportView)
+  }, [map, onViewChange])
+
+  useEffect(() => {
     if (camera) map?.setView(camera, camera.zoom, { animate: camera.isAnimated })
   }, [map, camera])
 
   useEffect(() => {
     if (!map) return
-    const layer = Leaflet.geoJSON(territories, { className: 'territory' })
-      .on('click', event => onTerritoryPress(event.propagatedFrom.feature))
-      .addTo(map)
+    const polygons = territories?.map(territory =>
+      Leaflet.polygon(territory.corners, {
+        className: territory === selectedTerritory ? 'territory selected' : 'territory'
+      }).on('click', () => onTerritoryPress(territory))
+    )
+    const layer = Leaflet.layerGroup(polygons).addTo(map)
     return () => layer.remove()
-  }, [map, territories, onTerritoryPress])
+  }, [map, territories, selectedTerritory, onTerritoryPress])
 
   const palette = Object.entries(colors).map(([name, color]) => [`--${name}`, color])
 
   return (
     <>
       <div ref={container} data-testid="map" style={Object.fromEntries(palette)} />
-      {map && <MarkerLayer map={map} markers={markers} onPress={onMarkerPress} />}
+      {map && (
+        <MarkerLayer
+          map={map}
+          markers={markers}
+          ownPosition={ownPosition}
+          onPress={onMarkerPress}
+        />
+      )}
     </>
   )
 })

@@ -1,81 +1,83 @@
-import { memo, useRef, useState } from 'react'
-import { Image, Platform, Text, View } from 'react-native'
+import { memo, useEffect, useRef, useState } from 'react'
+import { Platform, View } from 'react-native'
 
 import { Marker } from 'react-native-maps'
 
-import { MARKER_IMAGES, MARKER_SIZE, useStyles } from '../../styles'
+import { MARKER_IMAGES } from '../../styles'
+
+import { MarkerArt, OwnPositionDot, RING_MARGIN } from './MarkerArt'
+import { isSameMarker, testIdOf } from './markerProps'
 
 const CENTRE = { x: 0.5, y: 0.5 }
+// The time that a loaded view is given to appear on the map.
+const DRAW_MS = 500
 
-// Google draws a marker once and keeps the picture, so a new look needs a new key from the parent.
-export const MapMarker = memo(function MapMarker({
-  id,
-  lat,
-  lng,
-  appearance,
-  count,
-  rank,
-  label,
-  onPress
-}) {
-  const styles = useStyles(makeStyles)
+// Google's map shows a snapshot of a marker's view. Returns whether it must still take new ones,
+// which costs time on every frame.
+function useTracksViewChanges(isLoaded) {
+  const [isDrawn, setIsDrawn] = useState(false)
+
+  useEffect(() => {
+    if (!isLoaded) return
+    const timer = setTimeout(() => setIsDrawn(true), DRAW_MS)
+    return () => clearTimeout(timer)
+  }, [isLoaded])
+
+  return !isDrawn
+}
+
+// The snapshot is never renewed, so a marker that looks different needs a new `id` and key.
+export const MapMarker = memo(function MapMarker({ id, lat, lng, label, onPress, ...art }) {
   const marker = useRef(null)
-  const [isLoaded, setIsLoaded] = useState(false)
+  const [symbolsLoaded, setSymbolsLoaded] = useState(0)
+  const tracksViewChanges = useTracksViewChanges(symbolsLoaded >= art.appearances.length)
 
-  const isGroup = appearance === 'group'
-  // On Android a child view keeps a stale colour; on iOS the `image` prop does not load.
-  const isImage = !isGroup && Platform.OS === 'android'
+  // The `image` prop needs no view and no snapshot, but it does not load on iOS.
+  const isImage = Platform.OS === 'android' && art.count === 1 && !art.isNew && !art.isSelected
 
   const handlePress = () => {
-    // The title is there for screen readers, which Google gives nothing else.
+    // The title is only there for screen readers, and must not open as a callout.
     marker.current.hideCallout()
     onPress(id)
   }
-
-  // Following a view's changes redraws it on every frame, so that ends once it has been drawn.
-  const handleLoad = () => setTimeout(() => setIsLoaded(true), 500)
 
   return (
     <Marker
       ref={marker}
       identifier={id}
-      testID={`marker-${appearance}`}
+      testID={testIdOf(art)}
       title={label}
       coordinate={{ latitude: lat, longitude: lng }}
       anchor={CENTRE}
-      zIndex={rank}
-      image={isImage ? MARKER_IMAGES[appearance] : undefined}
-      tracksViewChanges={!isImage && !isLoaded}
+      zIndex={art.isSelected ? 1 : 2}
+      image={isImage ? MARKER_IMAGES[art.appearances[0]] : undefined}
+      tracksViewChanges={!isImage && tracksViewChanges}
       onPress={handlePress}
     >
       {!isImage && (
-        <View collapsable={false} style={styles.frame}>
-          {isGroup ? (
-            <View style={styles.group} onLayout={handleLoad}>
-              <Text allowFontScaling={false} style={styles.count}>
-                {count}
-              </Text>
-            </View>
-          ) : (
-            <Image source={MARKER_IMAGES[appearance]} style={styles.frame} onLoad={handleLoad} />
-          )}
+        <View collapsable={false} style={{ padding: art.isSelected ? RING_MARGIN : 0 }}>
+          <MarkerArt {...art} onSymbolLoad={() => setSymbolsLoaded(loaded => loaded + 1)} />
         </View>
       )}
     </Marker>
   )
-})
+}, isSameMarker)
 
-const makeStyles = ({ colors }) => ({
-  frame: { width: MARKER_SIZE, height: MARKER_SIZE },
-  group: {
-    flex: 1,
-    margin: 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: MARKER_SIZE / 2,
-    borderWidth: 2,
-    borderColor: colors.onBar,
-    backgroundColor: colors.bar
-  },
-  count: { color: colors.onBar, fontSize: 13, fontWeight: '700' }
-})
+export function OwnPositionMarker({ coordinate }) {
+  const tracksViewChanges = useTracksViewChanges(true)
+
+  return (
+    <Marker
+      testID="own-position"
+      coordinate={coordinate}
+      anchor={CENTRE}
+      zIndex={0}
+      tappable={false}
+      tracksViewChanges={tracksViewChanges}
+    >
+      <View collapsable={false}>
+        <OwnPositionDot />
+      </View>
+    </Marker>
+  )
+}

@@ -1,53 +1,51 @@
 import { useCallback, useSyncExternalStore } from 'react'
 import { createPortal } from 'react-dom'
 
-import { MARKER_IMAGES, MARKER_SIZE } from '../../styles'
+import { MarkerArt, OwnPositionDot } from './MarkerArt'
+import { testIdOf } from './markerProps'
 
-const RESCALING = 'zoom viewreset'
-
-const PICTURES = [
-  `.marker { width: ${MARKER_SIZE}px; height: ${MARKER_SIZE}px }`,
-  ...Object.entries(MARKER_IMAGES).map(
-    ([name, url]) => `.marker.${name} { background-image: url(${url}) }`
-  )
-].join('\n')
+const RESCALE_EVENTS = 'zoom viewreset'
 
 // Plain buttons in Leaflet's marker pane. Its own markers take several times as long to make.
-export function MarkerLayer({ map, markers, onPress }) {
-  const watchScale = useCallback(
+export function MarkerLayer({ map, markers, ownPosition, onPress }) {
+  const subscribeToScale = useCallback(
     listener => {
-      map.on(RESCALING, listener)
-      return () => map.off(RESCALING, listener)
+      map.on(RESCALE_EVENTS, listener)
+      return () => map.off(RESCALE_EVENTS, listener)
     },
     [map]
   )
-  useSyncExternalStore(watchScale, () => `${map.getZoom()} ${map.getPixelOrigin()}`)
+  useSyncExternalStore(subscribeToScale, () => `${map.getZoom()} ${map.getPixelOrigin()}`)
 
   const handleClick = (event, key) => {
     const isEndOfDrag = event.detail > 0 && map.dragging.moved()
     if (!isEndOfDrag) onPress(key)
   }
 
-  const buttons = markers.map(({ key, lat, lng, appearance, count, rank, label }) => {
-    const { x, y } = map.latLngToLayerPoint([lat, lng])
-    return (
-      <button
-        key={key}
-        aria-label={label}
-        data-testid={`marker-${appearance}`}
-        className={`marker ${appearance}`}
-        style={{ left: x, top: y, zIndex: rank }}
-        onClick={event => handleClick(event, key)}
-      >
-        {count}
-      </button>
-    )
-  })
+  const placedAt = ({ lat, lng }) => {
+    const { x, y } = map.project([lat, lng]).subtract(map.getPixelOrigin())
+    return { left: x, top: y }
+  }
 
   return createPortal(
     <>
-      <style>{PICTURES}</style>
-      {buttons}
+      {ownPosition && (
+        <div data-testid="own-position" className="own-position" style={placedAt(ownPosition)}>
+          <OwnPositionDot />
+        </div>
+      )}
+      {markers.map(({ key, label, ...marker }) => (
+        <button
+          key={key}
+          aria-label={label}
+          data-testid={testIdOf(marker)}
+          className="marker"
+          style={{ ...placedAt(marker), zIndex: marker.isSelected ? 1 : 2 }}
+          onClick={event => handleClick(event, key)}
+        >
+          <MarkerArt {...marker} />
+        </button>
+      ))}
     </>,
     map.getPane('markerPane')
   )

@@ -21,33 +21,57 @@
 .territory {
   fill: var(--territory);
   stroke: var(--territory);
+  fill-opacity: 0.15;
   stroke-width: 2;
   outline: none;
 }
 
+.territory.selected {
+  fill-opacity: 0.4;
+  stroke-width: 4;
+}
+
 .town {
+  border-radius: 50%;
+  background: var(--outline);
+}
+
+.town span {
+  position: absolute;
+  top: 100%;
+  left: 50%;
+  translate: -50%;
+  color: var(--onSurfaceVariant);
+  font-size: 12px;
+  line-height: 16px;
+  white-space: nowrap;
+  text-shadow:
+    0 0 2px var(--land),
+    0 0 3px var(--land);
+}
+
+.leaflet-container .leaflet-control-scale-line,
+.leaflet-container .leaflet-control-attribution.leaflet-control {
+  border-color: var(--onSurfaceVariant);
+  background: none;
   color: var(--onSurfaceVariant);
   font-size: 11px;
-  text-align: center;
-  text-shadow: 0 0 3px var(--land);
+  text-shadow: none;
+}
+
+.marker,
+.own-position {
+  position: absolute;
+  translate: -50% -50%;
 }
 
 .marker {
-  position: absolute;
-  translate: -50% -50%;
   padding: 0;
   border: none;
-  background: center / contain;
+  background: none;
   cursor: pointer;
 }
 
-.group {
-  border: 2px solid var(--onBar);
-  border-radius: 50%;
-  background: var(--bar);
-  color: var(--onBar);
-  font:
-    700 13px Roboto,
-    system-ui,
-    sans-serif;
+.own-position {
+  pointer-events: none;
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { StyleSheet } from 'react-native'
 
 import { DAY } from '../../../rules/time'
 import * as app from '../../../test/app'
@@ -12,15 +13,20 @@ async function openKill(fields) {
   return report
 }
 
+const photos = () => screen.queryAllByTestId(/-photo$/, { includeHiddenElements: true })
+
 test('the sheet shows all that is public, and a note stays text', async () => {
   const notes = '<b>{{count}}</b> $t(general.appName)'
-  await openKill({ wolfCount: 2, observedAt: Date.now() - 3 * DAY, notes })
+  const { id } = await openKill({ wolfCount: 2, observedAt: Date.now() - 3 * DAY, notes })
 
   for (const text of ['2 dræbte ulve', 'Ikke verificeret', 'for 3 dage siden', notes]) {
     expect((await screen.findAllByText(text)).length).toBeGreaterThan(0)
   }
   await app.see(/^\d+\. \p{L}+ \d{4} kl\. \d\d\.\d\d$/u)
   await app.see(/ikke at det viser en ulv/)
+  await app.see(`Reference: ${id.slice(0, 8).toUpperCase()}`)
+  await app.see('Ulfborg-reviret')
+  expect(screen.queryByText(/^Stedet er valgt/)).toBeNull()
 })
 
 test('the photo is small first, and Back closes the large one and then the sheet', async () => {
@@ -28,9 +34,9 @@ test('the photo is small first, and Back closes the large one and then the sheet
   expect(screen.getByTestId('small-photo').props.source.uri).toMatch(/\?size=small$/)
 
   await app.tap('Vis fotoet i fuld skærm')
-  expect(screen.getAllByLabelText('Foto fra rapporten').at(-1).props.source.uri).not.toMatch(/size/)
+  expect(screen.getByTestId('full-photo').props.source.uri).not.toMatch(/size/)
   await phone.pressBack()
-  expect(screen.queryByLabelText('Foto fra rapporten')).toBeNull()
+  expect(screen.queryByTestId('full-photo')).toBeNull()
 
   await phone.pressBack()
   expect(screen.queryByText('1 dræbt ulv')).toBeNull()
@@ -55,23 +61,114 @@ test('an open sheet follows the report as it is disputed and removed', async () 
   await app.see('Rapporten findes ikke længere')
 })
 
-test('a tap on any marker of a pile opens the top one, and pages through the rest', async () => {
-  await app.reportByOther({ notes: 'Ældst', observedAt: Date.now() - DAY })
-  await app.flagByOthers((await app.reportByOther({ notes: 'Rød' })).id, 3)
-  await app.reportByOther({ notes: 'Nyest' })
-  await app.reportByOther({
-    notes: 'Langt væk',
-    lat: 55.2,
-    lng: 11.8,
-    observedAt: Date.now() - 2 * DAY
-  })
-  await app.openApp()
-  await app.tapMarker('unverified')
+test('a place that was chosen by hand is called so', async () => {
+  await openKill({ placedByHand: true })
 
-  for (const [index, notes] of ['Rød', 'Nyest', 'Ældst'].entries()) {
-    if (index > 0) await app.tap('Næste rapport')
-    await app.see(`${index + 1} af 3`)
-    await app.see(notes)
-  }
-  expect(app.button('Næste rapport')).toBeDisabled()
+  await app.see(/^Stedet er valgt af afsenderen/)
+})
+
+test.each([
+  ['رأيت ذئبًا قرب Ulfborg', 'right'],
+  ['2 זאבים', 'right'],
+  ['Ørnen sagde ذئب', 'left']
+])('the note "%s" is aligned by its first letter', async (notes, side) => {
+  await openKill({ notes })
+
+  const { textAlign } = StyleSheet.flatten(screen.getByText(notes).props.style)
+  expect(textAlign).toBe(side)
+})
+
+test('the second half of a double tap does not close the sheet', async () => {
+  await app.reportByOther()
+  await app.openApp()
+  await app.expectMarkers('unverified')
+
+  await app.withFastClock(async advance => {
+    await app.tapMarker('unverified')
+    fireEvent.press(screen.getByTestId('TouchableOpacity'))
+    fireEvent.press(app.button('Luk'))
+    await advance(500)
+    expect(screen.getByText('1 ulv')).toBeTruthy()
+
+    fireEvent.press(screen.getByTestId('TouchableOpacity'))
+    await advance(500)
+    expect(screen.queryByText('1 ulv')).toBeNull()
+  })
+})
+
+test('a pile opens as a list, newest first, and Back returns to it from a report', async () => {
+  await app.reportByOther({ notes: 'Ældst', observedAt: Date.now() - 5 * DAY })
+  await app.reportByOther({ notes: 'Nyest' })
+  await app.flagByOthers((await app.reportByOther({ observedAt: Date.now() - 3 * DAY })).id, 3)
+  await app.reportByOther({ lat: 55.2, lng: 11.8 })
+  await app.openApp()
+  await app.tapMarker('group')
+
+  await app.see('3 rapporter her')
+  expect(app.rows()).toEqual([
+    expect.stringContaining('Ikke verificeret, for få sekunder siden'),
+    expect.stringContaining('Omstridt, for 3 dage siden'),
+    expect.stringContaining('Ikke verificeret, for 5 dage siden')
+  ])
+
+  await app.tap(/for 5 dage siden/)
+  await app.see('Ældst')
+  expect(app.rows()).toEqual([])
+  await phone.pressBack()
+  await app.tap(/^Observation · 1 ulv.*sekunder/)
+  await app.see('Nyest')
+  await app.tap('Tilbage til listen')
+  expect(app.rows()).toHaveLength(3)
+})
+
+test('one’s own report can be deleted from its sheet, after a question', async () => {
+  await app.startReport()
+  await app.send()
+  await app.tap('Se på kortet')
+  await app.tapMarker('unverified')
+  await app.tap('Slet')
+  expect(await app.storedReports()).toHaveLength(1)
+
+  const confirm = () => screen.getAllByRole('button', { name: 'Slet' }).at(-1)
+  await waitFor(() => expect(confirm()).toBeEnabled())
+  fireEvent.press(confirm())
+  await app.see('Rapport slettet')
+  expect([await app.storedReports(), app.savedCodes()]).toEqual([[], []])
+  await phone.pressBack()
+  await app.expectMarkers()
+})
+
+test('covered notes and photo are neither shown nor fetched before a tap', async () => {
+  const { id } = await app.reportByOther({
+    kind: 'kill',
+    photo: await makePhoto(),
+    notes: 'Trussel'
+  })
+  await app.someoneElse().flag(id, 'offensive')
+  await app.openApp()
+  await app.expectMarkers('kill')
+  await app.tap('Liste')
+  await app.tap(/^Aflivning/)
+
+  await app.see(/^En bruger har meldt, at indholdet er stødende/)
+  expect(screen.queryByText(/Trussel/, { includeHiddenElements: true })).toBeNull()
+  expect(screen.queryByLabelText(/Trussel/, { includeHiddenElements: true })).toBeNull()
+  expect(photos()).toEqual([])
+
+  await app.tap('Vis noter og foto')
+  await app.see('Trussel')
+  expect(photos()).toHaveLength(1)
+})
+
+test('what the operator has erased is named', async () => {
+  const { id } = await openKill({ notes: 'En adresse' })
+  await app.server.moderation.redact(id, { notes: true })
+  await app.returnToApp()
+  await app.see(/^Noterne er fjernet/)
+  expect([screen.queryByText('En adresse'), photos().length]).toEqual([null, 1])
+
+  await app.server.moderation.redact(id, { photo: true })
+  await app.returnToApp()
+  await app.see(/^Noter og foto er fjernet/)
+  expect(photos()).toEqual([])
 })

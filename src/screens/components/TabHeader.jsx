@@ -1,19 +1,21 @@
 import { View } from 'react-native'
 
-import { MaterialTopTabBar } from '@react-navigation/material-top-tabs'
 import { useTranslation } from 'react-i18next'
 
+import { useMapSettings, useShownReports } from '../../store/map'
+import { useReports } from '../../store/reports'
 import { useLateReceipts } from '../../store/sends'
 import { useStyles } from '../../styles'
 import { ActionButton, Notice, TitleBar } from '../../ui'
 
-// The bar over the three tabs. Its subtitle is the map's count, which the map tab sets as an option.
-export function TabHeader(tabBarProps) {
+import { useListAge } from './useListAge'
+
+// The title and the map's count, over the tab bar in `children`.
+export function TabHeader({ navigation, children }) {
   const { t } = useTranslation()
   const { receipts, markShown } = useLateReceipts()
   const styles = useStyles(makeStyles)
 
-  const { descriptors, state, navigation } = tabBarProps
   const [late] = receipts
 
   const handleOpenReceipt = () => {
@@ -23,11 +25,8 @@ export function TabHeader(tabBarProps) {
 
   return (
     <View>
-      <TitleBar
-        title={t('general.appName')}
-        subtitle={descriptors[state.routes[0].key].options.subtitle ?? t('map.loading')}
-      />
-      <MaterialTopTabBar {...tabBarProps} />
+      <CountTitleBar />
+      {children}
       {late && (
         <View style={styles.late}>
           <Notice
@@ -41,6 +40,24 @@ export function TabHeader(tabBarProps) {
       )}
     </View>
   )
+}
+
+function CountTitleBar() {
+  const { t } = useTranslation()
+  const [{ filter }] = useMapSettings()
+  const list = useReports(false)
+  const { length: count } = useShownReports(list.reports)
+  const { isCurrent, age } = useListAge(list)
+
+  const describeList = () => {
+    if (!list.hasList)
+      return t(list.isOffline && !list.isFetching ? 'map.notLoaded' : 'map.loading')
+    return isCurrent
+      ? t('map.count', { count, days: filter.days })
+      : t('map.savedCount', { count, age })
+  }
+
+  return <TitleBar title={t('general.appName')} subtitle={describeList()} />
 }
 
 const makeStyles = ({ colors, unit }) => ({

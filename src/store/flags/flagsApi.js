@@ -1,8 +1,9 @@
-import { readAnswer, request, tokenHeader } from '../api'
+import { parseReport, readAnswer, request, tokenHeader } from '../api'
 
-export async function postFlag(reportId) {
-  const answer = await request('POST', `/reports/${reportId}/flag`, {
+// Returns the report as it is listed after the flag.
+export async function postFlag(reportId, reason) {
+  const answer = await request('POST', `/reports/${reportId}/flag?reason=${reason}`, {
     headers: await tokenHeader()
   })
-  return readAnswer(answer, body => typeof body.status === 'string')
+  return parseReport(readAnswer(answer, body => body.report?.id === reportId).report)
 }

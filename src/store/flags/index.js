@@ -1,1 +1,1 @@
-export { restoreFlags, useFlag } from './useFlag'
+export { FLAGS_QUERY, restoreFlags, useFlag } from './useFlag'

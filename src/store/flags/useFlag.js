@@ -1,60 +1,66 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useEffect } from 'react'
 
-import { DAYS_ON_MAP } from '../../../rules/limits'
-import { DAY } from '../../../rules/time'
+import { useMutationState, useQuery, useQueryClient } from '@tanstack/react-query'
+
+import { MINUTE } from '../../../rules/time'
 import { logError } from '../../tools/logger'
+import { reportIdStore } from '../reportIdStore'
+import { reloadReports, removeReport, upsertReport } from '../reports'
+import { useSingleFlightMutation } from '../useSingleFlightMutation'
+
 import { postFlag } from './flagsApi'
-import { removeReport, reloadReports, setReportStatus } from '../reports'
-import { recordStore } from '../recordStore'
-import { useErrands } from '../useErrands'
 
-// By then the report has long left the map, however new it was when flagged.
-const KEPT_MS = 2 * DAYS_ON_MAP * DAY
+// How long a failure waits for someone who closed the sheet before the answer came.
+const UNSEEN_FAILURE_MS = 10 * MINUTE
 
-const flags = recordStore('flag')
-const queryKey = ['flags']
+const flags = reportIdStore('flag', 'flaggedAt')
+const keyOf = reportId => ['flag', reportId]
 
-export async function restoreFlags(client) {
-  const stored = await flags.list()
-  const isKept = ({ flaggedAt }) => Date.now() - flaggedAt < KEPT_MS
-  client.setQueryData(
-    queryKey,
-    stored.filter(isKept).map(({ id }) => id)
-  )
-  await Promise.all(stored.filter(flag => !isKept(flag)).map(({ id }) => flags.remove(id)))
-}
+export const FLAGS_QUERY = flags.query
 
-async function flagReport(client, reportId) {
+async function flagReport(client, reportId, reason) {
   const remember = async () => {
-    // The server knows of the flag too, and would answer another try with "already flagged".
-    await flags.put({ id: reportId, flaggedAt: Date.now() }).catch(logError)
-    client.setQueryData(queryKey, (ids = []) => [...ids, reportId])
+    // If this fails, the server still knows of the flag and refuses a second one.
+    await flags.put(reportId).catch(logError)
+    client.setQueryData(FLAGS_QUERY.queryKey, ids => [...ids, reportId])
   }
 
   try {
-    const { status } = await postFlag(reportId)
-    await Promise.all([setReportStatus(client, reportId, status), remember()])
+    await Promise.all([upsertReport(client, await postFlag(reportId, reason)), remember()])
   } catch (failure) {
     if (failure.reason === 'not_found') await removeReport(client, reportId)
     if (failure.reason !== 'already_flagged') throw failure
 
     await remember()
-    // The lost answer may have been the one that turned it red.
+    // An earlier attempt arrived, and may have been the flag that made the report disputed.
     reloadReports(client)
   }
 }
 
+// `send(reason)` goes on after its component has unmounted. A `failure` is shown by one mount only.
 export function useFlag(reportId) {
   const client = useQueryClient()
-  const { data: flaggedIds = [] } = useQuery({ queryKey, queryFn: skipToken })
-  const { errands, run } = useErrands('flag')
+  const { data: flaggedIds } = useQuery(FLAGS_QUERY)
+  const { mutate } = useSingleFlightMutation({
+    mutationKey: keyOf(reportId),
+    mutationFn: reason => flagReport(client, reportId, reason),
+    gcTime: UNSEEN_FAILURE_MS
+  })
+  const latest = useMutationState({ filters: { mutationKey: keyOf(reportId) } }).at(-1)
 
-  const { isPending, failure } = errands.find(({ id }) => id === reportId) ?? {}
+  useEffect(() => {
+    const cache = client.getMutationCache()
+    const failures = { mutationKey: keyOf(reportId), status: 'error' }
+    return () => cache.findAll(failures).forEach(mutation => cache.remove(mutation))
+  }, [client, reportId])
 
   return {
     isFlagged: flaggedIds.includes(reportId),
-    isSending: isPending,
-    failure,
-    send: () => run(reportId, () => flagReport(client, reportId))
+    isSending: latest?.status === 'pending',
+    failure: latest?.error,
+    lastReason: latest?.variables,
+    send: mutate
   }
 }
+
+export const restoreFlags = client => client.prefetchQuery(FLAGS_QUERY)

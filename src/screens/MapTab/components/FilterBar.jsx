@@ -3,15 +3,21 @@ import { RefreshControl, ScrollView, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { FILTER_DAYS, FILTER_TYPES } from '../../../../rules/filters'
+import { FILTER_DAYS } from '../../../../rules/filters'
+import { useMapSettings } from '../../../store/map'
 import { useStyles } from '../../../styles'
 import { ChoiceChip } from '../../../ui'
 
+import { TypeMenu } from './TypeMenu'
+
 // Pull to refresh is here, since the map below takes every drag.
-export function FilterBar({ filter, showsTerritories, onFilter, onToggleTerritories, onPull }) {
+export function FilterBar({ onPull }) {
   const { t } = useTranslation()
+  const [{ filter }, updateSettings] = useMapSettings()
   const [isPulled, setIsPulled] = useState(false)
   const styles = useStyles(makeStyles)
+
+  const changeFilter = changes => updateSettings({ filter: { ...filter, ...changes } })
 
   const handlePull = async () => {
     setIsPulled(true)
@@ -26,34 +32,17 @@ export function FilterBar({ filter, showsTerritories, onFilter, onToggleTerritor
         contentContainerStyle={styles.content}
         refreshControl={<RefreshControl refreshing={isPulled} onRefresh={handlePull} />}
       >
-        <View style={styles.row}>
-          <View role="radiogroup" aria-label={t('map.period')} style={[styles.row, styles.periods]}>
-            {FILTER_DAYS.map(days => (
-              <ChoiceChip
-                key={days}
-                label={t('map.days', { days })}
-                isChosen={filter.days === days}
-                onPress={() => onFilter({ ...filter, days })}
-              />
-            ))}
-          </View>
-          <ChoiceChip
-            role="switch"
-            label={t('map.territories')}
-            isChosen={showsTerritories}
-            onPress={onToggleTerritories}
-          />
-        </View>
-        <View role="radiogroup" aria-label={t('map.type')} style={styles.row}>
-          {FILTER_TYPES.map(type => (
+        <View role="radiogroup" aria-label={t('map.period')} style={styles.periods}>
+          {FILTER_DAYS.map(days => (
             <ChoiceChip
-              key={type}
-              label={t(`map.types.${type}`)}
-              isChosen={filter.type === type}
-              onPress={() => onFilter({ ...filter, type })}
+              key={days}
+              label={t('map.days', { days })}
+              isChosen={filter.days === days}
+              onPress={() => changeFilter({ days })}
             />
           ))}
         </View>
+        <TypeMenu type={filter.type} onChange={type => changeFilter({ type })} />
       </ScrollView>
     </View>
   )
@@ -66,11 +55,18 @@ const makeStyles = ({ colors, type, unit, insets }) => ({
     backgroundColor: colors.background
   },
   content: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: unit,
     paddingVertical: unit / 4,
     paddingLeft: insets.left + unit,
     paddingRight: insets.right + unit
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: unit / 2 },
   // Without a basis, a phone's layout engine measures this row as if it wrapped.
-  periods: { flexGrow: 3, flexBasis: type.control.fontSize * 12, marginRight: unit }
+  periods: {
+    flexDirection: 'row',
+    flexGrow: 3,
+    flexBasis: type.control.fontSize * 12.5,
+    columnGap: unit / 2
+  }
 })

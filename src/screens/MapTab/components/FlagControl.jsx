@@ -1,49 +1,73 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+
 import { useTranslation } from 'react-i18next'
 
 import { FLAGS_TO_DISPUTE } from '../../../../rules/limits'
+import { FLAG_REASONS } from '../../../../rules/status'
 import { describeFailure } from '../../../i18n/describe'
-import { useSavedCodes } from '../../../store/codes'
 import { useFlag } from '../../../store/flags'
-import { ActionButton, ConfirmDialog, Notice, useAnnouncement } from '../../../ui'
+import { ActionButton, ConfirmDialog, Hint, Notice, RadioRow, useAnnouncement } from '../../../ui'
+import { useHasPassed } from '../../components/useHasPassed'
 
-export function FlagControl({ reportId, isAsking, onAsk, onAnswered }) {
+// Every flag goes through the dialog, also another attempt after a failure.
+export function FlagControl({ reportId, dialog }) {
   const { t } = useTranslation()
-  const { data: codes } = useSavedCodes()
-  const { isFlagged, isSending, failure, send } = useFlag(reportId)
+  const { isFlagged, isSending, failure, lastReason, send } = useFlag(reportId)
+  const isWaitOver = useHasPassed(failure?.retryAt)
   useAnnouncement(isFlagged ? t('flag.done') : null)
+
+  const handleConfirm = reason => {
+    dialog.onClose()
+    send(reason)
+  }
 
   if (isFlagged) return <ActionButton disabled icon="check" label={t('flag.done')} />
 
-  const isOwn =
-    failure?.reason === 'own_report' || codes?.some(saved => saved.reportId === reportId)
-  const isBarred = isOwn || failure?.reason === 'blocked'
-  const canRetry = failure && !isBarred
-
-  const handleConfirm = () => {
-    onAnswered()
-    send()
-  }
-
   return (
     <>
-      {isOwn && <Notice isStatic={!failure} text={t('flag.own')} />}
-      {failure && !isOwn && <Notice tone="warning" text={describeFailure('flag', failure)} />}
+      {failure && !isWaitOver && <Notice tone="warning" text={describeFailure('flag', failure)} />}
       <ActionButton
-        icon={canRetry ? 'refresh' : 'help-circle-outline'}
-        label={t(canRetry ? 'general.retry' : 'flag.action')}
+        icon="help-circle-outline"
+        label={t('flag.action')}
         busy={isSending}
-        disabled={isBarred}
-        onPress={canRetry ? handleConfirm : onAsk}
+        disabled={failure?.reason === 'own_report'}
+        onPress={dialog.onOpen}
       />
-      {isAsking && (
-        <ConfirmDialog
-          title={t('flag.question')}
-          text={t('flag.explanation', { flags: FLAGS_TO_DISPUTE })}
-          confirmLabel={t('flag.confirm')}
-          onCancel={onAnswered}
+      {dialog.isOpen && (
+        <FlagDialog
+          initialReason={lastReason}
+          onCancel={dialog.onClose}
           onConfirm={handleConfirm}
         />
       )}
     </>
+  )
+}
+
+function FlagDialog({ initialReason = FLAG_REASONS[0], onCancel, onConfirm }) {
+  const { t } = useTranslation()
+  const [reason, setReason] = useState(initialReason)
+
+  return (
+    <ConfirmDialog
+      title={t('flag.question')}
+      confirmLabel={t('flag.confirm')}
+      onCancel={onCancel}
+      onConfirm={() => onConfirm(reason)}
+    >
+      <View role="radiogroup" aria-label={t('flag.reason')}>
+        {FLAG_REASONS.map(choice => (
+          <RadioRow
+            key={choice}
+            title={t(`flag.reasons.${choice}.name`)}
+            description={t(`flag.reasons.${choice}.description`)}
+            isChosen={choice === reason}
+            onPress={() => setReason(choice)}
+          />
+        ))}
+      </View>
+      <Hint>{t('flag.explanation', { flags: FLAGS_TO_DISPUTE })}</Hint>
+    </ConfirmDialog>
   )
 }

@@ -1,11 +1,11 @@
-import { View } from 'react-native'
-
 import { useTranslation } from 'react-i18next'
 
 import { statusLabelOf } from '../../../../rules/status'
-import { useStyles } from '../../../styles'
 import { formatDateAndClock } from '../../../tools/dates'
-import { AppText, Hint, Icon, useAnnouncement } from '../../../ui'
+import { AppText, Hint, useAnnouncement } from '../../../ui'
+import { describePlace } from '../describeReport'
+
+import { Fact } from './Fact'
 
 const STATUS_ICONS = {
   verified: 'check-circle-outline',
@@ -13,12 +13,13 @@ const STATUS_ICONS = {
   disputed: 'help-circle'
 }
 
-export function ReportFacts({ report }) {
+export function ReportFacts({ report, ownPosition }) {
   const { t } = useTranslation()
 
   const statusLabel = statusLabelOf(report)
   const isDisputed = statusLabel === 'disputed'
   const color = isDisputed ? 'error' : undefined
+  const place = describePlace(report, ownPosition)
   useAnnouncement(isDisputed ? t('sheet.disputed') : null)
 
   return (
@@ -35,27 +36,12 @@ export function ReportFacts({ report }) {
       <Fact icon="paw">
         <AppText>{t(`wolves.${report.kind}`, { count: report.wolfCount })}</AppText>
       </Fact>
-      {report.notes !== null && (
-        <Fact icon="text">
-          <AppText selectable>{report.notes}</AppText>
+      {(place !== '' || report.placedByHand) && (
+        <Fact icon="map-marker-outline">
+          {place !== '' && <AppText>{place}</AppText>}
+          {report.placedByHand && <Hint>{t('sheet.placedByHand')}</Hint>}
         </Fact>
       )}
     </>
   )
 }
-
-function Fact({ icon, color, children }) {
-  const styles = useStyles(makeStyles)
-
-  return (
-    <View style={styles.fact}>
-      <Icon name={icon} color={color} size={22} />
-      <View style={styles.texts}>{children}</View>
-    </View>
-  )
-}
-
-const makeStyles = ({ unit }) => ({
-  fact: { flexDirection: 'row', gap: unit * 2, paddingLeft: unit / 2 },
-  texts: { flex: 1 }
-})

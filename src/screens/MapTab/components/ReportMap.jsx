@@ -1,71 +1,64 @@
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useCallback, useMemo, useSyncExternalStore } from 'react'
 
-import { useTranslation } from 'react-i18next'
+import { useNavigation } from '@react-navigation/native'
 
-import { APPEARANCES } from '../../../../rules/status'
-import territories from '../../../data/territories.json'
+import { TERRITORIES } from '../../../data/territories'
 import { MapCanvas } from '../../../device/map'
-import { layOutMarkers, reportsUnderFinger } from '../markerLayout'
-
-const NO_TERRITORIES = []
-const GROUP_ZOOM_STEP = 2
+import { describeGroup } from '../describeReport'
+import { groupReports } from '../groupReports'
+import { useStableCallback } from '../useStableCallback'
 
 export function ReportMap({
   reports,
-  cameraControl,
+  view,
+  size,
+  newIds,
+  selectedId,
   showsTerritories,
-  onOpenReports,
-  onTerritoryPress
+  onGroupPress,
+  ...canvasProps
 }) {
-  const { t } = useTranslation()
-  const [size, setSize] = useState(null)
+  const isCovered = useIsCoveredByScreen()
 
-  const { view, camera, moveTo, canZoomIn, handleViewChange } = cameraControl
+  const groups = useMemo(() => groupReports(reports, view, size), [reports, view, size])
+  const markers = useMemo(
+    () => groups.map(group => toMarker(group, newIds, selectedId)),
+    [groups, newIds, selectedId]
+  )
 
-  const markers = useMemo(() => {
-    if (!size) return []
-    const spoken = Object.fromEntries(
-      APPEARANCES.map(name => [name, t(`appearance.${name}.spoken`)])
-    )
-    return layOutMarkers(reports, view, size).map(marker => ({
-      ...marker,
-      label: spoken[marker.appearance] ?? t('map.group', { count: marker.count })
-    }))
-  }, [reports, view, size, t])
-
-  // Markers get one handler for good, or each new list would render them all again.
-  const latestHandler = useRef(null)
-  const handleMarkerPress = useCallback(key => latestHandler.current(key), [])
-  useLayoutEffect(() => {
-    latestHandler.current = key => {
-      const tapped = markers.find(marker => marker.key === key)
-      if (!tapped) return
-      if (tapped.appearance === 'group' && canZoomIn) {
-        moveTo({ lat: tapped.lat, lng: tapped.lng, zoom: view.zoom + GROUP_ZOOM_STEP })
-      } else {
-        onOpenReports(reportsUnderFinger(tapped, markers, view.zoom).map(({ id }) => id))
-      }
-    }
+  const handleMarkerPress = useStableCallback(key => {
+    // A phone may report a tap on a marker that has just been replaced.
+    const group = groups[markers.findIndex(marker => marker.key === key)]
+    if (group) onGroupPress(group)
   })
 
-  // A covered screen has no size, and keeps the one that it had.
-  const handleLayout = ({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)
-
   return (
-    <View testID="map-frame" style={StyleSheet.absoluteFill} onLayout={handleLayout}>
-      {size && (
-        <MapCanvas
-          view={view}
-          camera={camera}
-          width={size.width}
-          markers={markers}
-          territories={showsTerritories ? territories.features : NO_TERRITORIES}
-          onViewChange={handleViewChange}
-          onMarkerPress={handleMarkerPress}
-          onTerritoryPress={onTerritoryPress}
-        />
-      )}
-    </View>
+    <MapCanvas
+      {...canvasProps}
+      isCovered={isCovered}
+      view={view}
+      width={size.width}
+      markers={markers}
+      territories={showsTerritories ? TERRITORIES : undefined}
+      onMarkerPress={handleMarkerPress}
+    />
   )
+}
+
+function toMarker(group, newIds, selectedId) {
+  const { lat, lng, reports, appearances } = group
+  const count = reports.length
+  const isNew = newIds.size > 0 && reports.some(({ id }) => newIds.has(id))
+  const isSelected = selectedId !== null && reports.some(({ id }) => id === selectedId)
+  // A native marker keeps its picture for as long as its key, so the key holds all that is drawn.
+  const key = [reports[0].id, count, appearances, isNew, isSelected].join('/')
+  const label = describeGroup(group, isNew)
+  return { key, lat, lng, label, count, appearances, isNew, isSelected }
+}
+
+// Whether a screen has been pushed over the tabs.
+function useIsCoveredByScreen() {
+  const home = useNavigation().getParent()
+  const subscribe = useCallback(listener => home.addListener('state', listener), [home])
+  return useSyncExternalStore(subscribe, () => !home.isFocused())
 }

@@ -1,111 +1,97 @@
-import { useEffect, useRef, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
-import BottomSheet from 'react-native-raw-bottom-sheet'
 
 import { appearanceOf } from '../../../../rules/status'
+import { useNow } from '../../../store/clock'
+import { useHiddenIds } from '../../../store/hidden'
 import { useStyles } from '../../../styles'
 import { formatAge } from '../../../tools/dates'
-import { AppText, Hint, MarkerIcon, Notice, RoundButton } from '../../../ui'
-import { useNow } from '../../../store/clock'
+import { MarkerIcon, RoundButton } from '../../../ui'
 
-import { FlagControl } from './FlagControl'
-import { ReportFacts } from './ReportFacts'
-import { ReportPhoto } from './ReportPhoto'
-import { SheetPager } from './SheetPager'
+import { Layer } from './Layer'
+import { ReportDetails } from './ReportDetails'
+import { ReportList } from './ReportList'
+import { Sheet } from './Sheet'
 
-// Pages through the reports with these `ids`, each as it stands in the live list of `reports`.
-export function ReportSheet({ ids, reports, onClose }) {
+// One report, or a pile as a list whose rows open each. It follows the live list of `reports`.
+export function ReportSheet({ ids, reports, newIds, ownPosition, maxHeight, onClose }) {
   const { t } = useTranslation()
   const now = useNow()
-  const sheet = useRef(null)
-  const [index, setIndex] = useState(0)
-  // What lies over the sheet: 'photo', 'question' or null.
-  const [cover, setCover] = useState(null)
+  const hiddenIds = useHiddenIds()
+  const isPile = ids.length > 1
+  const [openId, setOpenId] = useState(isPile ? null : ids[0])
+  const [isCovered, setIsCovered] = useState(false)
   const styles = useStyles(makeStyles)
 
-  useEffect(() => sheet.current.open(), [])
+  const selected = useMemo(() => {
+    const wanted = new Set(ids)
+    return reports.filter(({ id }) => wanted.has(id))
+  }, [ids, reports])
+  const pile = useMemo(
+    () => selected.filter(({ id }) => !hiddenIds.includes(id)),
+    [selected, hiddenIds]
+  )
 
-  const report = reports.find(({ id }) => id === ids[index])
-  const uncover = () => setCover(null)
-  if (cover && !report) uncover()
+  const report = selected.find(({ id }) => id === openId)
+  const backToPile = isPile && openId ? () => setOpenId(null) : undefined
+
+  const describeHeader = () => {
+    if (!openId)
+      return { title: t('sheet.pile', { count: pile.length }), subtitle: t('sheet.order') }
+    if (!report) return { title: t('sheet.name') }
+    return { title: t(`kind.${report.kind}`), subtitle: formatAge(report.observedAt, now) }
+  }
+
+  const leading = (
+    <>
+      {backToPile && <RoundButton icon="arrow-left" label={t('sheet.back')} onPress={backToPile} />}
+      {report && !backToPile && <MarkerIcon appearance={appearanceOf(report)} />}
+    </>
+  )
+
+  const pileList = (
+    <ReportList
+      reports={pile}
+      newIds={newIds}
+      ownPosition={ownPosition}
+      onOpen={({ id }) => setOpenId(id)}
+    />
+  )
 
   return (
-    // The library can only animate to a fixed height, so the sheet fades in at its content's height.
-    <BottomSheet
-      ref={sheet}
-      draggable
-      openDuration={0}
-      closeDuration={0}
-      customStyles={styles}
-      customModalProps={{
-        'aria-label': t('sheet.name'),
-        inert: cover !== null,
-        animationType: 'fade',
-        onRequestClose: onClose
-      }}
+    <Sheet
+      {...describeHeader()}
+      leading={leading}
+      maxHeight={maxHeight}
+      isCovered={isCovered}
+      onRequestClose={backToPile}
       onClose={onClose}
     >
-      <View style={styles.header} onAccessibilityEscape={onClose}>
-        {report && <MarkerIcon appearance={appearanceOf(report)} />}
-        <View style={styles.titles}>
-          <AppText variant="heading" role="heading">
-            {t(report ? `kind.${report.kind}` : 'sheet.name')}
-          </AppText>
-          {report && <Hint variant="caption">{formatAge(report.observedAt, now)}</Hint>}
-        </View>
-        <RoundButton icon="close" label={t('general.close')} onPress={onClose} />
-      </View>
-      <ScrollView key={ids[index]} tabIndex={0} contentContainerStyle={styles.body}>
-        {report ? (
-          <>
-            <ReportFacts report={report} />
-            {report.photoUrl !== null && (
-              <ReportPhoto
-                report={report}
-                isEnlarged={cover === 'photo'}
-                onEnlarge={() => setCover('photo')}
-                onShrink={uncover}
-              />
-            )}
-            <Hint>{t('general.disclaimer')}</Hint>
-            <FlagControl
-              reportId={report.id}
-              isAsking={cover === 'question'}
-              onAsk={() => setCover('question')}
-              onAnswered={uncover}
-            />
-          </>
-        ) : (
-          <Notice tone="warning" title={t('sheet.gone')} text={t('sheet.goneNote')} />
+      <View style={styles.body}>
+        {isPile && (
+          <Layer isHidden={Boolean(openId)} style={!openId && styles.inFlow}>
+            {pileList}
+          </Layer>
         )}
-      </ScrollView>
-      {ids.length > 1 && <SheetPager index={index} total={ids.length} onChange={setIndex} />}
-    </BottomSheet>
+        {openId && (
+          <ScrollView tabIndex={0} contentContainerStyle={styles.details}>
+            <ReportDetails
+              id={openId}
+              report={report}
+              ownPosition={ownPosition}
+              onCoverChange={setIsCovered}
+            />
+          </ScrollView>
+        )}
+      </View>
+    </Sheet>
   )
 }
 
-const makeStyles = ({ colors, unit, insets }) => ({
-  wrapper: { backgroundColor: colors.backdrop },
-  container: {
-    height: 'auto',
-    maxHeight: '88%',
-    maxWidth: 640,
-    alignSelf: 'center',
-    paddingBottom: insets.bottom,
-    borderTopLeftRadius: 24,
-    borderTopRightRadius: 24,
-    backgroundColor: colors.surface
-  },
-  draggableIcon: { backgroundColor: colors.outline },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: unit,
-    paddingLeft: unit * 1.25,
-    paddingRight: unit
-  },
-  titles: { flex: 1, paddingLeft: unit * 0.75 },
-  body: { gap: unit * 1.5, padding: unit * 2 }
+const makeStyles = ({ unit }) => ({
+  body: { flexShrink: 1 },
+  inFlow: { position: 'relative', flexShrink: 1 },
+  details: { gap: unit * 1.5, padding: unit * 2, paddingTop: unit }
 })

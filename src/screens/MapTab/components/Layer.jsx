@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native'
+
+// Lies over all of its parent. It stays mounted when `isCovered` or `isHidden`, so that a list
+// keeps its place, but fingers, keyboards and screen readers cannot reach it.
+export function Layer({ isCovered, isHidden, style, children }) {
+  const isInert = Boolean(isCovered || isHidden)
+
+  return (
+    <View
+      collapsable={false}
+      inert={isInert}
+      aria-hidden={isInert}
+      pointerEvents={isInert ? 'none' : 'box-none'}
+      style={[StyleSheet.absoluteFill, isHidden && { opacity: 0 }, style]}
+    >
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,86 @@
+import { useCallback } from 'react'
+import { BackHandler, Platform, View } from 'react-native'
+
+import { useFocusEffect } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { useStyles } from '../../../styles'
+import { ActionButton, AppText, Notice, useAnnouncement } from '../../../ui'
+import { ButtonGroup } from '../../components/map/ButtonGroup'
+
+import { ListStateNotice } from './ListStateNotice'
+import { ReportList } from './ReportList'
+import { ToolbarButton } from './ToolbarButton'
+
+// The `reports` in the map's view, in place of the map. The filters above it still work.
+export function ListPanel({
+  list,
+  reports,
+  isFilteredEmpty,
+  onShowDenmark,
+  onClose,
+  ...listProps
+}) {
+  const { t } = useTranslation()
+  const styles = useStyles(makeStyles)
+
+  const title =
+    list.hasList && reports.length > 0 ? t('list.title', { count: reports.length }) : t('list.open')
+  useAnnouncement(title)
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose()
+        return true
+      })
+      return () => subscription.remove()
+    }, [onClose])
+  )
+
+  const notices = (
+    <View style={styles.notices}>
+      <ListStateNotice list={list} isEmpty={isFilteredEmpty} />
+      {reports.length === 0 && !isFilteredEmpty && (
+        <Notice icon="paw-off" title={t('list.empty')} text={t('map.emptyNote')}>
+          <ActionButton label={t('map.showDenmark')} onPress={onShowDenmark} />
+        </Notice>
+      )}
+    </View>
+  )
+
+  return (
+    <View style={styles.root} onAccessibilityEscape={onClose}>
+      <View style={styles.header}>
+        <AppText variant="subhead" color="primary" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        <ButtonGroup>
+          <ToolbarButton icon="map-outline" label={t('list.close')} onPress={onClose} />
+        </ButtonGroup>
+      </View>
+      <ReportList
+        {...listProps}
+        reports={reports}
+        ListHeaderComponent={(reports.length === 0 || !list.hasList) && notices}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  )
+}
+
+const makeStyles = ({ colors, unit, insets }) => ({
+  root: { flex: 1, backgroundColor: colors.background },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: unit,
+    paddingVertical: unit,
+    paddingLeft: insets.left + unit * 2,
+    paddingRight: insets.right + unit
+  },
+  title: { flex: 1 },
+  notices: { padding: unit },
+  content: { paddingBottom: insets.bottom }
+})

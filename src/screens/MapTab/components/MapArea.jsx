@@ -1,0 +1,126 @@
+import { useEffect, useMemo, useState } from 'react'
+
+import { widenFilter } from '../../../../rules/filters'
+import { settings } from '../../../device/settings'
+import { useMapSettings, useNewReportIds, useShownReports } from '../../../store/map'
+import { serverNow } from '../../../tools/serverClock'
+import { useMapCamera } from '../../components/map/useMapCamera'
+import { reportsInView } from '../groupReports'
+import { useNearMe } from '../useNearMe'
+import { useReportFromReceipt } from '../useReportFromReceipt'
+import { useSelectedTerritory } from '../useSelectedTerritory'
+import { useSelection } from '../useSelection'
+import { useStableCallback } from '../useStableCallback'
+import { viewOfReport, viewToSplit } from '../views'
+
+import { Layer } from './Layer'
+import { ListPanel } from './ListPanel'
+import { MapControls, useControlInsets } from './MapControls'
+import { MapNotices } from './MapNotices'
+import { ReportMap } from './ReportMap'
+import { ReportSheet } from './ReportSheet'
+
+// All that lies under the filter bar: the map with its controls, the list, and the sheet.
+export function MapArea({ list, size }) {
+  const [{ view: savedView, filter, showsTerritories }, updateSettings] = useMapSettings()
+  const shown = useShownReports(list.reports)
+  const newIds = useNewReportIds(list)
+  const controlInsets = useControlInsets(size)
+  const mapCamera = useMapCamera({ size, controlInsets, startView: savedView })
+  const { view, isOverview, moveTo } = mapCamera
+  const selection = useSelection(mapCamera, size)
+  const nearMe = useNearMe(moveTo)
+  const [territory, selectTerritory] = useSelectedTerritory(showsTerritories, view, size)
+  const [showsList, setShowsList] = useState(false)
+  const [justSentId, setJustSentId] = useState(null)
+
+  const inView = useMemo(() => reportsInView(shown, view, size), [shown, view, size])
+  const isSheetOpen = Boolean(selection.ids)
+
+  useEffect(() => {
+    updateSettings({ view: isOverview ? null : view })
+  }, [view, isOverview, updateSettings])
+
+  useReportFromReceipt(list.reports, report => {
+    updateSettings({ filter: widenFilter(filter, report, serverNow()) })
+    setShowsList(false)
+    setJustSentId(report.id)
+    moveTo(viewOfReport(report, list.reports, size), { isAnimated: false })
+  })
+
+  // A move that makes room for the sheet is not the person's view.
+  const handleViewChange = useStableCallback(reached => {
+    if (!isSheetOpen) mapCamera.handleViewChange(reached)
+  })
+
+  const handleGroupPress = group => {
+    setJustSentId(null)
+    const closer = viewToSplit(group, view, size)
+    if (closer) moveTo(closer)
+    else selection.open(group.reports, { lat: group.lat, lng: group.lng, zoom: view.zoom })
+  }
+
+  const rowProps = { newIds, ownPosition: nearMe.position }
+
+  return (
+    <>
+      <Layer isCovered={showsList && !isSheetOpen}>
+        {settings.hasMapKey && (
+          <ReportMap
+            reports={shown}
+            size={size}
+            view={selection.camera ?? view}
+            camera={selection.camera ?? mapCamera.camera}
+            selectedId={selection.ids?.[0] ?? justSentId}
+            showsTerritories={showsTerritories}
+            selectedTerritory={territory}
+            {...rowProps}
+            onViewChange={handleViewChange}
+            onGroupPress={handleGroupPress}
+            onTerritoryPress={selectTerritory}
+          />
+        )}
+        <Layer isHidden={isSheetOpen}>
+          <MapControls
+            size={size}
+            list={list}
+            mapCamera={mapCamera}
+            nearMe={nearMe}
+            onShowList={() => setShowsList(true)}
+          >
+            <MapNotices
+              list={list}
+              shown={shown}
+              isViewEmpty={inView.length === 0}
+              nearMe={nearMe}
+              territory={territory}
+              onCloseTerritory={() => selectTerritory(null)}
+            />
+          </MapControls>
+        </Layer>
+      </Layer>
+      {showsList && (
+        <Layer isHidden={isSheetOpen}>
+          <ListPanel
+            list={list}
+            reports={inView}
+            isFilteredEmpty={shown.length === 0}
+            {...rowProps}
+            onOpen={report => selection.open([report], viewOfReport(report, shown, size))}
+            onShowDenmark={mapCamera.showDenmark}
+            onClose={() => setShowsList(false)}
+          />
+        </Layer>
+      )}
+      {isSheetOpen && (
+        <ReportSheet
+          ids={selection.ids}
+          reports={list.reports}
+          maxHeight={selection.maxSheetHeight}
+          {...rowProps}
+          onClose={selection.close}
+        />
+      )}
+    </>
+  )
+}

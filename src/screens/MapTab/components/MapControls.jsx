@@ -1,0 +1,107 @@
+import { ScrollView, View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+
+import { useMapSettings } from '../../../store/map'
+import { AppThemeProvider, useAppTheme, useStyles } from '../../../styles'
+import { RoundButton } from '../../../ui'
+import { ButtonGroup } from '../../components/map/ButtonGroup'
+import { ZoomButtons } from '../../components/map/ZoomButtons'
+
+import { Legend } from './Legend'
+import { ToolbarButton } from './ToolbarButton'
+
+// Google's logo at the bottom left may not be covered. The browser has its scale bar there.
+const LOGO_HEIGHT = 32
+// On a lower map the zoom buttons lie in a row, which leaves more height for Denmark.
+const MIN_HEIGHT_FOR_COLUMN = 600
+
+const hasZoomColumn = (size, insets) => size.height - insets.bottom >= MIN_HEIGHT_FOR_COLUMN
+
+// The height that controls take at the map's top and bottom, between which Denmark must fit. On a
+// low map the top's buttons need none, since they lie over Sweden.
+export function useControlInsets(size) {
+  const { insets, target, unit } = useAppTheme()
+
+  const toolbar = insets.bottom + LOGO_HEIGHT + target + unit
+  return hasZoomColumn(size, insets)
+    ? { top: 2 * target, bottom: toolbar + 3 * target }
+    : { top: 0, bottom: toolbar + target }
+}
+
+// The buttons over the map. The notices in `children` float at its top, and scroll if they must.
+export function MapControls({ size, list, mapCamera, nearMe, onShowList, children }) {
+  const { t } = useTranslation()
+  const { insets } = useAppTheme()
+  const [{ showsTerritories, showsLegend }, updateSettings] = useMapSettings()
+  const styles = useStyles(makeStyles)
+
+  const isZoomColumn = hasZoomColumn(size, insets)
+  const toggleLegend = () => updateSettings({ showsLegend: !showsLegend })
+
+  return (
+    <View pointerEvents="box-none" style={styles.root}>
+      <View pointerEvents="box-none" style={styles.top}>
+        <View pointerEvents="box-none" style={styles.noticeColumn}>
+          <ScrollView style={styles.scroller} contentContainerStyle={styles.notices}>
+            <AppThemeProvider maxFontScale={1.3}>
+              {children}
+              {showsLegend && <Legend onClose={toggleLegend} />}
+            </AppThemeProvider>
+          </ScrollView>
+        </View>
+        <View pointerEvents="box-none" style={styles.buttonColumn}>
+          <ButtonGroup>
+            <RoundButton
+              icon="refresh"
+              label={t('map.refresh')}
+              busy={list.isFetching}
+              onPress={list.refresh}
+            />
+            <RoundButton
+              icon="information-outline"
+              label={t('map.legend')}
+              aria-expanded={showsLegend}
+              onPress={toggleLegend}
+            />
+          </ButtonGroup>
+          {isZoomColumn && <ZoomButtons mapCamera={mapCamera} />}
+        </View>
+      </View>
+      {!isZoomColumn && <ZoomButtons isRow mapCamera={mapCamera} style={styles.zoomRow} />}
+      <ButtonGroup isRow style={styles.toolbar}>
+        <ToolbarButton
+          icon="crosshairs-gps"
+          label={t('map.nearMe')}
+          busy={nearMe.isLocating}
+          onPress={nearMe.locate}
+        />
+        <ToolbarButton
+          icon="selection-ellipse"
+          label={t('map.territories')}
+          isOn={showsTerritories}
+          onPress={() => updateSettings({ showsTerritories: !showsTerritories })}
+        />
+        <ToolbarButton icon="format-list-bulleted" label={t('list.open')} onPress={onShowList} />
+      </ButtonGroup>
+    </View>
+  )
+}
+
+const makeStyles = ({ unit, insets }) => ({
+  root: {
+    flex: 1,
+    gap: unit,
+    paddingTop: unit,
+    paddingBottom: insets.bottom + LOGO_HEIGHT,
+    paddingLeft: insets.left + unit,
+    paddingRight: insets.right + unit
+  },
+  top: { flex: 1, flexDirection: 'row', gap: unit },
+  noticeColumn: { flex: 1 },
+  scroller: { flexGrow: 0 },
+  notices: { gap: unit },
+  buttonColumn: { justifyContent: 'space-between' },
+  zoomRow: { alignSelf: 'flex-end' },
+  toolbar: { alignSelf: 'flex-end' }
+})

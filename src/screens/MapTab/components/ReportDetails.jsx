@@ -1,0 +1,96 @@
+import { useEffect, useState } from 'react'
+
+import { useTranslation } from 'react-i18next'
+
+import { describeFailure } from '../../../i18n/describe'
+import { useSavedCodes } from '../../../store/codes'
+import { useHiddenIds, useHiding } from '../../../store/hidden'
+import { ActionButton, Hint, Notice } from '../../../ui'
+import { useConfirmedDeletion } from '../../components/useConfirmedDeletion'
+
+import { FlagControl } from './FlagControl'
+import { ReportContent } from './ReportContent'
+import { ReportFacts } from './ReportFacts'
+
+const REFERENCE_LENGTH = 8
+
+// The sheet's body for the report with this `id`. `report` is undefined once it has left the list.
+// `onCoverChange` is told whether a dialog or the photo lies over the sheet.
+export function ReportDetails({ id, report, ownPosition, onCoverChange }) {
+  const { t } = useTranslation()
+  const { data: codes } = useSavedCodes()
+  const isHidden = useHiddenIds().includes(id)
+  const hiding = useHiding()
+  const deletion = useConfirmedDeletion()
+  const [hasAskedToDelete, setHasAskedToDelete] = useState(false)
+  // 'photo', 'flag' or null.
+  const [overlay, setOverlay] = useState(null)
+
+  const isCovered = Boolean(report && (overlay || deletion.dialog))
+  useEffect(() => onCoverChange(isCovered), [isCovered, onCoverChange])
+
+  const deletionNotice = hasAskedToDelete && deletion.notice
+  const hidingFailure = hiding.failure && (
+    <Notice tone="warning" text={describeFailure('hidden', hiding.failure)} />
+  )
+
+  if (!report) {
+    return (
+      deletionNotice || <Notice tone="warning" title={t('sheet.gone')} text={t('sheet.goneNote')} />
+    )
+  }
+
+  if (isHidden) {
+    return (
+      <>
+        <Notice icon="eye-off-outline" title={t('hidden.done')} text={t('hidden.doneNote')}>
+          <ActionButton label={t('hidden.undo')} onPress={() => hiding.unhide(id)} />
+        </Notice>
+        {hidingFailure}
+      </>
+    )
+  }
+
+  const ownCode = codes?.find(({ reportId }) => reportId === id)?.code
+  const handleDelete = () => {
+    setHasAskedToDelete(true)
+    deletion.askToDelete(ownCode)
+  }
+
+  const overlayProps = name => ({
+    isOpen: overlay === name,
+    onOpen: () => setOverlay(name),
+    onClose: () => setOverlay(null)
+  })
+
+  return (
+    <>
+      <ReportFacts report={report} ownPosition={ownPosition} />
+      <ReportContent report={report} viewer={overlayProps('photo')} />
+      <Hint>{t('general.disclaimer')}</Hint>
+      {ownCode ? (
+        <>
+          {deletionNotice}
+          <ActionButton icon="delete-outline" label={t('sheet.delete')} onPress={handleDelete} />
+          {deletion.dialog}
+        </>
+      ) : (
+        <>
+          <FlagControl reportId={id} dialog={overlayProps('flag')} />
+          {hidingFailure}
+          <ActionButton
+            mode="text"
+            icon="eye-off-outline"
+            label={t('hidden.hide')}
+            onPress={() => hiding.hide(id)}
+          />
+        </>
+      )}
+      <Hint selectable variant="caption" style={styles.reference}>
+        {t('sheet.reference', { reference: id.slice(0, REFERENCE_LENGTH).toUpperCase() })}
+      </Hint>
+    </>
+  )
+}
+
+const styles = { reference: { textAlign: 'center' } }

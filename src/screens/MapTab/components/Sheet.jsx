@@ -1,0 +1,99 @@
+import { useEffect, useRef, useState } from 'react'
+import { View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+import BottomSheet from 'react-native-raw-bottom-sheet'
+
+import { useStyles } from '../../../styles'
+import { AppText, Hint, RoundButton } from '../../../ui'
+import { DOUBLE_TAP_MS } from '../../../ui/DoubleTapGuard'
+
+// A bottom sheet that is open while it is mounted. It `isCovered` when a dialog lies over it.
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  maxHeight = '88%',
+  hasBackdrop,
+  isCovered,
+  onRequestClose,
+  onClose,
+  children
+}) {
+  const { t } = useTranslation()
+  const sheet = useRef(null)
+  // The second half of a double tap must not close what the first half opened.
+  const [isJustOpened, setIsJustOpened] = useState(true)
+  const styles = useStyles(makeStyles)
+
+  useEffect(() => {
+    sheet.current.open()
+    const timer = setTimeout(() => setIsJustOpened(false), DOUBLE_TAP_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
+  return (
+    // The library can only animate to a fixed height, so the sheet fades in at its content's height.
+    <BottomSheet
+      ref={sheet}
+      draggable
+      closeOnPressMask={!isJustOpened}
+      openDuration={0}
+      closeDuration={0}
+      customStyles={{
+        wrapper: hasBackdrop ? styles.backdrop : styles.clear,
+        container: [styles.container, { maxHeight }],
+        draggableIcon: styles.handle
+      }}
+      customModalProps={{
+        'aria-label': title,
+        inert: isCovered,
+        animationType: 'fade',
+        onRequestClose: onRequestClose ?? onClose
+      }}
+      onClose={onClose}
+    >
+      <View style={styles.header} onAccessibilityEscape={onClose}>
+        {leading}
+        <View style={styles.titles}>
+          <AppText variant="heading" role="heading">
+            {title}
+          </AppText>
+          {subtitle && <Hint variant="caption">{subtitle}</Hint>}
+        </View>
+        <RoundButton
+          icon="close"
+          label={t('general.close')}
+          disabled={isJustOpened}
+          onPress={onClose}
+        />
+      </View>
+      {children}
+    </BottomSheet>
+  )
+}
+
+const makeStyles = ({ colors, unit, insets }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  clear: { backgroundColor: 'transparent' },
+  container: {
+    height: 'auto',
+    maxWidth: 640,
+    alignSelf: 'center',
+    paddingBottom: insets.bottom,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 1px ${colors.outlineVariant}, 0 -2px 16px #00000040`
+  },
+  handle: { marginBottom: 0, backgroundColor: colors.outline },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: unit,
+    paddingVertical: unit / 2,
+    paddingLeft: unit * 1.25,
+    paddingRight: unit
+  },
+  titles: { flex: 1, paddingLeft: unit * 0.75 }
+})

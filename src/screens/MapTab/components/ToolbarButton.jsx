@@ -1,0 +1,44 @@
+import { View } from 'react-native'
+
+import { TouchableRipple } from 'react-native-paper'
+
+import { useAppTheme, useStyles } from '../../../styles'
+import { AppText, Icon } from '../../../ui'
+import { Spinner } from '../../../ui/Spinner'
+
+// With larger text, three labels with icons would not fit a small phone.
+const MAX_FONT_SCALE_WITH_ICON = 1.05
+
+// A labelled button for a ButtonGroup. With `isOn` it is a switch.
+export function ToolbarButton({ icon, label, isOn, busy, onPress }) {
+  const { fontScale } = useAppTheme()
+  const styles = useStyles(makeStyles)
+
+  const color = isOn ? 'onPrimary' : 'primary'
+  const hasIcon = fontScale <= MAX_FONT_SCALE_WITH_ICON
+
+  return (
+    <TouchableRipple
+      borderless
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={isOn}
+      aria-busy={busy}
+      style={[styles.root, isOn && styles.on]}
+      onPress={onPress}
+    >
+      <View style={styles.content}>
+        {busy ? <Spinner color={color} /> : hasIcon && <Icon name={icon} color={color} size={20} />}
+        <AppText variant="control" color={color}>
+          {label}
+        </AppText>
+      </View>
+    </TouchableRipple>
+  )
+}
+
+const makeStyles = ({ colors, target }) => ({
+  root: { minHeight: target, justifyContent: 'center', borderRadius: target / 2 },
+  on: { backgroundColor: colors.primary },
+  content: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 13 }
+})

@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native'
+
+import * as app from '../../../test/app'
+import { phone } from '../../../test/phone/phone'
+
+const HIDE = 'Skjul på denne telefon'
+
+async function openReport() {
+  await app.reportByOther({ notes: 'Ubehageligt' })
+  await app.openApp()
+  await app.tapMarker('unverified')
+}
+
+test('a hidden report leaves this phone’s map and count until it is shown again under Info', async () => {
+  await openReport()
+  const requestsBefore = phone.requests.length
+  await app.tap(HIDE)
+  await app.see('Rapporten er skjult')
+  expect(screen.queryByText('Ubehageligt')).toBeNull()
+  expect(phone.requests).toHaveLength(requestsBefore)
+
+  await app.restartApp()
+  await app.see('0 rapporter de seneste 7 dage')
+  await app.expectMarkers()
+
+  await app.openTab('Info')
+  await app.tap('Vis igen')
+  await app.openTab('Kort')
+  await app.expectMarkers('unverified')
+  expect(app.storedKeys('hidden')).toEqual([])
+})
+
+test('hiding can be undone at once', async () => {
+  await openReport()
+  await app.tap(HIDE)
+  await app.tap('Fortryd')
+
+  await app.see('Ubehageligt')
+  await app.tap('Luk')
+  await app.expectMarkers('unverified')
+})
+
+test('a phone that cannot store the choice says so, and hides nothing', async () => {
+  await openReport()
+  phone.storage.failsWrites = true
+  await app.tap(HIDE)
+
+  await app.see(/^Appen kan ikke gemme på telefonen/)
+  expect(screen.getByText('Ubehageligt')).toBeTruthy()
+})

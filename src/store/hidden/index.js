@@ -1,0 +1,1 @@
+export { HIDDEN_QUERY, useHiddenIds, useHiding } from './hiddenReports'

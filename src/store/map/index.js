@@ -1,0 +1,3 @@
+export { MAP_SETTINGS_QUERY, useMapSettings } from './mapSettings'
+export { useNewReportIds } from './useNewReportIds'
+export { useShownReports } from './useShownReports'
