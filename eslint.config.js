@@ -13,7 +13,7 @@ const APP_LAYERS = [
   ['src/ui', 'src/store'],
   ['src/device'],
   ['src/styles', 'src/i18n', 'src/data'],
-  ['src/tools'],
+  ['src/tools', 'legal'],
   ['rules']
 ]
 const SERVER_LAYERS = [
@@ -41,6 +41,7 @@ const ZONES = [
   { target: 'src/store', from: 'src/ui' },
   { target: 'src', from: ['server', 'test', 'demo'] },
   { target: 'server', from: ['src', 'test', 'demo'] },
+  { target: 'legal', from: '.', except: ['legal', 'rules'] },
   { target: 'rules', from: '.', except: ['rules'] }
 ]
 
@@ -109,7 +110,7 @@ export default [
     }
   },
   {
-    files: ['{src,server,rules}/**/*.{js,jsx}'],
+    files: ['{src,server,rules,legal}/**/*.{js,jsx}'],
     ignores: SPECS,
     rules: { 'import-x/no-restricted-paths': ['error', { zones: ZONES }] }
   },
@@ -132,12 +133,12 @@ export default [
     }
   },
   {
-    files: ['{src,rules}/**/*.{js,jsx}'],
+    files: ['{src,rules,legal}/**/*.{js,jsx}'],
     ignores: ['**/*.web.*', ...SPECS],
     rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] }
   },
   { files: ['src/**'], languageOptions: { globals: PHONE_GLOBALS } },
-  { ignores: ['src/**', 'rules/**'], languageOptions: { globals: globals.node } },
+  { ignores: ['src/**', 'rules/**', 'legal/**'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.web.{js,jsx}', '{web,e2e,demo,bench}/**'],
     languageOptions: { globals: globals.browser }

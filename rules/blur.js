@@ -1,4 +1,4 @@
-import { metresBetween, toRadians, travel } from './geography.js'
+import { DENMARK, metresBetween, toRadians, travel } from './geography.js'
 
 export const GRID_METRES = 500
 export const KILL_OFFSET_METRES = 1000
@@ -13,12 +13,19 @@ const toFiveDecimals = ({ lat, lng }) => ({
 
 export function snapToGrid(fix) {
   const lat = snap(fix.lat, LATITUDE_STEP)
-  // With the raw latitude in this cosine, the stored longitude would give that latitude back.
+  // The cosine uses the snapped latitude. The raw one could be worked out from the stored longitude.
   const lng = snap(fix.lng, LATITUDE_STEP / Math.cos(toRadians(lat)))
   return toFiveDecimals({ lat, lng })
 }
 
-// The only position that may be stored. `random` gives continuous values in [0, 1).
+// A position as a phone may keep it: on the grid, and like the position itself inside Denmark.
+export function roundWithinDenmark(position) {
+  const { lat, lng } = snapToGrid(position)
+  const { south, north, west, east } = DENMARK
+  return { lat: Math.min(Math.max(lat, south), north), lng: Math.min(Math.max(lng, west), east) }
+}
+
+// The only position that the server may store. `random` returns continuous values in [0, 1).
 export function blurPosition(kind, fix, random) {
   const gridPoint = snapToGrid(fix)
   return kind === 'kill' ? scatter(gridPoint, random) : gridPoint

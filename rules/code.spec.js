@@ -23,3 +23,12 @@ test.each(['K7M2P', 'K7M2PQR', 'K7M2P0', 'K7M2PO', 'K7M2P1', 'K7M2PI', 'K7M2PL',
     expect(isCode(text)).toBe(false)
   }
 )
+
+test('drops every invisible formatting character from a pasted code', () => {
+  const formatting = Array.from({ length: 0x110000 }, (_, point) => String.fromCodePoint(point))
+    .filter(character => /\p{Cf}/u.test(character))
+    .join('')
+
+  expect(formatting).toContain('\u202a\u202b\u202c')
+  expect(normaliseCode(`${formatting}k7m\ufe0f2pq${formatting}`)).toBe('K7M2PQ')
+})

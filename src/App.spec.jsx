@@ -16,6 +16,8 @@ test('a crash offers a retry, which brings the draft back', async () => {
   await app.see('Noget gik galt')
   expect(app.faults.splice(0).join()).toContain('Broken on purpose')
 
+  expect(app.loggedErrors).toMatchObject([{ error: 'Error' }])
+
   breakage.mockRestore()
   await app.tap('Prøv igen')
   expect(await screen.findByLabelText('Noter')).toHaveDisplayValue('Ved åen')

@@ -3,9 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
 import { HomeTabs } from './HomeTabs'
 import { DeleteScreen } from './screens/DeleteScreen'
+import { PlacePickerScreen } from './screens/PlacePickerScreen'
 import { PrivacyScreen } from './screens/PrivacyScreen'
 import { ReceiptScreen } from './screens/ReceiptScreen'
 import { ReportFormScreen } from './screens/ReportFormScreen'
+import { TermsScreen } from './screens/TermsScreen'
 import { useLateReceiptSearch } from './store/sends'
 import { useLaunch } from './store/useLaunch'
 import { useAppTheme } from './styles'
@@ -33,8 +35,10 @@ function RootStack({ draft }) {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="ReportForm" component={ReportFormScreen} />
+        <Stack.Screen name="PlacePicker" component={PlacePickerScreen} />
         <Stack.Screen name="Receipt" component={ReceiptScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
         <Stack.Screen name="Delete" component={DeleteScreen} />
       </Stack.Navigator>
     </NavigationContainer>

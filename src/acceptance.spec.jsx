@@ -8,6 +8,8 @@ import * as app from '../test/app'
 import { phone } from '../test/phone/phone'
 import { makePhoto } from '../test/photos'
 
+beforeEach(() => phone.storage.delete(app.TERMS_KEY))
+
 test('1. a fresh install shows the empty map and asks for no login', async () => {
   await app.openApp()
 
@@ -34,7 +36,12 @@ test.each([
   )
   await app.see(preview)
 
-  await app.send()
+  await app.tap('Indsend')
+  if (appearance === 'unverified') {
+    await app.choose('Her')
+    await app.tap('Send')
+  }
+  await app.send('Jeg accepterer')
   expect(
     screen.getByTestId(`marker-icon-${appearance}`, { includeHiddenElements: true })
   ).toBeTruthy()
@@ -52,7 +59,8 @@ test('5. a kill cannot be sent without a photo', async () => {
 test('6. a kill lands within 1 km of its grid point, with the kill icon', async () => {
   await app.startReport('Aflivning')
   await app.pickPhoto(await makePhoto())
-  await app.send()
+  await app.tap('Indsend')
+  await app.send('Jeg accepterer')
   await app.tap('Se på kortet')
 
   await app.expectMarkers('kill')

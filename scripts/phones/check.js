@@ -8,6 +8,7 @@ import { checkBundle, makeBundle } from './bundle.js'
 import { checkIosProject } from './ios.js'
 import { checkCodegen, checkLinking, linkedLibraries } from './linking.js'
 import { reactNative, ROOT } from './project.js'
+import { checkReleaseSettings } from './releaseSettings.js'
 import { checkRemovalsAreNoticed } from './selfCheck.js'
 
 const folder = mkdtempSync(path.join(tmpdir(), 'ulvekort-phones-'))
@@ -36,6 +37,8 @@ await step('project files, permissions, fonts and artwork', () => checkFiles(ROO
 if (!process.exitCode) {
   await step('the check above notices removals', () => checkRemovalsAreNoticed(checkFiles, folder))
 }
+
+await step('settings that a release needs', () => checkReleaseSettings(folder))
 
 for (const platform of ['android', 'ios']) {
   const libraries = linkedLibraries(autolinking, platform)

@@ -19,13 +19,15 @@ export const sizeOf = async uri => (await fs.stat(pathOf(uri))).size
 export const readBytes = async uri => toByteArray(await fs.readFile(pathOf(uri), 'base64'))
 
 // What cannot be removed now is tried again by the next launch's sweep.
-export const removeFile = uri => fs.unlink(pathOf(uri)).catch(logError)
+const unlink = path => fs.unlink(path).catch(logError)
+
+export const removeFile = uri => unlink(pathOf(uri))
 
 export async function sweepFiles(patterns = LEFTOVERS) {
   const folder = temporaryFolder()
-  const names = await fs.ls(folder).catch(() => [])
-  const doomed = names.filter(name => patterns.some(pattern => pattern.test(name)))
-  await Promise.allSettled(doomed.map(name => fs.unlink(`${folder}/${name}`)))
+  const names = await fs.ls(folder).catch(logError)
+  const matches = (names ?? []).filter(name => patterns.some(pattern => pattern.test(name)))
+  await Promise.all(matches.map(name => unlink(`${folder}/${name}`)))
 }
 
 // Android's image loader keeps each photo that it has shown, whatever the server's headers say.

@@ -89,6 +89,15 @@ describe('a fix', () => {
     expect(await fix).toEqual({ ...HEATH, accuracy: 600 })
   })
 
+  test('prefers satellites that answer within 9 s to a coarse position from the network', async () => {
+    Object.assign(phone.location, { position: null, byNetwork: { ...HOME, accuracy: 1400 } })
+    const fix = search()
+
+    await jest.advanceTimersByTimeAsync(8000)
+    await phone.moveTo(HEATH)
+    expect(await fix).toEqual(HEATH)
+  })
+
   test('times out rather than give an old position', async () => {
     Object.assign(phone.location, { position: null, lastKnown: HOME })
     const fix = search()

@@ -6,7 +6,6 @@ import form from './da/form.json'
 import general from './da/general.json'
 import info from './da/info.json'
 import map from './da/map.json'
-import privacy from './da/privacy.json'
 
 // Hermes has no Intl.PluralRules. i18next then tells one from all other counts, as Danish does.
 i18next.use(initReactI18next).init({
@@ -14,6 +13,6 @@ i18next.use(initReactI18next).init({
   initAsync: false,
   interpolation: { escapeValue: false },
   resources: {
-    da: { translation: { ...general, ...map, ...form, ...info, ...privacy, ...deletion } }
+    da: { translation: { ...general, ...map, ...form, ...info, ...deletion } }
   }
 })

@@ -21,11 +21,17 @@ test('what version 1 of the format stored opens whole', async () => {
   await app.withFastClock(async () => {
     jest.setSystemTime(Date.parse(phoneV1.writtenAt))
     await app.openApp()
+    await app.openTab('Indberet')
+    await app.tap('Fortsæt kladde')
     expect(screen.getByLabelText('Noter')).toHaveDisplayValue('Ved hegnet')
+    expect(screen.getByTestId('wolf-count')).toHaveTextContent('2')
+    await app.see('5. januar 2027 kl. 17.20')
+    await app.see(/måske allerede offentlig/)
     await waitFor(() => expect(phone.requests).toContain('GET /receipt'))
     await app.tap('Kassér kladden')
     await app.tap('Kassér')
 
+    await app.openTab('Kort')
     await app.tapMarker('disputed')
     await app.see('Tak – markeret')
     await app.tap('Luk')
@@ -69,7 +75,7 @@ test.each([
   '{"etag":null,"reports":[null]}',
   '{"etag":null,"reports":[{"id":"a"}]}'
 ])('records damaged to %j lose the cache and no code', async damage => {
-  for (const name of ['reports', 'code/K7M2PQ', 'flag/a', 'draft/a']) {
+  for (const name of ['reports', 'list/index', 'clockOffset', 'code/K7M2PQ', 'flag/a', 'draft/a']) {
     phone.storage.set(`v1/${name}`, damage)
   }
   await openAndWaitForMap()

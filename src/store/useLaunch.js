@@ -4,7 +4,7 @@ import { sweepFiles } from '../device/files'
 import { logError } from '../tools/logger'
 
 import { restoreClock } from './clock'
-import { loadDraft } from './draft'
+import { restoreDrafts } from './draft'
 import { restoreFlags } from './flags'
 import { restoreReports } from './reports'
 
@@ -15,7 +15,7 @@ export function useLaunch() {
     staleTime: Infinity,
     queryFn: async ({ client }) => {
       const steps = [
-        loadDraft(),
+        restoreDrafts(client),
         restoreReports(client),
         restoreFlags(client),
         restoreClock(),

@@ -1,55 +1,78 @@
 // Imports name their extensions here, so that plain Node can load this file too.
-import { HOUR, MINUTE } from '../../rules/time.js'
+import { isInDenmark } from '../../rules/geography.js'
 import { isRealPosition } from '../../rules/photoMatch.js'
+import { HOUR, MINUTE, SECOND } from '../../rules/time.js'
 
-const DATE_AND_TIME = /^(\d{4})\D(\d\d)\D(\d\d)\D(\d\d):(\d\d):(\d\d)/
-const OFFSET = /^([+-])(\d\d):(\d\d)$/
+const DATE_AND_TIME = /^(\d{4})\D(\d\d)\D(\d\d)\D(\d\d):(\d\d):(\d\d)(?:\.\d+)?\s*(.*)/
+const OFFSET = /^(?:Z|([+-])(\d\d):?(\d\d))$/
 const WIDEST_ZONE = 14 * HOUR
 
-// Where and when a photo was taken, from its unrevived EXIF tags. What it does not say is null.
+// Where and when a photo was taken, from its raw EXIF tags. What it does not say is null.
 export function placeAndTimeOf(tags) {
-  const position = { lat: tags.latitude, lng: tags.longitude }
+  const position = {
+    lat: degreesOf(tags.GPSLatitude, tags.GPSLatitudeRef === 'S'),
+    lng: degreesOf(tags.GPSLongitude, tags.GPSLongitudeRef === 'W')
+  }
+  const hasPlace = isRealPosition(position)
   return {
-    ...(isRealPosition(position) ? position : { lat: null, lng: null }),
-    takenAt: takenAtOf(tags)
+    ...(hasPlace ? position : { lat: null, lng: null }),
+    takenAt: takenAtOf(tags, hasPlace && !isInDenmark(position))
   }
 }
 
-function takenAtOf(tags) {
-  const clock = readClock(tags.DateTimeOriginal)
-  if (!clock) return null
-  const asIfUtc = Date.UTC(...clock)
-
-  const offset = readOffset(tags.OffsetTimeOriginal)
-  if (offset !== null) return asIfUtc - offset
-
-  // Some cameras repeat the time of a fix that is days old.
-  const gpsTime = gpsTimeOf(tags)
-  if (gpsTime !== null && Math.abs(gpsTime - asIfUtc) <= WIDEST_ZONE) return gpsTime
-
-  return new Date(...clock).getTime()
+// A camera that writes decimal degrees or minutes may fill the unused parts with 0/0, which is NaN.
+function degreesOf(parts, isNegative) {
+  const value = parts?.[0] + (parts?.[1] || 0) / 60 + (parts?.[2] || 0) / 3600
+  return isNegative ? -value : value
 }
 
-// The arguments for `Date`, or null. A camera whose clock was never set writes zeros or blanks.
-function readClock(text) {
+function takenAtOf(tags, isAbroad) {
+  const gpsTime = gpsTimeOf(tags)
+  const clock =
+    readClock(tags.DateTimeOriginal, tags.OffsetTimeOriginal) ??
+    readClock(tags.CreateDate, tags.OffsetTimeDigitized) ??
+    // An editor may have renewed this one, so it is the last resort.
+    (gpsTime === null ? readClock(tags.ModifyDate, tags.OffsetTime) : null)
+  if (!clock) return gpsTime
+
+  const asIfUtc = Date.UTC(...clock.parts)
+  if (clock.offset !== null) return asIfUtc - clock.offset
+
+  const inPhoneZone = new Date(...clock.parts).getTime()
+  if (gpsTime === null || Math.abs(gpsTime - asIfUtc) > WIDEST_ZONE) return inPhoneZone
+  // GPS time is that of the last fix, which can be hours older than the photo but never newer. A
+  // newer one means that the camera's clock is in another zone, such as UTC.
+  return isAbroad ? gpsTime : Math.max(gpsTime, inPhoneZone)
+}
+
+// Returns `{ parts, offset }` with the arguments for `Date`, or null. A camera whose clock was
+// never set writes zeros or blanks.
+function readClock(text, offsetText) {
   const match = DATE_AND_TIME.exec(text)
   if (!match) return null
-  const [year, month, day, ...time] = match.slice(1).map(Number)
-  const clock = [year, month - 1, day, ...time]
-  const date = new Date(Date.UTC(...clock))
-  return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? clock : null
+  const [year, month, day, hour, minute, second] = match.slice(1, 7).map(Number)
+  // Some phones write the first hour of a day as 24.
+  const parts = [year, month - 1, day, hour === 24 ? 0 : hour, minute, second]
+  const date = new Date(Date.UTC(...parts))
+  if (date.getUTCMonth() !== month - 1 || date.getUTCDate() !== day) return null
+  return { parts, offset: readOffset(match[7]) ?? readOffset(offsetText) }
 }
 
 function readOffset(text) {
   const match = OFFSET.exec(text)
   if (!match) return null
-  const [, sign, hours, minutes] = match
+  const [, sign, hours = 0, minutes = 0] = match
   return (sign === '-' ? -1 : 1) * (hours * HOUR + minutes * MINUTE)
 }
 
 function gpsTimeOf({ GPSDateStamp, GPSTimeStamp }) {
   const midnight = readClock(`${GPSDateStamp} 00:00:00`)
-  if (!midnight || GPSTimeStamp?.length !== 3) return null
-  const [hours, minutes, seconds] = GPSTimeStamp
-  return Date.UTC(...midnight) + hours * HOUR + minutes * MINUTE + Math.floor(seconds) * 1000
+  const [hours, minutes, seconds] = GPSTimeStamp?.length === 3 ? GPSTimeStamp : []
+  if (!midnight || !Number.isFinite(hours + minutes)) return null
+  return (
+    Date.UTC(...midnight.parts) +
+    hours * HOUR +
+    minutes * MINUTE +
+    Math.floor(seconds || 0) * SECOND
+  )
 }

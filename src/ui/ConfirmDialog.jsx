@@ -22,15 +22,16 @@ export function ConfirmDialog({
   children
 }) {
   const { t } = useTranslation()
-  const [isJustOpened, setIsJustOpened] = useState(true)
+  const [settledTitle, setSettledTitle] = useState(null)
   const styles = useStyles(makeStyles)
   useDoubleTapGuardOnUnmount()
 
   // The second half of a double tap must not answer what the first half asked.
   useEffect(() => {
-    const timer = setTimeout(() => setIsJustOpened(false), DOUBLE_TAP_MS)
+    const timer = setTimeout(() => setSettledTitle(title), DOUBLE_TAP_MS)
     return () => clearTimeout(timer)
-  }, [])
+  }, [title])
+  const isJustOpened = settledTitle !== title
 
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onCancel}>

@@ -26,7 +26,7 @@ export function ListRow({
       <View style={styles.body}>
         <View style={styles.texts}>
           <AppText variant="strong">{title}</AppText>
-          {description && <Hint>{description}</Hint>}
+          {description && <Hint selectable={!pressProps.onPress}>{description}</Hint>}
         </View>
         {children}
       </View>

@@ -8,8 +8,11 @@ import { phone } from '../phone/phone'
 import { newInstall } from '../server/install'
 import { startServer } from '../server/startServer'
 
-// Importing this gives each test of a file the real server, in memory, and the whole app to use.
+// Importing this file starts the real server, in memory, for each test.
 export let server
+
+// The terms count as accepted, unless a test deletes this key.
+export const TERMS_KEY = 'v1/termsAccepted'
 
 configure({ asyncUtilTimeout: 15_000 })
 
@@ -31,6 +34,7 @@ beforeEach(async () => {
   })
   server = await startServer()
   phone.apiUrl = server.url
+  phone.storage.set(TERMS_KEY, 'true')
 })
 
 afterEach(async () => {
@@ -66,9 +70,15 @@ export async function openApp() {
   }
 }
 
-// As when the system kills it: nothing is left but what was stored.
-export async function restartApp() {
+// The system closes the app in the background. Nothing is left but what was stored.
+export async function closeApp() {
+  await phone.setAppState('background')
   screen.unmount()
+  await phone.setAppState('active')
+}
+
+export async function restartApp() {
+  await closeApp()
   await openApp()
 }
 
@@ -104,6 +114,8 @@ export const storedReports = async () => (await someoneElse().list({ days: 30 })
 export const storedKeys = name =>
   [...phone.storage.keys()].filter(key => key.startsWith(`v1/${name}/`))
 
+export const storedText = () => [...phone.storage.values()].join()
+
 export const requestCount = request => phone.requests.filter(made => made === request).length
 
 export const apiError = (status, error, headers = {}) => ({
@@ -131,3 +143,15 @@ export const savedCodes = () =>
     code: key.split('/').at(-1),
     ...JSON.parse(phone.storage.get(key))
   }))
+
+// Keeps writes of one kind of record waiting, until the returned function is called.
+export function holdWrites(name) {
+  let release
+  const promise = new Promise(resolve => (release = resolve))
+  phone.storage.beforeWrite = entries =>
+    Object.keys(entries).some(key => key.startsWith(`v1/${name}/`)) ? promise : null
+  return release
+}
+
+// Gives the app time to do what a test expects it not to do.
+export const settle = (ms = 200) => act(() => new Promise(resolve => setTimeout(resolve, ms)))

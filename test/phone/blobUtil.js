@@ -1,11 +1,11 @@
 import { readdir, readFile, rm, stat } from 'node:fs/promises'
 
-import { DeviceEventEmitter } from 'react-native'
+import { DeviceEventEmitter, Platform } from 'react-native'
 
 import { folders } from './disk'
 import { carry } from './network'
 import { emitsEvents } from './system'
-import { internals } from './deviceState'
+import { deviceState, internals } from './deviceState'
 
 // As a proxy may write them.
 const capitalised = headers =>
@@ -27,6 +27,7 @@ export function moveUploads(fraction) {
 async function fetchBlob({ followRedirect = true }, taskId, method, url, headers, text, callback) {
   const type = headers['content-type']
   const body = Buffer.from(text, type.includes(';base64') ? 'base64' : 'utf8')
+  deviceState.uploads.push(body.toString('latin1'))
   const controller = new AbortController()
   const { uploads } = internals
   uploads.set(taskId, { controller, total: body.length })
@@ -63,7 +64,9 @@ export const blobUtil = {
   ls: path => readdir(path),
   readFile: (path, encoding) => readFile(path, encoding),
   stat: (path, callback) => withCallback(stat(path), callback),
-  unlink: (path, callback) => withCallback(rm(path, { recursive: true }), callback),
+  // A file that is already gone is an error on Android only.
+  unlink: (path, callback) =>
+    withCallback(rm(path, { recursive: true, force: Platform.OS === 'ios' }), callback),
 
   fetchBlob,
   fetchBlobForm() {

@@ -36,7 +36,7 @@ export function resetDeviceState() {
       isWatched: false
     },
     gallery: {
-      // The file that the person picks, or null to cancel.
+      // The file that the person picks, or null to cancel. A promise of null keeps the picker open.
       next: null,
       isBroken: false,
       // Android: whether the person lets the app see where photos were taken.
@@ -51,6 +51,8 @@ export function resetDeviceState() {
     openedUrls: [],
     // Such as 'POST /reports', for each request that the app attempted.
     requests: [],
+    // The body of each upload, as text.
+    uploads: [],
     // The mounted map's `{ center, zoom }`.
     camera: null,
     // How often React has rendered the map, and any marker.

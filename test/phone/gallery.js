@@ -39,7 +39,8 @@ function withPositionZeroed(photo) {
 
 export const imagePicker = {
   async launchImageLibrary({ quality, maxWidth, maxHeight }, answer) {
-    const { next, isBroken } = deviceState.gallery
+    const { isBroken } = deviceState.gallery
+    const next = await deviceState.gallery.next
     if (isBroken) return answer({ errorCode: 'others' })
     if (!next) return answer({ didCancel: true })
 
@@ -55,7 +56,7 @@ const coded = code => Object.assign(new Error(code), { code })
 export const documentPicker = {
   async pick({ mode }) {
     if (deviceState.gallery.isBroken) throw coded('UNABLE_TO_OPEN_FILE_TYPE')
-    if (!deviceState.gallery.next) throw coded('OPERATION_CANCELED')
+    if (!(await deviceState.gallery.next)) throw coded('OPERATION_CANCELED')
     // The other mode is diverted to the Photo Picker.
     revealsPosition = mode === 'open' && internals.hasMediaLocation
     return [{ uri: PICKED_URI, name: 'Ulv på marken.jpg', nativeType: 'image/jpeg' }]

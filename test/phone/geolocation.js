@@ -10,13 +10,16 @@ const APPROXIMATE_METRES = 2000
 
 const emitError = code => DeviceEventEmitter.emit('geolocationError', { code, ...CODES })
 
-function emitPosition({ lat, lng, accuracy = 12 }, timestamp) {
+function toPosition({ lat, lng, accuracy = 12 }, timestamp) {
   const finest = deviceState.location.permission === 'approximate' ? APPROXIMATE_METRES : 0
-  DeviceEventEmitter.emit('geolocationDidChange', {
+  return {
     coords: { latitude: lat, longitude: lng, accuracy: Math.max(accuracy, finest) },
     timestamp
-  })
+  }
 }
+
+const emitPosition = (position, timestamp) =>
+  DeviceEventEmitter.emit('geolocationDidChange', toPosition(position, timestamp))
 
 export function sendPosition() {
   const { isWatched, position } = deviceState.location
@@ -51,6 +54,15 @@ export const geolocation = {
   startObserving(options) {
     deviceState.location.isWatched = true
     Promise.resolve(options).then(startSearch)
+  },
+
+  // As on Android, where only a search that is not precise asks the network. The phone's clock is
+  // taken to be an hour behind the time of the last known position.
+  getCurrentPosition({ enableHighAccuracy, maximumAge }, onPosition, onError) {
+    const { servicesOn, byNetwork, lastKnown } = deviceState.location
+    if (!servicesOn) onError({ code: CODES.POSITION_UNAVAILABLE, ...CODES })
+    else if (lastKnown && -HOUR < maximumAge) onPosition(toPosition(lastKnown, Date.now() + HOUR))
+    else if (byNetwork && !enableHighAccuracy) onPosition(toPosition(byNetwork, Date.now()))
   },
 
   stopObserving() {

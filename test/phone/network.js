@@ -15,7 +15,7 @@ function planFault(route, happen) {
   internals.networkFaults.push({ route, happen })
 }
 
-// Each befalls the next request whose method and path begin with `route`, such as 'POST /reports'.
+// Each applies to the next request whose method and path begin with `route`, such as 'POST /reports'.
 export const networkFaults = {
   // The request never arrives.
   failNext: (route = '') => planFault(route, () => Promise.reject(networkError())),
@@ -29,6 +29,19 @@ export const networkFaults = {
     planFault(route, async () => ({ headers: {}, body: '', ...answer })),
 
   answerNextWithPortal: route => networkFaults.answerNextWith(PORTAL, route),
+
+  // The server answers, and the answer waits. `answered` resolves then, and `release` lets it go on.
+  delayNextAnswer(route = '') {
+    let onAnswered, release
+    const answered = new Promise(resolve => (onAnswered = resolve))
+    const released = new Promise(resolve => (release = resolve))
+    planFault(route, async send => {
+      const answer = await send()
+      onAnswered()
+      return released.then(() => answer)
+    })
+    return { answered, release }
+  },
 
   // The request hangs on its way out. Returns a function that lets it go on.
   stallNext(route = '') {

@@ -1,3 +1,5 @@
+import { textAt, uintAt } from './bytes'
+
 const MARKER = 0xff
 const START_OF_IMAGE = 0xd8
 const END_OF_IMAGE = 0xd9
@@ -7,11 +9,16 @@ const FRAME_HEADERS = [0xc0, 0xc1, 0xc2]
 // Inside a scan, these follow 0xff without starting a segment: stuffing, fill and restarts.
 const isBare = kind => kind === 0 || kind === MARKER || (kind >= 0xd0 && kind <= START_OF_IMAGE)
 
+export const isJpeg = bytes => bytes[0] === MARKER && bytes[1] === START_OF_IMAGE
+
+// Samsung's panoramas have no end marker. Their trailer is written last, so it serves as one.
+const hasSamsungTrailer = bytes => textAt(bytes, bytes.length - 4) === 'SEFT'
+
 // Phones decode half a JPEG without complaint, and any size until memory runs out.
 // Returns null for a file of another kind.
 export function inspectJpeg(bytes) {
-  if (bytes[0] !== MARKER || bytes[1] !== START_OF_IMAGE) return null
-  const wordAt = at => bytes[at] * 256 + bytes[at + 1]
+  if (!isJpeg(bytes)) return null
+  const wordAt = at => uintAt(bytes, at, 2)
   let pixels = 0
   let hasScan = false
 
@@ -20,8 +27,8 @@ export function inspectJpeg(bytes) {
     const kind = bytes[at + 1]
     if (kind === END_OF_IMAGE) return { pixels, isCutOff: !hasScan }
     if (kind === START_OF_SCAN) hasScan = true
-    if (FRAME_HEADERS.includes(kind)) pixels = wordAt(at + 5) * wordAt(at + 7)
-    at = bytes.indexOf(MARKER, isBare(kind) ? at + 1 : at + 2 + (wordAt(at + 2) || 0))
+    if (!hasScan && FRAME_HEADERS.includes(kind)) pixels = wordAt(at + 5) * wordAt(at + 7)
+    at = bytes.indexOf(MARKER, isBare(kind) ? at + 1 : at + 2 + wordAt(at + 2))
   }
-  return { pixels, isCutOff: true }
+  return { pixels, isCutOff: !(hasScan && hasSamsungTrailer(bytes)) }
 }

@@ -44,7 +44,7 @@ test.each([
   ['an offset', { offset: '+03:00' }],
   ['GPS time', { gpsTime: '2026:07:15 09:00:00' }]
 ])('times a photo from abroad by %s', async (_, zone) => {
-  const { exif } = await pick(makePhoto({ ...SUMMER_NOON, ...zone }))
+  const { exif } = await pick(makePhoto({ ...SUMMER_NOON, lat: 60.17, lng: 24.94, ...zone }))
   expect(exif.takenAt).toBe(Date.parse('2026-07-15T09:00Z'))
 })
 
@@ -99,6 +99,32 @@ test('takes a motion photo, whose video follows the JPEG', async () => {
   expect(await isUpright(bytesOf(photo))).toBe(true)
 })
 
+test('takes a Samsung panorama, which has a trailer in place of its end marker', async () => {
+  const pixels = (await makePhoto({ ...HEATH, ...SUMMER_NOON })).subarray(0, -2)
+  const photo = await pick(
+    Buffer.concat([pixels, Buffer.from('\0\0Image_UTC_DataSEFH\0\0\0\0SEFT')])
+  )
+
+  expect(photo.exif).toEqual({ ...AT_HEATH, takenAt: TEN_UTC })
+  expect(await isUpright(bytesOf(photo))).toBe(true)
+})
+
+test.each([
+  ['its time only in CreateDate', { IFD2: { DateTimeDigitized: '2026:07:15 12:00:00' } }],
+  ['its time only in ModifyDate', { IFD0: { DateTime: '2026:07:15 12:00:00' } }],
+  ['an offset in its time', { IFD2: { DateTimeOriginal: '2026:07:15 10:00:00+0000' } }]
+])('reads a photo with %s, and with seconds of 0/0', async (_, time) => {
+  const IFD3 = { GPSLatitude: '56/1 15804/1000 0/0', GPSLongitude: '8/1 28872/1000 0/0' }
+  const { exif } = await pick(
+    plain(40, 30)
+      .withExif({ ...time, IFD3 })
+      .jpeg()
+      .toBuffer()
+  )
+
+  expect(exif).toEqual({ ...AT_HEATH, takenAt: TEN_UTC })
+})
+
 test.each([
   ['a cut-off JPEG', 'unreadable', async () => (await makePhoto(HEATH)).subarray(0, -500)],
   [
@@ -114,7 +140,7 @@ test.each([
   expect(phone.files()).toEqual([])
 })
 
-test('gives null on cancel, and a reason when the picker fails', async () => {
+test('returns null on cancel, and a reason when the picker fails', async () => {
   expect(await pick(null)).toBeNull()
 
   phone.gallery.isBroken = true
@@ -124,8 +150,10 @@ test('gives null on cancel, and a reason when the picker fails', async () => {
 test('discards a photo, even twice', async () => {
   const photo = await pick(makePhoto())
   await discardPhoto(photo)
-
   expect(phone.files()).toEqual([])
+
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {})
+  await expect(discardPhoto(photo)).resolves.toBeUndefined()
 })
 
 test('sweeps what a killed app left, and nothing of anyone else’s', async () => {

@@ -1,8 +1,10 @@
 import { toRadians } from '../../../rules/geography'
 import { blobAt, keepBlob, readBytes } from '../files.web'
+import { findWebpExif } from './chunks'
 import { fittedSize, turnFor } from './geometry'
-import { HEIC_SIGNATURE } from './readTags'
-import { findWebpExif } from './webp'
+
+// Bytes 4 to 12 of the file.
+const HEIC_SIGNATURE = /^ftyp(hei|hev|mif1|msf1)/
 
 export async function shrink(uri, orientation) {
   const blob = blobAt(uri)

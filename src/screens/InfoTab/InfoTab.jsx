@@ -9,6 +9,8 @@ import { SafetyCard } from '../components/SafetyCard'
 import { SavedCodes } from '../components/SavedCodes'
 import { useConfirmedDeletion } from '../components/useConfirmedDeletion'
 
+import { Contacts } from './components/Contacts'
+
 export function InfoTab({ navigation }) {
   const { t } = useTranslation()
   const { askToDelete, dialog, notice } = useConfirmedDeletion()
@@ -24,9 +26,16 @@ export function InfoTab({ navigation }) {
           description={t('info.privacyNote')}
           onPress={() => navigation.navigate('Privacy')}
         />
+        <ListRow
+          icon="file-document-outline"
+          title={t('info.terms')}
+          description={t('info.termsNote')}
+          onPress={() => navigation.navigate('Terms')}
+        />
       </Section>
       <SavedCodes onDelete={askToDelete} />
       <SafetyCard />
+      <Contacts />
       <Section title={t('info.markers')}>
         {APPEARANCES.map(appearance => (
           <AppearanceRow key={appearance} appearance={appearance} />

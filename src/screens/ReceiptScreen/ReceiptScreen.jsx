@@ -2,11 +2,11 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { appearanceOf } from '../../../rules/status'
 import { useStyles } from '../../styles'
 import { ActionButton, AppText, Hint, Notice, Page, useAnnouncement } from '../../ui'
-import { AppearanceRow } from '../components/AppearanceRow'
 import { useCopy } from '../components/useCopy'
+
+import { MarkerOutcome } from './components/MarkerOutcome'
 
 export function ReceiptScreen({ navigation, route }) {
   const { receipt } = route.params
@@ -17,9 +17,6 @@ export function ReceiptScreen({ navigation, route }) {
   const heading = t(`receipt.sent.${receipt.kind}`)
   const spokenCode = t('code.spoken', { letters: [...receipt.code].join(', ') })
   useAnnouncement(`${heading}. ${spokenCode}`)
-
-  const appearance = appearanceOf(receipt)
-  const markerName = t(`appearance.${appearance}.name`)
 
   const handleShowOnMap = () =>
     navigation.popTo('Home', { screen: 'Map', params: { reportId: receipt.reportId } })
@@ -52,14 +49,7 @@ export function ReceiptScreen({ navigation, route }) {
         title={t('receipt.warning')}
         text={t(receipt.isSaved ? 'receipt.saved' : 'receipt.notSaved')}
       />
-      <AppearanceRow appearance={appearance} title={t('receipt.marker', { name: markerName })} />
-      {/* Not in a footer, where the second half of a double tap on "Indsend" would land. */}
-      <ActionButton
-        mode="main"
-        icon="map-outline"
-        label={t('receipt.showOnMap')}
-        onPress={handleShowOnMap}
-      />
+      <MarkerOutcome report={receipt.report} onShowOnMap={handleShowOnMap} />
     </Page>
   )
 }

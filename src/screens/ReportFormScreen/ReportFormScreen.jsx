@@ -1,33 +1,47 @@
 import { useState } from 'react'
-import { Keyboard } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
 import { KILL_OFFSET_METRES } from '../../../rules/blur'
+import { useNow } from '../../store/clock'
+import { observedAtOf } from '../../store/draft'
 import { useLocationAccess } from '../../store/location'
-import { useSend } from '../../store/sends'
-import { ActionButton, Notice, Page } from '../../ui'
+import { useMayHaveArrived, useSend } from '../../store/sends'
+import { Notice, Page } from '../../ui'
 
 import { CountField } from './components/CountField'
 import { FieldLock } from './components/FieldLock'
 import { LeaveGuard } from './components/LeaveGuard'
 import { NotesField } from './components/NotesField'
 import { PhotoField } from './components/PhotoField'
-import { PositionField } from './components/PositionField'
+import { PlaceField } from './components/PlaceField'
+import { RestoredNotice } from './components/RestoredNotice'
+import { SendDialog } from './components/SendDialog'
 import { SendFooter } from './components/SendFooter'
 import { TimeField } from './components/TimeField'
+import { withEdit, withPhoto, withPlace, withTime } from './formUpdates'
 import { useForm } from './useForm'
+import { useMapChoice } from './useMapChoice'
 import { useReceiptRedirect } from './useReceiptRedirect'
+import { useSendSteps } from './useSendSteps'
 import { findMissing } from './validation'
 
-// Opened with the `kind` of a new report, or with the `draft` of one that the system cut short.
+// Opened with the `kind` of a new report, or with a `draft` to continue.
 export function ReportFormScreen({ navigation, route }) {
   const { t } = useTranslation()
+  const now = useNow()
   const { access } = useLocationAccess()
-  const { form, isFilled, change, locating, picking } = useForm(route.params)
+  const { form, setForm, isFilled, locating, picking, saveForLater, discard } = useForm(
+    route.params
+  )
   const sending = useSend(form.id)
-  const isDone = useReceiptRedirect(form.id, sending.receipt)
+  const mayHaveArrived = useMayHaveArrived(form.id)
+  const hasReceipt = useReceiptRedirect(form.id, sending.receipt)
   const [isTyping, setIsTyping] = useState(false)
+
+  const change = (update, ...values) => setForm(current => update(current, ...values))
+  const openMap = useMapChoice(form, place => change(withPlace, 'map', place))
+  const steps = useSendSteps({ form, setForm, onSend: sending.send, onOpenMap: openMap })
 
   const missing = findMissing(form, {
     access,
@@ -35,23 +49,20 @@ export function ReportFormScreen({ navigation, route }) {
     isPicking: picking.isPending
   })
 
-  const handleSend = () => {
-    Keyboard.dismiss()
-    sending.send(form)
-  }
-
   return (
     <Page
       title={t(`form.title.${form.kind}`)}
       onBack={navigation.goBack}
       keepsEndInView={isTyping}
-      footer={<SendFooter form={form} missing={missing} sending={sending} onSend={handleSend} />}
+      footer={<SendFooter form={form} missing={missing} sending={sending} onSend={steps.start} />}
     >
       <FieldLock isLocked={sending.isSending}>
         {route.params.draft && (
-          <Notice icon="history" title={t('form.restored.title')} text={t('form.restored.text')}>
-            <ActionButton label={t('form.restored.discard')} onPress={navigation.goBack} />
-          </Notice>
+          <RestoredNotice
+            form={form}
+            mayHaveArrived={mayHaveArrived}
+            onDiscard={navigation.goBack}
+          />
         )}
         {form.kind === 'kill' && (
           <Notice
@@ -61,22 +72,41 @@ export function ReportFormScreen({ navigation, route }) {
             text={t('form.killNotice.text', { offset: KILL_OFFSET_METRES / 1000 })}
           />
         )}
-        <PositionField fix={form.fix} access={access} locating={locating} />
-        <TimeField time={form.observedAt} onChange={observedAt => change({ observedAt })} />
+        <PlaceField
+          form={form}
+          now={now}
+          access={access}
+          locating={locating}
+          onOpenMap={openMap}
+          onClearPlace={() => change(withPlace, null)}
+        />
+        <TimeField time={observedAtOf(form)} now={now} onChange={time => change(withTime, time)} />
         <CountField
           kind={form.kind}
           count={form.wolfCount}
-          onChange={wolfCount => change({ wolfCount })}
+          onChange={wolfCount => change(withEdit, { wolfCount })}
         />
-        <PhotoField form={form} picking={picking} onChange={change} />
+        <PhotoField
+          form={form}
+          picking={picking}
+          onRemove={() => change(withPhoto, null)}
+          onUseTime={time => change(withTime, time)}
+        />
         <NotesField
           kind={form.kind}
           notes={form.notes}
-          onChange={notes => change({ notes })}
+          onChange={notes => change(withEdit, { notes })}
           onFocusChange={setIsTyping}
         />
       </FieldLock>
-      <LeaveGuard formId={form.id} isGuarding={isFilled && !isDone} onDiscard={sending.cancel} />
+      {steps.step && <SendDialog form={form} now={now} steps={steps} />}
+      <LeaveGuard
+        isGuarding={isFilled && !hasReceipt}
+        mayHaveArrived={mayHaveArrived || sending.isSending}
+        onLeave={sending.cancel}
+        onSave={saveForLater}
+        onDiscard={discard}
+      />
     </Page>
   )
 }

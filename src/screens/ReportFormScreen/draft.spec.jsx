@@ -1,30 +1,111 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
+import { snapToGrid } from '../../../rules/blur'
 import { DAY } from '../../../rules/time'
 import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 
 const goBack = () => (Platform.OS === 'android' ? phone.pressBack() : app.tap('Tilbage'))
 
-test('kind, time, count and notes come back after the app is killed, and nothing else', async () => {
-  phone.location.position = { lat: 56.26341, lng: 8.48127, accuracy: 12 }
+const FIELD = { lat: 56.26341, lng: 8.48127, accuracy: 12 }
+const HOME = { lat: 56.36027, lng: 8.61614, accuracy: 12 }
+
+beforeEach(() => (phone.location.position = FIELD))
+
+test('a draft comes back after the app is closed, with no exact position and no photo', async () => {
   await app.startReport('Aflivning')
-  await app.tap(/^Skift tidspunkt/)
-  await phone.chooseTime(new Date(Date.now() - 2 * DAY).setHours(7, 15, 0, 0))
   await app.tap('Én ulv mere')
   app.type('Noter', 'Ved hegnet')
   await app.pickPhoto(await app.photoTaken({ lat: 56.26789, lng: 8.48654 }))
-  expect([...phone.storage].join()).not.toMatch(/56\.26|8\.48/)
-
   await app.restartApp()
+
+  expect(app.storedText()).not.toMatch(/56\.26341|8\.48127|56\.2678|8\.4865/)
   await app.see('Ny aflivning')
-  await app.see(/^Hent kun positionen, hvis du stadig står/)
-  await app.see(/kl\. 07\.15$/)
+  await app.see(/Fotoet gemmes ikke i kladden\. Vælg det igen\.$/)
   expect(screen.getByTestId('wolf-count')).toHaveTextContent('2')
   expect(screen.getByLabelText('Noter')).toHaveDisplayValue('Ved hegnet')
-  await app.see('Hent din GPS-position for at indsende.')
+  await app.see('Et foto er påkrævet ved aflivning.')
   expect(phone.files()).toEqual([])
+})
+
+test('a report begun with no signal is sent from home the next day, with its own place and time', async () => {
+  await app.withFastClock(async () => {
+    const seenAt = new Date().setHours(17, 20, 0, 0)
+    jest.setSystemTime(seenAt)
+    await phone.setOnline(false)
+    await app.startReport()
+    await app.tap('Indsend')
+    await app.see(/^Vi fik ikke svar/)
+    await app.closeApp()
+
+    jest.setSystemTime(seenAt + DAY)
+    await phone.moveTo(HOME)
+    await phone.setOnline(true)
+    await app.openApp()
+    await app.see('Ingen observationer i perioden')
+    await app.openTab('Indberet')
+    await app.tap('Fortsæt kladde')
+
+    await app.see(/^Position hentet \d+\. \w+ kl\. 17\.20$/)
+    expect(screen.queryByText(/hvor du står nu/)).toBeNull()
+    expect(await app.sendAndRead()).toMatchObject({
+      ...snapToGrid(FIELD),
+      observedAt: seenAt,
+      placedByHand: false
+    })
+  })
+})
+
+test('a draft that is saved for later frees the app, and keeps its photo while the app lives', async () => {
+  await app.startReport('Aflivning')
+  await app.pickPhoto(await app.photoTaken(FIELD))
+  await app.saveForLater()
+  await app.openTab('Info')
+  await app.see('Mine koder')
+
+  await app.openTab('Indberet')
+  await app.tap('Fortsæt kladde')
+  expect(await app.sendAndRead()).toMatchObject({ kind: 'kill', verified: true })
+  await app.tap('Tilbage')
+  expect(screen.queryByText('Fortsæt kladde')).toBeNull()
+  expect(phone.files()).toEqual([])
+})
+
+test('the app opens on the map after a draft is saved for later, and a new report leaves it', async () => {
+  await app.startReport()
+  app.type('Noter', 'Til senere')
+  await app.saveForLater()
+  await app.restartApp()
+  await app.see('Ingen observationer i perioden')
+
+  await app.openForm()
+  await app.takeFix()
+  await app.send()
+  await app.tap('Tilbage')
+  await app.tap('Fortsæt kladde')
+  expect(screen.getByLabelText('Noter')).toHaveDisplayValue('Til senere')
+  expect(app.button('Indsend')).toBeEnabled()
+})
+
+test('a draft that the phone cannot store says so, and can still be continued', async () => {
+  await app.startReport()
+  phone.storage.failsWrites = true
+  app.type('Noter', 'Vigtigt')
+  await app.saveForLater()
+
+  await app.see(/Den kunne ikke gemmes på telefonen/)
+  await app.tap('Fortsæt kladde')
+  expect(screen.getByLabelText('Noter')).toHaveDisplayValue('Vigtigt')
+})
+
+test('discarding a draft removes its photo', async () => {
+  await app.startReport()
+  await app.pickPhoto(await app.photoTaken(FIELD))
+  await goBack()
+  await app.tap('Kassér')
+
+  await waitFor(() => expect([phone.files(), app.storedKeys('draft')]).toEqual([[], []]))
 })
 
 test('a restored draft can be discarded for good', async () => {
@@ -48,6 +129,8 @@ test('a draft that has grown too old asks for a new time', async () => {
   }
   phone.storage.set('v1/draft/7b0e4c1e-58f4-4c8e-9a43-0d1f4e6a2b77', JSON.stringify(draft))
   await app.openApp()
+  await app.openTab('Indberet')
+  await app.tap('Fortsæt kladde')
   await app.takeFix()
 
   await app.see('Vælg et tidspunkt inden for de seneste 30 dage.')

@@ -1,26 +1,15 @@
 import { screen } from '@testing-library/react-native'
 
-import { DAY, HOUR, MINUTE } from '../../../rules/time'
 import { toWholeMinute } from '../../../rules/observedAt'
+import { DAY, HOUR, MINUTE } from '../../../rules/time'
 import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
-
-async function sendAndRead() {
-  await app.send()
-  const [stored] = await app.storedReports()
-  return { ...stored, observedAt: Date.parse(stored.observedAt) }
-}
-
-async function chooseTime(time) {
-  await app.tap(/^Skift tidspunkt/)
-  await phone.chooseTime(time)
-}
 
 test('an untouched form sends one wolf, seen as the form opened', async () => {
   const before = toWholeMinute(Date.now())
   await app.startReport()
 
-  const stored = await sendAndRead()
+  const stored = await app.sendAndRead()
   expect(stored).toMatchObject({ kind: 'sighting', wolfCount: 1, notes: null, photoUrl: null })
   expect(stored.observedAt).toBeGreaterThanOrEqual(before)
 })
@@ -28,24 +17,26 @@ test('an untouched form sends one wolf, seen as the form opened', async () => {
 test('a chosen time is the one stored', async () => {
   const noonDaysAgo = new Date(Date.now() - 3 * DAY).setHours(12, 34, 0, 0)
   await app.startReport()
-  await chooseTime(noonDaysAgo)
+  await app.chooseTime(noonDaysAgo)
 
   await app.see(/kl\. 12\.34$/)
-  expect((await sendAndRead()).observedAt).toBe(noonDaysAgo)
+  await app.answerQuestions('Her')
+  expect((await app.sendAndRead('Send')).observedAt).toBe(noonDaysAgo)
 })
 
 test('a time in the future is never sent', async () => {
   await app.startReport()
-  await chooseTime(Date.now() + 5 * HOUR)
+  await app.chooseTime(Date.now() + 5 * HOUR)
 
-  expect((await sendAndRead()).observedAt).toBeLessThanOrEqual(Date.now())
+  expect((await app.sendAndRead()).observedAt).toBeLessThanOrEqual(Date.now())
 })
 
 test('a time more than 30 days back is never sent', async () => {
   await app.startReport()
-  await chooseTime(new Date(Date.now() - 40 * DAY).setHours(0, 0, 0, 0))
+  await app.chooseTime(new Date(Date.now() - 40 * DAY).setHours(0, 0, 0, 0))
 
-  await app.send()
+  await app.answerQuestions('Her')
+  await app.send('Send')
   const { reports } = app.server.store
   const [{ reportId }] = app.savedCodes()
   expect(reports.byId(reportId).observedAt).toBeGreaterThan(Date.now() - 30 * DAY - 5 * MINUTE)
@@ -58,7 +49,7 @@ test('the count stays within 1 and 20', async () => {
   for (let count = 1; count < 20; count++) await app.tap('Én ulv mere')
   expect(app.button('Én ulv mere')).toBeDisabled()
   await app.tap('Én ulv mindre')
-  expect((await sendAndRead()).wolfCount).toBe(19)
+  expect((await app.sendAndRead()).wolfCount).toBe(19)
 })
 
 test('499 × "å" and one "🐺" is a full note, and one more is too long', async () => {
@@ -72,7 +63,7 @@ test('499 × "å" and one "🐺" is a full note, and one more is too long', asyn
 
   app.type('Noter', full)
   await app.see('500 af 500 tegn')
-  expect((await sendAndRead()).notes).toBe(full)
+  expect((await app.sendAndRead()).notes).toBe(full)
 })
 
 test('typing renders no map', async () => {

@@ -98,7 +98,7 @@ test('a send that was only ever refused is known not to have arrived', async () 
   await retryRefused('Indsend')
   await app.tap('Tilbage')
 
-  await app.see(/^Rapporten er ikke sendt/)
+  await app.see(/^Rapporten er ikke sendt\. Gem/)
   expect(app.storedKeys('send')).toEqual([])
 })
 
@@ -156,14 +156,26 @@ test('a retry does not bring back a report that the operator has removed', async
   expect(await app.storedReports()).toEqual([])
 })
 
-test('a restored draft is still the same send', async () => {
+test('a restored draft says that it may be public, and a new fix there is no lost edit', async () => {
   await sendUnanswered()
   phone.network.failNext('GET /receipt')
   await app.restartApp()
+  await app.see(/rapporten er måske allerede offentlig/)
   await app.takeFix()
   await app.send()
 
-  await app.see('Rapporten var allerede nået frem')
+  await app.see(/Der er kun én rapport\.$/)
+  await expectSettled()
+})
+
+test('a draft that is saved for later after a lost answer turns into its receipt', async () => {
+  await sendUnanswered()
+  await app.saveForLater()
+  await app.see('Den er måske allerede sendt og offentlig.')
+
+  await app.returnToApp()
+  await app.see('Din rapport nåede frem')
+  expect(screen.queryByText('Fortsæt kladde')).toBeNull()
   await expectSettled()
 })
 
@@ -185,6 +197,8 @@ test('a code that cannot be saved is shown with a warning, and saved later', asy
   phone.storage.failsWrites = key => key.startsWith('v1/code/')
   const code = await app.send()
   await app.see('Koden kunne ikke gemmes på telefonen. Skriv den ned nu.')
+  expect(app.loggedErrors).toMatchObject([{ error: 'Error', frames: expect.any(Array) }])
+  expect(JSON.stringify(app.loggedErrors)).not.toContain(code)
 
   phone.storage.failsWrites = false
   await app.restartApp()
@@ -221,5 +235,6 @@ describe('a send that never arrived', () => {
     await launchAfter(20)
     await waitFor(() => expect(app.storedKeys('send')).toEqual([]))
     expect(screen.getByLabelText('Noter')).toHaveDisplayValue('Første')
+    await app.see('Rapporten er ikke sendt.')
   })
 })

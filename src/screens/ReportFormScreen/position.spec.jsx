@@ -72,7 +72,7 @@ test('leaving the form ends its search', async () => {
   await waitFor(() => expect(phone.location.isWatched).toBe(false))
 })
 
-test('with no satellite in sight a coarse fix is named as such, and can be sent', async () => {
+test('with no satellite in sight a coarse fix comes within 10 s, and verifies by the usual rule', async () => {
   const coarse = { ...phone.location.position, accuracy: 1800 }
   // iOS blends the masts into every search.
   phone.location.byNetwork = coarse
@@ -82,10 +82,13 @@ test('with no satellite in sight a coarse fix is named as such, and can be sent'
 
   await app.withFastClock(async advance => {
     await app.tap('Hent GPS-position')
-    await advance(31_000)
-    await app.see('Positionen er for upræcis til at verificere et foto')
+    await advance(10_000)
+    expect(screen.getByText('Positionen er upræcis')).toBeTruthy()
   })
-  await app.send()
+  await app.pickPhoto(await app.photoTaken(coarse))
+  await app.see('Foto matcher')
+  expect(screen.queryByText(/verificere/)).toBeNull()
+  expect((await app.sendAndRead()).verified).toBe(true)
 })
 
 test('a fix outside Denmark is named at once and cannot be sent', async () => {
@@ -101,7 +104,7 @@ test('an approximate grant warns, links to the settings, and still sends', async
   phone.location.answer = 'approximate'
   await app.startReport()
 
-  await app.see('Positionen er for upræcis til at verificere et foto')
+  await app.see('Positionen er upræcis')
   await app.tap('Åbn indstillinger')
   expect(phone.openedSettings).toEqual(['app'])
   await app.send()
@@ -141,4 +144,17 @@ test('location services being off leads to the settings', async () => {
   await app.tap('Åbn indstillinger')
   expect(phone.openedSettings).toEqual([Platform.select({ android: 'location', ios: 'app' })])
   expect(app.button('Indsend')).toBeDisabled()
+})
+
+test('a failed new fix says that the old one still stands, and that one is sent', async () => {
+  const { position } = phone.location
+  await app.startReport()
+  phone.location.position = null
+
+  await app.withFastClock(async advance => {
+    await app.tap('Hent GPS-position igen')
+    await advance(40_000)
+    await app.see(/^Positionen, du hentede kl\. \d\d\.\d\d, gælder stadig\.$/)
+  })
+  expect(await app.sendAndRead()).toMatchObject(snapToGrid(position))
 })

@@ -1,34 +1,58 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
+import { AppState } from 'react-native'
 
-import { discardPhoto, pickPhoto } from '../../device/photo'
-import { newDraft, saveDraft } from '../../store/draft'
+import { useQueryClient } from '@tanstack/react-query'
+
+import { pickPhoto } from '../../device/photo'
+import { dropDraft, newDraft, saveDraft } from '../../store/draft'
 import { useLocate } from '../../store/location'
 import { useSingleFlightMutation } from '../../store/useSingleFlightMutation'
-import { logError } from '../../tools/logger'
+import { stampNow } from '../../tools/serverClock'
 
-// What the person has entered. The fix and the photo live here only, and end with the form.
+import { withFix, withFixKept, withPhoto } from './formUpdates'
+
+// What the person has entered. Every change is also saved as a draft.
 export function useForm({ kind, draft }) {
-  const [opening] = useState(() => ({ ...(draft ?? newDraft(kind)), fix: null, photo: null }))
-  const [form, setForm] = useState(opening)
+  const client = useQueryClient()
+  const [initialForm] = useState(() => draft ?? newDraft(kind))
+  const [form, setForm] = useState(initialForm)
+  const isFilled = Boolean(draft) || form !== initialForm
 
-  const change = fields =>
-    setForm(current => ({ ...current, ...fields, revision: current.revision + 1 }))
-
-  const locating = useLocate(fix => fix && change({ fix: { ...fix, takenAt: Date.now() } }))
+  const locating = useLocate(
+    fix => fix && setForm(current => withFix(current, { ...fix, takenAt: stampNow() }))
+  )
   const picking = useSingleFlightMutation({
     mutationKey: ['pick', form.id],
     mutationFn: pickPhoto,
-    onSuccess: photo => photo && change({ photo })
+    onSuccess: photo => photo && setForm(current => withPhoto(current, photo))
   })
 
   useEffect(() => {
-    // Only a safety net: the form works without it, and a send reports a phone that cannot save.
-    if (form !== opening) saveDraft(form).catch(logError)
-  }, [form, opening])
+    if (isFilled) saveDraft(client, form, { isInUse: true })
+  }, [client, form, isFilled])
 
+  // A new fix may be the person's home, and the photo or time that shows it may be yet to come. So
+  // it is stored only when it could be lost: on sending, on saving for later, and here, as the app
+  // is left for anything but the gallery.
+  const handleAppState = useEffectEvent(state => {
+    if (state === 'active' || !isFilled) return
+    const leftForm = picking.isPending ? form : withFixKept(form)
+    setForm(leftForm)
+    // The app may be closed before the effect above gets to run.
+    saveDraft(client, leftForm, { isInUse: true })
+  })
   useEffect(() => {
-    if (form.photo) return () => discardPhoto(form.photo)
-  }, [form.photo])
+    const subscription = AppState.addEventListener('change', handleAppState)
+    return () => subscription.remove()
+  }, [])
 
-  return { form, isFilled: Boolean(draft) || form !== opening, change, locating, picking }
+  return {
+    form,
+    setForm,
+    isFilled,
+    locating,
+    picking,
+    saveForLater: () => saveDraft(client, withFixKept(form), { isInUse: false }),
+    discard: () => dropDraft(client, form.id)
+  }
 }

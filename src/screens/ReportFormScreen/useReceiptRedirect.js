@@ -1,30 +1,32 @@
 import { useEffect, useEffectEvent } from 'react'
 
-import { useNavigation } from '@react-navigation/native'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { useQueryClient } from '@tanstack/react-query'
 
 import { dropDraft } from '../../store/draft'
 import { useLateReceipts } from '../../store/sends'
-import { logError } from '../../tools/logger'
 
 // Replaces the form with its receipt, whether that came as the answer or was found afterwards.
-// Returns whether it is doing so.
+// Returns whether there is a receipt.
 export function useReceiptRedirect(formId, answeredReceipt) {
+  const client = useQueryClient()
   const navigation = useNavigation()
+  const isFocused = useIsFocused()
   const { receipts, markShown } = useLateReceipts()
 
   const receipt = answeredReceipt ?? receipts.find(({ key }) => key === formId)
 
   const redirect = useEffectEvent(() => {
     markShown(formId)
-    // An edit may have saved the draft again while the receipt was being filed.
-    dropDraft(formId).catch(logError)
+    // An edit may have saved the draft again since the receipt dropped it.
+    dropDraft(client, formId)
     navigation.replace('Receipt', { receipt })
   })
 
-  const isDone = Boolean(receipt)
+  const hasReceipt = Boolean(receipt)
   useEffect(() => {
-    if (isDone) redirect()
-  }, [isDone])
+    if (hasReceipt && isFocused) redirect()
+  }, [hasReceipt, isFocused])
 
-  return isDone
+  return hasReceipt
 }

@@ -1,12 +1,15 @@
 import { findProblems } from '../../../rules/reportChecks'
+import { observedAtOf } from '../../store/draft'
 import { isRefused } from '../../store/location'
+import { serverNow } from '../../tools/serverClock'
 
 const POSITION_FIELDS = ['lat', 'lng']
 
 // Why "Indsend" is disabled, as keys under `form.missing`. The checks are the server's own.
 export function findMissing(form, { access, isLocating, isPicking }) {
   const { fix, photo } = form
-  const problems = findProblems({ ...form, ...fix, hasPhoto: Boolean(photo) }, Date.now())
+  const report = { ...form, ...fix, observedAt: observedAtOf(form), hasPhoto: Boolean(photo) }
+  const problems = findProblems(report, serverNow())
     .filter(({ error, field }) => error !== 'invalid' || !POSITION_FIELDS.includes(field))
     .map(({ error, field }) => (error === 'invalid' ? field : error))
 

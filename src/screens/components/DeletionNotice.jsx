@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { contactOf } from '../../../legal'
 import { settings } from '../../device/settings'
 import { describeFailure } from '../../i18n/describe'
 import { isUnanswered } from '../../store/api'
@@ -34,6 +35,6 @@ export function DeletionNotice({ deletion: { code, isPending, failure }, onRetry
 
 function explainUnknownCode(code, { isDeleted, isSavedCode }, t) {
   if (isDeleted) return t('deletion.alreadyDeleted', { code })
-  const contact = settings.operator.contact || t('deletion.theOperator')
+  const contact = contactOf(settings.operator)
   return t(isSavedCode ? 'deletion.savedButUnknown' : 'deletion.unknown', { code, contact })
 }

@@ -53,7 +53,7 @@ export function SavedCodes({ onDelete }) {
         <ConfirmDialog
           title={t('codes.forgetQuestion', { code: codeToForget })}
           text={t('codes.forgetWarning')}
-          confirmLabel={t('codes.forget')}
+          confirmLabel={t('codes.forgetConfirm')}
           onCancel={() => setCodeToForget(null)}
           onConfirm={handleForget}
         />

@@ -24,7 +24,7 @@ export async function request(method, path, { headers, signal, timeoutMs = TIMEO
     return { status: response.status, headers: response.headers, text, startedAt }
   } catch {
     // fetch reports every network fault as a bare TypeError.
-    throw new AppError('no_answer')
+    throw new AppError(signal?.aborted ? 'cancelled' : 'no_answer')
   } finally {
     clearTimeout(timer)
     signal?.removeEventListener('abort', abort)

@@ -1,35 +1,40 @@
-import { v4 as uuid } from 'react-native-uuid/dist/v4'
-
-import { KINDS, WOLF_COUNT } from '../../../rules/limits'
-import { toWholeMinute } from '../../../rules/observedAt'
-import { randomBytes } from '../../device/random'
+import { roundWithinDenmark } from '../../../rules/blur'
+import { KINDS } from '../../../rules/limits'
+import { isRealPosition } from '../../../rules/photoMatch'
+import { timeOfStamp } from '../../tools/serverClock'
 import { recordStore } from '../recordStore'
 
-// A draft's id is its form's idempotency key, so a restored draft is still the same form.
-const drafts = recordStore('draft')
+import { DRAFT_DEFAULTS, isPlacedByHand } from './draft'
 
-export const newDraft = kind => ({
-  id: uuid({ random: randomBytes(16) }),
-  kind,
-  observedAt: toWholeMinute(Date.now()),
-  wolfCount: WOLF_COUNT.min,
-  notes: '',
-  // Counts the edits, to tell later whether a send had them all.
-  revision: 0
-})
+const records = recordStore('draft')
 
-// Names each field, so that the form's position and photo can never be written with them.
-export const saveDraft = ({ id, kind, observedAt, wolfCount, notes, revision }) =>
-  drafts.put({ id, kind, observedAt, wolfCount, notes, revision })
+const rounded = position => ({ ...position, ...roundWithinDenmark(position) })
 
-export const revisionOfDraft = async key =>
-  (await drafts.list()).find(({ id }) => id === key)?.revision
+// Names each field, so that an exact position or a photo's EXIF can never be written with them.
+export function writeDraft(draft) {
+  const { id, kind, openedAt, observedAt, wolfCount, notes, revision, usedAt, fix, place } = draft
+  return records.put({
+    ...{ id, kind, openedAt, observedAt, wolfCount, notes, revision, usedAt },
+    ...(isPlacedByHand(draft)
+      ? { place: rounded(place) }
+      : { place, fix: fix?.isKept ? rounded(fix) : null }),
+    isPhotoLost: draft.isPhotoLost || draft.photo !== null
+  })
+}
 
-export const dropDraft = drafts.remove
+export const removeDraft = records.remove
 
-const isWhole = ({ kind, observedAt, wolfCount, notes, revision }) =>
+const isStamp = stamp => Boolean(stamp) && Number.isFinite(timeOfStamp(stamp))
+
+const isIntact = ({ kind, openedAt, observedAt, wolfCount, notes, revision, fix, place }) =>
   KINDS.includes(kind) &&
-  [observedAt, wolfCount, revision].every(Number.isFinite) &&
-  typeof notes === 'string'
+  (Number.isFinite(observedAt) || isStamp(openedAt)) &&
+  [wolfCount, revision].every(Number.isFinite) &&
+  typeof notes === 'string' &&
+  (fix === null || (isRealPosition(fix) && isStamp(fix.takenAt))) &&
+  (!isPlacedByHand({ place }) || isRealPosition(place))
 
-export const loadDraft = async () => (await drafts.list()).find(isWhole) ?? null
+export async function readDrafts() {
+  const stored = await records.list()
+  return stored.map(record => ({ ...DRAFT_DEFAULTS, ...record })).filter(isIntact)
+}

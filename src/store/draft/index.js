@@ -1,1 +1,2 @@
-export { dropDraft, loadDraft, newDraft, revisionOfDraft, saveDraft } from './draftStorage'
+export { isPlacedByHand, newDraft, observedAtOf } from './draft'
+export { dropDraft, findDraft, restoreDrafts, saveDraft, useDrafts } from './draftsQuery'

@@ -1,3 +1,3 @@
+export { useMayHaveArrived } from './attempts'
 export { useLateReceipts, useLateReceiptSearch } from './lateReceipts'
-export { mayHaveArrived } from './pendingSends'
 export { useSend } from './useSend'

@@ -1,26 +1,22 @@
-import { useCallback } from 'react'
-
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useQuery, useQueryClient } from '@tanstack/react-query'
 
 import { MINUTE } from '../../../rules/time'
 import { useSavedCodes } from '../codes'
-import { reloadReports } from '../reports'
 
-import { recoverReceipts } from './pendingSends'
+import { recoverReceipts } from './receipts'
 
-const SHOWN = ['shownReceipts']
-
+// Its data is the receipts found since the launch, by the key of their send.
 const SEARCH = {
   queryKey: ['lateReceipts'],
-  queryFn: async ({ client, queryKey }) => {
-    const found = await recoverReceipts(client)
-    if (found.length > 0) reloadReports(client)
-    const earlier = client.getQueryData(queryKey) ?? []
-    return [...earlier.filter(({ key }) => !found.some(news => news.key === key)), ...found]
+  queryFn: async ({ client, queryKey, signal }) => {
+    const found = await recoverReceipts(client, signal)
+    const receipts = { ...client.getQueryData(queryKey) }
+    for (const receipt of found) receipts[receipt.key] = { ...receipts[receipt.key], ...receipt }
+    return receipts
   }
 }
 
-// Looks at launch, on reconnecting, on return to the app and each minute. It only ever asks.
+// Searches at launch, on reconnecting, on return to the app and each minute. It never sends a report.
 export function useLateReceiptSearch() {
   useQuery({ ...SEARCH, refetchOnReconnect: true, refetchInterval: MINUTE })
 }
@@ -28,17 +24,14 @@ export function useLateReceiptSearch() {
 // Receipts of sends that arrived unanswered, and that the person has not yet been shown.
 export function useLateReceipts() {
   const client = useQueryClient()
-  const found = useQuery({ ...SEARCH, enabled: false }).data ?? []
-  const shownKeys = useQuery({ queryKey: SHOWN, queryFn: skipToken }).data ?? []
+  const { data: found = {} } = useQuery({ ...SEARCH, enabled: false })
   const { data: codes } = useSavedCodes()
 
-  const markShown = useCallback(
-    key => client.setQueryData(SHOWN, (keys = []) => [...keys, key]),
-    [client]
-  )
+  const markShown = key =>
+    client.setQueryData(SEARCH.queryKey, receipts => ({ ...receipts, [key]: { isShown: true } }))
 
   const isDeleted = ({ code, isSaved }) => isSaved && codes?.every(saved => saved.code !== code)
-  const receipts = found.filter(receipt => !shownKeys.includes(receipt.key) && !isDeleted(receipt))
+  const receipts = Object.values(found).filter(receipt => !receipt.isShown && !isDeleted(receipt))
 
   return { receipts, markShown }
 }

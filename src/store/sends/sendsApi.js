@@ -23,3 +23,8 @@ export async function getReceipt(key, signal) {
   const answer = await request('GET', '/receipt', { headers: await headersFor(key), signal })
   return readAnswer(answer, isReceipt)
 }
+
+// Any answer from the server sets the app's clock, and this is the smallest one.
+export async function syncClockWithServer(signal) {
+  readAnswer(await request('GET', '/health', { signal }), body => body.status === 'ok')
+}

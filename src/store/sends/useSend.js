@@ -4,48 +4,52 @@ import { useQueryClient } from '@tanstack/react-query'
 
 import { cleanNotes } from '../../../rules/notes'
 import { rethrowAs } from '../../tools/errors'
+import { isClockSynced } from '../../tools/serverClock'
 import { isUnanswered } from '../api'
-import { reloadReports } from '../reports'
+import { isPlacedByHand, observedAtOf } from '../draft'
 import { useSingleFlightMutation } from '../useSingleFlightMutation'
 
-import { saveReceipt, removeAttempt, recordAttempt } from './pendingSends'
-import { postReport } from './sendsApi'
+import { invalidateAttempts, recordAttempt, removeAttempt, sendMutationKey } from './attempts'
+import { saveReceipt } from './receipts'
+import { postReport, syncClockWithServer } from './sendsApi'
 
-// Sends the form whose idempotency key is `key`, as often as the person asks.
+// Sends the draft whose id is `key`, as often as the person asks.
 export function useSend(key) {
   const client = useQueryClient()
   const [progress, setProgress] = useState(0)
-  const cancelling = useRef(null)
+  const abortController = useRef(null)
 
   const { mutate, data, error, isPending, variables } = useSingleFlightMutation({
-    mutationKey: ['send', key],
-    mutationFn: async form => {
+    mutationKey: sendMutationKey(key),
+    mutationFn: async draft => {
       setProgress(0)
-      cancelling.current = new AbortController()
-      const { signal } = cancelling.current
+      abortController.current = new AbortController()
+      const { signal } = abortController.current
+      if (!isClockSynced()) await syncClockWithServer(signal)
 
-      // Without this note a lost answer would be a lost code, so nothing is sent without it.
-      const attempt = await recordAttempt(form).catch(rethrowAs('storage'))
+      // Without this record a lost answer would be a lost code, so nothing is sent without it.
+      const attempt = await recordAttempt(draft).catch(rethrowAs('storage'))
       const request = {
         key,
-        fields: toFields(form),
-        photo: form.photo,
+        fields: toFields(draft),
+        photo: draft.photo,
         onProgress: setProgress,
         signal
       }
       const answer = await postReport(request).catch(async failure => {
-        if (!isUnanswered(failure)) await removeAttempt(attempt)
+        // After a bug, too, nobody knows whether the report arrived.
+        if (failure.reason && !isUnanswered(failure)) await removeAttempt(attempt)
         throw failure
       })
 
-      reloadReports(client)
       return saveReceipt(client, attempt, answer, answer.isRepeat ? 'repeat' : 'answer')
-    }
+    },
+    onSettled: () => invalidateAttempts(client)
   })
 
   return {
     send: mutate,
-    cancel: () => cancelling.current?.abort(),
+    cancel: () => abortController.current?.abort(),
     sentForm: variables,
     isSending: isPending,
     progress,
@@ -56,17 +60,26 @@ export function useSend(key) {
 
 const toIso = time => (time ? new Date(time).toISOString() : null)
 
-function toFields({ kind, fix, observedAt, wolfCount, notes, photo }) {
-  const values = {
-    kind,
+// With a place chosen by hand nothing can be verified, so neither the fix nor the EXIF is sent.
+function placeFields(draft) {
+  const { fix, place, photo } = draft
+  if (isPlacedByHand(draft)) return { lat: place.lat, lng: place.lng, placedByHand: true }
+  return {
     lat: fix.lat,
     lng: fix.lng,
-    observedAt: toIso(observedAt),
-    wolfCount,
-    notes: cleanNotes(notes) || null,
     exifLat: photo?.exif.lat,
     exifLng: photo?.exif.lng,
     exifTakenAt: toIso(photo?.exif.takenAt)
+  }
+}
+
+function toFields(draft) {
+  const values = {
+    kind: draft.kind,
+    observedAt: toIso(observedAtOf(draft)),
+    wolfCount: draft.wolfCount,
+    notes: cleanNotes(draft.notes) || null,
+    ...placeFields(draft)
   }
   const present = Object.entries(values).filter(
     ([, value]) => value !== null && value !== undefined

@@ -3,38 +3,40 @@ import { useState } from 'react'
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { dropDraft } from '../../../store/draft'
-import { mayHaveArrived } from '../../../store/sends'
-import { logError } from '../../../tools/logger'
-import { ConfirmDialog } from '../../../ui'
+import { ActionButton, ConfirmDialog } from '../../../ui'
 
 // Asks before any way of leaving: the bar's arrow, Android's Back and the iOS swipe.
-export function LeaveGuard({ formId, isGuarding, onDiscard }) {
+export function LeaveGuard({ isGuarding, mayHaveArrived, onLeave, onSave, onDiscard }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [held, setHeld] = useState(null)
+  const [leaveAction, setLeaveAction] = useState(null)
 
-  usePreventRemove(isGuarding, async ({ data }) =>
-    setHeld({ action: data.action, isUnanswered: await mayHaveArrived(formId) })
-  )
+  usePreventRemove(isGuarding, ({ data }) => setLeaveAction(data.action))
 
-  if (!held || !isGuarding) return null
+  if (!leaveAction || !isGuarding) return null
 
-  const handleDiscard = () => {
-    setHeld(null)
-    onDiscard()
-    dropDraft(formId).catch(logError)
-    navigation.dispatch(held.action)
+  const leaveAfter = handleDraft => () => {
+    setLeaveAction(null)
+    onLeave()
+    handleDraft()
+    navigation.dispatch(leaveAction)
   }
 
   return (
     <ConfirmDialog
       title={t('form.leave.title')}
-      text={t(held.isUnanswered ? 'form.leave.unanswered' : 'form.leave.text')}
+      text={t(mayHaveArrived ? 'form.leave.unanswered' : 'form.leave.text')}
       cancelLabel={t('form.leave.stay')}
       confirmLabel={t('form.leave.discard')}
-      onCancel={() => setHeld(null)}
-      onConfirm={handleDiscard}
-    />
+      onCancel={() => setLeaveAction(null)}
+      onConfirm={leaveAfter(onDiscard)}
+    >
+      <ActionButton
+        mode="main"
+        icon="content-save-outline"
+        label={t('form.leave.save')}
+        onPress={leaveAfter(onSave)}
+      />
+    </ConfirmDialog>
   )
 }

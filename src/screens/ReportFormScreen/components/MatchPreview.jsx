@@ -1,46 +1,45 @@
 import { useTranslation } from 'react-i18next'
 
-import { choosableTimes, toWholeMinute } from '../../../../rules/observedAt'
 import { isRealPosition, matchPhoto } from '../../../../rules/photoMatch'
 import { describeSpan } from '../../../i18n/describe'
+import { isPlacedByHand, observedAtOf } from '../../../store/draft'
 import { formatDistance } from '../../../tools/numbers'
 import { ActionButton, Notice } from '../../../ui'
+import { photoTimeOf } from '../doubts'
 
-// What the server will decide, by the server's own rule.
-export function MatchPreview({ form: { photo, fix, observedAt }, onUseTime }) {
+// Whether the server will verify the report, by the server's own rule.
+export function MatchPreview({ form, onUseTime }) {
   const { t } = useTranslation()
 
-  const { exif } = photo
-  const match = matchPhoto(exif, { ...fix, observedAt })
-
-  if (match.verified) {
-    return (
-      <Notice
-        icon="check-circle-outline"
-        title={t('form.match.yes')}
-        text={t('form.match.yesNote')}
-      />
-    )
-  }
-
-  const reasons = findReasons(exif, match, t)
-  if (reasons.length === 0) return <Notice text={t('form.match.awaitingFix')} />
-
-  const { earliest, latest } = choosableTimes(Date.now())
-  const photoTime = toWholeMinute(exif.takenAt)
-  const canUseTime = match.placeMatches && photoTime >= earliest && photoTime <= latest
+  const observedAt = observedAtOf(form)
+  const photoTime = photoTimeOf(form)
 
   return (
-    <Notice
-      tone="warning"
-      title={t('form.match.no')}
-      text={[...reasons, t('form.match.stillSend')].join(' ')}
-    >
-      {canUseTime && (
+    <Notice {...describeMatch(form, observedAt, t)}>
+      {photoTime && photoTime !== observedAt && (
         <ActionButton label={t('form.match.useTime')} onPress={() => onUseTime(photoTime)} />
       )}
     </Notice>
   )
+}
+
+function describeMatch(form, observedAt, t) {
+  const { kind, fix, photo } = form
+  const outcome = t(`form.match.unverified.${kind}`)
+  if (isPlacedByHand(form)) return { text: `${t('form.match.byHand')} ${outcome}` }
+
+  const match = matchPhoto(photo.exif, { ...fix, observedAt })
+  if (match.verified) {
+    return {
+      icon: 'check-circle-outline',
+      title: t('form.match.yes'),
+      text: t('form.match.yesNote')
+    }
+  }
+
+  const reasons = findReasons(photo.exif, match, t)
+  if (reasons.length === 0) return { text: t('form.match.awaitingFix') }
+  return { tone: 'warning', title: t('form.match.no'), text: [...reasons, outcome].join(' ') }
 }
 
 function findReasons(exif, { placeMatches, timeMatches, metresApart, msApart }, t) {

@@ -1,28 +1,39 @@
+import { useState } from 'react'
 import { Image, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
+import { TouchableRipple } from 'react-native-paper'
 
 import { describeFailure } from '../../../i18n/describe'
 import { useStyles } from '../../../styles'
-import { ActionButton, Hint, Notice, Section } from '../../../ui'
+import { ActionButton, Hint, Notice, ScrollIntoView, Section } from '../../../ui'
+import { PhotoViewer } from '../../components/PhotoViewer'
 
 import { MatchPreview } from './MatchPreview'
 
-export function PhotoField({ form, picking, onChange }) {
+export function PhotoField({ form, picking, onRemove, onUseTime }) {
   const { t } = useTranslation()
+  const [isEnlarged, setIsEnlarged] = useState(false)
   const styles = useStyles(makeStyles)
 
   const { kind, photo } = form
+
+  const handleRemove = () => {
+    picking.reset()
+    onRemove()
+  }
 
   return (
     <Section title={t(`form.photo.title.${kind}`)}>
       <View style={styles.row}>
         {photo && (
-          <Image
-            alt={t('form.photo.thumbnail')}
-            source={{ uri: photo.uri }}
-            style={styles.thumbnail}
-          />
+          <TouchableRipple
+            role="button"
+            aria-label={t('form.photo.enlarge')}
+            onPress={() => setIsEnlarged(true)}
+          >
+            <Image aria-hidden source={{ uri: photo.uri }} style={styles.thumbnail} />
+          </TouchableRipple>
         )}
         <View style={styles.buttons}>
           <ActionButton
@@ -32,22 +43,23 @@ export function PhotoField({ form, picking, onChange }) {
             onPress={() => picking.mutate()}
           />
           {photo && (
-            <ActionButton
-              icon="close"
-              label={t('form.photo.remove')}
-              onPress={() => onChange({ photo: null })}
-            />
+            <ActionButton icon="close" label={t('form.photo.remove')} onPress={handleRemove} />
           )}
         </View>
       </View>
       {picking.isError && (
-        <Notice tone="warning" text={describeFailure('form.photo', picking.error)} />
+        <ScrollIntoView>
+          <Notice tone="warning" text={describeFailure('form.photo', picking.error)} />
+        </ScrollIntoView>
       )}
-      {photo ? (
-        <MatchPreview form={form} onUseTime={observedAt => onChange({ observedAt })} />
-      ) : (
-        <Hint>{t('form.photo.note')}</Hint>
+      {photo && (
+        // A draft that opens with its photo starts at the top all the same.
+        <ScrollIntoView key={photo.uri} disabled={picking.isIdle}>
+          <MatchPreview form={form} onUseTime={onUseTime} />
+        </ScrollIntoView>
       )}
+      {!photo && <Hint>{t('form.photo.note')}</Hint>}
+      {isEnlarged && <PhotoViewer uri={photo.uri} onClose={() => setIsEnlarged(false)} />}
     </Section>
   )
 }

@@ -1,15 +1,23 @@
 import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
+import { ProgressBar } from 'react-native-paper'
 
 import { NOTES_MAX_LENGTH, OBSERVED_MAX_DAYS_AGO } from '../../../../rules/limits'
 import { describeFailure } from '../../../i18n/describe'
 import { useStyles } from '../../../styles'
 import { ActionButton, Hint, Notice, PageFooter } from '../../../ui'
+import { useHasPassed } from '../../components/useHasPassed'
 
-// Failures that lie in what was entered: trying again cannot help, and an edit clears them.
-const ENTRY_FAULTS = ['invalid', 'outside_denmark', 'unreadable_photo', 'too_large', 'photo_gone']
-const FINAL_ERRORS = ['blocked', 'not_found']
+// Sending the same again cannot help with these. An edit clears their message.
+const REJECTIONS = [
+  'invalid',
+  'outside_denmark',
+  'unreadable_photo',
+  'too_large',
+  'photo_gone',
+  'blocked'
+]
 const FIGURES = { days: OBSERVED_MAX_DAYS_AGO, max: NOTES_MAX_LENGTH }
 
 export function SendFooter({ form, missing, sending, onSend }) {
@@ -17,17 +25,18 @@ export function SendFooter({ form, missing, sending, onSend }) {
   const styles = useStyles(makeStyles)
 
   const { isSending, failure } = sending
-  const isEntryFault = ENTRY_FAULTS.includes(failure?.reason)
-  const isFailureCurrent = failure && (!isEntryFault || sending.sentForm === form)
-  const canRetry = failure && !isEntryFault && !FINAL_ERRORS.includes(failure.reason)
-  const restingLabel = t(canRetry ? 'general.retry' : 'form.send')
+  const isWaitOver = useHasPassed(failure?.retryAt)
+  const isRejection = REJECTIONS.includes(failure?.reason)
+  const isFailureCurrent = failure && !isWaitOver && (!isRejection || sending.sentForm === form)
+  const canRetry = isFailureCurrent && !isRejection && failure.reason !== 'not_found'
+  const idleLabel = t(canRetry ? 'general.retry' : 'form.send')
 
   // The button stays where it is while sending, so that a second tap cannot hit "Annullér".
   const button = (
     <ActionButton
       mode="main"
       icon={canRetry ? 'refresh' : 'send'}
-      label={isSending ? t('form.sending') : restingLabel}
+      label={isSending ? t('form.sending') : idleLabel}
       busy={isSending}
       disabled={missing.length > 0}
       onPress={onSend}
@@ -56,16 +65,11 @@ function SendProgress({ progress, onCancel }) {
 
   return (
     <View style={styles.progress}>
-      <View
-        role="progressbar"
-        accessible
-        aria-label={label}
-        aria-valuenow={percent}
-        style={styles.meter}
-      >
+      <View style={styles.meter}>
         <Hint>{label}</Hint>
-        <View style={styles.track}>
-          <View style={[styles.sent, { width: `${percent}%` }]} />
+        {/* In a browser the bar fills its parent's height. */}
+        <View>
+          <ProgressBar progress={progress} aria-label={label} style={styles.bar} />
         </View>
       </View>
       <ActionButton mode="text" label={t('general.cancel')} onPress={onCancel} />
@@ -73,10 +77,9 @@ function SendProgress({ progress, onCancel }) {
   )
 }
 
-const makeStyles = ({ colors, unit }) => ({
+const makeStyles = ({ unit }) => ({
   missing: { textAlign: 'center' },
   progress: { flexDirection: 'row', alignItems: 'center', gap: unit },
   meter: { flex: 1, gap: unit / 2 },
-  track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.surfaceVariant },
-  sent: { height: '100%', backgroundColor: colors.primary }
+  bar: { height: 6, borderRadius: 3 }
 })

@@ -7,12 +7,11 @@ import { choosableTimes, toWholeMinute } from '../../../../rules/observedAt'
 import { TimePicker } from '../../../device/TimePicker'
 import { formatAge, formatDateAndClock } from '../../../tools/dates'
 import { clamp } from '../../../tools/numbers'
+import { serverNow } from '../../../tools/serverClock'
 import { ListRow, Notice, Section } from '../../../ui'
-import { useNow } from '../../../store/clock'
 
-export function TimeField({ time, onChange }) {
+export function TimeField({ time, now, onChange }) {
   const { t } = useTranslation()
-  const now = useNow()
   const [limits, setLimits] = useState(null)
   const [correction, setCorrection] = useState(null)
 
@@ -20,7 +19,7 @@ export function TimeField({ time, onChange }) {
 
   // Android's time dialog and a typed date both ignore the picker's limits.
   const handlePick = picked => {
-    const { earliest, latest } = choosableTimes(Date.now())
+    const { earliest, latest } = choosableTimes(serverNow())
     const wanted = toWholeMinute(picked)
     const allowed = clamp(wanted, earliest, latest)
     setCorrection(
@@ -37,7 +36,7 @@ export function TimeField({ time, onChange }) {
         description={formatAge(time, now)}
         aria-label={t('form.time.change', { time: formatDateAndClock(time) })}
         aria-expanded={isOpen}
-        onPress={() => setLimits(isOpen ? null : choosableTimes(Date.now()))}
+        onPress={() => setLimits(isOpen ? null : choosableTimes(serverNow()))}
       />
       {isOpen && (
         <TimePicker

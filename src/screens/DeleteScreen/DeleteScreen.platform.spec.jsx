@@ -10,16 +10,20 @@ async function openDeletion() {
   await app.openDeletion()
 }
 
-test.each([' k7m-2pq ', 'K7M 2PQ\n', 'k7m–2pq', '\u200bK7M\u00a02PQ'])(
-  'takes the paste %j',
-  async pasted => {
-    await openDeletion()
-    app.type('Slettekode', pasted)
+test.each([
+  ' k7m-2pq ',
+  'K7M 2PQ\n',
+  'k7m–2pq',
+  '\u200bK7M\u00a02PQ',
+  '\u202aK7M2PQ\u202c',
+  '\u2068K7M2PQ\u2069'
+])('takes the paste %j', async pasted => {
+  await openDeletion()
+  app.type('Slettekode', pasted)
 
-    expect(screen.getByLabelText('Slettekode')).toHaveDisplayValue('K7M2PQ')
-    expect(app.button('Slet rapport')).toBeEnabled()
-  }
-)
+  expect(screen.getByLabelText('Slettekode')).toHaveDisplayValue('K7M2PQ')
+  expect(app.button('Slet rapport')).toBeEnabled()
+})
 
 test.each([
   ['K7M2P0', /aldrig I, L, O, 0 eller 1/],
@@ -35,7 +39,7 @@ test.each([
 test('a deletion asks first, and empties the phone’s cache of the report at once', async () => {
   const { code } = await app.reportByOther({ notes: 'Hemmeligt' })
   await openDeletion()
-  await waitFor(() => expect(phone.storage.get('v1/reports')).toContain('Hemmeligt'))
+  await waitFor(() => expect(app.storedText()).toContain('Hemmeligt'))
 
   app.type('Slettekode', code)
   await app.tap('Slet rapport')
@@ -44,7 +48,7 @@ test('a deletion asks first, and empties the phone’s cache of the report at on
 
   await app.deleteByCode(code.toLowerCase())
   await app.see('Rapport slettet')
-  expect(phone.storage.get('v1/reports')).not.toContain('Hemmeligt')
+  expect(app.storedText()).not.toContain('Hemmeligt')
 })
 
 test('a network failure offers a retry', async () => {
@@ -58,15 +62,15 @@ test('a network failure offers a retry', async () => {
   await app.see('Rapport slettet')
 })
 
-test('a retry after a lost answer says that the report may be deleted, and forgets it', async () => {
+test('a retry after a lost answer reads as success, and forgets the report', async () => {
   const { code } = await app.reportByOther({ notes: 'Hemmeligt' })
   await openDeletion()
   phone.network.dropNextAnswer(DELETE)
   await app.deleteByCode(code)
   await app.tap('Prøv igen')
 
-  await app.see(/nåede dit forrige forsøg frem, og rapporten er slettet\.$/)
-  await waitFor(() => expect(phone.storage.get('v1/reports')).not.toContain('Hemmeligt'))
+  await app.see('Rapport slettet')
+  await waitFor(() => expect(app.storedText()).not.toContain('Hemmeligt'))
 })
 
 test('a slow deletion holds up no other, and its outcome also shows on Info', async () => {
@@ -91,4 +95,50 @@ test('after ten wrong codes the wait is named', async () => {
   await app.deleteByCode('BBBBBB')
 
   await app.see(/^For mange forkerte koder\. Prøv igen (\d+\. \w+ )?kl\. \d\d\.\d\d\.$/)
+})
+
+test('a retry of a wrong code after a lost answer does not read as success', async () => {
+  await openDeletion()
+  phone.network.dropNextAnswer(DELETE)
+  await app.deleteByCode('AAAAAA')
+  await app.tap('Prøv igen')
+
+  await app.see('Koden findes ikke')
+})
+
+test('old failures make way for the next outcome', async () => {
+  const { code } = await app.reportByOther()
+  await openDeletion()
+  for (const wrong of ['AAAAAA', 'BBBBBB']) {
+    phone.network.failNext(DELETE)
+    await app.deleteByCode(wrong)
+    await app.see(`Kode ${wrong}`)
+  }
+  await app.deleteByCode(code)
+
+  await app.see('Rapport slettet')
+  expect(screen.queryByText(/^Vi fik ikke svar/)).toBeNull()
+})
+
+test.each([
+  ['after a whole code', 'K7AAAA', 'K7AAAA k7m-2pq'],
+  ['after half a code', 'ABC', 'ABCK7M2PQ'],
+  ['before it', 'ABC', 'K7M2PQABC'],
+  ['inside it', 'ABC', 'AK7M2PQBC'],
+  ['over a selection that it begins with', 'K7', 'K7M2PQ']
+])('a paste %s replaces what is in the field', async (_, earlier, text) => {
+  await openDeletion()
+  app.type('Slettekode', earlier)
+  app.type('Slettekode', text)
+
+  expect(screen.getByLabelText('Slettekode')).toHaveDisplayValue('K7M2PQ')
+})
+
+test('a refused letter is explained until the code is whole', async () => {
+  await openDeletion()
+  for (const typed of ['K7', 'K7O', 'K7M', 'K7M2']) app.type('Slettekode', typed)
+  expect(screen.getByText(/aldrig I, L, O/)).toBeTruthy()
+
+  app.type('Slettekode', 'K7M2PQ')
+  expect(screen.queryByText(/aldrig I, L, O/)).toBeNull()
 })

@@ -1,27 +1,28 @@
 import { useTranslation } from 'react-i18next'
 
-import { GRID_METRES } from '../../../../rules/blur'
 import { isInDenmark } from '../../../../rules/geography'
-import { MATCH_METRES } from '../../../../rules/photoMatch'
-import { formatClock } from '../../../tools/dates'
+import { isRefused } from '../../../store/location'
+import { formatWhen } from '../../../tools/dates'
 import { formatDistance } from '../../../tools/numbers'
-import { ActionButton, Hint, ListRow, Notice, Section, useAnnouncement } from '../../../ui'
+import { timeOfStamp } from '../../../tools/serverClock'
+import { ListRow, Notice, useAnnouncement } from '../../../ui'
 import { LocationNotice, LocationSettingsButton } from '../../components/LocationNotice'
 
-// A fix that may be off by half the allowed distance makes the photo's match a matter of luck.
-const COARSE_METRES = MATCH_METRES / 2
+// Past this, the marker may land some grid cells away from where the person stands.
+const COARSE_METRES = 1000
 
-export function PositionField({ fix, access, locating }) {
+// The form's fix, and why the last search gave none. `isUsed` is whether it places the report.
+export function FixStatus({ fix, access, error, isUsed }) {
   const { t } = useTranslation()
 
-  // A refusal and location being off have their own notice.
-  const isNotFound = locating.isError && !['denied', 'off'].includes(locating.error.reason)
-  const restingLabel = t(fix ? 'form.position.takeAgain' : 'form.position.take')
+  const keepsOldFix = error && fix && !isRefused(access)
+  // LocationNotice explains a refusal, and location being off.
+  const isNotFound = error && !fix && !['denied', 'off'].includes(error.reason)
 
   return (
-    <Section title={t('form.position.title')}>
-      <LocationNotice />
-      {fix && <FixDetails fix={fix} access={access} />}
+    <>
+      {!keepsOldFix && <LocationNotice />}
+      {fix && <FixDetails fix={fix} access={access} isUsed={isUsed} />}
       {isNotFound && (
         <Notice
           tone="warning"
@@ -29,19 +30,18 @@ export function PositionField({ fix, access, locating }) {
           text={t('form.position.timeoutNote')}
         />
       )}
-      <ActionButton
-        mode={fix ? 'outlined' : 'main'}
-        icon="crosshairs-gps"
-        label={locating.isPending ? t('form.position.taking') : restingLabel}
-        busy={locating.isPending}
-        onPress={() => locating.mutate()}
-      />
-      <Hint>{t('form.position.note', { grid: GRID_METRES })}</Hint>
-    </Section>
+      {keepsOldFix && (
+        <Notice
+          tone="warning"
+          title={t(access === 'off' ? 'location.off' : 'form.position.noNewFix')}
+          text={t('form.position.oldFixStands', { when: formatWhen(timeOfStamp(fix.takenAt)) })}
+        />
+      )}
+    </>
   )
 }
 
-function FixDetails({ fix, access }) {
+function FixDetails({ fix, access, isUsed }) {
   const { t } = useTranslation()
 
   const accuracy = t('form.position.accuracy', { distance: formatDistance(fix.accuracy) })
@@ -56,9 +56,10 @@ function FixDetails({ fix, access }) {
       />
     )
   }
+  if (!isUsed) return null
 
   // No coordinates: a screenshot of the form would give the place away.
-  const details = t('form.position.details', { clock: formatClock(fix.takenAt) })
+  const details = t('form.position.details', { when: formatWhen(timeOfStamp(fix.takenAt)) })
   const isApproximate = access === 'approximate'
 
   return (

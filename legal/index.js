@@ -1,0 +1,3 @@
+export { contactOf } from './contact.js'
+export { privacyPolicy } from './privacyPolicy.js'
+export { termsOfUse } from './termsOfUse.js'

@@ -1,0 +1,1 @@
+export { PlacePickerScreen } from './PlacePickerScreen'

@@ -1,0 +1,57 @@
+import { DAY, HOUR, MINUTE } from '../../../rules/time'
+import * as app from '../../../test/app'
+import { phone } from '../../../test/phone/phone'
+
+// Moving the server's clock one way is the same as moving the phone's the other way.
+describe.each([
+  ['15 minutes fast', -15 * MINUTE],
+  ['8 days slow', 8 * DAY]
+])('a phone whose clock is %s', (_, serverAhead) => {
+  const trueNow = () => app.server.clock.now()
+
+  function expectJustNow({ observedAt }) {
+    expect(trueNow() - observedAt).toBeGreaterThanOrEqual(0)
+    expect(trueNow() - observedAt).toBeLessThan(2 * MINUTE)
+  }
+
+  beforeEach(() => app.server.clock.advance(serverAhead))
+
+  test('reports the true time, and dates the code by it', async () => {
+    await app.openApp()
+    await app.see('Ingen observationer i perioden')
+    await app.openForm()
+    await app.takeFix()
+
+    expectJustNow(await app.sendAndRead())
+    expect(app.savedCodes()[0].createdAt).toBeCloseTo(trueNow(), -5)
+  })
+
+  test('reports the true time from a form that was filled before any contact', async () => {
+    phone.network.failNext('GET /reports')
+    await app.startReport()
+
+    expectJustNow(await app.sendAndRead())
+  })
+
+  test('filters and gives ages by the true time, also after a start with no signal', async () => {
+    await app.reportByOther({ observedAt: trueNow() - 3 * HOUR - 5 * MINUTE })
+    await app.reportByOther({ lat: 55, observedAt: trueNow() - 7 * DAY - 5 * MINUTE })
+    await app.reportByOther({ lat: 57, observedAt: trueNow() - 7 * DAY + 5 * MINUTE })
+    await app.openApp()
+    await app.see(/^2 rapporter/)
+
+    await phone.setOnline(false)
+    await app.restartApp()
+    await app.see(/^2 rapporter/)
+    await app.tapMarker('unverified')
+    await app.see(/^for (3 timer|[67] dage) siden$/)
+  })
+})
+
+test('a captive portal does not set the clock', async () => {
+  const date = new Date(Date.now() - 8 * DAY).toUTCString()
+  phone.network.answerNextWith({ status: 200, headers: { date }, body: '<h1>Log på</h1>' })
+  await app.startReport()
+
+  expect(phone.storage.has('v1/clockOffset')).toBe(false)
+})

@@ -1,0 +1,44 @@
+import { isInDenmark, metresBetween } from '../../../rules/geography'
+import { choosableTimes, toWholeMinute } from '../../../rules/observedAt'
+import { isRealPosition, MATCH_HOURS, MATCH_METRES } from '../../../rules/photoMatch'
+import { HOUR, MINUTE } from '../../../rules/time'
+import { observedAtOf } from '../../store/draft'
+import { serverNow, timeOfStamp } from '../../tools/serverClock'
+
+// The signs that a report would get the wrong place or time. The app asks, and never guesses.
+
+const MAX_TIME_FROM_FIX_MS = HOUR
+const RECENT_FIX_MS = 10 * MINUTE
+
+// Whether the person can be taken to still stand where the fix was taken.
+export const isRecentFix = (fix, now) => now - timeOfStamp(fix.takenAt) < RECENT_FIX_MS
+
+export const isFarFrom = (one, other) => metresBetween(one, other) > MATCH_METRES
+
+// Returns why the fix may not be where it happened: 'photo', 'time', 'moved' or null.
+export function findPlaceDoubt(form) {
+  const { fix, place, photo } = form
+  if (!fix || place) return null
+  if (photo && isRealPosition(photo.exif) && isFarFrom(photo.exif, fix)) return 'photo'
+  if (Math.abs(observedAtOf(form) - timeOfStamp(fix.takenAt)) > MAX_TIME_FROM_FIX_MS) return 'time'
+  return fix.hasMoved ? 'moved' : null
+}
+
+export function hasTimeDoubt(form) {
+  const takenAt = form.photo?.exif.takenAt ?? null
+  if (form.observedAt !== null || takenAt === null) return false
+  return Math.abs(takenAt - observedAtOf(form)) > MATCH_HOURS * HOUR
+}
+
+// The photo's place, or null if it has none that a report can have.
+export function photoPlaceOf({ photo }) {
+  if (!photo || !isRealPosition(photo.exif) || !isInDenmark(photo.exif)) return null
+  return { lat: photo.exif.lat, lng: photo.exif.lng }
+}
+
+// The photo's time, or null if it has none that a report can have.
+export function photoTimeOf({ photo }) {
+  const { earliest, latest } = choosableTimes(serverNow())
+  const time = toWholeMinute(photo?.exif.takenAt ?? NaN)
+  return time >= earliest && time <= latest ? time : null
+}

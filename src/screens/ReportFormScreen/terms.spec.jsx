@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native'
+
+import * as app from '../../../test/app'
+import { phone } from '../../../test/phone/phone'
+import { makePhoto } from '../../../test/photos'
+
+beforeEach(() => phone.storage.delete(app.TERMS_KEY))
+
+test.each([
+  ['notes', () => app.type('Noter', 'Ved åen')],
+  ['a photo', async () => app.pickPhoto(await makePhoto())]
+])('a first report with %s waits for the terms, and the next does not', async (_, fill) => {
+  await app.startReport()
+  await fill()
+  await app.tap('Indsend')
+  await app.see('Det må du ikke sende')
+  await app.tap('Annullér')
+  expect(app.requestCount('POST /reports')).toBe(0)
+
+  await app.tap('Indsend')
+  const { notes, photoUrl } = await app.sendAndRead('Jeg accepterer')
+  expect(notes ?? photoUrl).toBeTruthy()
+
+  await app.restartApp()
+  await app.openForm()
+  await app.takeFix()
+  await fill()
+  await app.send()
+})
+
+test('a report with neither needs no terms', async () => {
+  await app.startReport()
+  app.type('Noter', ' \n')
+  await app.send()
+
+  expect(phone.storage.has(app.TERMS_KEY)).toBe(false)
+})
+
+test('a double tap on the question’s button does not accept the terms', async () => {
+  await app.startReport()
+  await app.pickPhoto(await app.photoTaken({ lat: 55, lng: 9 }))
+  await app.answerQuestions('Her')
+  await app.tap('Send')
+
+  expect(screen.getByRole('button', { name: 'Jeg accepterer' })).toBeDisabled()
+})

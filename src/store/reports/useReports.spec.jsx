@@ -1,0 +1,53 @@
+import { useQueryClient } from '@tanstack/react-query'
+import { act, renderHook, waitFor } from '@testing-library/react-native'
+
+import * as app from '../../../test/app'
+import { phone } from '../../../test/phone/phone'
+import { StoreProvider } from '../StoreProvider'
+
+import { upsertReport, useReports } from '.'
+
+async function renderLoadedList() {
+  await app.reportByOther()
+  const { result } = renderHook(() => ({ ...useReports(true), client: useQueryClient() }), {
+    wrapper: StoreProvider
+  })
+  await waitFor(() => expect(result.current.hasList).toBe(true))
+  return result
+}
+
+const flagFirst = ({ client, reports: [report] }) =>
+  act(() => upsertReport(client, { ...report, status: 'disputed' }))
+
+test('an edit does not make a failed refresh look successful', async () => {
+  const result = await renderLoadedList()
+  await app.settle(5)
+  phone.network.failNext()
+  await act(() => result.current.refresh())
+  await flagFirst(result.current)
+
+  await waitFor(() => expect(result.current.reports).toMatchObject([{ status: 'disputed' }]))
+  expect(result.current.isOffline).toBe(true)
+})
+
+test('an edit lets a running refresh finish', async () => {
+  const result = await renderLoadedList()
+  await app.reportByOther()
+  const release = phone.network.stallNext()
+  act(() => void result.current.refresh())
+  await flagFirst(result.current)
+  release()
+
+  await waitFor(() => expect(result.current.reports).toHaveLength(2))
+})
+
+test('a refresh that is replaced stops its download', async () => {
+  const result = await renderLoadedList()
+  const fetching = jest.spyOn(global, 'fetch')
+  phone.network.stallNext()
+  act(() => void result.current.refresh())
+  await waitFor(() => expect(fetching).toHaveBeenCalled())
+  await act(() => result.current.refresh())
+
+  expect(fetching.mock.calls.map(([, { signal }]) => signal.aborted)).toEqual([true, false])
+})
