@@ -41,6 +41,7 @@ const ZONES = [
   { target: 'src/store', from: 'src/ui' },
   { target: 'src', from: ['server', 'test', 'demo'] },
   { target: 'server', from: ['src', 'test', 'demo'] },
+  { target: 'demo', from: ['test', 'e2e'] },
   { target: 'legal', from: '.', except: ['legal', 'rules'] },
   { target: 'rules', from: '.', except: ['rules'] }
 ]
@@ -110,7 +111,7 @@ export default [
     }
   },
   {
-    files: ['{src,server,rules,legal}/**/*.{js,jsx}'],
+    files: ['{src,server,rules,legal,demo}/**/*.{js,jsx}'],
     ignores: SPECS,
     rules: { 'import-x/no-restricted-paths': ['error', { zones: ZONES }] }
   },

@@ -9,9 +9,7 @@ const NEEDS_BABEL = [
   'react-error-boundary',
   'standard-navigation',
   'content-disposition',
-  'kdbush',
   'p-limit',
-  'supercluster',
   'yocto-queue'
 ]
 

@@ -5,6 +5,7 @@ import { LAUNCH_OPTIONS } from './e2e/support/chromium.js'
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -1,8 +1,8 @@
+import { exifClock } from '../demo/exifTags.js'
 import { snapToGrid } from '../rules/blur.js'
 import { isCode } from '../rules/code.js'
 import { metresBetween, travel } from '../rules/geography.js'
 import { DAY, HOUR } from '../rules/time.js'
-import { exifClock } from '../test/exifClock.js'
 import { makePhoto } from '../test/photos.js'
 import { JUTLAND, newInstall } from '../test/server/install.js'
 
@@ -130,8 +130,12 @@ test('check 10: the filters for 2, 7 and 30 days show reports aged 1, 5 and 20 d
   install,
   server
 }) => {
-  for (const days of [1, 5, 20]) {
-    await newInstall(server.url).report({ observedAt: Date.now() - days * DAY })
+  for (const [index, days] of [1, 5, 20].entries()) {
+    await newInstall(server.url).report({
+      lat: 55 + index,
+      lng: 9,
+      observedAt: Date.now() - days * DAY
+    })
   }
   const phone = await install()
 
@@ -151,7 +155,7 @@ test('check 11: the map stops at the zoom where 500 m is about one marker', asyn
   await phone.tap('Se på kortet')
   await expect(phone.markers()).toHaveCount(2)
 
-  await phone.tap('Zoom ind')
+  await phone.tap('Zoom ud')
   await phone.tap('Zoom ind')
   await expect(phone.button('Zoom ind')).toBeDisabled()
   await phone.page.getByTestId('map').hover()

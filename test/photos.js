@@ -1,5 +1,7 @@
 import sharp from 'sharp'
 
+import { exifTags } from '../demo/exifTags.js'
+
 const SKY = [70, 140, 230]
 const GRASS = [40, 120, 50]
 const SUN = [250, 220, 40]
@@ -17,7 +19,7 @@ const STORED_AS = {
 }
 
 // A JPEG that, shown upright, is `width` by `height`: sky over grass, and the sun at top left.
-// `dateTimeOriginal` and `gpsTime` (UTC) are 'YYYY:MM:DD HH:mm:ss', and `offset` is like '+02:00'.
+// The other options are those of `exifTags`.
 export async function makePhoto({ width = 800, height = 600, orientation = 1, ...exif } = {}) {
   const pixels = Buffer.from([SUN, SKY, GRASS, GRASS].flat())
   const scene = await sharp(pixels, { raw: { width: 2, height: 2, channels: 3 } })
@@ -41,33 +43,4 @@ export async function isUpright(jpeg) {
   const shows = (quarter, colour) =>
     colour.every((level, channel) => Math.abs(quarters[3 * quarter + channel] - level) < 50)
   return shows(0, SUN) && shows(1, SKY)
-}
-
-function exifTags({ lat, lng, dateTimeOriginal, offset, gpsTime }) {
-  const [gpsDate, gpsClock] = gpsTime?.split(' ') ?? []
-  return {
-    IFD0: { Make: 'Testkamera' },
-    IFD2: {
-      ...(dateTimeOriginal && { DateTimeOriginal: dateTimeOriginal }),
-      ...(offset && { OffsetTimeOriginal: offset })
-    },
-    IFD3: {
-      ...(lat !== undefined && {
-        GPSLatitudeRef: lat < 0 ? 'S' : 'N',
-        GPSLatitude: sexagesimal(lat),
-        GPSLongitudeRef: lng < 0 ? 'W' : 'E',
-        GPSLongitude: sexagesimal(lng)
-      }),
-      ...(gpsTime && {
-        GPSDateStamp: gpsDate,
-        GPSTimeStamp: gpsClock.replace(/(\d+):?/g, (_, part) => `${Number(part)}/1 `).trim()
-      })
-    }
-  }
-}
-
-function sexagesimal(degrees) {
-  const milliseconds = Math.round(Math.abs(degrees) * 3_600_000)
-  const minutes = Math.floor(milliseconds / 60_000)
-  return `${Math.floor(minutes / 60)}/1 ${minutes % 60}/1 ${milliseconds % 60_000}/1000`
 }

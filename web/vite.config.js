@@ -1,22 +1,34 @@
+import { constants } from 'node:zlib'
+
 import { defineConfig } from 'vite'
+import { compression, defineAlgorithm } from 'vite-plugin-compression2'
 
 import { countriesNamed } from './countries.js'
+import { fontsCss } from './fonts.js'
 
 const IN_VIEW = ['Denmark', 'Germany', 'Netherlands', 'Norway', 'Poland', 'Sweden']
 
+const virtualModule = (name, makeSource) => ({
+  name,
+  resolveId: id => (id === `virtual:${name}` ? `\0${name}` : null),
+  load: id => (id === `\0${name}` ? makeSource() : null)
+})
+
 // Bundles a few coastlines in place of the world's 3.6 MB.
-const countries = {
-  name: 'countries',
-  resolveId: id => (id === 'virtual:countries' ? '\0countries' : null),
-  load(id) {
-    if (id !== '\0countries') return null
-    const toMetres = (_, value) => (typeof value === 'number' ? Number(value.toFixed(4)) : value)
-    return `export default ${JSON.stringify(countriesNamed(IN_VIEW), toMetres)}`
-  }
+function countriesModule() {
+  const toMetres = (_, value) => (typeof value === 'number' ? Number(value.toFixed(4)) : value)
+  return `export default ${JSON.stringify(countriesNamed(IN_VIEW), toMetres)}`
 }
 
+// Brotli's top quality would take far longer than the rest of the build.
+const BROTLI = defineAlgorithm('brotli', { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } })
+
 export default defineConfig({
-  plugins: [countries],
+  plugins: [
+    virtualModule('countries', countriesModule),
+    virtualModule('fonts.css', fontsCss),
+    compression({ algorithms: ['gzip', BROTLI], include: /\.(css|js)$/ })
+  ],
   logLevel: 'warn',
   envDir: '..',
   envPrefix: 'OPERATOR_',

@@ -31,7 +31,7 @@ export class Phone {
     page.on('pageerror', error => this.faults.push(error.message))
     page.on('console', message => {
       // The browser itself logs each refusal and cut connection, which the tests cause on purpose.
-      const isCallFailure = /\/(reports|receipt|photos)\b/.test(message.location().url)
+      const isCallFailure = /\/(reports|receipt|health)\b/.test(message.location().url)
       if (message.type() === 'error' && !isCallFailure) this.faults.push(message.text())
     })
     page.on('request', request => {
@@ -84,10 +84,21 @@ export class Phone {
     return uploads
   }
 
-  // Returns the receipt's code.
+  // Sends from here and now, if asked, and accepts the terms. Returns the receipt's code.
   async send(label = 'Indsend') {
+    const code = this.page.getByTestId('code')
+    const [questions, terms] = [this.button('Send'), this.button('Jeg accepterer')]
     await this.tap(label)
-    return this.page.getByTestId('code').innerText()
+    await code.or(questions).or(terms).waitFor()
+
+    if (await questions.isVisible()) {
+      const answers = this.control('radio', /^(Her|Da jeg startede rapporten)$/)
+      for (const answer of await answers.all()) await answer.click()
+      await questions.click()
+      await code.or(terms).waitFor()
+    }
+    if (await terms.isVisible()) await terms.click()
+    return code.innerText()
   }
 
   async report({ kind, photo } = {}) {

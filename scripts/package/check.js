@@ -3,7 +3,15 @@
 import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
 import { once } from 'node:events'
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync
+} from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
@@ -20,10 +28,13 @@ after(() => rmSync(home, { recursive: true }))
 
 const run = (cwd, program, ...args) => execFileSync(program, args, { cwd, stdio: 'pipe' })
 
-run('.', 'npm', 'pack', '--pack-destination', home)
+run('.', 'npm', 'pack', '--ignore-scripts', '--pack-destination', home)
 const [tarball] = readdirSync(home)
-writeFileSync(join(home, 'package.json'), '{ "allowScripts": { "better-sqlite3": true } }')
-run(home, 'npm', 'install', '--no-audit', '--no-fund', `./${tarball}`)
+writeFileSync(join(home, 'package.json'), '{}')
+run(home, 'npm', 'install', '--ignore-scripts', '--no-audit', '--no-fund', `./${tarball}`)
+// The checkout has compiled the same version, which takes minutes.
+const SQLITE_BINARY = 'node_modules/better-sqlite3/build/Release/better_sqlite3.node'
+cpSync(SQLITE_BINARY, join(home, SQLITE_BINARY))
 
 const REQUEST = 'req -x509 -newkey rsa:2048 -nodes -days 1 -keyout key.pem -out cert.pem'
 const SUBJECT = '-subj /CN=wolfmap -addext subjectAltName=IP:127.0.0.1'

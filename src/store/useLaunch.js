@@ -5,7 +5,6 @@ import { logError } from '../tools/logger'
 
 import { restoreClock } from './clock'
 import { restoreDrafts } from './draft'
-import { restoreFlags } from './flags'
 import { restoreReports } from './reports'
 
 // Returns `{ draft }` once the first screen can show. A step that fails does not stop the launch.
@@ -14,13 +13,7 @@ export function useLaunch() {
     queryKey: ['launch'],
     staleTime: Infinity,
     queryFn: async ({ client }) => {
-      const steps = [
-        restoreDrafts(client),
-        restoreReports(client),
-        restoreFlags(client),
-        restoreClock(),
-        sweepFiles()
-      ]
+      const steps = [restoreDrafts(client), restoreReports(client), restoreClock(), sweepFiles()]
       const [draft] = await Promise.all(steps.map(step => step.catch(logError)))
       return { draft }
     }

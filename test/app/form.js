@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { exifClock } from '../exifClock'
+import { exifClock } from '../../demo/exifTags'
 import { phone } from '../phone/phone'
 import { makePhoto } from '../photos'
 

@@ -1,7 +1,18 @@
 export async function infoAndDeletion(phone, stop) {
   await phone.openTab('Info')
   await stop('info', 'Om Ulvekort')
+  await stop('info-codes', 'Glem koden')
+  await stop('info-contacts', 'Klag over en rapport')
   await stop('info-legend', 'Datakilder')
+
+  // The links lead to other hosts, which a test must not contact.
+  await phone.page.evaluate(() => (window.open = () => {}))
+  await phone.tap('Ring 112')
+  for (const link of await phone.page.getByRole('link').all()) await link.click()
+
+  await phone.tap(/^Vilkår for brug/)
+  await stop('terms', 'Det må du ikke sende')
+  await phone.tap('Tilbage')
   await phone.tap(/^Privatlivspolitik/)
   await stop('privacy', 'Kort fortalt')
   await phone.tap(/^Slet en rapport/)
@@ -10,4 +21,14 @@ export async function infoAndDeletion(phone, stop) {
   await stop('delete-question', 'Det kan ikke fortrydes')
   await phone.tap('Slet')
   await stop('delete', 'Koden findes ikke')
+  await phone.tap('Luk')
+
+  await phone.tap(/^Kopiér koden/)
+  await phone.tap(/^Slet rapporten med koden/)
+  await phone.tap('Annullér')
+  await phone.tap(/^Glem koden/)
+  await stop('forget-question', 'rapporten slettes ikke')
+  await phone.tap('Annullér')
+  await phone.tap(/^Glem koden/)
+  await phone.tap('Glem')
 }

@@ -5,6 +5,7 @@ import { DAYS_ON_MAP } from '../../../rules/limits'
 import { APPEARANCES } from '../../../rules/status'
 import { AppText, Hint, ListRow, Page, PageFooter, Section } from '../../ui'
 import { AppearanceRow } from '../components/AppearanceRow'
+import { HiddenReports } from '../components/HiddenReports'
 import { SafetyCard } from '../components/SafetyCard'
 import { SavedCodes } from '../components/SavedCodes'
 import { useConfirmedDeletion } from '../components/useConfirmedDeletion'
@@ -34,6 +35,7 @@ export function InfoTab({ navigation }) {
         />
       </Section>
       <SavedCodes onDelete={askToDelete} />
+      <HiddenReports />
       <SafetyCard />
       <Contacts />
       <Section title={t('info.markers')}>

@@ -25,7 +25,7 @@ test('the code is saved before it shows, and can be copied', async () => {
 
 test('"Se på kortet" widens the filters that would hide the report, and centres on it', async () => {
   await app.openApp()
-  await app.choose('Aflivninger')
+  await app.chooseType('Aflivninger')
   await app.openForm()
   await app.takeFix()
   await app.chooseTime(Date.now() - 10 * DAY)

@@ -1,9 +1,3 @@
 export { photoAddress } from './reportsApi'
-export {
-  reloadReports,
-  removeReport,
-  restoreReports,
-  setReportStatus,
-  upsertReport
-} from './reportsQuery'
+export { reloadReports, removeReport, restoreReports, upsertReport } from './reportsQuery'
 export { useReports } from './useReports'

@@ -43,6 +43,3 @@ function editList(client, id, report) {
 export const upsertReport = (client, report) => editList(client, report.id, report)
 
 export const removeReport = (client, id) => editList(client, id, null)
-
-export const setReportStatus = (client, id, status) =>
-  upsertReport(client, { ...listIn(client).listed.find(report => report.id === id), status })

@@ -41,7 +41,6 @@ export function useReports(isShowing) {
     isFetching,
     isOffline,
     isSavedData: listed !== null && (isOffline || isSlow),
-    isFromEarlierLaunch: dataUpdatedAt === 0,
     refresh: () => refetch()
   }
 }
