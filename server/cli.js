@@ -1,11 +1,16 @@
 #!/usr/bin/env node
 import { readFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
-import { program } from 'commander'
+import { Argument, InvalidArgumentError, program } from 'commander'
 
-import { backup, exportData, resetSecret, restore } from './commands/data.js'
-import { block, blocked, dismiss, disputed, remove, show, unblock } from './commands/review.js'
+import * as data from './commands/data.js'
+import * as decisions from './commands/decisions.js'
+import * as review from './commands/review.js'
 import { serve } from './commands/serve.js'
+import { status } from './commands/status.js'
+import { parseTime } from './commands/times.js'
+import { OperatorError } from './OperatorError.js'
+import { PAUSABLE } from './services/limits.js'
 import { parseSettings, readEnvironment } from './settings.js'
 
 const inPackage = path => fileURLToPath(new URL(`../${path}`, import.meta.url))
@@ -17,36 +22,107 @@ const command = (usage, description, run) =>
     .description(description)
     .action((...args) => run(parseSettings(readEnvironment()), ...args))
 
+const JSON_OPTION = ['--json', 'print JSON']
+const YES_OPTION = ['--yes', 'do not ask']
+
+const toTime = text => parseTime(text)
+
+// An unset shell variable must not become a filter that matches everything.
+function notBlank(text) {
+  if (text.trim() === '') throw new InvalidArgumentError('It is empty.')
+  return text
+}
+
+const withFilters = subcommand =>
+  subcommand
+    .option('--since <time>', 'sent at or after this: 2h, 21:15 or 2027-01-06T20:15Z', toTime)
+    .option('--until <time>', 'sent at or before this', toTime)
+    .option('--source <source>', 'sent by this source', notBlank)
+    .option('--text <word>', 'with this in the notes, in any case', notBlank)
+
 program
   .name('wolfmap')
   .showSuggestionAfterError(false)
-  .description("Ulvekort's server. Settings come from the environment or ./.env.")
+  .description(
+    "Ulvekort's server. Settings come from the environment or ./.env. " +
+      'An id or a source may be shortened to a unique prefix.'
+  )
   .version(JSON.parse(readFileSync(inPackage('package.json'))).version)
 
+program.commandsGroup('Running:')
 command('serve', 'run the API and print its address', (settings, { web, memory }) =>
   serve(settings, { memory, webRoot: web && inPackage('web/dist') })
 )
   .option('--web', 'also serve the browser build at /')
   .option('--memory', 'keep everything in memory, and nothing on disk')
+command('status', 'say what needs a person, and exit with 2 if anything does', status)
+command('pause', 'refuse new reports or flags until resumed', decisions.pause).addArgument(
+  new Argument('<what...>').choices(PAUSABLE)
+)
+command('resume', 'accept reports and flags again', decisions.resume).addArgument(
+  new Argument('[what...]').choices(PAUSABLE).default(PAUSABLE, 'both')
+)
 
-command('disputed', 'list disputed reports, oldest first', disputed).option('--json', 'print JSON')
-command('show <id>', 'show a report with its flags', show).option('--json', 'print JSON')
-command('dismiss <id>', "dismiss a report's flags", dismiss)
-command('remove <id>', 'delete a report, as its code would', remove)
-command('block <source>', "refuse a source's reports and flags, and dismiss its flags", block)
-command('unblock <source>', 'let a source report and flag again', unblock)
-command('blocked', 'list blocked sources', blocked)
+program.commandsGroup('Looking:')
+command('review', 'list what awaits a decision, offensive first', review.review).option(
+  ...JSON_OPTION
+)
+withFilters(command('list', 'list reports, newest first', review.list)).option(...JSON_OPTION)
+command('show <id...>', 'show reports with their flags and decisions', review.show).option(
+  ...JSON_OPTION
+)
+command('disputed', 'show disputed reports, oldest first', review.disputed).option(...JSON_OPTION)
+command('blocked', 'list blocked sources', review.blocked)
 
-command('export', 'print the anonymised reports as Darwin Core CSV', exportData)
-command('backup <dir>', 'copy database and photos to a folder, replacing the last copy', backup)
-command('restore <dir>', 'fill an empty data folder from a backup', restore)
+program.commandsGroup('Deciding:')
+command('dismiss [id...]', "dismiss reports' flags", decisions.dismiss).option(
+  '--since <time>',
+  'dismiss every flag set since then, on any report',
+  toTime
+)
+command(
+  'approve <id...>',
+  'dismiss the flags, and let no later ones turn it red',
+  decisions.approve
+)
+command('uphold <id...>', 'keep a disputed report red', decisions.uphold)
+command('redact <id...>', 'erase a part, and keep the report', decisions.redact)
+  .option('--notes', 'erase the notes')
+  .option('--photo', 'erase the photo')
+withFilters(
+  command('remove [id...]', 'delete reports, by id or by filter', decisions.remove)
+).option(...YES_OPTION)
+command(
+  'block <source...>',
+  "refuse a source's reports and flags, and dismiss its flags",
+  decisions.block
+).option('--remove-reports', 'also remove what it sent')
+command('unblock <source...>', 'let a source report and flag again', decisions.unblock)
+
+program.commandsGroup('Data:')
+command('export', 'print the anonymised reports as Darwin Core CSV', data.exportData)
+command(
+  'backup <dir>',
+  'copy database and photos to a folder, replacing the last copy',
+  data.backup
+)
+command('restore <dir>', 'fill an empty data folder from a backup', data.restore)
+command('accept-clock', 'let retention go on after the clock has jumped', data.acceptClockNow)
 command(
   'reset-secret',
   'replace a lost secret; old codes and blocks stop working',
-  resetSecret
-).option('--yes', 'do not ask')
+  data.resetSecret
+).option(...YES_OPTION)
 
-// As in `wolfmap export | head`.
-process.stdout.on('error', error => process.exit(error.code === 'EPIPE' ? 0 : 1))
+// The reader may stop early, as in `wolfmap export | head`. The command or server still finishes.
+const isClosedPipe = error => error.code === 'EPIPE'
+process.stdout.on('error', error => {
+  if (isClosedPipe(error)) return
+  console.error(`error: Cannot write the output (${error.code}).`)
+  process.exitCode = 1
+})
 
-await program.parseAsync().catch(error => program.error(`error: ${error.message}`))
+await program.parseAsync().catch(error => {
+  if (isClosedPipe(error)) return
+  program.error(error instanceof OperatorError ? `error: ${error.message}` : error.stack)
+})

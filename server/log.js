@@ -1,6 +1,10 @@
-export function logToStderr(entry) {
-  process.stderr.write(`${JSON.stringify({ time: new Date().toISOString(), ...entry })}\n`)
-}
+const MAX_UNWRITTEN_BYTES = 2 ** 20
 
-// An error's message and stack can quote what was sent, so only its class is ever logged.
-export const classOf = error => error.code ?? error.name
+// A log that cannot be written is no reason to stop serving, and there is nowhere to report it.
+export function openLog(stream = process.stderr) {
+  stream.on('error', () => {})
+  return entry => {
+    if (stream.writableLength > MAX_UNWRITTEN_BYTES) return
+    stream.write(`${JSON.stringify({ time: new Date().toISOString(), ...entry })}\n`)
+  }
+}

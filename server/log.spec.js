@@ -1,6 +1,17 @@
+import { Writable } from 'node:stream'
+
 import { makePhoto } from '../test/photos.js'
 import { call } from '../test/server/http.js'
-import { tempFolder, testHost, bytesIn, outcome } from '../test/server/fixtures.js'
+import {
+  tempFolder,
+  testHost,
+  bytesIn,
+  inSequence,
+  outcome,
+  tally
+} from '../test/server/fixtures.js'
+import { WOLFMAP } from '../test/server/wolfmap.js'
+import { openLog } from './log.js'
 
 const FIX = { lat: 56.4817263, lng: 9.2736451 }
 const ABROAD = { lat: 48.8583701, lng: 2.2944813 }
@@ -70,4 +81,20 @@ it('leaks no position, EXIF value, code, token or address to disk or log', async
     refusals.map(() => ['time', 'route', 'status', 'error'])
   )
   expect(afterSecretNotice[4].route).toBe('DELETE /reports/by-code/:code')
+})
+
+it.each([
+  ['pipe has closed', 'exec "$@" 2> >(exit)'],
+  ['disk is full', 'exec "$@" 2> /dev/full']
+])("serves on when the log's %s", async (_, script) => {
+  const server = await testHost().serve({ command: ['bash', '-c', script, 'bash', ...WOLFMAP] })
+  expect(tally(await inSequence(5, () => server.get('/lost')))).toEqual({ '404 no_such_route': 5 })
+  expect(outcome(await server.install().report())).toBe('201')
+})
+
+it('holds little in memory for a log that nobody reads', () => {
+  const stalled = new Writable({ write() {} })
+  const log = openLog(stalled)
+  for (let line = 0; line < 3000; line++) log({ error: 'x'.repeat(1000) })
+  expect(stalled.writableLength).toBeLessThan(1.1 * 2 ** 20)
 })

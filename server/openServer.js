@@ -1,14 +1,13 @@
 import { readFileSync } from 'node:fs'
 import { createSecureContext } from 'node:tls'
-import ipaddr from 'ipaddr.js'
 
-import { logToStderr } from './log.js'
+import { openLog } from './log.js'
 import { OperatorError } from './OperatorError.js'
 import { createHttpServer } from './routes/httpServer.js'
 import { openServices } from './services/openServices.js'
 
 // The whole server as a Fastify instance, not yet listening. Closing it closes its storage.
-export async function openServer({ settings, memory, webRoot, now = Date.now, log = logToStderr }) {
+export async function openServer({ settings, memory, webRoot, now = Date.now, log = openLog() }) {
   if (!memory) refuseCleartext(settings)
   const https = settings.tls && readCertificate(settings.tls)
   const services = await openServices({ settings, memory, now, log })
@@ -27,10 +26,8 @@ function readCertificate({ certFile, keyFile }) {
   }
 }
 
-function refuseCleartext({ host, tls, trustedProxies }) {
-  const isLoopback =
-    host === 'localhost' || (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback')
-  if (isLoopback || tls || trustedProxies) return
+function refuseCleartext({ host, isCleartextPublic, trustedProxies }) {
+  if (!isCleartextPublic || trustedProxies) return
   throw new OperatorError(
     `On ${host}, positions would cross the network unencrypted. ` +
       'Set TLS_CERT and TLS_KEY, or TRUSTED_PROXY.'

@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs'
 import { join, resolve } from 'node:path'
-import { parseEnv } from 'node:util'
+import { parse as parseEnv } from 'dotenv'
 import envSchema from 'env-schema'
 import ipaddr from 'ipaddr.js'
 
@@ -18,6 +18,10 @@ const VARIABLES = {
   HOST: { type: 'string', default: '127.0.0.1' },
   DATA_DIR: { type: 'string', default: './data' },
   SECRET_FILE: { type: 'string' },
+  MARKS_FILE: { type: 'string' },
+  PUBLIC_URL: { type: 'string' },
+  OPERATOR_NAME: { type: 'string' },
+  OPERATOR_CONTACT: { type: 'string' },
   TLS_CERT: { type: 'string' },
   TLS_KEY: { type: 'string' },
   TRUSTED_PROXY: { type: 'string' },
@@ -31,7 +35,9 @@ const VARIABLES = {
 
 // The process's variables over those of `.env` in the working folder.
 export function readEnvironment() {
-  const file = existsSync('.env') ? new TextDecoder().decode(readFileSync('.env')) : ''
+  const file = existsSync('.env') ? readFileSync('.env') : Buffer.alloc(0)
+  // In UTF-16, every other byte of plain text is zero.
+  if (file.includes(0)) throw new OperatorError('.env looks like UTF-16. Save it as UTF-8.')
   return { ...parseEnv(file), ...process.env }
 }
 
@@ -41,11 +47,17 @@ export function parseSettings(environment) {
     throw new OperatorError('Set both TLS_CERT and TLS_KEY, or neither.')
   }
 
+  const secretFile = resolve(env.SECRET_FILE ?? join(env.DATA_DIR, 'secret'))
+
   return {
     port: env.PORT,
     host: env.HOST,
     dataDir: resolve(env.DATA_DIR),
-    secretFile: resolve(env.SECRET_FILE ?? join(env.DATA_DIR, 'secret')),
+    secretFile,
+    marksFile: resolve(env.MARKS_FILE ?? `${secretFile}.marks`),
+    publicUrl: env.PUBLIC_URL && parsePublicUrl(env.PUBLIC_URL),
+    operator: { name: env.OPERATOR_NAME, contact: env.OPERATOR_CONTACT },
+    isCleartextPublic: !env.TLS_CERT && !isLoopback(env.HOST),
     tls: env.TLS_CERT && { certFile: env.TLS_CERT, keyFile: env.TLS_KEY },
     trustedProxies: env.TRUSTED_PROXY?.split(',').map(parseProxy),
     addressCeilings: {
@@ -59,13 +71,22 @@ export function parseSettings(environment) {
   }
 }
 
+const isLoopback = host =>
+  host === 'localhost' || (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback')
+
+function parsePublicUrl(text) {
+  if (/^https?:\/\/[^\s?#]+$/i.test(text) && URL.canParse(text)) return text.replace(/\/+$/, '')
+  throw new OperatorError(`PUBLIC_URL must be like https://ulvekort.example, not "${text}".`)
+}
+
 function validate(environment) {
   // `PORT=` on a line of its own means "not set".
   const data = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''))
   try {
     return envSchema({ schema: { type: 'object', properties: VARIABLES }, data, env: false })
-  } catch ({ errors: [{ instancePath }] }) {
-    const name = instancePath.slice(1)
+  } catch (error) {
+    if (!error.errors) throw error
+    const name = error.errors[0].instancePath.slice(1)
     const { minimum, maximum } = VARIABLES[name]
     throw new OperatorError(
       `${name} must be a whole number from ${minimum} to ${maximum}, not "${data[name]}".`

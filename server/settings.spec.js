@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs'
 import { join, resolve } from 'node:path'
 
-import { testHost } from '../test/server/fixtures.js'
+import { testHost, expectOperatorError } from '../test/server/fixtures.js'
 import { parseSettings } from './settings.js'
 
 it('has safe defaults, also for empty values', () => {
@@ -10,6 +10,9 @@ it('has safe defaults, also for empty values', () => {
     host: '127.0.0.1',
     dataDir: resolve('data'),
     secretFile: resolve('data/secret'),
+    marksFile: resolve('data/secret.marks'),
+    operator: {},
+    isCleartextPublic: false,
     addressCeilings: { report: 60, flag: 120, failedCode: 60 },
     serverCeilings: { failedCode: 300 },
     diskReserveBytes: 256 * 2 ** 20,
@@ -30,6 +33,7 @@ it.each([
   ['TRUSTED_PROXY', 'true'],
   ['TRUSTED_PROXY', '1'],
   ['TRUSTED_PROXY', '10.0.0.0/33'],
+  ['PUBLIC_URL', 'ulvekort.example'],
   ['TLS_CERT', 'only-half.pem']
 ])('refuses %s=%s by name', (name, value) => {
   expect(() => parseSettings({ [name]: value })).toThrow(name)
@@ -42,4 +46,20 @@ it("reads a .env saved on Windows, beside the app's settings and under the envir
 
   const { stderr } = await host.run(['blocked'], { env: { PORT: '1' } })
   expect(stderr).toContain(`${join(host.cwd, 'mine ulve')}.`)
+})
+
+it.each([
+  ['a line of one space', ' \nDATA_DIR=ulve\n'],
+  ['an indented comment', 'PORT=1\n  # Where the data is\nDATA_DIR=ulve\n'],
+  ['CR line ends', '# Settings\rPORT=1\rDATA_DIR=ulve\r']
+])('reads the setting after %s in .env', async (_, text) => {
+  const host = testHost()
+  writeFileSync(join(host.cwd, '.env'), text)
+  expect((await host.run(['blocked'])).stderr).toContain(`${join(host.cwd, 'ulve')}.`)
+})
+
+it('refuses a .env in UTF-16', async () => {
+  const host = testHost()
+  writeFileSync(join(host.cwd, '.env'), '\ufeffDATA_DIR=ulve\r\n', 'utf16le')
+  expectOperatorError(await host.run(['serve']), /UTF-16.*UTF-8/)
 })

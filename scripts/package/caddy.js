@@ -6,7 +6,7 @@ import { text } from 'node:stream/consumers'
 import { freePort, untilListening } from '../../test/server/ports.js'
 
 // Runs the given Caddyfile, changed only to stay on loopback and to use the test's certificate,
-// so that it contacts no authority. `stop` resolves to all that it logged.
+// so that it contacts no authority. `stop` resolves to Caddy's log.
 export async function startCaddy({ caddyfile, home, certificate, upstream }) {
   const port = await freePort()
   const url = `https://127.0.0.1:${port}`

@@ -1,6 +1,9 @@
 import { existsSync } from 'node:fs'
+import { join } from 'node:path'
+import Database from 'better-sqlite3'
 
 import { makePhoto } from '../../test/photos.js'
+import { call } from '../../test/server/http.js'
 import {
   testHost,
   testServer,
@@ -80,6 +83,60 @@ describe('beside a running server, with three installs flagging two reports', ()
     expectOperatorError(await host.run(['unblock', source]), /is not blocked/)
   })
 
+  it("takes several ids, and the app's upper-case reference", async () => {
+    const references = [first, second].map(({ id }) => id.slice(0, 8).toUpperCase())
+    const reports = JSON.parse(await printed('show', ...references, '--json'))
+    expect(reports.map(report => report.id)).toEqual([first.id, second.id])
+
+    expect(await printed('uphold', ...references, first.id)).toBe('Upheld 2 disputes.\n')
+    expect(await printed('review')).toBe('Nothing awaits a decision.\n')
+    expect(await printed('approve', ...references)).toBe('Approved. Dismissed 6 flags.\n')
+    expect(await statuses()).toEqual(['active', 'active'])
+    expect((await printed('show', first.id)).match(/decision +\w+/g)).toEqual([
+      'decision      uphold',
+      'decision      approve'
+    ])
+  })
+
+  it('prints photos as addresses that open, given PUBLIC_URL', async () => {
+    const env = { PUBLIC_URL: `${server.url}/` }
+    for (const args of [['show', first.id], ['list'], ['review']]) {
+      const [address] = (await host.run(args, { env })).stdout.match(/http:\S+/)
+      expect((await call(address)).headers['content-type']).toBe('image/jpeg')
+    }
+  })
+
+  it('erases a note and a photo to the byte, and keeps the report', async () => {
+    await server.stop()
+    await printed('redact', first.id, '--notes', '--photo')
+    expect(bytesIn(host.dataDir).includes('en ulv')).toBe(false)
+    expect(photoFiles(host.dataDir)).toEqual([])
+    expect(await shown(first.id)).toMatchObject({
+      status: 'disputed',
+      redacted: ['notes', 'photo']
+    })
+  })
+
+  it('blocks a source and removes what it sent', async () => {
+    const { source } = await shown(second.id)
+    expect(await printed('block', source.slice(0, 6), '--remove-reports')).toMatch(
+      /Removed 1 report\./
+    )
+    expect(await statuses()).toEqual(['disputed', undefined])
+    expect(await printed('show', second.id)).toMatch(/status +removed[^]*decision +remove/)
+  })
+
+  it('removes by a filter only after showing what it will, and a yes', async () => {
+    const remove = input => host.run(['remove', '--text', 'EN ULV'], { input })
+    for (const input of ['', 'n\n']) expectOperatorError(await remove(input), /Nothing was changed/)
+    expect(await statuses()).toEqual(['disputed', 'disputed'])
+
+    expect((await remove('y\n')).stdout).toMatch(
+      new RegExp(`^${first.id} .*\nRemove 1 report .*Removed 1`)
+    )
+    expect(await statuses()).toEqual([undefined, 'disputed'])
+  })
+
   it('removes a report as its code would', async () => {
     await printed('remove', first.id)
     expect(await statuses()).toEqual([undefined, 'disputed'])
@@ -89,6 +146,16 @@ describe('beside a running server, with three installs flagging two reports', ()
 
   it('answers each mistake with one line', async () => {
     const MISTAKES = [
+      [['dismiss', first.id, 'xxxx'], /no report xxxx/],
+      [['remove', first.id, 'xxxx'], /no report xxxx/],
+      [['remove'], /either ids or a filter/],
+      [['remove', first.id, '--since', '1h'], /either ids or a filter/],
+      [['remove', '--yes', '--text', ''], /is empty/],
+      [['dismiss'], /either ids or --since/],
+      [['list', '--since', 'yesterday'], /a span such as/],
+      [['redact', first.id], /--notes, --photo or both/],
+      [['redact', first.id, second.id, '--notes'], /has no notes/],
+      [['pause', 'map'], /reports, flags/],
       [['show', 'x'], /no report "x/],
       [['dismiss', 'xxxx'], /no report x/],
       [['remove', 'xxxx'], /no report x/],
@@ -97,7 +164,9 @@ describe('beside a running server, with three installs flagging two reports', ()
       [['show'], /missing required argument/],
       [['howl'], /unknown command/]
     ]
-    for (const [args, message] of MISTAKES) expectOperatorError(await host.run(args), message)
+    await Promise.all(
+      MISTAKES.map(async ([args, message]) => expectOperatorError(await host.run(args), message))
+    )
     expect(await statuses()).toEqual(['disputed', 'disputed'])
   })
 })
@@ -106,4 +175,16 @@ it('makes no database where it finds none', async () => {
   const host = testHost()
   expectOperatorError(await host.run(['disputed']), /no database in .*DATA_DIR/)
   expect(existsSync(host.dataDir)).toBe(false)
+})
+
+it('prints the stack of a command that crashes', async () => {
+  const host = testHost()
+  await (await testServer({ dataDir: host.dataDir })).stop()
+  new Database(join(host.dataDir, 'wolfmap.sqlite')).exec('DROP TABLE decisions').close()
+
+  const { exitCode, stderr } = await host.run(['list'])
+  expect([exitCode, stderr]).toEqual([
+    1,
+    expect.stringMatching(/no such table[^]* at decisionTable /)
+  ])
 })

@@ -1,4 +1,4 @@
-import { readdirSync, statSync, writeFileSync } from 'node:fs'
+import { existsSync, readdirSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs'
 import { once } from 'node:events'
 import { connect } from 'node:net'
 import { join } from 'node:path'
@@ -7,7 +7,9 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { makePhoto } from '../../test/photos.js'
 import { reportBody } from '../../test/server/install.js'
 import {
+  tempFolder,
   testHost,
+  bytesIn,
   eventually,
   expectOperatorError,
   outcome,
@@ -51,6 +53,11 @@ describe('starting', () => {
     expect(readdirSync(host.cwd)).toEqual([])
   })
 
+  it('refuses a place for the marks that it cannot write to', async () => {
+    const host = testHost({ MARKS_FILE: join(__filename, 'marks') })
+    expect((await host.run(['serve'])).stderr).toMatch(/Cannot write .*marks.*Set MARKS_FILE/)
+  })
+
   it('refuses a folder or a port that another server has', async () => {
     const host = testHost()
     const { port } = new URL((await host.serve()).url)
@@ -63,6 +70,32 @@ describe('starting', () => {
       await host.run(['serve', '--memory'], { env: { PORT: port } }),
       /already in use/
     )
+  })
+})
+
+describe('after data has been lost', () => {
+  let host
+  beforeEach(async () => {
+    host = testHost({ SECRET_FILE: join(tempFolder(), 'secret') })
+    const server = await host.serve()
+    await server.report({ photo: await makePhoto() })
+    await server.stop('SIGKILL')
+  })
+
+  it.each([0, 1])('refuses a database of %d bytes, and touches nothing', async size => {
+    truncateSync(join(host.dataDir, 'wolfmap.sqlite'), size)
+    const before = bytesIn(host.dataDir)
+
+    for (const command of ['list', 'accept-clock', 'serve']) {
+      expectOperatorError(await host.run([command]), /wolfmap.sqlite is empty.*wolfmap restore/)
+    }
+    expect(bytesIn(host.dataDir).equals(before)).toBe(true)
+  })
+
+  it('refuses to start with the secret but no data folder, and makes none', async () => {
+    rmSync(host.dataDir, { recursive: true })
+    expectOperatorError(await host.run(['serve']), /no database in.*move away the secret/)
+    expect(existsSync(host.dataDir)).toBe(false)
   })
 })
 
@@ -147,7 +180,7 @@ describe('a full disk', () => {
     return { host, receipt }
   }
 
-  it('turns reports away below the reserve, while reads and deletions go on', async () => {
+  it('refuses reports below the reserve, while reads and deletions go on', async () => {
     const { host, receipt } = await aHostWithOneReport()
     const server = await host.serve({ env: { DISK_RESERVE_MB: '1000000000' } })
     const refused = await server.install().report()

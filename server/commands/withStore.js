@@ -1,4 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+
 import { openShared } from '../storage/store.js'
+
+const SCRUB_TRIES = 50
+const SCRUB_RETRY_MS = 100
 
 export async function closeAfter(store, work) {
   try {
@@ -8,8 +13,17 @@ export async function closeAfter(store, work) {
   }
 }
 
-// Makes a command of work that needs only the store, and can be done while the server runs.
+// Wraps a command that can run beside the server. It gets the context that the services take.
 export const withStore =
-  work =>
+  command =>
   (settings, ...args) =>
-    closeAfter(openShared(settings.dataDir), store => work(store, ...args))
+    closeAfter(openShared(settings), store => command({ store, settings, now: Date.now }, ...args))
+
+// For a command that has erased something, since there may be no server running to scrub.
+export async function scrubNow(store) {
+  for (let tries = 0; tries < SCRUB_TRIES; tries++) {
+    if (store.scrub()) return
+    await sleep(SCRUB_RETRY_MS)
+  }
+  console.log('The database is busy. The server erases the last bytes as soon as it can.')
+}

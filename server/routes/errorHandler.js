@@ -1,4 +1,4 @@
-import { classOf } from '../log.js'
+import { summariseError } from '../../rules/errorSummary.js'
 import { invalid, ApiError, unavailable } from '../services/ApiError.js'
 import { isStorageError } from '../storage/store.js'
 
@@ -12,11 +12,13 @@ function toApiError(error) {
   return new ApiError(error.statusCode < 500 ? 'invalid' : 'internal')
 }
 
-// The error handler. Nothing that the caller sent reaches the answer or the log.
+// Nothing that the caller sent reaches the answer or the log.
 export const createErrorHandler = log => (error, request, reply) => {
   const { status, code, message, waitMs, details } = toApiError(error)
   const { url } = request.routeOptions
-  log({ route: url ? `${request.method} ${url}` : null, status, error: classOf(error) })
+  const { frames, ...summary } = summariseError(error)
+  const route = url ? `${request.method} ${url}` : null
+  log({ route, status, ...summary, ...(status === 500 && { frames }) })
 
   if (waitMs) reply.header('retry-after', Math.ceil(waitMs / 1000))
   reply

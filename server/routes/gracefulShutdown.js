@@ -1,7 +1,7 @@
 const GRACE_MS = 30_000
 const CHECK_EVERY_MS = 50
 
-// On close, lets the requests under way finish, and waits for no connection that has none.
+// On close, lets the requests under way finish, and closes idle connections at once.
 export function gracefulShutdown(fastify) {
   const { server } = fastify
   const sockets = new Set()
@@ -10,15 +10,15 @@ export function gracefulShutdown(fastify) {
     socket.once('close', () => sockets.delete(socket))
   })
 
-  function hangUpIdle() {
+  function closeIdle() {
     server.closeIdleConnections()
-    // Browsers open spare connections, and Node takes one that has never spoken to be busy.
+    // Browsers open spare connections, and Node counts one that has sent nothing as busy.
     for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy()
   }
 
   fastify.addHook('preClose', async () => {
     if (!server.listening) return
-    const checks = setInterval(hangUpIdle, CHECK_EVERY_MS)
+    const checks = setInterval(closeIdle, CHECK_EVERY_MS)
     const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS)
     server.once('close', () => {
       clearInterval(checks)

@@ -1,15 +1,17 @@
 import helmet from '@fastify/helmet'
-import staticFiles from '@fastify/static'
 import Fastify from 'fastify'
 
 import { MAX_UPLOAD_MS } from '../../rules/limits.js'
 import { MINUTE } from '../../rules/time.js'
 import { ApiError } from '../services/ApiError.js'
+import { createErrorHandler } from './errorHandler.js'
 import { gracefulShutdown } from './gracefulShutdown.js'
 import { installRoutes } from './installRoutes.js'
 import { listRoute } from './listRoute.js'
+import { oneRequestAtATime } from './pipelining.js'
+import { refuseAllButProxy, warnOfUntrustedProxy } from './proxyChecks.js'
 import { publicRoutes } from './publicRoutes.js'
-import { createErrorHandler } from './errorHandler.js'
+import { webBuild } from './webBuild.js'
 
 const SELF = "'self'"
 const SECURITY_HEADERS = {
@@ -47,14 +49,18 @@ export function createHttpServer({ services, settings, https, webRoot, log }) {
   server.decorate('services', services)
   server.addHook('onClose', services.close)
   gracefulShutdown(server)
-  if (!settings.trustedProxies) warnOfUntrustedProxy(server, log)
+  server.addHook('onRequest', oneRequestAtATime())
+  if (!settings.trustedProxies) server.addHook('onRequest', warnOfUntrustedProxy(log))
+  else if (settings.isCleartextPublic) {
+    server.addHook('onRequest', refuseAllButProxy(settings.trustedProxies))
+  }
 
   server.setErrorHandler(handleError)
-  // Never `not_found`: the app takes that to mean that a saved code is spent.
+  // Not `not_found`, which tells the app that a report or a send does not exist.
   server.setNotFoundHandler(() => {
     throw new ApiError('no_such_route')
   })
-  // The schemas of answers document them. Compiling each would only slow the start.
+  // Response schemas are only for the OpenAPI document. Compiling them would slow the start.
   server.setSerializerCompiler(() => JSON.stringify)
   // Only a report has a body, and its route reads that itself.
   server.removeAllContentTypeParsers()
@@ -66,25 +72,10 @@ export function createHttpServer({ services, settings, https, webRoot, log }) {
 export async function allRoutes(server, { services, webRoot }) {
   // Outside helmet, whose work on each request would take a fifth off the list's rate.
   server.register(listRoute, services)
-  server.register(async guarded => {
-    guarded.register(helmet, SECURITY_HEADERS)
-    guarded.register(publicRoutes, services)
-    guarded.register(installRoutes, services)
-    if (webRoot) guarded.register(staticFiles, { root: webRoot })
-  })
-}
-
-function warnOfUntrustedProxy(server, log) {
-  let hasWarned = false
-  server.addHook('onRequest', ({ headers }, reply, done) => {
-    if (!hasWarned && (headers['x-forwarded-for'] || headers.forwarded)) {
-      hasWarned = true
-      log({
-        warning:
-          'Forwarding headers arrive but TRUSTED_PROXY is not set, ' +
-          "so all users share the proxy's address and its ceilings."
-      })
-    }
-    done()
+  server.register(async withHelmet => {
+    withHelmet.register(helmet, SECURITY_HEADERS)
+    withHelmet.register(publicRoutes, services)
+    withHelmet.register(installRoutes, services)
+    if (webRoot) withHelmet.register(webBuild, { root: webRoot })
   })
 }

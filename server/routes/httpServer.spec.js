@@ -1,7 +1,8 @@
 import { execFile } from 'node:child_process'
-import { readFileSync, writeFileSync } from 'node:fs'
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
+import { brotliCompressSync, gzipSync } from 'node:zlib'
 import fc from 'fast-check'
 
 import { TOKEN_HEADER } from '../../rules/headers.js'
@@ -44,6 +45,28 @@ it('serves the browser build only when asked, and lets it contact no other host'
   expect(headers['content-security-policy']).not.toMatch(/https?:|\*|upgrade|'unsafe-eval/)
 })
 
+it('serves the browser build compressed, its assets as immutable and the rest revalidated', async () => {
+  const webRoot = aWebRoot()
+  const script = join(webRoot, 'assets/index-B2c3.js')
+  mkdirSync(join(webRoot, 'assets'))
+  writeFileSync(script, 'ulv()')
+  writeFileSync(`${script}.br`, brotliCompressSync('ulv()'))
+  writeFileSync(`${script}.gz`, gzipSync('ulv()'))
+  const server = await testServer({ webRoot })
+  const headersOf = async (path, accepted) =>
+    (await server.get(path, { 'accept-encoding': accepted })).headers
+
+  expect(await headersOf('/assets/index-B2c3.js', 'gzip, br')).toMatchObject({
+    'content-encoding': 'br',
+    'content-type': expect.stringContaining('javascript'),
+    'cache-control': expect.stringContaining('immutable')
+  })
+  expect(await headersOf('/assets/index-B2c3.js', 'gzip')).toMatchObject({
+    'content-encoding': 'gzip'
+  })
+  expect(await headersOf('/', 'gzip, br')).toMatchObject({ 'cache-control': 'no-cache' })
+})
+
 it.each(['application/json', 'text/plain', 'application/octet-stream'])(
   'takes a flag and a deletion with no body, labelled %s',
   async type => {
@@ -57,13 +80,13 @@ it.each(['application/json', 'text/plain', 'application/octet-stream'])(
   }
 )
 
-it('is healthy only while the database answers, and then tells no details', async () => {
+it('is healthy only while the database answers', async () => {
   const server = await testServer()
   expect(await server.get('/health')).toMatchObject({ status: 200, body: { status: 'ok' } })
 
   server.store.close()
   expect(outcome(await server.get('/health'))).toBe('500 internal')
-  expect(server.logs).toContainEqual({ route: 'GET /health', status: 500, error: 'TypeError' })
+  expect(server.logs).toMatchObject([{ route: 'GET /health', status: 500, error: 'TypeError' }])
 })
 
 describe('seeded fuzzing gets only documented answers, and no 5xx', () => {
@@ -84,7 +107,10 @@ describe('seeded fuzzing gets only documented answers, and no 5xx', () => {
   const aRequest = fc.record({
     usesRealParam: fc.boolean(),
     param: text,
-    query: fc.dictionary(fc.constantFrom('days', 'type', 'size', '__proto__'), text),
+    query: fc.dictionary(
+      fc.constantFrom('days', 'type', 'size', 'reason', 'since', '__proto__'),
+      text
+    ),
     headers: fc.dictionary(
       fc.constantFrom(TOKEN_HEADER, 'content-type', 'if-none-match', 'x-forwarded-for', 'range'),
       headerText,

@@ -19,7 +19,7 @@ import {
   SEND_HEADERS,
   STATUS
 } from './schemas.js'
-import { createUploadGate, discardUnread } from './uploadGate.js'
+import { createUploadLimiter, discardUnread } from './uploadLimits.js'
 
 const WRITE_ERRORS = ['invalid_token', 'rate_limited', 'unavailable']
 const POST_ERRORS = [...WRITE_ERRORS, 'invalid', 'blocked', 'not_found', 'paused']
@@ -65,7 +65,7 @@ const DELETE = {
 // The routes that need an install token.
 export async function installRoutes(server, services) {
   const { keyring, sending, settings } = services
-  const throughGate = createUploadGate(settings.uploadStallMs)
+  const limitUpload = createUploadLimiter(settings.uploadStallMs)
   const sendOf = ({ caller, headers }) => ({
     ...caller,
     key: headers[IDEMPOTENCY_HEADER] ?? randomUUID()
@@ -83,8 +83,8 @@ export async function installRoutes(server, services) {
     '/reports',
     { schema: SEND, config: { form: REPORT_FORM } },
     async (request, reply) => {
-      const { receipt, isNew } = await throughGate(request.raw, guard =>
-        sending.submit(sendOf(request), () => guard(() => readReportForm(request)))
+      const { receipt, isNew } = await limitUpload(request.raw, request.caller.network, read =>
+        sending.submit(sendOf(request), () => read(() => readReportForm(request)))
       )
       reply.code(isNew ? 201 : 200)
       return receipt

@@ -1,7 +1,7 @@
 import { normaliseCode } from '../../rules/code.js'
 import { markOf } from '../storage/deletionMarkTable.js'
 import { ApiError } from './ApiError.js'
-import { carryOut } from './erasure.js'
+import { erase } from './erasure.js'
 import { isOwnReport } from './keyring.js'
 
 // Returns the id of the deleted report.
@@ -20,6 +20,6 @@ export function deleteByCode({ store, keyring, limits, now }, caller, typedCode)
     const deleted = store.deletionMarks.has(markOf(codeHash))
     throw new ApiError('not_found', { message: 'Koden findes ikke', details: { deleted } })
   }
-  carryOut(store, [{ action: 'delete', report }], now())
+  erase(store, [{ action: 'delete', report }], now())
   return report.id
 }

@@ -1,27 +1,33 @@
 import { markOf } from '../storage/deletionMarkTable.js'
 import { recountFlags } from './flagging.js'
 
-function eraseRow(store, { id, sendHash, codeHash }, now) {
-  store.reports.remove(id)
-  for (const hash of [sendHash, codeHash]) store.deletionMarks.add(markOf(hash), now)
+const marksOf = ({ sendHash, codeHash }) => [sendHash, codeHash].map(markOf)
+
+export const hasPart = (report, part) => Boolean(part === 'notes' ? report.notes : report.photoKey)
+
+function deleteRow(store, report, now) {
+  store.reports.remove(report.id)
+  for (const mark of marksOf(report)) store.deletionMarks.add(mark, now)
 }
 
 const redaction = part => (store, report, now) => {
+  if (!hasPart(report, part)) return
   store.reports.redact(report.id, part)
   store.flags.markReviewed(report.id)
   recountFlags(store, report.id)
   store.decisions.add(report, `redact-${part}`, now)
 }
 
-const ERASURES = {
+// What each kind of erasure does in the database. The names are stored in the mark log.
+export const ERASURES = {
   delete(store, report, now) {
-    eraseRow(store, report, now)
+    deleteRow(store, report, now)
     store.decisions.removeOn(report.id)
     store.tokens.resetLastSeen(report.tokenHash)
   },
   // The token's row stays, so that the operator can still block the source.
   remove(store, report, now) {
-    eraseRow(store, report, now)
+    deleteRow(store, report, now)
     store.decisions.add(report, 'remove', now)
   },
   'redact-notes': redaction('notes'),
@@ -29,10 +35,13 @@ const ERASURES = {
 }
 
 // Takes `{ action, report }` pairs, where an action is a key of ERASURES.
-export function carryOut(store, erasures, now) {
+export function erase(store, erasures, now) {
   store.headroom.releaseIfFull(() =>
     store.transaction(() => {
       for (const { action, report } of erasures) ERASURES[action](store, report, now)
+      store.markLog.append(
+        erasures.map(({ action, report }) => ({ time: now, action, marks: marksOf(report) }))
+      )
     })
   )
   // Photos go last. A crash then leaves a photo for the next start to sweep, not a broken report.

@@ -15,6 +15,16 @@ export function recountFlags(store, id) {
   return status
 }
 
+// Takes the report id of each flag that was just dismissed, and records `action` on those reports.
+export function settleDismissals(store, action, reportIds, now) {
+  let disputesEnded = 0
+  for (const report of [...new Set(reportIds)].map(store.reports.byId)) {
+    if (recountFlags(store, report.id) !== report.status) disputesEnded++
+    store.decisions.add(report, action, now)
+  }
+  return { flagsDismissed: reportIds.length, disputesEnded }
+}
+
 // Returns the report as it is published after the flag.
 export function flagReport({ store, keyring, limits, now }, caller, reportId, reason) {
   const { tokenHash } = caller

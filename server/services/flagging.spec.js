@@ -83,3 +83,32 @@ it("refuses a blocked source's reports and flags, but lets it delete", async () 
   expect(await phone.flag(id)).toMatchObject(blocked)
   expect(outcome(await phone.deleteByCode(code))).toBe('200')
 })
+
+describe('a flag for offensive content', () => {
+  let id
+  beforeEach(async () => ({ id } = await server.report({ notes: 'En trussel' })))
+
+  it('covers the report for everyone at once, and changes nothing else', async () => {
+    const before = await server.onMap(id)
+    const { body } = await server.install().flag(id, 'offensive')
+    expect([body.report, await server.onMap(id)]).toEqual(
+      Array(2).fill({ ...before, covered: true })
+    )
+  })
+
+  it('counts towards Disputed with the other reason, once for each install', async () => {
+    const phone = server.install()
+    await phone.flag(id, 'offensive')
+    expect(outcome(await phone.flag(id, 'wrong'))).toBe('409 already_flagged')
+    await server.install().flag(id, 'wrong')
+    expect((await server.install().flag(id)).body.report).toMatchObject({
+      status: 'disputed',
+      covered: true
+    })
+  })
+
+  it('is not what an unknown reason is taken for', async () => {
+    expect((await server.install().flag(id, 'rude')).body.message).toBe('Ugyldigt felt: reason')
+    expect(flagCount(id)).toBe(0)
+  })
+})

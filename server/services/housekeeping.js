@@ -1,22 +1,22 @@
-import { HOUR, MINUTE } from '../../rules/time.js'
-import { classOf } from '../log.js'
+import { summariseError } from '../../rules/errorSummary.js'
+import { MINUTE } from '../../rules/time.js'
+import { countHeldTime } from './clockCheck.js'
 import { applyRetention } from './retention.js'
 
-// Often enough to scrub within five seconds of a deletion, seldom enough to take several at once.
-const ROUND_MS = 2000
+// Often enough to scrub within five seconds of a deletion, and one scrub serves several deletions.
+const ROUND_MS = 1000
 
-// Runs the chores now and then for as long as the server is up. Returns the function that stops it.
+// Runs the periodic tasks at once, and then while the server is up. Returns the stop function.
 export function startHousekeeping({ store, limits, now, log }) {
-  const chores = [
-    chore('addresses', MINUTE, limits.forgetOldCounts),
-    // Hourly, so that "24 hours" and "30 days" are true to the hour.
-    chore('retention', HOUR, () => applyRetention(store, now())),
-    chore('scrub', 0, store.scrub),
-    chore('headroom', 0, store.headroom.keep)
+  const tasks = [
+    periodic('limits', MINUTE, limits.forgetOldCounts),
+    periodic('retention', MINUTE, retentionTask({ store, now, log })),
+    periodic('scrub', 0, store.scrub),
+    periodic('headroom', 0, store.headroom.keep)
   ]
 
-  // One that fails, on a full disk say, is logged once and tried again each round.
-  function chore(name, everyMs, work) {
+  // A task that fails, on a full disk for example, is logged once and tried again each round.
+  function periodic(name, everyMs, work) {
     let doneAt = -Infinity
     let isFailing = false
     return () => {
@@ -26,18 +26,29 @@ export function startHousekeeping({ store, limits, now, log }) {
         doneAt = now()
         isFailing = false
       } catch (error) {
-        if (!isFailing) log({ chore: name, error: classOf(error) })
+        if (!isFailing) log({ chore: name, ...summariseError(error) })
         isFailing = true
       }
     }
   }
 
-  const runRound = () => chores.forEach(run => run())
+  const runRound = () => tasks.forEach(run => run())
   runRound()
   const timer = setInterval(runRound, ROUND_MS).unref()
 
   return function stop() {
     clearInterval(timer)
     runRound()
+  }
+}
+
+function retentionTask({ store, now, log }) {
+  // The uptime at the previous run, if retention was held then.
+  let heldAt = null
+  return () => {
+    if (heldAt !== null) countHeldTime(store, performance.now() - heldAt)
+    const hold = applyRetention(store, now())
+    if (hold && heldAt === null) log({ warning: hold })
+    heldAt = hold ? performance.now() : null
   }
 }

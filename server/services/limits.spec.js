@@ -120,8 +120,8 @@ describe('per address', () => {
     ['192.0.2.1', '192.0.2.2', '201'],
     ['192.0.2.1', '::ffff:192.0.2.1', LIMITED],
     ['192.0.2.1', '198.51.100.7, 192.0.2.1', LIMITED],
-    ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', LIMITED],
-    ['2001:db8:0:1::1', '2001:db8:0:2::1', '201'],
+    ['2001:db8:0:100::1', '2001:db8:0:1ff:ffff::2', LIMITED],
+    ['2001:db8:0:100::1', '2001:db8:0:200::1', '201'],
     ['junk', 'other junk', LIMITED]
   ])('behind the trusted proxy, %s then %s gives %s', async (first, second, expected) => {
     const server = await behindProxy({ ADDRESS_REPORTS_PER_HOUR: '1' })
@@ -138,5 +138,36 @@ describe('per address', () => {
 
     expect(outcome(await from(server, '192.0.2.2').report())).toBe(LIMITED)
     expect(server.logs.filter(entry => entry.warning)).toHaveLength(warnings)
+  })
+})
+
+describe('whose limit it is', () => {
+  const refusalOf = ({ body }) => [body.limit, body.message]
+  const SHARED = ['shared', expect.stringContaining('fra andre')]
+
+  it("is the install's own when it has used up its quota", async () => {
+    const phone = (await testServer({ env: { ADDRESS_REPORTS_PER_HOUR: '5' } })).install()
+    await times(5, () => phone.report())
+    expect(refusalOf(await phone.report())).toEqual([
+      'install',
+      'For mange forsøg. Prøv igen senere'
+    ])
+  })
+
+  it('is shared when others at the address have', async () => {
+    const server = await testServer({ env: { ADDRESS_REPORTS_PER_HOUR: '1' } })
+    await server.report()
+    expect(refusalOf(await server.install().report())).toEqual(SHARED)
+  })
+
+  it('is shared when guesses from many addresses reach the ceiling of the server', async () => {
+    const server = await testServer({ env: { ALL_FAILED_CODES_PER_HOUR: '8' } })
+    const guess = host => server.installAt(host).deleteByCode('AAAAAA')
+    const guesses = await times(10, (_, turn) => guess(10 + turn))
+
+    expect(tally(guesses)).toEqual({ '404 not_found': 8, [LIMITED]: 2 })
+    expect(refusalOf(await guess(99))).toEqual(SHARED)
+    server.clock.advance(HOUR)
+    expect(outcome(await guess(99))).toBe('404 not_found')
   })
 })

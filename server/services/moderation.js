@@ -1,12 +1,11 @@
 import { OperatorError } from '../OperatorError.js'
-import { carryOut } from './erasure.js'
-import { recountFlags } from './flagging.js'
+import { blockTokens, unblockTokens } from './blocking.js'
+import { erase, hasPart } from './erasure.js'
+import { recountFlags, settleDismissals } from './flagging.js'
 import { PAUSABLE } from './limits.js'
 import { findReports, findTokenHashes, sourceOf } from './lookup.js'
 import { REDACTABLE_PARTS } from './published.js'
 import { createReview } from './review.js'
-
-const hasPart = (report, part) => Boolean(part === 'notes' ? report.notes : report.photoKey)
 
 // What the operator decides. `ids` and `sources` are one prefix or several, and a command with one
 // wrong prefix changes nothing.
@@ -28,18 +27,8 @@ export function createModeration(context) {
       return total
     })
 
-  // Takes the report id of each flag that was dismissed.
-  function afterDismissing(action, reportIds) {
-    let disputesEnded = 0
-    for (const report of [...new Set(reportIds)].map(store.reports.byId)) {
-      if (recountFlags(store, report.id) !== report.status) disputesEnded++
-      store.decisions.add(report, action, now())
-    }
-    return { flagsDismissed: reportIds.length, disputesEnded }
-  }
-
   function removeAll(reports) {
-    carryOut(
+    erase(
       store,
       reports.map(report => ({ action: 'remove', report })),
       now()
@@ -74,7 +63,9 @@ export function createModeration(context) {
       }),
 
     dismissSince: time =>
-      store.transaction(() => afterDismissing('dismiss', store.flags.dismissSince(time))),
+      store.transaction(() =>
+        settleDismissals(store, 'dismiss', store.flags.dismissSince(time), now())
+      ),
 
     // These two return the ids of the reports that they removed.
     remove: ids => removeAll(findReports(store, ids)),
@@ -93,32 +84,26 @@ export function createModeration(context) {
       const erasures = redactions.flatMap(({ report, parts }) =>
         parts.map(part => ({ action: `redact-${part}`, report }))
       )
-      carryOut(store, erasures, now())
+      erase(store, erasures, now())
       return redactions.map(({ report, parts }) => ({ id: report.id, parts }))
     },
 
     block(sources, { removeReports } = {}) {
       const tokenHashes = findTokenHashes(store, sources)
-      const dismissed = store.transaction(() => {
-        for (const tokenHash of tokenHashes) store.tokens.block(tokenHash, now())
-        return afterDismissing('block-flagger', tokenHashes.flatMap(store.flags.dismissFrom))
-      })
+      const dismissed = blockTokens(store, tokenHashes, now())
       const sentBy = tokenHash => [...store.reports.sent({ tokenHash })]
       const removed = removeReports ? removeAll(tokenHashes.flatMap(sentBy)) : []
       return { sources: tokenHashes.map(sourceOf), ...dismissed, removed }
     },
 
     // Returns the sources.
-    unblock: sources =>
-      store.transaction(() =>
-        findTokenHashes(store, sources).map(tokenHash => {
-          const source = sourceOf(tokenHash)
-          if (!store.tokens.isBlocked(tokenHash))
-            throw new OperatorError(`${source} is not blocked.`)
-          store.tokens.unblock(tokenHash)
-          return source
-        })
-      ),
+    unblock(sources) {
+      const tokenHashes = findTokenHashes(store, sources)
+      const notBlocked = tokenHashes.find(tokenHash => !store.tokens.isBlocked(tokenHash))
+      if (notBlocked) throw new OperatorError(`${sourceOf(notBlocked)} is not blocked.`)
+      unblockTokens(store, tokenHashes, now())
+      return tokenHashes.map(sourceOf)
+    },
 
     // Both take one of PAUSABLE or several.
     pause: what => [what].flat().forEach(one => store.state.pause(one, now())),

@@ -1,11 +1,12 @@
 import fc from 'fast-check'
 
-import { FLAGS_TO_DISPUTE } from '../../rules/limits.js'
 import { DAY } from '../../rules/time.js'
 import { testServer, outcome, times } from '../../test/server/fixtures.js'
 import { sourceOf } from './lookup.js'
 
 const INSTALLS = 6
+
+const dismissFlag = flag => Object.assign(flag, { counts: false, isPending: false })
 
 // Each step acts on the real server and on a plain model of the rule, and compares the answers.
 const STEPS = {
@@ -14,29 +15,46 @@ const STEPS = {
     const sent = model.reports.filter(report => report.creator === phone).length
     const refusal = (model.blocked.has(phone) && '403 blocked') || (sent >= 5 && '429 rate_limited')
     expect(outcome(answer)).toBe(refusal || '201')
-    if (!refusal) model.reports.push({ ...answer.body, creator: phone, counts: new Map() })
+    if (!refusal) model.reports.push({ ...answer.body, creator: phone, flags: new Map() })
   },
 
-  async flag({ model, phone, report }) {
+  async flag({ model, phone, report, reason }) {
     const refusal =
       (model.blocked.has(phone) && '403 blocked') ||
       (report.isDeleted && '404 not_found') ||
       (report.creator === phone && '409 own_report') ||
-      (report.counts.has(phone) && '409 already_flagged')
-    expect(outcome(await phone.flag(report.id))).toBe(refusal || '200')
-    if (!refusal) report.counts.set(phone, true)
+      (report.flags.has(phone) && '409 already_flagged')
+    expect(outcome(await phone.flag(report.id, reason))).toBe(refusal || '200')
+    if (!refusal) report.flags.set(phone, { reason, counts: true, isPending: true })
   },
 
   dismiss({ server, report }) {
     if (report.isDeleted) return
     server.moderation.dismiss(report.id)
-    for (const phone of report.counts.keys()) report.counts.set(phone, false)
+    report.flags.forEach(dismissFlag)
+    if (report.verdict === 'upheld') report.verdict = null
+  },
+
+  approve({ server, report }) {
+    if (report.isDeleted) return
+    server.moderation.approve(report.id)
+    report.flags.forEach(dismissFlag)
+    report.verdict = 'approved'
+  },
+
+  uphold({ server, report }) {
+    if (report.isDeleted) return
+    const uphold = () => server.moderation.uphold(report.id)
+    if (expectedState(report).status !== 'disputed') return expect(uphold).toThrow('not disputed')
+    uphold()
+    report.flags.forEach(flag => (flag.isPending = false))
+    report.verdict = 'upheld'
   },
 
   block({ server, model, phone }) {
     server.blockToken(phone.token)
     model.blocked.add(phone)
-    for (const { counts } of model.reports) if (counts.has(phone)) counts.set(phone, false)
+    for (const { flags } of model.reports) if (flags.has(phone)) dismissFlag(flags.get(phone))
   },
 
   unblock({ server, model, phone }) {
@@ -51,19 +69,34 @@ const STEPS = {
   }
 }
 
-const WEIGHTS = { report: 2, flag: 24, dismiss: 1, block: 1, unblock: 3, delete: 1 }
+const WEIGHTS = {
+  report: 2,
+  flag: 26,
+  dismiss: 1,
+  approve: 1,
+  uphold: 3,
+  block: 1,
+  unblock: 3,
+  delete: 1
+}
 const aStep = fc.record({
   name: fc.constantFrom(...Object.entries(WEIGHTS).flatMap(([name, n]) => Array(n).fill(name))),
   who: fc.nat(INSTALLS - 1),
-  which: fc.nat(11)
+  which: fc.nat(11),
+  reason: fc.constantFrom('wrong', 'wrong', 'offensive')
 })
 
-function expectedFlagState({ id, counts }) {
-  const flagCount = [...counts.values()].filter(Boolean).length
-  return { id, flagCount, status: flagCount >= FLAGS_TO_DISPUTE ? 'disputed' : 'active' }
+function expectedState({ id, flags, verdict }) {
+  const flagCount = [...flags.values()].filter(flag => flag.counts).length
+  const pending = [...flags.values()].filter(flag => flag.isPending)
+  const isApproved = verdict === 'approved'
+  const isRed = verdict === 'upheld' || (!isApproved && flagCount >= 3)
+  const covered = !isApproved && pending.some(flag => flag.reason === 'offensive')
+  const awaitsReview = pending.length > 0 && (isRed || covered || isApproved)
+  return { id, flagCount, status: isRed ? 'disputed' : 'active', covered, awaitsReview }
 }
 
-it('keeps each status in line with the flags that count, in any order of events', async () => {
+it('keeps colour, cover and review in line with flags and decisions, in any order', async () => {
   const server = await testServer()
   const changesSeen = new Set()
 
@@ -77,22 +110,29 @@ it('keeps each status in line with the flags that count, in any order of events'
     const model = { reports: [], blocked: new Set() }
     const lastStatus = new Map()
 
-    for (const { name, who, which } of [{ name: 'report', who: 0 }, ...steps]) {
+    for (const { name, who, which, reason } of [{ name: 'report', who: 0 }, ...steps]) {
       const report = model.reports[which % model.reports.length]
-      await STEPS[name]({ server, model, phone: phones[who], report })
+      await STEPS[name]({ server, model, phone: phones[who], report, reason })
 
-      const actual = (await server.map()).map(({ id, status }) => {
+      const inReview = server.moderation.awaitingReview().map(report => report.id)
+      const actual = (await server.map()).map(({ id, status, covered }) => {
         if (lastStatus.has(id) && lastStatus.get(id) !== status)
           changesSeen.add(`${name} ${status}`)
         lastStatus.set(id, status)
-        return { id, status, flagCount: server.moderation.show(id).flagCount }
+        const { flagCount } = server.moderation.show(id)
+        return { id, status, flagCount, covered, awaitsReview: inReview.includes(id) }
       })
-      const expected = model.reports.filter(report => !report.isDeleted).map(expectedFlagState)
+      const expected = model.reports.filter(report => !report.isDeleted).map(expectedState)
       expect(new Set(actual)).toEqual(new Set(expected))
     }
   }
 
   const runs = fc.noBias(fc.array(aStep, { maxLength: 80, size: 'max' }))
   await fc.assert(fc.asyncProperty(runs, play), { seed: 2012, numRuns: 30 })
-  expect([...changesSeen].sort()).toEqual(['block active', 'dismiss active', 'flag disputed'])
+  expect([...changesSeen].sort()).toEqual([
+    'approve active',
+    'block active',
+    'dismiss active',
+    'flag disputed'
+  ])
 })

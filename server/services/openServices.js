@@ -2,14 +2,17 @@ import { openExclusive, openMemoryStore } from '../storage/store.js'
 import { startHousekeeping } from './housekeeping.js'
 import { createLimits } from './limits.js'
 import { createMapLists } from './mapLists.js'
+import { replayMarks } from './markReplay.js'
 import { sweepOrphanPhotos } from './retention.js'
-import { openKeyring, throwawayKeyring } from './secret.js'
+import { openKeyring, temporaryKeyring } from './secret.js'
 import { createSending } from './sending.js'
 
 export async function openServices({ settings, memory, now, log }) {
-  const store = memory ? openMemoryStore() : openExclusive(settings.dataDir)
+  const store = memory ? openMemoryStore() : openExclusive(settings)
   try {
-    const keyring = memory ? throwawayKeyring() : await openKeyring(store, settings.secretFile, log)
+    const keyring = memory ? temporaryKeyring() : await openKeyring(store, settings.secretFile, log)
+    await store.markLog.create()
+    replayMarks(store)
     sweepOrphanPhotos(store)
     return startServices({ store, keyring, settings, now, log })
   } catch (error) {

@@ -3,7 +3,7 @@ import sharp from 'sharp'
 
 import { isUpright, makePhoto } from '../../test/photos.js'
 import { JUTLAND } from '../../test/server/install.js'
-import { testServer, outcome } from '../../test/server/fixtures.js'
+import { testServer, eventually, outcome, tally, times } from '../../test/server/fixtures.js'
 import { cleanPhoto } from './photoCleaning.js'
 
 let server
@@ -16,7 +16,7 @@ async function served(photo, query = '') {
 
 const blank = () => sharp({ create: { width: 8, height: 8, channels: 4, background: '#0000' } })
 
-// Only its header says so: if the server tried to decode it, it would call it unreadable.
+// Only the header has this size, so decoding it would give 415 and not 413.
 async function pngClaiming(width, height) {
   const png = await blank().png().toBuffer()
   png.writeUInt32BE(width, 16)
@@ -70,6 +70,8 @@ it.each([
   ['a cut-off JPEG', UNREADABLE, async () => (await makePhoto()).subarray(0, -1500)],
   ['just over 64 megapixels', '413 too_large', () => pngClaiming(8001, 8000)],
   ['250 megapixels', '413 too_large', () => pngClaiming(20_000, 12_500)],
+  ['8,000,000 by 2 pixels', '413 too_large', () => pngClaiming(8_000_000, 2)],
+  ['2 by 32,769 pixels', '413 too_large', () => pngClaiming(2, 32_769)],
   ['a byte over 15 MB', '413 too_large', () => Buffer.alloc(15 * 2 ** 20 + 1)]
 ])('refuses %s with %s, and stores nothing', async (_, refusal, make) => {
   expect(outcome(await server.install().report({ photo: await make() }))).toBe(refusal)
@@ -77,13 +79,60 @@ it.each([
   expect(server.store.photos.keys()).toEqual([])
 })
 
-it('turns huge photos away while a few are waiting, but not usual ones', async () => {
+it('refuses huge photos while a few are queued, but not usual ones', async () => {
   const [huge, usual] = [await blank().resize(4100, 4100).jpeg().toBuffer(), await makePhoto()]
-  const results = await Promise.allSettled([usual, ...Array(12).fill(huge), usual].map(cleanPhoto))
+  const results = await Promise.allSettled(
+    [usual, ...Array(12).fill(huge), usual].map((photo, network) => cleanPhoto(photo, network))
+  )
   const endings = results.map(({ reason }) => reason?.code ?? 'cleaned')
 
   expect(new Set(endings.slice(1, -1))).toEqual(new Set(['cleaned', 'unavailable']))
   expect([endings[0], endings.at(-1)]).toEqual(['cleaned', 'cleaned'])
+})
+
+it.each([
+  [32_768, 2],
+  [2, 32_768],
+  [16_000, 1000]
+])('takes a panorama of %d by %d', async (width, height) => {
+  const { body } = await served(
+    await blank().resize(width, height, { fit: 'fill' }).png().toBuffer()
+  )
+  const image = await sharp(body).metadata()
+  expect(Math.max(image.width, image.height)).toBe(1600)
+})
+
+it('accepts honest kills while one address sends cut-off PNGs in 80 loops', async () => {
+  const cutOff = (await blank().resize(2000, 2000).png().toBuffer()).subarray(0, -200)
+  const photo = await makePhoto()
+  let isFlooding = true
+  const flood = times(80, async () => {
+    while (isFlooding) await server.installAt(66).report({ photo: cutOff })
+  })
+  await eventually(() =>
+    expect(server.logs).toContainEqual(expect.objectContaining({ status: 503 }))
+  )
+
+  const answers = await times(20, (_, turn) =>
+    server.installAt(100 + turn).report({ kind: 'kill', photo })
+  )
+  isFlooding = false
+  await flood
+  expect(tally(answers)).toEqual({ 201: 20 })
+})
+
+it('answers a bug with 500 and its stack frames, not with "unreadable"', async () => {
+  const photo = await makePhoto()
+  const flatten = jest.spyOn(sharp.prototype, 'flatten').mockImplementation(() => {
+    throw new TypeError('at 56.31234')
+  })
+  const answer = await server.install().report({ photo })
+  flatten.mockRestore()
+
+  expect(outcome(answer)).toBe('500 internal')
+  const frames = expect.arrayContaining([expect.stringContaining('photoCleaning.js')])
+  expect(server.logs).toEqual([{ route: 'POST /reports', status: 500, error: 'TypeError', frames }])
+  expect(JSON.stringify([server.logs, answer.body])).not.toContain('56.31234')
 })
 
 it('takes a file of exactly 15 MB', async () => {

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '../../rules/time.js'
+import { DAY, HOUR, MINUTE } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
 import {
   tempFolder,
@@ -29,6 +29,7 @@ beforeEach(async () => {
 async function restartAfter(ms) {
   await server.stop()
   server = await testServer({ dataDir, clockAhead: ms })
+  server.acceptClock()
 }
 
 const tracesOf = values => values.filter(value => bytesIn(dataDir).includes(value))
@@ -80,7 +81,7 @@ it('unlinks every token at 30 days, keeps the count, and still deletes by code',
   expect(outcome(await server.install().deleteByCode(receipt.code))).toBe('200')
 })
 
-it('forgets idle tokens to the byte, but not blocked ones', async () => {
+it('erases the hashes of idle tokens, but not of blocked ones', async () => {
   const [creator] = tokenHashes
   server.moderation.block(sourceOf(creator))
   await restartAfter(31 * DAY)
@@ -105,4 +106,59 @@ it('keeps a report until 180 days, and then leaves nothing, with no restart', as
   server.clock.advance(DAY)
   await eventually(() => expect(tracesOf([receipt.id, 'ved åen', ...tokenHashes])).toEqual([]))
   expect(photoFiles(dataDir)).toEqual([])
+})
+
+it('erases a removal and its marks when the report would have gone', async () => {
+  await restartAfter(10 * DAY)
+  server.moderation.remove(receipt.id)
+  await restartAfter(179 * DAY)
+  expect(server.moderation.show(receipt.id).status).toBe('removed')
+
+  await restartAfter(180 * DAY)
+  expect(tracesOf([receipt.id, ' remove '])).toEqual([' remove '])
+  await restartAfter(191 * DAY)
+  expect(tracesOf([' remove '])).toEqual([])
+})
+
+describe('a kill', () => {
+  let phone
+  let kill
+
+  // The same install sent a sighting from home and set a flag, three days before the kill.
+  beforeEach(async () => {
+    phone = server.install()
+    await phone.report()
+    await phone.flag(receipt.id)
+    await restartAfter(3 * DAY)
+    const fields = { kind: 'kill', photo: await makePhoto(), observedAt: server.clock.now() }
+    kill = (await server.install(phone.token).report(fields)).body
+  })
+
+  it('has a source that can be blocked for 48 hours', async () => {
+    await restartAfter(3 * DAY + 47 * HOUR)
+    server.moderation.block(server.moderation.show(kill.id).source)
+    expect(outcome(await server.install(phone.token).report())).toBe('403 blocked')
+  })
+
+  it('shares no hash and no date with the rest of its install after that', async () => {
+    await restartAfter(3 * DAY + 48 * HOUR)
+    const { tokenHash, ownerMark, createdAt } = server.store.reports.byId(kill.id)
+    const [sighting] = server.store.reports.sent({
+      tokenHash: server.keyring.hashToken(phone.token)
+    })
+    const dateOf = time => new Date(time).toISOString().slice(0, 10)
+
+    expect(tokenHash).toBeNull()
+    expect(ownerMark).not.toBe(sighting.ownerMark)
+    expect(
+      tracesOf([sighting.createdAt, createdAt].map(time => sighting.tokenHash + dateOf(time)))
+    ).toEqual([sighting.tokenHash + dateOf(sighting.createdAt)])
+  })
+
+  it('still cannot be flagged by its sender, who can still delete it', async () => {
+    await restartAfter(6 * DAY)
+    const sender = server.install(phone.token)
+    expect(outcome(await sender.flag(kill.id))).toBe('409 own_report')
+    expect(outcome(await sender.deleteByCode(kill.code))).toBe('200')
+  })
 })

@@ -1,5 +1,6 @@
 import { OperatorError } from '../OperatorError.js'
-import { drawSecret, readSecret, writeSecret } from '../storage/secretFile.js'
+import { randomSecret, readSecret, writeSecret } from '../storage/secretFile.js'
+import { unblockTokens } from './blocking.js'
 import { createKeyring } from './keyring.js'
 
 const MIN_SECRET_LENGTH = 32
@@ -7,7 +8,7 @@ const MIN_SECRET_LENGTH = 32
 export const secretAdvice = file =>
   `Keep a copy of ${file} apart from the backups. Without it no deletion code works.`
 
-export const throwawayKeyring = () => createKeyring(drawSecret())
+export const temporaryKeyring = () => createKeyring(randomSecret())
 
 export function secretFits(store, file) {
   const secret = readSecret(file)
@@ -24,13 +25,13 @@ export async function openKeyring(store, file, log) {
     )
   }
   if (readSecret(file) === null) {
-    await writeSecret(file, drawSecret())
+    await writeSecret(file, randomSecret())
     log({ notice: `Made a new secret. ${secretAdvice(file)}` })
   }
-  return adopt(store, file)
+  return loadKeyring(store, file)
 }
 
-function adopt(store, file) {
+function loadKeyring(store, file) {
   const secret = readSecret(file)
   if (secret.length < MIN_SECRET_LENGTH) {
     throw new OperatorError(`The secret ${file} is too short. Remove it, and a new one is made.`)
@@ -41,8 +42,9 @@ function adopt(store, file) {
 }
 
 export async function replaceSecret(store, file) {
-  await writeSecret(file, drawSecret())
-  adopt(store, file)
+  await writeSecret(file, randomSecret())
+  loadKeyring(store, file)
   // No token hashes to these any more, so listing them as blocked would mislead.
-  for (const { tokenHash } of store.tokens.blocked()) store.tokens.unblock(tokenHash)
+  const tokenHashes = store.tokens.blocked().map(token => token.tokenHash)
+  unblockTokens(store, tokenHashes, Date.now())
 }

@@ -32,14 +32,14 @@ export function createSending({ store, keyring, limits, settings, now }) {
     return storedReceipt(send) ?? untilEnded(awaited).then(() => storedReceipt(send))
   }
 
-  function admit(send) {
+  function checkAllowed(send) {
     if (store.deletionMarks.has(markOf(keyring.hashSend(send)))) {
       throw new ApiError('not_found', { message: 'Rapporten er slettet' })
     }
     limits.refuseBlocked(send)
     limits.refusePaused('reports')
     limits.refuseExcess('report', send)
-    if (store.spareBytes() < settings.diskReserveBytes) throw unavailable()
+    if (store.freeBytes() < settings.diskReserveBytes) throw unavailable()
   }
 
   // A deleted report's code is not free, since its sender may try it again.
@@ -54,7 +54,7 @@ export function createSending({ store, keyring, limits, settings, now }) {
   // whether it added the report.
   function addOnce(send, report) {
     if (storedReceipt(send)) return false
-    admit(send)
+    checkAllowed(send)
     const id = randomUUID()
     store.reports.add({
       ...report,
@@ -70,13 +70,14 @@ export function createSending({ store, keyring, limits, settings, now }) {
   }
 
   async function storeReport(send, readForm) {
-    admit(send)
+    checkAllowed(send)
     const form = await readForm()
     const report = { ...anonymise(form, now()), photoKey: form.photo ? randomUUID() : null }
 
     let isNew = false
     try {
-      if (form.photo) await store.photos.save(report.photoKey, await cleanPhoto(form.photo))
+      if (form.photo)
+        await store.photos.save(report.photoKey, await cleanPhoto(form.photo, send.network))
       isNew = store.transaction(() => addOnce(send, report))
       if (isNew) limits.count('report', send)
       return { receipt: storedReceipt(send), isNew }
@@ -98,10 +99,11 @@ export function createSending({ store, keyring, limits, settings, now }) {
     const earlier = storedReceipt(send)
     if (earlier) return { receipt: earlier, isNew: false }
     try {
-      // Not queued behind an earlier attempt, which may be hanging on a dead connection.
+      // A retry does not wait for an earlier attempt, which may be hanging on a dead connection.
       return await startAttempt(send, readForm)
     } catch (error) {
-      // Nor does a refusal wait for one, unless it has arrived whole and is being stored.
+      // An earlier attempt that was read to the end may be storing the report right now. Its receipt
+      // is then the answer, in place of this refusal.
       const receipt = await findReceipt(send, ({ isRead }) => isRead)
       if (!receipt) throw error
       return { receipt, isNew: false }

@@ -1,5 +1,4 @@
 import { once } from 'node:events'
-
 import { setTimeout as sleep } from 'node:timers/promises'
 
 import { DAY } from '../../rules/time.js'
@@ -8,7 +7,6 @@ import { reportBody } from '../../test/server/install.js'
 import {
   tempFolder,
   testServer,
-  eventually,
   inSequence,
   outcome,
   tally,
@@ -45,7 +43,7 @@ describe('a repeated send', () => {
     expect(await server.map()).toEqual(map)
   })
 
-  it('spends no quota, and comes before limits, blocks and validation', async () => {
+  it('spends no quota, and is answered despite limits, blocks, a pause and bad fields', async () => {
     const first = await phone.report({ key: 'form' })
     await times(10, () => phone.report({ key: 'form' }))
     expect(tally(await inSequence(5, () => phone.report()))).toEqual({
@@ -54,6 +52,7 @@ describe('a repeated send', () => {
     })
 
     server.blockToken(phone.token)
+    server.moderation.pause('reports')
     expect(await phone.report({ key: 'form', lat: 'x' })).toMatchObject({
       status: 200,
       body: first.body
@@ -137,6 +136,17 @@ it('draws again when a code is taken, and repeats that second code', async () =>
   expect((await phone.deleteByCode(body.code)).body).toEqual({ id: body.id })
 })
 
+it("gives no new report a deleted report's code", async () => {
+  const { drawCode } = server.keyring
+  const { code } = await server.report()
+  await phone.deleteByCode(code)
+  jest
+    .spyOn(server.keyring, 'drawCode')
+    .mockImplementation((send, draw) => (draw === 0 ? code : drawCode(send, draw)))
+
+  expect((await server.report()).code).not.toBe(code)
+})
+
 describe('GET /receipt', () => {
   it('knows only the same token and key, and creates nothing', async () => {
     await phone.report({ key: 'form' })
@@ -161,7 +171,8 @@ describe('GET /receipt', () => {
 
     const later = await testServer({ dataDir, clockAhead: 179 * DAY })
     const samePhone = later.install(phone.token)
-    await eventually(() => expect(later.store.reports.byId(body.id).tokenHash).toBeNull())
+    later.acceptClock()
+    expect(later.store.reports.byId(body.id).tokenHash).toBeNull()
     expect(await samePhone.receipt('form')).toMatchObject({
       status: 200,
       body: { ...body, report: null }

@@ -1,17 +1,20 @@
-import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs'
-import { readFile } from 'node:fs/promises'
+import { closeSync, existsSync, openSync, readdirSync, rmSync } from 'node:fs'
+import { chmod, copyFile } from 'node:fs/promises'
 import Database from 'better-sqlite3'
 
 import { OperatorError } from '../OperatorError.js'
-import { openDatabase, refuseNewer } from './database.js'
-import { replaceFile } from './durableFiles.js'
+import { isDamageError, openDatabase, refuseNewer } from './database.js'
+import { backupIn, databaseIn, hasDatabase } from './dataFolder.js'
+import { moveIntoPlace, writePrivateFile } from './durableFiles.js'
 import { LOCK_FILE, lockFolder } from './folderLock.js'
-import { reportTable } from './reportTable.js'
-import { backupIn, databaseIn, photosIn, removePhotosExcept } from './store.js'
+import { photosIn, removePhotosExcept } from './photoFolder.js'
+import { zeroUnusedSpace } from './unusedSpace.js'
 
-// A database as bytes, opened in memory. SQLite opens none that is marked as using a write-ahead
-// log, which bytes 18 and 19 of its header do.
-const openImage = image => new Database(image.fill(1, 18, 20))
+// These hold for every format, since a backup is only migrated once it has been restored.
+const idOf = db => db.prepare('SELECT databaseId FROM state').pluck().get()
+const countOf = db => db.prepare('SELECT count(*) FROM reports').pluck().get()
+const photoKeysOf = db =>
+  db.prepare('SELECT photoKey FROM reports WHERE photoKey NOT NULL').pluck().all()
 
 async function whileLocked(folder, work) {
   const unlock = lockFolder(folder)
@@ -22,26 +25,66 @@ async function whileLocked(folder, work) {
   }
 }
 
-// The folder holds a whole backup at every moment: the new photos come first, then the database
-// is swapped, and only then do the old photos go. Returns the number of reports.
+async function withDatabase(db, work) {
+  try {
+    return await work(db)
+  } finally {
+    db.close()
+  }
+}
+
+function checkIntegrity(db) {
+  const finding = db.pragma('integrity_check(1)', { simple: true })
+  if (finding !== 'ok') throw new Database.SqliteError(finding, 'SQLITE_CORRUPT')
+}
+
+// The folder holds a whole backup at every moment: the copy is checked, the new photos are added,
+// the database is swapped, and only then do the old photos go. Returns the number of reports.
 export async function writeBackup(store, folder) {
   refuseForeignFolder(folder)
   return whileLocked(folder, async () => {
-    const copy = openImage(store.image())
-    refuseOtherDatabase(folder, copy)
+    await refuseOtherDatabase(store, folder)
+    const draft = `${backupIn(folder)}.new`
     const photos = photosIn(folder)
-    const reports = reportTable(copy)
-    for (const { id, photoKey } of reports.kept(0)) {
-      if (photoKey) await photos.copyFrom(store.photos, photoKey)
-      // Deleted since the image was taken, and its photo with it.
-      if (!store.reports.byId(id)) reports.remove(id)
+    try {
+      const { count, photoKeys } = await writeDraft(store, draft, photos)
+      await moveIntoPlace(draft, backupIn(folder))
+      removePhotosExcept(photos, photoKeys)
+      return count
+    } catch (error) {
+      if (!isDamageError(error)) throw error
+      throw new OperatorError(
+        `The live database is damaged, so the last backup in ${folder} is kept. Restore it.`
+      )
+    } finally {
+      rmSync(draft, { force: true })
     }
-
-    copy.exec('PRAGMA temp_store = MEMORY; DELETE FROM rateCounters; VACUUM')
-    await replaceFile(backupIn(folder), copy.serialize())
-    removePhotosExcept(photos, reports.photoKeys())
-    return reports.count()
   })
+}
+
+async function writeDraft(store, draft, photos) {
+  await writePrivateFile(draft, '')
+  store.copyTo(draft)
+  const { pageSize, ...contents } = await withDatabase(new Database(draft), async copy => {
+    checkIntegrity(copy)
+    copy.exec('PRAGMA journal_mode = MEMORY; PRAGMA secure_delete = ON; DELETE FROM rateCounters')
+    // A photo is missing if its report has been deleted since the copy was made.
+    const missing = await photos.copyMissing(store.photos, photoKeysOf(copy))
+    const ids = copy
+      .prepare('SELECT id FROM reports WHERE photoKey IN (SELECT value FROM json_each(?))')
+      .pluck()
+      .all(JSON.stringify([...missing]))
+    const remove = copy.prepare('DELETE FROM reports WHERE id = ?')
+    for (const id of ids) if (!store.reports.byId(id)) remove.run(id)
+
+    const pageSize = copy.pragma('page_size', { simple: true })
+    return { pageSize, count: countOf(copy), photoKeys: photoKeysOf(copy) }
+  })
+
+  const descriptor = openSync(draft, 'r+')
+  zeroUnusedSpace(descriptor, pageSize)
+  closeSync(descriptor)
+  return contents
 }
 
 // Backing up removes photos, so it must never be aimed at a folder that holds anything else.
@@ -52,51 +95,48 @@ function refuseForeignFolder(folder) {
   throw new OperatorError(`${folder} holds something other than a backup. Choose an empty folder.`)
 }
 
-const idOf = db => db.prepare('SELECT databaseId FROM state').pluck().get()
-
-// After a loss the server starts on an empty database, and that must not replace the one good copy.
-function refuseOtherDatabase(folder, copy) {
+// A server that has started from nothing after a loss must not replace the one good copy.
+async function refuseOtherDatabase(store, folder) {
   if (!existsSync(backupIn(folder))) return
-  if (idOf(inspect(readFileSync(backupIn(folder)), backupIn(folder))) === idOf(copy)) return
+  if ((await readBackup(folder, idOf)) === store.state.read().databaseId) return
   throw new OperatorError(
     `${folder} holds the backup of another database. Restore it, or empty the folder to give it up.`
   )
 }
 
-export async function readBackup(folder, dataDir) {
+async function readBackup(folder, read) {
   const file = backupIn(folder)
-  if (!existsSync(file)) throw new OperatorError(`There is no backup in ${folder}.`)
-  const image = await readFile(file)
-  const photoKeys = reportTable(inspect(image, file)).photoKeys()
+  try {
+    return await withDatabase(new Database(file, { readonly: true }), db => {
+      refuseNewer(db, file)
+      return read(db)
+    })
+  } catch (error) {
+    // An empty file opens, and gives SQLITE_ERROR for having no tables.
+    if (!isDamageError(error) && error.code !== 'SQLITE_ERROR') throw error
+    throw new OperatorError(`${file} is damaged. Nothing was changed.`)
+  }
+}
+
+export async function restoreBackup(folder, dataDir) {
+  if (!existsSync(backupIn(folder))) throw new OperatorError(`There is no backup in ${folder}.`)
+  const photoKeys = await readBackup(folder, db => {
+    checkIntegrity(db)
+    return photoKeysOf(db)
+  })
 
   await whileLocked(dataDir, async () => {
-    clearEmptyDatabase(dataDir)
-    const [from, to] = [folder, dataDir].map(photosIn)
-    for (const key of photoKeys) await to.copyFrom(from, key)
-    await replaceFile(databaseIn(dataDir), image)
+    const file = databaseIn(dataDir)
+    if (hasDatabase(dataDir) && (await withDatabase(openDatabase(file), countOf)) > 0) {
+      throw new OperatorError(
+        `${dataDir} holds reports that a restore would destroy. Move wolfmap.sqlite* and photos away first.`
+      )
+    }
+    // SQLite would apply another database's log to the restored one.
+    for (const suffix of ['', '-wal', '-shm']) rmSync(file + suffix, { force: true })
+    await photosIn(dataDir).copyMissing(photosIn(folder), photoKeys)
+    await copyFile(backupIn(folder), `${file}.new`)
+    await chmod(`${file}.new`, 0o600)
+    await moveIntoPlace(`${file}.new`, file)
   })
-}
-
-function inspect(image, file) {
-  try {
-    const copy = new Database(image)
-    refuseNewer(copy, file)
-    if (copy.pragma('integrity_check', { simple: true }) === 'ok' && idOf(copy)) return copy
-  } catch (error) {
-    if (error instanceof OperatorError) throw error
-  }
-  throw new OperatorError(`${file} is damaged. Nothing was changed.`)
-}
-
-function clearEmptyDatabase(dataDir) {
-  const file = databaseIn(dataDir)
-  const db = openDatabase(file)
-  const count = reportTable(db).count()
-  db.close()
-  if (count > 0) {
-    throw new OperatorError(
-      `${dataDir} holds reports that a restore would destroy. Move it away first.`
-    )
-  }
-  rmSync(file)
 }

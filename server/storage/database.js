@@ -10,16 +10,20 @@ export function openDatabase(file) {
     db.pragma('journal_mode = WAL')
     db.pragma('synchronous = FULL')
     db.pragma('secure_delete = ON')
-    // Or VACUUM would put a copy of everything in the system's temporary folder.
+    // Otherwise a large sort could put rows in the system's temporary folder.
     db.pragma('temp_store = MEMORY')
     migrate(db)
     return db
   } catch (error) {
     db.close()
-    if (!['SQLITE_NOTADB', 'SQLITE_CORRUPT'].includes(error.code)) throw error
-    throw new OperatorError(`${file} is damaged. Move its folder away, and restore a backup.`)
+    if (!isDamageError(error)) throw error
+    throw new OperatorError(
+      `${file} is damaged. Move wolfmap.sqlite* and photos away, and restore a backup.`
+    )
   }
 }
+
+export const isDamageError = error => /^SQLITE_(NOTADB|CORRUPT)/.test(error.code)
 
 const versionOf = db => db.pragma('user_version', { simple: true })
 

@@ -17,9 +17,14 @@ export async function syncToDisk(path) {
   }
 }
 
-// Whatever happens, `path` is either as it was or whole.
-export async function replaceFile(path, content, draft = `${path}.new`) {
-  await writePrivateFile(draft, content)
+// Whatever happens, `path` is either as it was or the whole of `draft`.
+export async function moveIntoPlace(draft, path) {
+  await syncToDisk(draft)
   await rename(draft, path)
   await syncToDisk(dirname(path))
+}
+
+export async function replaceFile(path, content, draft = `${path}.new`) {
+  await writePrivateFile(draft, content)
+  await moveIntoPlace(draft, path)
 }

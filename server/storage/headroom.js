@@ -2,10 +2,10 @@ import { rmSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 const HEADROOM_BYTES = 2 ** 20
-const OUT_OF_ROOM = ['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE']
+const DISK_FULL_CODES = ['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', 'ENOSPC']
 
-// Opening the database takes disk space, and so does deleting a row. The reserve keeps reports
-// from using that up; this spare file is for when something else has filled the disk.
+// Opening the database takes disk space, and so does deleting a row. This spare file is
+// deleted to make room for those when the disk is full.
 export function headroomIn(folder) {
   const file = join(folder, 'headroom')
   return {
@@ -18,7 +18,7 @@ export function headroomIn(folder) {
       try {
         return write()
       } catch (error) {
-        if (!OUT_OF_ROOM.includes(error.code)) throw error
+        if (!DISK_FULL_CODES.includes(error.code)) throw error
         rmSync(file, { force: true })
         return write()
       }

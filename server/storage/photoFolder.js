@@ -11,13 +11,27 @@ const DRAFT = 'draft'
 
 const PHOTO_NAME = /^([0-9a-f-]{36})\.\w+\.jpg$/
 
-export function photoFolder(folder) {
+const folderIn = parent => join(parent, 'photos')
+const namesIn = parent => (existsSync(folderIn(parent)) ? readdirSync(folderIn(parent)) : [])
+
+export const photoKeysIn = parent =>
+  namesIn(parent).flatMap(name => PHOTO_NAME.exec(name)?.[1] ?? [])
+
+export function removePhotosExcept(photos, keysInUse) {
+  const inUse = new Set(keysInUse)
+  for (const key of photos.keys()) if (!inUse.has(key)) photos.remove(key)
+}
+
+// The photos of a data folder or a backup.
+export function photosIn(parent) {
+  const folder = folderIn(parent)
   makePrivateFolder(folder)
-  const pathOf = (key, size) => join(folder, `${key}.${size}.jpg`)
+  const nameOf = (key, size) => `${key}.${size}.jpg`
+  const pathOf = (key, size) => join(folder, nameOf(key, size))
 
   return {
     pathOf,
-    keys: () => readdirSync(folder).flatMap(name => PHOTO_NAME.exec(name)?.[1] ?? []),
+    keys: () => photoKeysIn(parent),
 
     // Returns nothing if the report was deleted a moment ago.
     read: (key, size) =>
@@ -30,12 +44,19 @@ export function photoFolder(folder) {
       await syncToDisk(folder)
     },
 
-    // A photo never changes, so one that is already here is left alone.
-    async copyFrom(other, key) {
-      for (const size of PHOTO_SIZES.filter(size => !existsSync(pathOf(key, size)))) {
-        const jpeg = await other.read(key, size)
-        if (jpeg) await replaceFile(pathOf(key, size), jpeg, pathOf(key, DRAFT))
+    // A photo never changes, so one that is already here is left alone. Returns the keys of those
+    // that `other` lacks too.
+    async copyMissing(other, keys) {
+      const present = new Set(namesIn(parent))
+      const lacking = new Set()
+      for (const key of keys) {
+        for (const size of PHOTO_SIZES.filter(size => !present.has(nameOf(key, size)))) {
+          const jpeg = await other.read(key, size)
+          if (jpeg) await replaceFile(pathOf(key, size), jpeg, pathOf(key, DRAFT))
+          else lacking.add(key)
+        }
       }
+      return lacking
     },
 
     remove(key) {

@@ -55,9 +55,12 @@ function operatorQueries(db) {
     CROSS JOIN reports ON id = reportId
     WHERE ${ON_MAP} AND (offensiveFlags > 0 OR status = 'disputed' OR verdict = 'approved')
     ORDER BY covered DESC, offensiveFlags DESC, waitingSince, reports.rowid`)
-  const selectKept = db.prepare('SELECT * FROM reports WHERE createdAt > ?')
+  const selectKept = db.prepare(`
+    SELECT sendHash, kind, lat, lng, observedAt, wolfCount, verified, placedByHand, flagCount, verdict
+    FROM reports NOT INDEXED WHERE createdAt > ?`)
   const selectSendHashes = db.prepare('SELECT sendHash FROM reports').pluck()
   const selectPhotoKeys = db.prepare('SELECT photoKey FROM reports WHERE photoKey NOT NULL').pluck()
+  const selectFirstCreatedAt = db.prepare('SELECT min(createdAt) FROM reports').pluck()
   const selectCount = db.prepare('SELECT count(*) FROM reports').pluck()
 
   return {
@@ -70,6 +73,7 @@ function operatorQueries(db) {
     kept: cutoff => selectKept.all(cutoff),
     sendHashes: () => selectSendHashes.all(),
     photoKeys: () => selectPhotoKeys.all(),
+    firstCreatedAt: () => selectFirstCreatedAt.get(),
     count: () => selectCount.get()
   }
 }

@@ -1,35 +1,47 @@
-// A deleted row lingers in the write-ahead log, and in spare room on pages that it was once moved
-// from. The returned function erases both, and says whether it is done or must be called again.
+import { closeSync, openSync, statSync } from 'node:fs'
+
+import { zeroUnusedSpace } from './unusedSpace.js'
+
+// SQLite's secure_delete zeroes a deleted row. Copies of it remain in the write-ahead log, and in
+// the unused space of pages that it was once moved from. The scrubber erases those.
 export function createScrubber(db) {
   const selectUnscrubbed = db.prepare('SELECT unscrubbed FROM state').pluck()
-  const markScrubbed = db.prepare('UPDATE state SET unscrubbed = max(0, unscrubbed - ?)')
-  // An earlier process may have died between the two steps.
-  let isLogClean = false
+  const markScrubbed = db.prepare('UPDATE state SET unscrubbed = 0')
+  // Stays open as long as the database, since closing it would release SQLite's locks on the file.
+  const descriptor = openSync(db.name, 'r+')
+  let hasScrubbed = false
 
-  function rewritePages(unscrubbed) {
-    isLogClean = false
-    db.exec('VACUUM')
-    markScrubbed.run(unscrubbed)
-  }
+  // While the log is empty and this process holds the write lock, nothing else writes to the file.
+  const scrubPages = db.transaction(() => {
+    if (statSync(`${db.name}-wal`).size > 0) return false
+    zeroUnusedSpace(descriptor, db.pragma('page_size', { simple: true }))
+    // A cached page would bring its old bytes back. Other connections drop theirs at this commit.
+    db.pragma('shrink_memory')
+    markScrubbed.run()
+    return true
+  })
 
-  function truncateLog() {
-    // Waiting here for a reader, such as a backup, would hold up every request.
+  function scrubWithoutWaiting() {
+    // Waiting for another process, such as a backup, would hold up every request.
     const timeout = db.pragma('busy_timeout', { simple: true })
     db.pragma('busy_timeout = 0')
     try {
-      isLogClean = !db.pragma('wal_checkpoint(TRUNCATE)')[0].busy
+      return !db.pragma('wal_checkpoint(TRUNCATE)')[0].busy && scrubPages.immediate()
+    } catch (error) {
+      if (!error.code?.startsWith('SQLITE_BUSY')) throw error
+      return false
     } finally {
       db.pragma(`busy_timeout = ${timeout}`)
     }
   }
 
-  return function scrub() {
-    const unscrubbed = selectUnscrubbed.get()
-    try {
-      if (unscrubbed > 0) rewritePages(unscrubbed)
-    } finally {
-      if (!isLogClean) truncateLog()
-    }
-    return isLogClean
+  return {
+    // Returns false if another process was in the way. The first call always does the work, which
+    // keeps the later ones short.
+    scrub() {
+      if (!hasScrubbed || selectUnscrubbed.get() > 0) hasScrubbed = scrubWithoutWaiting()
+      return hasScrubbed
+    },
+    close: () => closeSync(descriptor)
   }
 }

@@ -29,6 +29,8 @@ function withClients(server) {
     map,
     get: (path, headers) => call(server.url + path, { headers }),
     onMap: async id => (await map()).find(report => report.id === id),
+    // A new install whose connections come from 127.0.0.`host`.
+    installAt: host => install(undefined, { localAddress: `127.0.0.${host}` }),
     // From a new install. Returns the receipt.
     async report(fields) {
       const { status, body } = await install().report(fields)
@@ -89,7 +91,7 @@ export async function eventually(check, triesLeft = 400) {
 
 export const photoFiles = folder => readdirSync(join(folder, 'photos')).sort()
 
-// Every file under a folder, end to end. Closing a file drops this process's locks on it, so do
+// The bytes of every file under a folder, joined. Closing a file drops this process's locks on it, so do
 // not run commands afterwards beside a server in this process.
 export const bytesIn = folder =>
   Buffer.concat(

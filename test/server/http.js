@@ -23,7 +23,8 @@ export function call(url, { body, ...options } = {}) {
 async function readAnswer(response) {
   const { statusCode: status, headers } = response
   const received = await buffer(response)
-  const bytes = headers['content-encoding'] === 'gzip' ? gunzipSync(received) : received
+  const isGzipped = received.length > 0 && headers['content-encoding'] === 'gzip'
+  const bytes = isGzipped ? gunzipSync(received) : received
   const isJson = bytes.length > 0 && headers['content-type']?.startsWith('application/json')
   return { status, headers, body: isJson ? JSON.parse(bytes) : bytes }
 }

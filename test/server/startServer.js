@@ -1,6 +1,8 @@
 import { openServer } from '../../server/openServer.js'
+import { acceptClock } from '../../server/services/clockCheck.js'
 import { sourceOf } from '../../server/services/lookup.js'
 import { createModeration } from '../../server/services/moderation.js'
+import { applyRetention } from '../../server/services/retention.js'
 import { parseSettings } from '../../server/settings.js'
 
 // Every test client comes from the one loopback address.
@@ -32,7 +34,7 @@ export async function startServer({ dataDir, webRoot, port = 0, env, clockAhead 
     log: entry => logs.push(entry)
   })
   // The app sets its clock by this header, which Node fills from the real clock.
-  fastify.addHook('onRequest', async (request, reply) => {
+  fastify.addHook('onSend', async (request, reply) => {
     reply.header('date', new Date(clock.now()).toUTCString())
   })
   const url = await fastify.listen({ host: '127.0.0.1', port })
@@ -52,6 +54,12 @@ export async function startServer({ dataDir, webRoot, port = 0, env, clockAhead 
       const tokenHash = keyring.hashToken(token)
       store.tokens.markSeen(tokenHash, clock.now())
       return moderation.block(sourceOf(tokenHash))
+    },
+    // Applies retention now, as `wolfmap accept-clock` does after the clock has been advanced.
+    acceptClock() {
+      acceptClock(store, clock.now())
+      applyRetention(store, clock.now())
+      store.scrub()
     },
     async stop() {
       fastify.server.closeAllConnections()

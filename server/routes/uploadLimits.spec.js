@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { makePhoto } from '../../test/photos.js'
 import { encodeMultipart, MULTIPART } from '../../test/server/http.js'
 import { reportBody } from '../../test/server/install.js'
-import { testServer, eventually, outcome, times } from '../../test/server/fixtures.js'
+import { testServer, eventually, outcome, tally, times } from '../../test/server/fixtures.js'
 
 const MB = 2 ** 20
 const TOO_LARGE = '413 too_large'
@@ -71,7 +71,7 @@ it.each([
 })
 
 describe('a weak signal', () => {
-  it('cuts off a stalled upload, which then never arrived', async () => {
+  it('cuts off a stalled upload, and then has no receipt for it', async () => {
     const server = await testServer({ env: { UPLOAD_STALL_SECONDS: '1' } })
     const phone = server.install()
     const { request, answer } = phone.openReport({ key: 'form' })
@@ -123,10 +123,10 @@ describe('a weak signal', () => {
   )
 })
 
-it('turns large uploads away past capacity, while reads and usual reports go on', async () => {
+it('refuses large uploads when memory is short, while reads and usual reports go on', async () => {
   const server = await testServer()
   const body = reportBody({ photo: await paddedPhoto(14 * MB) })
-  const uploads = await times(8, () => server.install().openReport())
+  const uploads = await times(8, (_, turn) => server.installAt(10 + turn).openReport())
   for (const { request } of uploads) request.write(unfinished(body))
 
   const refused = await Promise.race(uploads.map(({ answer }) => answer))
@@ -137,4 +137,21 @@ it('turns large uploads away past capacity, while reads and usual reports go on'
   for (const { request } of uploads) request.destroy()
   await Promise.allSettled(uploads.map(({ answer }) => answer))
   await eventually(async () => expect(outcome(await post(server, body))).toBe('201'))
+})
+
+it.each([
+  ['128 uploads that stop just short of 1 MB', 128, MB - 2000],
+  ['600 uploads that send next to nothing', 600, 4000]
+])('accepts honest sends while one address holds %s', async (_, count, bytes) => {
+  const server = await testServer()
+  const start = unfinished(reportBody({ photo: await paddedPhoto(bytes) }))
+  const uploads = await times(count, () => server.installAt(66).openReport())
+  await times(count, (_, turn) => new Promise(sent => uploads[turn].request.write(start, sent)))
+  expect(outcome(await Promise.race(uploads.map(({ answer }) => answer)))).toBe('503 unavailable')
+
+  const photo = await paddedPhoto(300_000)
+  const answers = await times(30, (_, turn) => server.installAt(100 + turn).report({ photo }))
+  for (const { request } of uploads) request.destroy()
+  await Promise.allSettled(uploads.map(({ answer }) => answer))
+  expect(tally(answers)).toEqual({ 201: 30 })
 })

@@ -1,0 +1,94 @@
+import { DAY, HOUR, MINUTE } from '../../rules/time.js'
+import { makePhoto } from '../../test/photos.js'
+import {
+  tempFolder,
+  testHost,
+  testServer,
+  eventually,
+  photoFiles
+} from '../../test/server/fixtures.js'
+import { openMemoryStore } from '../storage/store.js'
+import { startHousekeeping } from './housekeeping.js'
+
+const WAITING = { warning: expect.stringMatching(/Retention is waiting.*accept-clock/) }
+
+let host
+beforeEach(() => (host = testHost()))
+
+const serve = clockAhead => testServer({ dataDir: host.dataDir, clockAhead })
+
+// Returns the map with one report, which was sent at that time.
+async function sendAt(clockAhead) {
+  const server = await serve(clockAhead)
+  await server.report({ photo: await makePhoto(), observedAt: server.clock.now() })
+  const map = await server.map()
+  await server.stop()
+  return map
+}
+
+it.each([31, 365, -365])('loses nothing to a start with the clock %d days off', async days => {
+  const map = await sendAt(0)
+  const misled = await serve(days * DAY)
+  const folder = tempFolder()
+  await host.run(['backup', folder])
+  await misled.stop()
+
+  const server = await serve(0)
+  expect([misled.logs, server.logs]).toEqual([[WAITING], []])
+  expect(await server.map()).toEqual(map)
+  expect([host.dataDir, folder].map(where => photoFiles(where).length)).toEqual([2, 2])
+})
+
+it('loses nothing to a jump while it runs', async () => {
+  const map = await sendAt(0)
+  const server = await serve(0)
+  server.clock.advance(365 * DAY)
+  await eventually(() => expect(server.logs).toEqual([WAITING]))
+  server.clock.advance(-365 * DAY)
+  expect(await server.map()).toEqual(map)
+})
+
+it.each(['up', 'down'])('erases at accept-clock, with the server %s', async state => {
+  await sendAt(-200 * DAY)
+  const server = await serve(0)
+  if (state === 'down') await server.stop()
+  expect(photoFiles(host.dataDir)).toHaveLength(2)
+
+  expect((await host.run(['accept-clock'])).exitCode).toBe(0)
+  expect(photoFiles(host.dataDir)).toEqual([])
+})
+
+describe('with fake timers', () => {
+  beforeEach(() => jest.useFakeTimers())
+  afterEach(() => jest.useRealTimers())
+
+  // Runs a server's housekeeping, and returns whether it has erased a counter of long ago.
+  function runFor(store, ms) {
+    store.counters.addFailedCode('hash', 1)
+    const limits = { forgetOldCounts() {} }
+    const stop = startHousekeeping({ store, limits, now: Date.now, log() {} })
+    jest.advanceTimersByTime(ms)
+    stop()
+    return store.counters.since(0).length === 0
+  }
+
+  it.each([
+    [7 * DAY - MINUTE, true],
+    [7 * DAY + MINUTE, false]
+  ])('after a jump of %d ms, runs retention at once: %s', (jumpMs, hasRun) => {
+    const store = openMemoryStore()
+    runFor(store, 0)
+    jest.setSystemTime(Date.now() + jumpMs)
+    expect(runFor(store, 0)).toBe(hasRun)
+  })
+
+  it('waits for a day of running, summed over restarts, and not a day of the clock', () => {
+    const store = openMemoryStore()
+    runFor(store, 0)
+    const results = [12 * HOUR, 11 * HOUR, HOUR + MINUTE, HOUR].map(runningMs => {
+      jest.setSystemTime(Date.now() + 30 * DAY)
+      return runFor(store, runningMs)
+    })
+    expect(results).toEqual([false, false, true, false])
+  })
+})

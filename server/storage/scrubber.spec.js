@@ -1,0 +1,115 @@
+import { createHash } from 'node:crypto'
+import { join } from 'node:path'
+import Database from 'better-sqlite3'
+
+import { tempFolder, bytesIn } from '../../test/server/fixtures.js'
+import { startHousekeeping } from '../services/housekeeping.js'
+import { parseSettings } from '../settings.js'
+import { databaseIn } from './dataFolder.js'
+import { openExclusive, openShared } from './store.js'
+
+const BATCH = 400
+const ROUNDS = 8
+
+const digestOf = (...seed) => createHash('sha256').update(seed.join()).digest()
+const numberOf = (...seed) => digestOf(...seed).readUInt32BE()
+
+// Every text field carries the report's serial number, and sorts at random in its index. The
+// longest notes need overflow pages.
+function aReport(serial) {
+  const tagged = field => `${digestOf(serial, field).toString('hex', 0, 12)}<${serial}>`
+  const fields = ['id', 'codeHash', 'sendHash', 'tokenHash', 'ownerMark']
+  return {
+    ...Object.fromEntries(fields.map(field => [field, tagged(field)])),
+    ...{ kind: 'sighting', lat: 56, lng: 9, wolfCount: 1, codeDraw: 0, photoKey: null },
+    ...{ observedAt: Date.now(), createdAt: Date.now(), verified: false, placedByHand: false },
+    notes: `<${serial}>${'🐺'.repeat(serial % 50 === 0 ? 1200 : numberOf(serial) % 100)}<${serial}>`
+  }
+}
+
+function serialsOnDisk(dataDir) {
+  const tags = bytesIn(dataDir)
+    .toString('latin1')
+    .matchAll(/(?:[0-9a-f]{8}<(\d+)>|<(\d+)>\xf0\x9f)/g)
+  return new Set([...tags].map(([, inHash, inNotes]) => Number(inHash ?? inNotes)))
+}
+
+// Adds and deletes reports at random, which makes SQLite split and merge pages. Two connections
+// take turns, each with a cache of its own. Returns how many deleted reports each round left.
+function churn(dataDir, afterRound) {
+  const settings = parseSettings({ DATA_DIR: dataDir })
+  const stores = [openExclusive(settings), openShared(settings)]
+  const live = new Map()
+
+  const leftBehind = Array.from({ length: ROUNDS }, (_, round) => {
+    const store = stores[Math.floor(round / 2) % 2]
+    store.transaction(() => {
+      for (let serial = round * BATCH; serial < (round + 1) * BATCH; serial++) {
+        live.set(serial, aReport(serial))
+        store.reports.add(live.get(serial))
+      }
+      for (const [serial, { id }] of live) {
+        if (numberOf(serial, round) % 3 > 0) continue
+        store.reports.remove(id)
+        live.delete(serial)
+      }
+    })
+    afterRound(stores[round % 2])
+    return [...serialsOnDisk(dataDir)].filter(serial => !live.has(serial)).length
+  })
+
+  for (const store of stores) store.close()
+  return { leftBehind, live: [...live.values()] }
+}
+
+it('is needed, since SQLite alone leaves copies of rows that it has moved', () => {
+  const dataDir = tempFolder()
+  const { leftBehind } = churn(dataDir, () => {
+    const db = new Database(databaseIn(dataDir))
+    expect(db.pragma('wal_checkpoint(TRUNCATE)')).toMatchObject([{ busy: 0 }])
+    db.close()
+  })
+  expect(Math.max(...leftBehind)).toBeGreaterThan(0)
+})
+
+it('leaves no byte of a deleted report, and every byte of the others', () => {
+  const dataDir = tempFolder()
+  const { leftBehind, live } = churn(dataDir, store => expect(store.scrub()).toBe(true))
+  expect(leftBehind).toEqual(Array(ROUNDS).fill(0))
+
+  const db = new Database(databaseIn(dataDir))
+  const stored = db.prepare('SELECT id, codeHash, notes FROM reports ORDER BY rowid').all()
+  expect(db.pragma('integrity_check', { simple: true })).toBe('ok')
+  db.close()
+  expect(stored).toEqual(live.map(({ id, codeHash, notes }) => ({ id, codeHash, notes })))
+})
+
+it('does not wait for a writer, and finishes when it has gone', () => {
+  const dataDir = tempFolder()
+  const store = openExclusive(parseSettings({ DATA_DIR: dataDir }))
+  store.reports.add(aReport(1))
+  store.reports.remove(aReport(1).id)
+  const writer = new Database(join(dataDir, 'wolfmap.sqlite')).exec('BEGIN IMMEDIATE')
+
+  expect(store.scrub()).toBe(false)
+  writer.close()
+  expect([store.scrub(), serialsOnDisk(dataDir).size]).toEqual([true, 0])
+  store.close()
+})
+
+it('runs within five seconds of a deletion', () => {
+  const dataDir = tempFolder()
+  const store = openExclusive(parseSettings({ DATA_DIR: dataDir }))
+  jest.useFakeTimers()
+  const stop = startHousekeeping({ store, limits: { forgetOldCounts() {} }, now: Date.now })
+  store.reports.add(aReport(1))
+  store.reports.remove(aReport(1).id)
+
+  const before = serialsOnDisk(dataDir).size
+  jest.advanceTimersByTime(4000)
+  const after = serialsOnDisk(dataDir).size
+  stop()
+  store.close()
+  jest.useRealTimers()
+  expect([before, after]).toEqual([1, 0])
+})
