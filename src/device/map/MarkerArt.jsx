@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useStyles } from '../../styles'
 
-import { PAD_SIZE, shapeOf, TOE_SIZE } from './markerShapes'
+import { shapeOf } from './markerShapes'
 import { MarkerSymbol } from './MarkerSymbol'
 
 // How far a selected marker's ring reaches outside its box, in dp.
@@ -18,7 +18,7 @@ const SMALLEST_FONT_SIZE = 9
 export function MarkerArt({ count, appearances, isNew, isSelected, onSymbolLoad }) {
   const styles = useStyles(makeStyles)
 
-  const { width, height, pad, toes } = shapeOf(count, appearances.length)
+  const { width, height, pad, symbols } = shapeOf(count, appearances)
   const fontSize = COUNT_FONT_SIZES[String(count).length - 1] ?? SMALLEST_FONT_SIZE
 
   return (
@@ -35,7 +35,7 @@ export function MarkerArt({ count, appearances, isNew, isSelected, onSymbolLoad 
         <MarkerSymbol
           key={appearance}
           appearance={appearance}
-          style={toes ? { ...styles.toe, ...toes[index] } : { ...styles.single, width, height }}
+          style={{ position: 'absolute', ...symbols[index] }}
           onLoad={onSymbolLoad}
         />
       ))}
@@ -79,16 +79,15 @@ const makeStyles = ({ colors }) => ({
     borderColor: colors.primary,
     backgroundColor: `${colors.primaryContainer}CC`
   },
-  single: { position: 'absolute' },
   pad: {
-    ...circle(PAD_SIZE),
+    ...CENTRED,
     position: 'absolute',
+    borderRadius: '50%',
     borderWidth: 1.5,
     borderColor: colors.onGroup,
     backgroundColor: colors.group
   },
   count: { color: colors.onGroup, fontWeight: '700' },
-  toe: { position: 'absolute', width: TOE_SIZE, height: TOE_SIZE },
   tag: {
     paddingHorizontal: 4,
     borderRadius: 6,

@@ -1,38 +1,63 @@
-import { APPEARANCES } from '../../../rules/status'
-import { toRadians } from '../../../rules/geography'
 import { MARKER_SIZE } from '../../styles'
 
-// A group is drawn as a paw print: a pad with the count, and a toe for each appearance in it.
-// Lengths are in dp.
-export const PAD_SIZE = 34
-export const TOE_SIZE = 25
-const TOE_DISTANCE = 24
-const TOE_ANGLE = toRadians(45)
-const PAD_CENTRE_Y = TOE_SIZE / 2 + TOE_DISTANCE
+// A group is drawn as a paw print: a pad with the count, and a toe for each appearance in it. Kills
+// and disputed reports get larger toes, so that they stand out without colour. Lengths are in dp.
+const PAD_SIZE = 34
+const TOE_SIZES = { unverified: 21, verified: 21, kill: 27, disputed: 30, disputedKill: 30 }
+// A marker's picture has a clear margin, so only this share of it is the symbol.
+const SYMBOL_SHARE = 0.76
+// How far a toe reaches in over the pad.
+const TOE_INSET = 2
+// A single toe straight above the pad would look like a head on a body.
+const SINGLE_TOE_ANGLE = 0.7
+const ROOM_FOR_NEW_TAG = 5
 
-function pawShape(toeCount) {
-  const angles = Array.from(
-    { length: toeCount },
-    (_, toe) => (toe - (toeCount - 1) / 2) * TOE_ANGLE
+// A circle's box, placed by its centre.
+const boxAround = (x, y, size) => ({
+  left: x - size / 2,
+  top: y - size / 2,
+  width: size,
+  height: size
+})
+
+// The toes lie side by side along the pad's upper edge. Positions are from the pad's centre.
+function placeToes(appearances) {
+  const toes = appearances.map(appearance => {
+    const size = TOE_SIZES[appearance]
+    const distance = PAD_SIZE / 2 + (size * SYMBOL_SHARE) / 2 - TOE_INSET
+    return { size, distance, arc: (size * SYMBOL_SHARE) / distance }
+  })
+  const fullArc = toes.reduce((sum, { arc }) => sum + arc, 0)
+
+  let start = (toes.length === 1 ? SINGLE_TOE_ANGLE : 0) - fullArc / 2
+  return toes.map(({ size, distance, arc }) => {
+    const angle = start + arc / 2
+    start += arc
+    return { x: distance * Math.sin(angle), y: -distance * Math.cos(angle), size }
+  })
+}
+
+function pawShape(appearances) {
+  const toes = placeToes(appearances)
+  const halfWidth = Math.ceil(
+    Math.max(MARKER_SIZE / 2, ...toes.map(({ x, size }) => Math.abs(x) + size / 2))
   )
-  const width = Math.max(
-    MARKER_SIZE,
-    Math.ceil(2 * TOE_DISTANCE * Math.sin(angles.at(-1)) + TOE_SIZE)
-  )
+  const padY = Math.ceil(Math.max(...toes.map(({ y, size }) => size / 2 - y)))
   return {
-    width,
-    height: Math.ceil(PAD_CENTRE_Y + PAD_SIZE / 2) + 4,
-    pad: { left: (width - PAD_SIZE) / 2, top: PAD_CENTRE_Y - PAD_SIZE / 2 },
-    toes: angles.map(angle => ({
-      left: width / 2 + TOE_DISTANCE * Math.sin(angle) - TOE_SIZE / 2,
-      top: PAD_CENTRE_Y - TOE_DISTANCE * Math.cos(angle) - TOE_SIZE / 2
-    }))
+    width: 2 * halfWidth,
+    height: padY + PAD_SIZE / 2 + ROOM_FOR_NEW_TAG,
+    pad: boxAround(halfWidth, padY, PAD_SIZE),
+    symbols: toes.map(({ x, y, size }) => boxAround(halfWidth + x, padY + y, size))
   }
 }
 
-const SINGLE = { width: MARKER_SIZE, height: MARKER_SIZE }
-const PAWS = APPEARANCES.map((_, index) => pawShape(index + 1))
+const SINGLE = {
+  width: MARKER_SIZE,
+  height: MARKER_SIZE,
+  symbols: [boxAround(MARKER_SIZE / 2, MARKER_SIZE / 2, MARKER_SIZE)]
+}
+const pawShapes = {}
 
-// The box that a marker fills, and for a group where its parts lie in that box.
-export const shapeOf = (reportCount, appearanceCount) =>
-  reportCount === 1 ? SINGLE : PAWS[appearanceCount - 1]
+// A marker's `width` and `height`, with the boxes of its `symbols` and, for a group, its `pad`.
+export const shapeOf = (count, appearances) =>
+  count === 1 ? SINGLE : (pawShapes[appearances] ??= pawShape(appearances))

@@ -10,7 +10,10 @@ import { clamp } from '../../tools/numbers'
 const MAX_GROUPS = 149
 // Reports in a cell this small would overlap anyway, so each cell can start as one group.
 const CELL_SIZE = MARKER_SIZE * 0.75
-const SPACING_STEP = 1.2
+// How far a group may move from the mean of its reports to avoid a merge, in dp.
+const MAX_SHIFT = 16
+// While there are too many groups, each keeps this much more room around it, in dp.
+const GAP_STEP = 8
 
 export function reportsInView(reports, view, size) {
   const bounds = boundsOfView(view, size)
@@ -20,89 +23,126 @@ export function reportsInView(reports, view, size) {
 // Returns the reports in a view as groups `{ lat, lng, reports, appearances }` whose markers do not
 // overlap. A report with room around it is a group of one, at its own position.
 export function groupReports(reports, view, size) {
-  const centre = project(view, view.zoom)
-  const place = cluster => placeInFrame(cluster, centre, size)
+  const frame = { ...project(view, view.zoom), width: size.width, height: size.height }
+  const cells = sortIntoCells(reportsInView(reports, view, size), view.zoom)
 
-  let clusters = clusterByCell(reportsInView(reports, view, size), view.zoom).map(place)
-  let spacing = 1
-  do {
-    clusters = mergeOverlapping(clusters, spacing, place)
-    spacing *= SPACING_STEP
-  } while (clusters.length > MAX_GROUPS)
+  let boxes = removeOverlaps(
+    cells.map(cell => toBox(cell, frame)),
+    frame,
+    0
+  )
+  for (let gap = GAP_STEP; boxes.length > MAX_GROUPS; gap += GAP_STEP) {
+    boxes = removeOverlaps(boxes, frame, gap)
+  }
 
-  return clusters.map(cluster => {
-    const { lat, lng } =
-      cluster.reports.length > 1 ? unproject(cluster, view.zoom) : cluster.reports[0]
-    const appearances = APPEARANCES.filter(appearance => cluster.appearances.has(appearance))
-    return { lat, lng, reports: cluster.reports, appearances }
+  return boxes.map(({ x, y, reports, appearances }) => {
+    const { lat, lng } = reports.length > 1 ? unproject({ x, y }, view.zoom) : reports[0]
+    return { lat, lng, reports, appearances }
   })
 }
 
 // The cells are fixed to the world, so that groups keep their members while the map is dragged.
-function clusterByCell(reports, zoom) {
+function sortIntoCells(reports, zoom) {
   const cells = new Map()
   for (const report of reports) {
     const { x, y } = project(report, zoom)
     const key = Math.floor(x / CELL_SIZE) * 2 ** 16 + Math.floor(y / CELL_SIZE)
-    if (!cells.has(key)) cells.set(key, { sumX: 0, sumY: 0, reports: [], appearances: new Set() })
+    if (!cells.has(key)) cells.set(key, { sumX: 0, sumY: 0, reports: [], seen: new Set() })
     const cell = cells.get(key)
     cell.sumX += x
     cell.sumY += y
     cell.reports.push(report)
-    cell.appearances.add(appearanceOf(report))
+    cell.seen.add(appearanceOf(report))
   }
   return [...cells.values()]
 }
 
-// A group lies at the mean of its reports, but far enough inside the frame that all of it shows.
-function placeInFrame({ sumX, sumY, reports, appearances }, centre, size) {
-  const count = reports.length
-  const { width, height } = shapeOf(count, appearances.size)
-  const inside = (mean, middle, room) =>
-    count === 1 ? mean : clamp(mean, middle - room / 2, middle + room / 2)
-  const x = inside(sumX / count, centre.x, size.width - width)
-  const y = inside(sumY / count, centre.y, size.height - height)
-  return { x, y, width, height, sumX, sumY, reports, appearances }
+// The marker's box, centred on `x` and `y`, at the mean of its reports.
+function toBox({ sumX, sumY, reports, seen }, frame) {
+  const appearances = APPEARANCES.filter(appearance => seen.has(appearance))
+  const { width, height } = shapeOf(reports.length, appearances)
+  const mean = { x: sumX / reports.length, y: sumY / reports.length }
+  const box = { x: mean.x, y: mean.y, width, height, mean, sumX, sumY, reports, appearances }
+  return reports.length > 1 ? moveIntoFrame(box, box.x, box.y, frame) : box
 }
 
-// Merges overlapping pairs, the closest first. A merged group is larger and has moved, so this
-// repeats until nothing overlaps.
-function mergeOverlapping(clusters, spacing, place) {
-  const pairs = overlappingPairs(clusters, spacing)
-  if (pairs.length === 0) return clusters
-
-  const unmerged = new Set(clusters)
-  const merged = []
-  for (const { one, other } of pairs.sort((a, b) => a.distance - b.distance)) {
-    if (!unmerged.has(one) || !unmerged.has(other)) continue
-    unmerged.delete(one)
-    unmerged.delete(other)
-    merged.push(
-      place({
-        sumX: one.sumX + other.sumX,
-        sumY: one.sumY + other.sumY,
-        reports: one.reports.concat(other.reports),
-        appearances: new Set([...one.appearances, ...other.appearances])
-      })
-    )
+// A group that is cut by the screen's edge could lose its red toe.
+function moveIntoFrame(box, x, y, frame) {
+  const [roomX, roomY] = [(frame.width - box.width) / 2, (frame.height - box.height) / 2]
+  return {
+    ...box,
+    x: clamp(x, frame.x - roomX, frame.x + roomX),
+    y: clamp(y, frame.y - roomY, frame.y + roomY)
   }
-  return mergeOverlapping([...merged, ...unmerged], spacing, place)
 }
 
-function overlappingPairs(clusters, spacing) {
+const overlap = (one, other, gap) =>
+  Math.abs(one.x - other.x) < (one.width + other.width) / 2 + gap &&
+  Math.abs(one.y - other.y) < (one.height + other.height) / 2 + gap
+
+// Parts or merges overlapping pairs, the closest first. A merged group is larger and has moved, so
+// this repeats until nothing overlaps.
+function removeOverlaps(boxes, frame, gap) {
+  const pairs = overlappingPairs(boxes, gap)
+  if (pairs.length === 0) return boxes
+
+  const current = new Set(boxes)
+  const replace = (old, box) => {
+    old.forEach(each => current.delete(each))
+    current.add(box)
+  }
+  const tryShifting = (box, obstacle) => {
+    const isFree = spot => [...current].every(other => other === box || !overlap(spot, other, gap))
+    const spot = spotsBeside(box, obstacle, frame, gap).find(isFree)
+    if (spot) replace([box], spot)
+    return Boolean(spot)
+  }
+
+  for (const { one, other } of pairs.sort((a, b) => a.distance - b.distance)) {
+    if (!current.has(one) || !current.has(other)) continue
+    if (!tryShifting(one, other) && !tryShifting(other, one)) {
+      replace([one, other], merge(one, other, frame))
+    }
+  }
+  return removeOverlaps([...current], frame, gap)
+}
+
+function overlappingPairs(boxes, gap) {
   const pairs = []
-  clusters.forEach((one, index) => {
-    for (let next = index + 1; next < clusters.length; next++) {
-      const other = clusters[next]
-      const across = Math.abs(one.x - other.x)
-      const down = Math.abs(one.y - other.y)
-      if (
-        across < (spacing * (one.width + other.width)) / 2 &&
-        down < (spacing * (one.height + other.height)) / 2
-      ) {
-        pairs.push({ one, other, distance: Math.hypot(across, down) })
-      }
+  boxes.forEach((one, index) => {
+    for (let next = index + 1; next < boxes.length; next++) {
+      const other = boxes[next]
+      if (overlap(one, other, gap))
+        pairs.push({ one, other, distance: distanceBetween(one, other) })
     }
   })
   return pairs
 }
+
+const distanceBetween = (one, other) => Math.hypot(one.x - other.x, one.y - other.y)
+
+// Where a group would just clear `obstacle`, sideways or up and down. A single report never moves.
+function spotsBeside(box, obstacle, frame, gap) {
+  if (box.reports.length === 1) return []
+
+  const clear = (axis, side) =>
+    obstacle[axis] +
+    Math.sign(box[axis] - obstacle[axis]) * ((box[side] + obstacle[side]) / 2 + gap + 1)
+  return [
+    { x: clear('x', 'width'), y: box.y },
+    { x: box.x, y: clear('y', 'height') }
+  ]
+    .filter(spot => distanceBetween(spot, box.mean) <= MAX_SHIFT)
+    .map(({ x, y }) => moveIntoFrame(box, x, y, frame))
+}
+
+const merge = (one, other, frame) =>
+  toBox(
+    {
+      sumX: one.sumX + other.sumX,
+      sumY: one.sumY + other.sumY,
+      reports: one.reports.concat(other.reports),
+      seen: new Set([...one.appearances, ...other.appearances])
+    },
+    frame
+  )

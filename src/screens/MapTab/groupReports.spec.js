@@ -66,7 +66,7 @@ const expectForAnyScene = assertion =>
 
 function boxOf(group, view) {
   const [{ x, y }, centre] = [group, view].map(position => project(position, view.zoom))
-  const { width, height } = shapeOf(group.reports.length, group.appearances.length)
+  const { width, height } = shapeOf(group.reports.length, group.appearances)
   const [left, top] = [x - centre.x - width / 2, y - centre.y - height / 2]
   return { left, top, right: left + width - ROUNDING, bottom: top + height - ROUNDING }
 }
