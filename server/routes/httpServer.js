@@ -7,6 +7,7 @@ import { ApiError } from '../services/ApiError.js'
 import { createErrorHandler } from './errorHandler.js'
 import { gracefulShutdown } from './gracefulShutdown.js'
 import { installRoutes } from './installRoutes.js'
+import { legalPages } from './legalPages.js'
 import { listRoute } from './listRoute.js'
 import { oneRequestAtATime } from './pipelining.js'
 import { refuseAllButProxy, warnOfUntrustedProxy } from './proxyChecks.js'
@@ -75,6 +76,7 @@ export async function allRoutes(server, { services, webRoot }) {
   server.register(async withHelmet => {
     withHelmet.register(helmet, SECURITY_HEADERS)
     withHelmet.register(publicRoutes, services)
+    withHelmet.register(legalPages, services)
     withHelmet.register(installRoutes, services)
     if (webRoot) withHelmet.register(webBuild, { root: webRoot })
   })

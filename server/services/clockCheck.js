@@ -1,4 +1,4 @@
-import { DAY } from '../../rules/time.js'
+import { DAY, MINUTE } from '../../rules/time.js'
 
 const MAX_JUMP_DAYS = 7
 const HOLD_MS = DAY
@@ -16,9 +16,22 @@ export function retentionHold(store, now) {
   )
 }
 
-export const acceptClock = (store, now) =>
-  store.state.update({ trustedTime: now, retentionHeldMs: 0 })
-
 // The wait is counted in running time, since the clock is what is in doubt.
-export const countHeldTime = (store, ms) =>
-  store.state.update({ retentionHeldMs: store.state.read().retentionHeldMs + Math.round(ms) })
+export function countHeldTime(store, ms, now) {
+  const { retentionHeldSince, retentionHeldMs } = store.state.read()
+  store.state.update({
+    retentionHeldSince: retentionHeldSince ?? now,
+    retentionHeldMs: retentionHeldMs + Math.round(ms)
+  })
+}
+
+export const acceptClock = (store, now) =>
+  store.transaction(() => {
+    const { trustedTime, retentionHeldSince: heldSince } = store.state.read()
+    // The clock ran ahead and is back. What was sent meanwhile would be dated in the future.
+    if (heldSince > now + DAY && heldSince > trustedTime) {
+      const jumpMs = Math.ceil((heldSince - trustedTime) / MINUTE) * MINUTE
+      store.reports.moveTimesBack(heldSince - MINUTE, jumpMs)
+    }
+    store.state.update({ trustedTime: now, retentionHeldSince: null, retentionHeldMs: 0 })
+  })

@@ -48,6 +48,16 @@ it('loses nothing to a jump while it runs', async () => {
   expect(await server.map()).toEqual(map)
 })
 
+it('dates a report that was sent under the wrong clock again, when the clock is back', async () => {
+  await sendAt(0)
+  await sendAt(365 * DAY)
+  const server = await serve(0)
+
+  const ages = server.moderation.list({}).map(({ createdAt }) => Date.now() - Date.parse(createdAt))
+  expect(await server.map({ days: 2 })).toHaveLength(2)
+  expect(ages.filter(age => age < 0 || age > 2 * MINUTE)).toEqual([])
+})
+
 it.each(['up', 'down'])('erases at accept-clock, with the server %s', async state => {
   await sendAt(-200 * DAY)
   const server = await serve(0)
@@ -85,7 +95,7 @@ describe('with fake timers', () => {
   it('waits for a day of running, summed over restarts, and not a day of the clock', () => {
     const store = openMemoryStore()
     runFor(store, 0)
-    const results = [12 * HOUR, 11 * HOUR, HOUR + MINUTE, HOUR].map(runningMs => {
+    const results = [12 * HOUR, 11 * HOUR, HOUR + 2 * MINUTE, HOUR].map(runningMs => {
       jest.setSystemTime(Date.now() + 30 * DAY)
       return runFor(store, runningMs)
     })

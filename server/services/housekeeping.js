@@ -46,9 +46,9 @@ function retentionTask({ store, now, log }) {
   // The uptime at the previous run, if retention was held then.
   let heldAt = null
   return () => {
-    if (heldAt !== null) countHeldTime(store, performance.now() - heldAt)
     const hold = applyRetention(store, now())
     if (hold && heldAt === null) log({ warning: hold })
+    if (hold) countHeldTime(store, heldAt === null ? 0 : performance.now() - heldAt, now())
     heldAt = hold ? performance.now() : null
   }
 }

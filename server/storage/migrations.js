@@ -109,14 +109,15 @@ export const MIGRATIONS = [
   DELETE FROM rateCounters WHERE action != 'failedCode';
 
   ALTER TABLE state ADD trustedTime INTEGER;
+  ALTER TABLE state ADD retentionHeldSince INTEGER;
   ALTER TABLE state ADD retentionHeldMs INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE state ADD backedUpAt INTEGER;
   UPDATE state SET trustedTime = (SELECT max(createdAt) FROM reports);
 
   DROP TRIGGER statusChanged;
   CREATE TRIGGER publicFieldChanged AFTER UPDATE ON reports
-  WHEN (new.status, new.covered, new.notes, new.photoKey)
-    IS NOT (old.status, old.covered, old.notes, old.photoKey) BEGIN
+  WHEN (new.status, new.covered, new.notes, new.photoKey, new.observedAt)
+    IS NOT (old.status, old.covered, old.notes, old.photoKey, old.observedAt) BEGIN
     UPDATE state SET mapVersion = mapVersion + 1;
     REPLACE INTO dayVersions SELECT new.observedAt / 86400000, mapVersion FROM state;
   END;

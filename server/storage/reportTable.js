@@ -98,6 +98,9 @@ function writes(db) {
   const updateExpired = db.prepare(`
     UPDATE reports INDEXED BY reportsToExpire SET status = 'expired', tokenHash = NULL
     WHERE createdAt <= ? AND status != 'expired' RETURNING id, createdAt`)
+  const updateTimes = db.prepare(`
+    UPDATE reports SET createdAt = createdAt - :ms, observedAt = observedAt - :ms
+    WHERE createdAt >= :since`)
   const deleteDayVersions = db.prepare('DELETE FROM dayVersions WHERE day < ?')
   const deleteOne = db.prepare('DELETE FROM reports WHERE id = ?')
   const deleteOld = db
@@ -118,6 +121,7 @@ function writes(db) {
     },
     // Returns the `{ id, createdAt }` of each report that expired.
     expireUpTo: createdAt => updateExpired.all(createdAt),
+    moveTimesBack: (since, ms) => updateTimes.run({ since, ms }),
     forgetDaysBefore: time => deleteDayVersions.run(dayOf(time)),
     remove: id => deleteOne.run(id),
     // Returns the photo keys of the removed reports.
