@@ -9,7 +9,7 @@ import { REAL_PHOTOS } from './support/realPhotos.js'
 const parseExifTime = (text, zone) =>
   Date.parse(text.slice(0, 19).replace(/:(\d\d):(\d\d) /, '-$1-$2T') + zone)
 
-// The phone in these tests is set to UTC, and the photos with GPS time are all from abroad.
+// The phone in these tests is set to UTC.
 function timeOf({ dateTimeOriginal, offsetTimeOriginal, gpsDateTime }) {
   if (!dateTimeOriginal) return null
   const byCamera = parseExifTime(dateTimeOriginal, offsetTimeOriginal ?? 'Z')

@@ -1,4 +1,4 @@
-// Pictures the browser build. With no folder named, it renews the pictures in the docs.
+// Takes screenshots of the browser build. With no folder named, it renews those in the docs.
 import { mkdir } from 'node:fs/promises'
 import { join } from 'node:path'
 import { parseArgs } from 'node:util'
@@ -11,7 +11,7 @@ import { Phone, WEB_ROOT } from '../e2e/support/Phone.js'
 import { tour } from '../e2e/support/tour.js'
 import { startServer } from '../test/server/startServer.js'
 
-const LOOKS = {
+const VARIANTS = {
   light: { colorScheme: 'light' },
   dark: { colorScheme: 'dark' },
   large: { viewport: { width: 320, height: 568 }, textScale: 2 }
@@ -25,12 +25,12 @@ await mkdir(folder, { recursive: true })
 
 const browser = await chromium.launch(LAUNCH_OPTIONS)
 
-async function picture(look, options) {
+async function takeScreenshots(variant, options) {
   const server = await startServer({ webRoot: WEB_ROOT })
   const phone = await Phone.open(browser, server.url, { ...options, deviceScaleFactor: 2 })
 
   await tour(phone, server, async stop => {
-    const name = `${look}-${stop}`
+    const name = `${variant}-${stop}`
     if (!folderForAll && !IN_THE_DOCS.includes(name)) return
     await phone.page.waitForTimeout(FADE_MS)
     await sharp(await phone.page.screenshot())
@@ -40,5 +40,7 @@ async function picture(look, options) {
   await server.stop()
 }
 
-await Promise.all(Object.entries(LOOKS).map(([look, options]) => picture(look, options)))
+await Promise.all(
+  Object.entries(VARIANTS).map(([variant, options]) => takeScreenshots(variant, options))
+)
 await browser.close()

@@ -38,6 +38,8 @@ export default defineConfig({
     extensions: ['.web.jsx', '.web.js', '.jsx', '.mjs', '.js', '.json'],
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
+      // Paper imports the icons together with their whole font.
+      { find: /material-design-icons$/, replacement: 'material-design-icons/static' },
       // Metro picks an image's density by itself; a browser gets a sharp one.
       { find: /(\/markers\/\w+)\.png$/, replacement: '$1@3x.png' }
     ]

@@ -84,6 +84,11 @@ export class Phone {
     return uploads
   }
 
+  async answerHereAndNow() {
+    const answers = this.control('radio', /^(Her|Da jeg startede rapporten)$/)
+    for (const answer of await answers.all()) await answer.click()
+  }
+
   // Sends from here and now, if asked, and accepts the terms. Returns the receipt's code.
   async send(label = 'Indsend') {
     const code = this.page.getByTestId('code')
@@ -92,8 +97,7 @@ export class Phone {
     await code.or(questions).or(terms).waitFor()
 
     if (await questions.isVisible()) {
-      const answers = this.control('radio', /^(Her|Da jeg startede rapporten)$/)
-      for (const answer of await answers.all()) await answer.click()
+      await this.answerHereAndNow()
       await questions.click()
       await code.or(terms).waitFor()
     }

@@ -38,11 +38,17 @@ function takenAtOf(tags, isAbroad) {
   const asIfUtc = Date.UTC(...clock.parts)
   if (clock.offset !== null) return asIfUtc - clock.offset
 
-  const inPhoneZone = new Date(...clock.parts).getTime()
-  if (gpsTime === null || Math.abs(gpsTime - asIfUtc) > WIDEST_ZONE) return inPhoneZone
+  const isGpsTimeUsable = gpsTime !== null && Math.abs(gpsTime - asIfUtc) <= WIDEST_ZONE
+  if (!isGpsTimeUsable) return new Date(...clock.parts).getTime()
   // GPS time is that of the last fix, which can be hours older than the photo but never newer. A
   // newer one means that the camera's clock is in another zone, such as UTC.
-  return isAbroad ? gpsTime : Math.max(gpsTime, inPhoneZone)
+  return isAbroad ? gpsTime : Math.max(gpsTime, asIfUtc - danishOffsetAt(gpsTime))
+}
+
+function danishOffsetAt(time) {
+  const options = { timeZone: 'Europe/Copenhagen', hour: 'numeric', hour12: false }
+  const danishHour = parseInt(new Intl.DateTimeFormat('en-GB', options).format(time), 10)
+  return ((danishHour - new Date(time).getUTCHours() + 24) % 24) * HOUR
 }
 
 // Returns `{ parts, offset }` with the arguments for `Date`, or null. A camera whose clock was

@@ -1,19 +1,23 @@
 import { toRadians } from '../../../rules/geography'
+import { AppError } from '../../tools/errors'
 import { blobAt, keepBlob, readBytes } from '../files.web'
 import { findWebpExif } from './chunks'
 import { fittedSize, turnFor } from './geometry'
+import { isJpeg } from './jpeg'
 
+const END_MARKER = new Uint8Array([0xff, 0xd9])
 // Bytes 4 to 12 of the file.
 const HEIC_SIGNATURE = /^ftyp(hei|hev|mif1|msf1)/
 
 export async function shrink(uri, orientation) {
   const blob = blobAt(uri)
+  const bytes = await readBytes(uri)
   // Browsers turn a photo upright as they decode it, but disagree about WebP. So its EXIF is
   // hidden from them, and the turn is made here.
-  const exif = findWebpExif(await readBytes(uri))
-  const bitmap = await decode(
-    exif ? new Blob([blob.slice(0, exif.at), 'JUNK', blob.slice(exif.at + 4)]) : blob
-  )
+  const exif = findWebpExif(bytes)
+  const parts = exif ? [blob.slice(0, exif.at), 'JUNK', blob.slice(exif.at + 4)] : [blob]
+  // Browsers refuse a JPEG with no end marker, such as a Samsung panorama. A second one is ignored.
+  const bitmap = await decode(new Blob(isJpeg(bytes) ? [...parts, END_MARKER] : parts))
   const canvas = drawSmall(bitmap, turnFor(exif && orientation))
   bitmap.close()
 
@@ -25,7 +29,8 @@ async function decode(blob) {
   try {
     return await createImageBitmap(blob)
   } catch (error) {
-    if (!HEIC_SIGNATURE.test(await blob.slice(4, 12).text())) throw error
+    if (error.name !== 'InvalidStateError') throw error
+    if (!HEIC_SIGNATURE.test(await blob.slice(4, 12).text())) throw new AppError('unreadable')
     // The decoder is several megabytes, so it is fetched only now.
     const { heicTo } = await import('heic-to/csp')
     return heicTo({ blob, type: 'bitmap' })
