@@ -14,7 +14,7 @@ export const KILL_SOURCE_HOURS = 48
 
 // The server cuts off an upload after this long.
 export const MAX_UPLOAD_MS = 8 * MINUTE
-// By then a send has also had time to be stored, so one that the server does not know never arrived.
+// An upload plus the time to store it. A send that the server does not know by then has failed.
 export const MAX_SEND_MS = MAX_UPLOAD_MS + 7 * MINUTE
 
 export const FLAGS_TO_DISPUTE = 3

@@ -1,6 +1,6 @@
 import { FLAGS_TO_DISPUTE } from './limits.js'
 
-// From the bottom of a pile of markers to its top.
+// In drawing order: where markers overlap, a later one is on top.
 export const APPEARANCES = ['unverified', 'verified', 'kill', 'disputed', 'disputedKill']
 
 // Both count towards Disputed. The first is the default.

@@ -1,2 +1,2 @@
-// Something the operator can put right. Its message is the one line that the command prints.
+// An error that the operator can fix. Its message is the one line that the command prints.
 export class OperatorError extends Error {}

@@ -27,7 +27,8 @@ function toBoolean(name, text = 'false') {
 // Returns the upload's values. An unreadable number or time is NaN, which the rules then refuse.
 export async function readReportForm(request) {
   const parts = await readParts(request).catch(error => {
-    if (error instanceof ApiError) throw error
+    // The parser reports a bad body with a plain Error. A TypeError is a bug, and becomes a 500.
+    if (error instanceof ApiError || error.name === 'TypeError') throw error
     throw error.statusCode === 413 ? new ApiError('too_large') : invalid('multipart/form-data')
   })
 

@@ -3,7 +3,7 @@ import { ApiError } from './ApiError.js'
 
 export const REDACTABLE_PARTS = ['notes', 'photo']
 
-// All that anyone may read of a report.
+// The public fields of a stored report.
 export const publish = report => ({
   id: report.id,
   kind: report.kind,

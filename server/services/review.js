@@ -1,5 +1,5 @@
-import { findIds, findTokenHashes, sourceOf } from './lookup.js'
 import { keepingCutoff, mapCutoff } from './lifetimes.js'
+import { findIds, findTokenHashes, sourceOf } from './lookup.js'
 import { publish } from './published.js'
 
 const isoTime = time => new Date(time).toISOString()
@@ -8,18 +8,18 @@ const foldCase = text => text.normalize('NFC').toLowerCase()
 // What the operator reads. Nothing here changes anything.
 export function createReview({ store, settings, now }) {
   function summarise(report) {
-    const { photoUrl, ...published } = publish(report)
-    const isServed =
-      settings.publicUrl && photoUrl && store.reports.shownById(report.id, mapCutoff(now()))
-    return {
-      ...published,
+    const published = publish(report)
+    const { id, photoUrl } = published
+    const isServed = settings.publicUrl && photoUrl && store.reports.shownById(id, mapCutoff(now()))
+    // Spreading is several times slower, which shows in a list of every report.
+    return Object.assign(published, {
       createdAt: isoTime(report.createdAt),
       photoPath: report.photoKey && store.photos.pathOf(report.photoKey, 'full'),
       photoUrl: isServed ? settings.publicUrl + photoUrl : null,
       flagCount: report.flagCount,
       verdict: report.verdict,
       source: sourceOf(report.tokenHash)
-    }
+    })
   }
 
   const decisionsOn = id =>

@@ -17,15 +17,13 @@ const GENERALIZATIONS = {
   kill: `${ROUNDING} and moved up to ${KILL_OFFSET_METRES} m at random.`
 }
 
-// Swedish is the locale that writes dates as ISO 8601 does.
-const DANISH_DATE = new Intl.DateTimeFormat('sv-SE', { timeZone: 'Europe/Copenhagen' })
-
-// Formatting is slow, and the date only changes on the hour.
-const datesByHour = new Map()
-function danishDate(time) {
-  const hour = Math.floor(time / HOUR)
-  if (!datesByHour.has(hour)) datesByHour.set(hour, DANISH_DATE.format(time))
-  return datesByHour.get(hour)
+// Returns a function from a time to its date in Denmark.
+function createDanishDates() {
+  // Swedish is the locale that writes dates as ISO 8601 does.
+  const { format } = new Intl.DateTimeFormat('sv-SE', { timeZone: 'Europe/Copenhagen' })
+  // Formatting is slow, and the date only changes on the hour.
+  const datesByHour = {}
+  return time => (datesByHour[Math.floor(time / HOUR)] ??= format(time))
 }
 
 // Darwin Core terms, except for kind, verified, disputed and placedByHand.
@@ -57,6 +55,7 @@ const compare = (a, b) => Number(a > b) - Number(a < b)
 export function* exportCsv(store, now) {
   // Read whole before any is written, since an open query keeps deleted reports from being erased.
   const reports = store.reports.kept(keepingCutoff(now))
+  const danishDate = createDanishDates()
   for (const report of reports) report.eventDate = danishDate(report.observedAt)
   // The order of storage would give away the time of day.
   reports.sort(

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto'
 
 import { markOf } from '../storage/deletionMarkTable.js'
 import { anonymise } from './anonymise.js'
-import { cleanPhoto } from './photoCleaning.js'
 import { ApiError, unavailable } from './ApiError.js'
+import { cleanPhoto } from './photoCleaning.js'
 import { publishedReport } from './published.js'
 
 const untilEnded = attempts => Promise.allSettled(attempts.map(({ ended }) => ended))
@@ -76,8 +76,9 @@ export function createSending({ store, keyring, limits, settings, now }) {
 
     let isNew = false
     try {
-      if (form.photo)
+      if (form.photo) {
         await store.photos.save(report.photoKey, await cleanPhoto(form.photo, send.network))
+      }
       isNew = store.transaction(() => addOnce(send, report))
       if (isNew) limits.count('report', send)
       return { receipt: storedReceipt(send), isNew }
@@ -94,7 +95,7 @@ export function createSending({ store, keyring, limits, settings, now }) {
     return attempt.ended
   }
 
-  // Returns `{ receipt, isNew }`. `readForm` is not called for a send that can be answered without.
+  // Returns `{ receipt, isNew }`. `readForm` is only called if the answer depends on the form.
   async function submit(send, readForm) {
     const earlier = storedReceipt(send)
     if (earlier) return { receipt: earlier, isNew: false }

@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto'
-import { join } from 'node:path'
 import Database from 'better-sqlite3'
 
 import { tempFolder, bytesIn } from '../../test/server/fixtures.js'
 import { startHousekeeping } from '../services/housekeeping.js'
 import { parseSettings } from '../settings.js'
+import { openDatabase } from './database.js'
 import { databaseIn } from './dataFolder.js'
+import { createScrubber } from './scrubber.js'
 import { openExclusive, openShared } from './store.js'
 
 const BATCH = 400
@@ -54,7 +55,13 @@ function churn(dataDir, afterRound) {
         live.delete(serial)
       }
     })
-    afterRound(stores[round % 2])
+    const scrubbing = stores[round % 2]
+    afterRound(scrubbing)
+    // Writes every page of reports again, which must not bring old bytes back from a cache.
+    const flagState = { flagCount: round + 2, status: 'active', covered: false }
+    scrubbing.transaction(() =>
+      live.forEach(({ id }) => scrubbing.reports.setFlagState({ id, ...flagState }))
+    )
     return [...serialsOnDisk(dataDir)].filter(serial => !live.has(serial)).length
   })
 
@@ -89,12 +96,28 @@ it('does not wait for a writer, and finishes when it has gone', () => {
   const store = openExclusive(parseSettings({ DATA_DIR: dataDir }))
   store.reports.add(aReport(1))
   store.reports.remove(aReport(1).id)
-  const writer = new Database(join(dataDir, 'wolfmap.sqlite')).exec('BEGIN IMMEDIATE')
+  const writer = new Database(databaseIn(dataDir)).exec('BEGIN IMMEDIATE')
 
   expect(store.scrub()).toBe(false)
   writer.close()
   expect([store.scrub(), serialsOnDisk(dataDir).size]).toEqual([true, 0])
   store.close()
+})
+
+it('leaves the file alone if another process writes just after the log was emptied', () => {
+  const dataDir = tempFolder()
+  const store = openExclusive(parseSettings({ DATA_DIR: dataDir }))
+  const db = openDatabase(databaseIn(dataDir))
+  const scrubber = createScrubber(db)
+  const pragma = db.pragma.bind(db)
+  jest.spyOn(db, 'pragma').mockImplementation((name, options) => {
+    const result = pragma(name, options)
+    if (name.startsWith('wal_checkpoint')) store.reports.add(aReport(1))
+    return result
+  })
+
+  expect(scrubber.scrub()).toBe(false)
+  for (const open of [db, scrubber, store]) open.close()
 })
 
 it('runs within five seconds of a deletion', () => {
