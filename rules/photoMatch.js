@@ -12,7 +12,7 @@ export function isRealPosition({ lat, lng }) {
 }
 
 // Compares a photo's EXIF `{ lat, lng, takenAt }` with a report's raw `{ lat, lng, observedAt }`.
-// A gap is null where either side lacks its value.
+// `metresApart` and `msApart` are null where a value is missing.
 export function matchPhoto(exif, report) {
   const metresApart =
     isRealPosition(exif) && isRealPosition(report) ? metresBetween(exif, report) : null

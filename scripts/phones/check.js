@@ -33,7 +33,7 @@ async function checkFiles(root) {
 }
 
 await step('project files, permissions, fonts and artwork', () => checkFiles(ROOT))
-// A fault that is there already would hide the removals.
+// If the projects already fail, every copy with a removal would fail for that reason instead.
 if (!process.exitCode) {
   await step('the check above notices removals', () => checkRemovalsAreNoticed(checkFiles, folder))
 }

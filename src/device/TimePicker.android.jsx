@@ -5,7 +5,7 @@ import dayjs from 'dayjs'
 
 import { instantOf } from '../tools/wallClock'
 
-// Android has no dialog for both, so it asks for the day and then for the time.
+// Android has no combined date and time dialog, so this asks for the day and then for the time.
 export function TimePicker({ value, min, max, onChange, onClose }) {
   const close = useEffectEvent(onClose)
 

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo'
 
-// Left on, the library's probe calls a Google host every minute.
+// By default the library checks reachability by calling a Google host every minute.
 NetInfo.configure({ reachabilityShouldRun: () => false })
 
 // An unknown state counts as online, so that a request gets its chance.

@@ -1,4 +1,4 @@
-// In Chromium, netinfo listens for a change of network type and not for these two events.
+// netinfo is not used here: in Chromium it misses these two events.
 const EVENTS = ['online', 'offline']
 
 export function watchConnection(listener) {

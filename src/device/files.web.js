@@ -22,5 +22,5 @@ export async function sweepFiles() {
   await Promise.all([...blobs.keys()].map(removeFile))
 }
 
-// A browser obeys the server, which tells it to store no photo.
+// There is nothing to clear, since a browser obeys the photos' `no-store` header.
 export async function clearImageCache() {}

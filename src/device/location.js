@@ -81,8 +81,8 @@ const askNetwork = onPosition =>
     maximumAge: Number.MIN_SAFE_INTEGER
   })
 
-// iOS opens with the last position it had, and renews an approximate one a few times an hour.
-// Android sends only new ones, stamped by satellites that the phone's clock may disagree with.
+// A watch on iOS first reports the last known position, so its age is checked. An approximate one
+// is renewed only a few times an hour. A watch on Android reports only new positions.
 function isStale({ timestamp }, approximate) {
   const maxAge = approximate ? 20 * MINUTE : 10 * SECOND
   return Platform.OS === 'ios' && Date.now() - timestamp > maxAge

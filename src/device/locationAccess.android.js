@@ -14,8 +14,8 @@ function grantIn(statuses) {
   return statuses[COARSE] === RESULTS.GRANTED ? 'approximate' : null
 }
 
-// A check cannot tell a refusal from a question never asked. Nor can it see that location is
-// switched off without reading the position, so that shows when a fix is taken.
+// Android's check gives the same answer for "refused" and "never asked". It also says nothing about
+// location being switched off, which shows only when a fix is taken.
 export async function checkLocationAccess() {
   return grantIn(await checkMultiple([FINE, COARSE])) ?? 'unasked'
 }

@@ -20,5 +20,5 @@ export const checkLocationAccess = () => check(WHEN_IN_USE).then(accessFor)
 
 export const requestLocationAccess = () => request(WHEN_IN_USE).then(accessFor)
 
-// An app may open no page of the settings but its own.
+// iOS lets an app open only its own page of the settings.
 export const openLocationSettings = () => openSettings()

@@ -3,7 +3,8 @@ import { fromByteArray } from 'react-native-quick-base64'
 
 import { MINUTE } from '../../rules/time'
 
-// The caller decides when to give up. A redirect would take the exact position somewhere else.
+// The timeout is long because upload.js has its own. A redirect is not followed, since it would
+// take the exact position to another host.
 const OPTIONS = { timeout: 5 * MINUTE, followRedirect: false }
 
 export function post({ url, headers, contentType, body, onSent }) {

@@ -6,8 +6,8 @@ import { post } from './post'
 const STALL_MS = 45_000
 const SLOWEST_BYTES_PER_MS = 4
 
-// Progress counts bytes handed to the system. On a weak signal its buffer can still be draining
-// long after the last of them, so a large body gets longer to be answered.
+// Progress reaches 100% when the system has buffered the body. On a weak signal it can take long
+// to send after that, so the timeout for the answer grows with the body's size.
 const timeoutAt = (sent, total) =>
   sent < total ? STALL_MS : Math.max(STALL_MS, total / SLOWEST_BYTES_PER_MS)
 

@@ -42,13 +42,13 @@ const send = options =>
     ...options
   }).catch(error => error.reason)
 
-async function aPhoto() {
+async function pickedPhoto() {
   phone.gallery.next = await makePhoto()
   return pickPhoto()
 }
 
 test('delivers headers, text and photo unchanged, and tells how far it is', async () => {
-  const photo = await aPhoto()
+  const photo = await pickedPhoto()
   const onProgress = jest.fn()
 
   const answer = await send({ photo, onProgress })
@@ -81,7 +81,7 @@ test('fails offline, and when the answer is lost', async () => {
 })
 
 test('sends nothing if the photo has gone, or the person has cancelled', async () => {
-  const photo = await aPhoto()
+  const photo = await pickedPhoto()
   phone.clearCache()
 
   expect(await send({ photo })).toBe('photo_gone')

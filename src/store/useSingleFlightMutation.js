@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 
-// A mutation that a double tap runs once: the second tap comes before any button is disabled.
+// Ignores `mutate` while the mutation runs. The second half of a double tap arrives before React
+// has disabled the button.
 export function useSingleFlightMutation(options) {
   const client = useQueryClient()
   const mutation = useMutation(options)

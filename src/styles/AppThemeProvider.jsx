@@ -46,7 +46,7 @@ function makeTheme(isDark, fontScale, insets) {
     insets,
     colors,
     type: makeTypeScale(fontScale),
-    // Grows slower than the text, which needs the room more.
+    // Spacing grows less than the text does, to leave room for the text.
     unit: Math.round(8 * clamp(fontScale, 1, 1.125)),
     target: 48,
     radius: 8,

@@ -16,7 +16,7 @@ const TEXT_COLORS = {
   dangerText: 'error'
 }
 
-// Paper's own button cuts a label to one line, which large text does not survive.
+// Paper's own Button is not used, since it cuts off a label that needs two lines at large text.
 export function ActionButton({
   label,
   spokenLabel = label,

@@ -63,7 +63,7 @@ export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(
 export async function openApp() {
   render(<App />)
   await screen.findByText('Ulvekort', { includeHiddenElements: true })
-  // The first reaches the tabs around the bar, which keep only the open tab until they have a size.
+  // The first event bubbles up to the tab view, which renders only the open tab until it has a size.
   for (const testID of ['filter-bar', 'map-frame']) {
     const view = screen.queryByTestId(testID, { includeHiddenElements: true })
     if (view) await act(async () => fireEvent(view, 'layout', { nativeEvent: { layout: SIZE } }))

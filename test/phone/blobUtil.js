@@ -3,7 +3,7 @@ import { readdir, readFile, rm, stat } from 'node:fs/promises'
 import { DeviceEventEmitter, Platform } from 'react-native'
 
 import { folders } from './disk'
-import { carry } from './network'
+import { sendOverNetwork } from './network'
 import { emitsEvents } from './system'
 import { deviceState, internals } from './deviceState'
 
@@ -34,7 +34,7 @@ async function fetchBlob({ followRedirect = true }, taskId, method, url, headers
   Promise.resolve(0.5).then(moveUploads)
 
   try {
-    const answer = await carry(url, {
+    const answer = await sendOverNetwork(url, {
       method,
       body,
       headers: { ...headers, 'content-type': type.replace(';base64', '') },

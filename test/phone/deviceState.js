@@ -8,7 +8,7 @@ export const deviceState = {}
 // The doubles' own bookkeeping.
 export const internals = {}
 
-// The app keeps this very object, so it is changed and never replaced.
+// The app holds a reference to this object, so tests must change it and never replace it.
 export const buildSettings = {}
 
 export function resetDeviceState() {
@@ -31,7 +31,7 @@ export function resetDeviceState() {
       position: { lat: 56.2634, lng: 8.4812, accuracy: 12 },
       // Where the phone was an hour ago, which iOS sends first.
       lastKnown: null,
-      // Where the masts put the phone, which Android tells only a search that is not precise.
+      // The network's position, which Android gives only to a request that is not precise.
       byNetwork: null,
       isWatched: false
     },

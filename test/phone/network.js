@@ -53,7 +53,7 @@ export const networkFaults = {
 }
 
 // Takes a request over the phone's network, which reaches this computer only.
-export async function carry(url, { method = 'GET', signal, ...options } = {}) {
+export async function sendOverNetwork(url, { method = 'GET', signal, ...options } = {}) {
   const { hostname, pathname } = new URL(url)
   const request = `${method} ${pathname}`
   deviceState.requests.push(request)
@@ -80,7 +80,7 @@ const abortionOf = signal =>
   })
 
 export async function phoneFetch(url, options) {
-  const { status, headers, body } = await carry(url, options)
+  const { status, headers, body } = await sendOverNetwork(url, options)
   return new Response(body.length > 0 ? body : null, { status, headers })
 }
 

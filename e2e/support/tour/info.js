@@ -5,8 +5,11 @@ export async function infoAndDeletion(phone, stop) {
   await stop('info-contacts', 'Klag over en rapport')
   await stop('info-legend', 'Datakilder')
 
-  // The links lead to other hosts, which a test must not contact.
-  await phone.page.evaluate(() => (window.open = () => {}))
+  // The links lead to the dialler and to other hosts, which a test must not open.
+  await phone.page.evaluate(() => {
+    window.open = () => {}
+    navigation.addEventListener('navigate', event => event.preventDefault(), { once: true })
+  })
   await phone.tap('Ring 112')
   for (const link of await phone.page.getByRole('link').all()) await link.click()
 

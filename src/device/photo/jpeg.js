@@ -7,15 +7,16 @@ const START_OF_SCAN = 0xda
 const FRAME_HEADERS = [0xc0, 0xc1, 0xc2]
 
 // Inside a scan, these follow 0xff without starting a segment: stuffing, fill and restarts.
-const isBare = kind => kind === 0 || kind === MARKER || (kind >= 0xd0 && kind <= START_OF_IMAGE)
+const isWithoutSegment = kind =>
+  kind === 0 || kind === MARKER || (kind >= 0xd0 && kind <= START_OF_IMAGE)
 
 export const isJpeg = bytes => bytes[0] === MARKER && bytes[1] === START_OF_IMAGE
 
 // Samsung's panoramas have no end marker. Their trailer is written last, so it serves as one.
 const hasSamsungTrailer = bytes => textAt(bytes, bytes.length - 4) === 'SEFT'
 
-// Phones decode half a JPEG without complaint, and any size until memory runs out.
-// Returns null for a file of another kind.
+// Returns `{ pixels, isCutOff }`, or null for a file of another kind. The phones' decoders check
+// neither: they accept half a JPEG, and run out of memory on a huge one.
 export function inspectJpeg(bytes) {
   if (!isJpeg(bytes)) return null
   const wordAt = at => uintAt(bytes, at, 2)
@@ -28,7 +29,7 @@ export function inspectJpeg(bytes) {
     if (kind === END_OF_IMAGE) return { pixels, isCutOff: !hasScan }
     if (kind === START_OF_SCAN) hasScan = true
     if (!hasScan && FRAME_HEADERS.includes(kind)) pixels = wordAt(at + 5) * wordAt(at + 7)
-    at = bytes.indexOf(MARKER, isBare(kind) ? at + 1 : at + 2 + wordAt(at + 2))
+    at = bytes.indexOf(MARKER, isWithoutSegment(kind) ? at + 1 : at + 2 + wordAt(at + 2))
   }
   return { pixels, isCutOff: !(hasScan && hasSamsungTrailer(bytes)) }
 }

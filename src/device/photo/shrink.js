@@ -6,7 +6,7 @@ import { fittedSize, turnFor } from './geometry'
 
 const WHITE = { r: 1, g: 1, b: 1 }
 
-// Resolves to a function that saves the small, upright pixels at a quality and gives their URI.
+// Resolves to a function that saves the small, upright pixels at a quality and returns their URI.
 export async function shrink(uri, orientation) {
   const small = await loadSmall(uri)
   // iOS applies the orientation as it draws; Android's decoder ignores it.
@@ -18,9 +18,10 @@ async function loadSmall(uri) {
   const original = await Images.loadFromFileAsync(pathOf(uri))
   try {
     const size = fittedSize(original)
-    // A JPEG would make transparency black. Without alpha, Android's paper has only 16-bit colour.
-    const paper = await Images.createBlankImageAsync(...size, true, WHITE)
-    return await paper.renderIntoAsync(await original.resizeAsync(...size), 0, 0, ...size)
+    // Drawn on white, since JPEG turns transparency black. The background has an alpha channel
+    // because Android otherwise gives it only 16-bit colour.
+    const background = await Images.createBlankImageAsync(...size, true, WHITE)
+    return await background.renderIntoAsync(await original.resizeAsync(...size), 0, 0, ...size)
   } finally {
     original.dispose()
   }

@@ -5,7 +5,7 @@ import { logError } from '../../tools/logger'
 
 import { ActionButton, Notice } from '../../ui'
 
-// A tablet with no dialler refuses the link, and the number is on the button anyway.
+// This fails on a tablet with no dialler. No message is needed, since the button shows the number.
 const handleCall = () => Linking.openURL('tel:112').catch(logError)
 
 export function SafetyCard() {
