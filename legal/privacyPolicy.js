@@ -1,5 +1,5 @@
 import { GRID_METRES, KILL_OFFSET_METRES } from '../rules/blur.js'
-import { DAYS_KEPT, DAYS_ON_MAP } from '../rules/limits.js'
+import { DAYS_KEPT, DAYS_ON_MAP, KILL_SOURCE_HOURS } from '../rules/limits.js'
 import { MATCH_HOURS, MATCH_METRES } from '../rules/photoMatch.js'
 
 import { contactOf } from './contact.js'
@@ -31,7 +31,7 @@ export const privacyPolicy = operator => ({
     ),
     section(
       'Beskyttelse mod misbrug',
-      `Appen laver en tilfældig nøgle, som intet siger om dig eller telefonen, og sender den med, når den kontakter serveren. Serveren gemmer kun et uigenkendeligt aftryk af nøglen, og ikke når du blot ser på kortet. Aftrykket knytter dine observationer og spørgsmålstegn sammen i ${DAYS_ON_MAP} dage, så vi kan begrænse og blokere misbrug. Fra en aflivning fjernes det efter 48 timer, og så knytter intet på serveren den til dine andre rapporter. Hver rapport har desuden sit eget mærke, som kun din app kan genkende, så du altid kan slette den. Aftrykket slettes efter ${DAYS_ON_MAP} dage uden aktivitet, men en blokering består.`,
+      `Appen laver en tilfældig nøgle, som intet siger om dig eller telefonen, og sender den med, når den kontakter serveren. Serveren gemmer kun et uigenkendeligt aftryk af nøglen, og ikke når du blot ser på kortet. Aftrykket knytter dine observationer og spørgsmålstegn sammen i ${DAYS_ON_MAP} dage, så vi kan begrænse og blokere misbrug. Fra en aflivning fjernes det efter ${KILL_SOURCE_HOURS} timer, og så knytter intet på serveren den til dine andre rapporter. Hver rapport har desuden sit eget mærke, som kun din app kan genkende, så du altid kan slette den. Aftrykket slettes efter ${DAYS_ON_MAP} dage uden aktivitet, men en blokering består.`,
       'Tre spørgsmålstegn gør automatisk en rapport omstridt. Kun et menneske kan fjerne en andens rapport eller blokere nogen. Afgørelser gemmes uden indhold, højst så længe rapporten ville være gemt.'
     ),
     section(
