@@ -2,11 +2,33 @@ import { createRequire } from 'node:module'
 
 import { feature } from 'topojson-client'
 
-// Natural Earth's outlines of these countries, as GeoJSON.
+import { isWithin } from '../rules/geography.js'
+
+// Coasts beyond this show only in the overview, where every tenth point is enough.
+const IN_DETAIL = { south: 53.5, north: 58.6, west: 6.5, east: 16.5 }
+const FAR_STEP = 10
+const MIN_RING_LENGTH = 4
+
+const thin = ring =>
+  ring.filter(
+    ([lng, lat], index) =>
+      index % FAR_STEP === 0 || index === ring.length - 1 || isWithin({ lat, lng }, IN_DETAIL)
+  )
+
+// Natural Earth's outlines of these countries, as GeoJSON. Each is a MultiPolygon.
 export function countriesNamed(names) {
   const world = createRequire(import.meta.url)('world-atlas/countries-10m.json')
   const geometries = world.objects.countries.geometries.filter(({ properties }) =>
     names.includes(properties.name)
   )
-  return feature(world, { type: 'GeometryCollection', geometries })
+  const countries = feature(world, { type: 'GeometryCollection', geometries })
+
+  for (const { geometry } of countries.features) {
+    const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates
+    geometry.type = 'MultiPolygon'
+    geometry.coordinates = polygons
+      .map(rings => rings.map(thin))
+      .filter(([outline]) => outline.length >= MIN_RING_LENGTH)
+  }
+  return countries
 }

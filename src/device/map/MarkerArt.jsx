@@ -33,7 +33,7 @@ export function MarkerArt({ count, appearances, isNew, isSelected, onSymbolLoad 
       )}
       {appearances.map((appearance, index) => (
         <MarkerSymbol
-          key={appearance}
+          key={index}
           appearance={appearance}
           style={{ position: 'absolute', ...symbols[index] }}
           onLoad={onSymbolLoad}

@@ -34,9 +34,10 @@ export function MarkerLayer({ map, markers, ownPosition, onPress }) {
           <OwnPositionDot />
         </div>
       )}
-      {markers.map(({ key, label, ...marker }) => (
+      {/* Keyed by place in the list, since changing a button is quicker than making one. */}
+      {markers.map(({ key, label, ...marker }, index) => (
         <button
-          key={key}
+          key={index}
           aria-label={label}
           data-testid={testIdOf(marker)}
           className="marker"
