@@ -23,8 +23,11 @@ export class MapPage {
     await this.phone.choose(name)
   }
 
-  async flagOpenReport() {
+  rows = () => this.phone.page.getByTestId('report-row')
+
+  async flagOpenReport(reason) {
     await this.phone.tap('Sæt spørgsmålstegn')
+    if (reason) await this.phone.choose(reason)
     await this.phone.tap('Ja, markér')
   }
 }

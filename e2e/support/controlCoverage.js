@@ -13,7 +13,9 @@ function watchControls() {
   const nameOf = control =>
     [
       control.closest('[aria-modal]')?.ariaLabel,
-      control.ariaLabel ?? control.innerText.replace(/\p{Co}\s*/gu, '')
+      control.matches('[data-testid=report-row]')
+        ? 'A report'
+        : (control.ariaLabel ?? control.innerText.replace(/\p{Co}\s*/gu, ''))
     ]
       .filter(Boolean)
       .map(general)

@@ -1,7 +1,7 @@
 import { sendSamples } from '../../demo/samples.js'
 
 import { infoAndDeletion } from './tour/info.js'
-import { reading, withoutNetwork } from './tour/map.js'
+import { browsing, reading, withoutNetwork } from './tour/map.js'
 import { reporting, reportingAKill } from './tour/reporting.js'
 
 // Runs in the page. A spinner never stops, and does not count.
@@ -27,7 +27,14 @@ export async function tour(phone, server, onStop) {
   await phone.tap('Opdatér kortet')
   await stop('map', /^[1-9]\d* rapporter/)
 
-  for (const leg of [reporting, reading, reportingAKill, infoAndDeletion, withoutNetwork]) {
+  for (const leg of [
+    browsing,
+    reporting,
+    reading,
+    reportingAKill,
+    infoAndDeletion,
+    withoutNetwork
+  ]) {
     await leg(phone, stop, server)
   }
 }

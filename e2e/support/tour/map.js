@@ -1,42 +1,114 @@
+import { samplePhoto } from '../../../demo/samplePhoto.js'
 import { travel } from '../../../rules/geography.js'
 import { HOUR } from '../../../rules/time.js'
 import { JUTLAND, newInstall } from '../../../test/server/install.js'
 
-export async function reading(phone, stop, { url }) {
-  const other = { ...travel(JUTLAND, 1500, 1.6), wolfCount: 2, notes: 'To dyr ved åen.' }
-  const { body } = await newInstall(url).report(other)
-  await newInstall(url).report({ ...other, observedAt: Date.now() - HOUR })
+const refreshUnderSheet = ({ page }) =>
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
+
+export async function browsing(phone, stop) {
+  await phone.tap('Signaturforklaring')
+  await stop('map-legend', 'Kendt ulverevir')
+  await phone.tap('Luk signaturforklaringen')
+
+  for (const days of [2, 30, 7]) await phone.choose(`${days} dage`)
+  await phone.tap(/^Type: /)
+  await stop('map-types', 'Vis på kortet')
+  await phone.tap('Luk')
+  for (const type of ['Aflivninger', 'Verificerede', 'Alle']) await phone.map.chooseType(type)
+
+  await phone.tap('Zoom ind')
+  await phone.tap('Zoom ud')
+  await phone.tap('Nær mig')
+  await phone.page.getByTestId('own-position').waitFor()
+  await phone.control('switch', 'Revirer').click()
+  await phone.page.locator('.territory').first().dispatchEvent('click')
+  await stop('map-near-me', 'omtrentligt område')
+  await phone.tap('Luk')
+
+  await phone.tap('Vis hele Danmark')
+  await phone.tap('Liste')
+  await stop('list', 'rapporter i udsnittet')
+  await phone.map.rows().first().click()
+  await phone.tap('Luk')
+  await phone.tap('Vis kort')
+}
+
+// Starts on the person's own report, close in.
+export async function reading(phone, stop, { url, moderation }) {
+  const spot = travel(JUTLAND, 2500, 4.7)
+  const { body } = await newInstall(url).report({
+    ...spot,
+    wolfCount: 2,
+    notes: 'To dyr ved åen.',
+    placedByHand: true
+  })
   await newInstall(url).flag(body.id)
   await newInstall(url).flag(body.id)
-  await phone.tap('Opdatér kortet')
+  const { body: offensive } = await newInstall(url).report({
+    ...spot,
+    observedAt: Date.now() - HOUR,
+    notes: 'Et navn og en adresse.',
+    photo: await samplePhoto(spot, Date.now())
+  })
+  await moderation.redact(offensive.id, { notes: true })
+  await newInstall(url).flag(offensive.id, 'offensive')
 
   await phone.map.tapMarkerNearCentre('verified')
   await stop('sheet-own', 'Verificeret')
-  await phone.tap('Vis fotoet i fuld skærm')
-  await stop('sheet-photo', 'Ulvekort')
-  await phone.tap('Luk fotoet')
+  await viewingThePhoto(phone, stop)
+  await phone.tap('Slet')
+  await phone.tap('Annullér')
   await phone.tap('Luk')
 
-  await phone.map.tapMarkerNearCentre('unverified')
-  await stop('sheet', '1 af 2')
-  await phone.tap('Sæt spørgsmålstegn')
-  await stop('sheet-question', 'Du kan ikke fortryde')
-  await phone.page.route('**/flag', route => route.abort(), { times: 1 })
-  await phone.tap('Ja, markér')
-  await stop('sheet-failed', 'Vi fik ikke svar')
-  await phone.tap('Prøv igen')
-  await stop('sheet-disputed', 'Tak – markeret')
-  await phone.tap('Luk')
+  await phone.tap('Opdatér kortet')
+  await phone.button('2 rapporter, heraf nye. Observation, ikke verificeret').click()
+  await stop('sheet-pile', '2 rapporter her')
+  await phone.map.rows().last().click()
+  await stop('sheet-covered', 'endnu ikke vurderet')
+  await phone.tap('Vis fotoet')
+  await phone.tap('Skjul på denne telefon')
+  await stop('sheet-hidden', 'Rapporten er skjult')
+  await phone.tap('Fortryd')
+  await phone.tap('Skjul på denne telefon')
+  await phone.tap('Tilbage til listen')
 
-  await phone.map.tapMarkerNearCentre('disputed')
+  await phone.map.rows().first().click()
+  await stop('sheet', 'To dyr ved åen.')
+  await flagging(phone, stop)
   await newInstall(url).deleteByCode(body.code)
-  await phone.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
+  await refreshUnderSheet(phone)
   await stop('sheet-gone', 'Rapporten findes ikke længere')
   await phone.tap('Luk')
 
-  await phone.control('switch', 'Revirer').click()
-  for (let step = 0; step < 2; step++) await phone.tap('Zoom ud')
-  await stop('map-territories', 'Revirer')
+  await phone.openTab('Info')
+  await stop('info-hidden', 'Skjulte rapporter')
+  await phone.tap('Vis igen')
+  await phone.openTab('Kort')
+}
+
+async function viewingThePhoto(phone, stop) {
+  await phone.page.route(/\/photo$/, route => route.abort(), { times: 1 })
+  await phone.tap('Vis fotoet i fuld skærm')
+  await stop('photo-failed', 'Du ser en mindre udgave')
+  await phone.tap('Prøv igen')
+  await phone.tap('Forstør fotoet')
+  await stop('photo', 'Ulvekort')
+  await phone.tap('Formindsk fotoet')
+  await phone.tap('Luk fotoet')
+}
+
+async function flagging(phone, stop) {
+  await phone.tap('Sæt spørgsmålstegn')
+  await phone.choose('Stødende eller udpeger en person')
+  await stop('sheet-question', 'Du kan ikke fortryde')
+  await phone.tap('Annullér')
+
+  await phone.page.route('**/flag?*', route => route.abort(), { times: 1 })
+  await phone.map.flagOpenReport('Virker forkert')
+  await stop('sheet-failed', 'Vi fik ikke svar')
+  await phone.map.flagOpenReport()
+  await stop('sheet-disputed', 'Tak – markeret')
 }
 
 export async function withoutNetwork(phone, stop) {
@@ -46,4 +118,5 @@ export async function withoutNetwork(phone, stop) {
   await phone.page.evaluate(() => localStorage.clear())
   await phone.page.reload()
   await stop('map-failed', 'Rapporterne kunne ikke hentes')
+  await phone.tap('Prøv igen')
 }

@@ -1,3 +1,4 @@
+export { CREDITS_HEIGHT } from './credits'
 export { MapCanvas } from './MapCanvas'
 export { MarkerArt, NewTag, OwnPositionDot } from './MarkerArt'
 export { shapeOf } from './markerShapes'

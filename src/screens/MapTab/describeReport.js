@@ -30,9 +30,14 @@ export function describePlace(report, ownPosition) {
     .join(' · ')
 }
 
+// Looking texts up for every marker would take a tenth of a filter change.
+const namesCache = {}
+const namesOf = appearances =>
+  (namesCache[appearances] ??= appearances.map(name => t(`appearance.${name}.spoken`)).join('; '))
+
 // What a screen reader says of a marker.
 export function describeGroup({ reports, appearances }, isNew) {
-  const names = appearances.map(appearance => t(`appearance.${appearance}.spoken`)).join('; ')
+  const names = namesOf(appearances)
   if (reports.length > 1) {
     return t(isNew ? 'map.groupWithNew' : 'map.group', { count: reports.length, names })
   }

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react'
 import { View } from 'react-native'
 
-import { MapCanvas } from '../../device/map'
+import { CREDITS_HEIGHT, MapCanvas } from '../../device/map'
 import { settings } from '../../device/settings'
 import { useStyles } from '../../styles'
 import { Icon } from '../../ui'
@@ -67,5 +67,5 @@ const makeStyles = ({ colors, unit, insets }) => ({
     borderRadius: 3,
     backgroundColor: colors.primary
   },
-  buttons: { position: 'absolute', right: insets.right + unit, bottom: unit * 1.5 }
+  buttons: { position: 'absolute', right: insets.right + unit, bottom: CREDITS_HEIGHT }
 })

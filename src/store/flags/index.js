@@ -1,1 +1,1 @@
-export { FLAGS_QUERY, restoreFlags, useFlag } from './useFlag'
+export { FLAGS_QUERY, useFlag } from './useFlag'

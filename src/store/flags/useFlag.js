@@ -62,5 +62,3 @@ export function useFlag(reportId) {
     send: mutate
   }
 }
-
-export const restoreFlags = client => client.prefetchQuery(FLAGS_QUERY)

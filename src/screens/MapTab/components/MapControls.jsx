@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
+import { CREDITS_HEIGHT } from '../../../device/map'
 import { useMapSettings } from '../../../store/map'
 import { AppThemeProvider, useAppTheme, useStyles } from '../../../styles'
 import { RoundButton } from '../../../ui'
@@ -11,8 +12,6 @@ import { ZoomButtons } from '../../components/map/ZoomButtons'
 import { Legend } from './Legend'
 import { ToolbarButton } from './ToolbarButton'
 
-// Google's logo at the bottom left may not be covered. The browser has its scale bar there.
-const LOGO_HEIGHT = 32
 // On a lower map the zoom buttons lie in a row, which leaves more height for Denmark.
 const MIN_HEIGHT_FOR_COLUMN = 600
 
@@ -23,7 +22,7 @@ const hasZoomColumn = (size, insets) => size.height - insets.bottom >= MIN_HEIGH
 export function useControlInsets(size) {
   const { insets, target, unit } = useAppTheme()
 
-  const toolbar = insets.bottom + LOGO_HEIGHT + target + unit
+  const toolbar = insets.bottom + CREDITS_HEIGHT + target + unit
   return hasZoomColumn(size, insets)
     ? { top: 2 * target, bottom: toolbar + 3 * target }
     : { top: 0, bottom: toolbar + target }
@@ -93,7 +92,7 @@ const makeStyles = ({ unit, insets }) => ({
     flex: 1,
     gap: unit,
     paddingTop: unit,
-    paddingBottom: insets.bottom + LOGO_HEIGHT,
+    paddingBottom: insets.bottom + CREDITS_HEIGHT,
     paddingLeft: insets.left + unit,
     paddingRight: insets.right + unit
   },

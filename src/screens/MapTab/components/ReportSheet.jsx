@@ -63,6 +63,7 @@ export function ReportSheet({ ids, reports, newIds, ownPosition, maxHeight, onCl
   return (
     <Sheet
       {...describeHeader()}
+      label={t('sheet.name')}
       leading={leading}
       maxHeight={maxHeight}
       isCovered={isCovered}

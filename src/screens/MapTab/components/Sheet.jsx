@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next'
 import BottomSheet from 'react-native-raw-bottom-sheet'
 
 import { useStyles } from '../../../styles'
-import { AppText, Hint, RoundButton } from '../../../ui'
-import { DOUBLE_TAP_MS } from '../../../ui/DoubleTapGuard'
+import { AppText, DOUBLE_TAP_MS, Hint, RoundButton } from '../../../ui'
 
 // A bottom sheet that is open while it is mounted. It `isCovered` when a dialog lies over it.
 export function Sheet({
   title,
+  label = title,
   subtitle,
   leading,
   maxHeight = '88%',
@@ -46,7 +46,7 @@ export function Sheet({
         draggableIcon: styles.handle
       }}
       customModalProps={{
-        'aria-label': title,
+        'aria-label': label,
         inert: isCovered,
         animationType: 'fade',
         onRequestClose: onRequestClose ?? onClose

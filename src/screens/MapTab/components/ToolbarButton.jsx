@@ -3,8 +3,7 @@ import { View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
 import { useAppTheme, useStyles } from '../../../styles'
-import { AppText, Icon } from '../../../ui'
-import { Spinner } from '../../../ui/Spinner'
+import { AppText, Icon, Spinner } from '../../../ui'
 
 // With larger text, three labels with icons would not fit a small phone.
 const MAX_FONT_SCALE_WITH_ICON = 1.05
