@@ -44,6 +44,20 @@ it('exports Danish dates and uncertainty, and nothing a user wrote', async () =>
   expect(end).toBe('')
 })
 
+it('exports an upheld report as disputed and an approved one as not, whatever the flags', async () => {
+  const server = await serve()
+  const [upheld, approved] = [await server.report(), await server.report({ wolfCount: 2 })]
+  server.moderation.approve(approved.id)
+  await times(3, () => server.install().flag(upheld.id))
+  server.moderation.uphold(upheld.id)
+  server.moderation.dismissSince(0)
+  await times(3, () => server.install().flag(approved.id))
+
+  const { stdout } = await host.run(['export'])
+  expect(stdout).toContain(',1,alive,sighting,false,true,')
+  expect(stdout).toContain(',2,alive,sighting,false,false,')
+})
+
 it('exports each report under an id of its own that stays, and is not its public one', async () => {
   const server = await serve()
   const { id } = await server.report()
@@ -62,6 +76,7 @@ describe('the secret', () => {
   beforeEach(async () => {
     const server = await serve()
     receipt = await server.report()
+    server.blockToken(server.install().token)
     await server.stop()
   })
 
@@ -103,6 +118,7 @@ describe('the secret', () => {
     const server = await serve()
     expect(stdout).toMatch(/deletion codes stop working.*blocks/)
     expect(await server.map()).toMatchObject([{ id: receipt.id }])
+    expect(server.moderation.blocked()).toEqual([])
     expect(outcome(await server.install().deleteByCode(receipt.code))).toBe('404 not_found')
   })
 })

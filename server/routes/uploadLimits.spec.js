@@ -6,7 +6,14 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { makePhoto } from '../../test/photos.js'
 import { encodeMultipart, MULTIPART } from '../../test/server/http.js'
 import { reportBody } from '../../test/server/install.js'
-import { testServer, eventually, outcome, tally, times } from '../../test/server/fixtures.js'
+import {
+  testServer,
+  eventually,
+  inSequence,
+  outcome,
+  tally,
+  times
+} from '../../test/server/fixtures.js'
 
 const MB = 2 ** 20
 const TOO_LARGE = '413 too_large'
@@ -154,4 +161,10 @@ it.each([
   for (const { request } of uploads) request.destroy()
   await Promise.allSettled(uploads.map(({ answer }) => answer))
   expect(tally(answers)).toEqual({ 201: 30 })
+})
+
+it('gives an address all of its room back when its uploads have ended', async () => {
+  const server = await testServer()
+  const answers = await inSequence(550, () => post(server, ''))
+  expect(tally(answers)).toEqual({ '400 invalid': 550 })
 })

@@ -42,8 +42,19 @@ describe('a stored report', () => {
     ])
   })
 
-  it('is moved by a new offset of at most 1 km if it is a kill', async () => {
-    await times(20, () => server.report({ kind: 'kill', photo }))
+  it("keeps a kill's count", async () => {
+    expect(await published({ kind: 'kill', photo, wolfCount: 7 })).toMatchObject({ wolfCount: 7 })
+  })
+
+  it('is listed by id among those of its minute, and not in the order of sending', async () => {
+    const observedAt = Date.now()
+    const receipts = await times(12, () => server.report({ observedAt }))
+    const idsOf = reports => reports.map(report => report.id)
+    expect(idsOf(await server.map())).toEqual(idsOf(receipts).sort())
+  })
+
+  it.each([false, true])('is moved up to 1 km if a kill (by hand: %s)', async placedByHand => {
+    await times(20, () => server.report({ kind: 'kill', photo, placedByHand }))
     const offsets = (await server.map()).map(kill => metresBetween(kill, snapToGrid(JUTLAND)))
 
     expect(new Set(offsets).size).toBe(20)
@@ -150,14 +161,17 @@ describe('a refused report stores nothing', () => {
 
 describe('verification', () => {
   const observedAt = Date.now() - DAY
-  function exif(metres, msApart) {
-    const { lat, lng } = travel(JUTLAND, metres, 1)
+  function exif(metres, msApart, bearing = 1) {
+    const { lat, lng } = travel(JUTLAND, metres, bearing)
     return { exifLat: lat, exifLng: lng, exifTakenAt: observedAt + msApart }
   }
 
   it.each([
     ['1,990 m from the raw fix', true, exif(1990, 0)],
     ['2,010 m from the raw fix', false, exif(2010, 0)],
+    // The grid point lies some 70 m north of the fix.
+    ['1,990 m south, which is further from the grid point', true, exif(1990, 0, Math.PI)],
+    ['2,010 m north, which is nearer to the grid point', false, exif(2010, 0, 0)],
     ['2 h 59 before', true, exif(0, -179 * MINUTE)],
     ['3 h after', true, exif(0, 3 * HOUR)],
     ['3 h 01 after', false, exif(0, 181 * MINUTE)],

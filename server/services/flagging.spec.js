@@ -84,6 +84,14 @@ it("refuses a blocked source's reports and flags, but lets it delete", async () 
   expect(outcome(await phone.deleteByCode(code))).toBe('200')
 })
 
+it('tells the retry of a flag that it arrived, also in a pause', async () => {
+  const { id } = await server.report()
+  const phone = server.install()
+  await phone.flag(id)
+  server.moderation.pause('flags')
+  expect(outcome(await phone.flag(id))).toBe('409 already_flagged')
+})
+
 describe('a flag for offensive content', () => {
   let id
   beforeEach(async () => ({ id } = await server.report({ notes: 'En trussel' })))

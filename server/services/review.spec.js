@@ -57,6 +57,7 @@ it('dismisses only the flags that were set since a time', async () => {
 
   const result = server.moderation.dismissSince(server.clock.now() - HOUR)
   expect(result).toEqual({ flagsDismissed: 9, disputesEnded: 1 })
+  expect(server.moderation.show(late).decisions).toMatchObject([{ action: 'dismiss' }])
   expect(await Promise.all([early, late, upheld].map(server.onMap))).toMatchObject(
     ['disputed', 'active', 'disputed'].map(status => ({ status, covered: false }))
   )

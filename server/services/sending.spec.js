@@ -65,6 +65,7 @@ describe('a repeated send', () => {
     expect(tally(answers)).toEqual({ 201: 1, 200: 9 })
     expect(new Set(answers.map(({ body }) => body.code)).size).toBe(1)
     expect(server.store.photos.keys()).toHaveLength(1)
+    expect(tally(await inSequence(4, () => phone.report()))).toEqual({ 201: 4 })
   })
 
   it('is not held up by an earlier try that hangs in mid-upload', async () => {
@@ -120,6 +121,26 @@ it('refuses a source that is blocked while its photo is stored', async () => {
 
   expect(outcome(await answer)).toBe('403 blocked')
   expect(server.store.photos.keys()).toEqual([])
+})
+
+it('finishes storing a report before it stops, also when the phone has gone', async () => {
+  const dataDir = tempFolder()
+  server = await testServer({ dataDir })
+  const held = holdNextSave()
+  const answer = server.install().report({ photo })
+  const resume = await held
+  const stopped = server.stop()
+  await expect(answer).rejects.toMatchObject({ code: 'ECONNRESET' })
+  await sleep(100)
+  resume()
+  await stopped
+
+  expect(await (await testServer({ dataDir })).map()).toHaveLength(1)
+})
+
+it("derives a code from the form's key too, so that the token alone does not give it", () => {
+  const codeFor = key => server.keyring.drawCode({ token: phone.token, key }, 0)
+  expect(codeFor('one form')).not.toBe(codeFor('another'))
 })
 
 it('draws again when a code is taken, and repeats that second code', async () => {

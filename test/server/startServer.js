@@ -39,7 +39,7 @@ export async function startServer({ dataDir, webRoot, port = 0, env, clockAhead 
   })
   const url = await fastify.listen({ host: '127.0.0.1', port })
 
-  const { store, keyring } = fastify.services
+  const { store, keyring, limits } = fastify.services
   const moderation = createModeration(fastify.services)
 
   return {
@@ -48,6 +48,7 @@ export async function startServer({ dataDir, webRoot, port = 0, env, clockAhead 
     logs,
     store,
     keyring,
+    limits,
     moderation,
     // Also works for a token that has sent nothing yet.
     blockToken(token) {
