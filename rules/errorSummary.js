@@ -5,7 +5,8 @@ const STACK_FRAME = /^\s+at /
 export function summariseError(error) {
   const stack = String(error?.stack).replace(error?.message, '')
   return {
-    error: error?.code ?? error?.name ?? typeof error,
+    // A DOMException's code is a number that says less than its name.
+    error: typeof error?.code === 'string' ? error.code : (error?.name ?? typeof error),
     frames: stack
       .split('\n')
       .filter(line => STACK_FRAME.test(line))

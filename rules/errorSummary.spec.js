@@ -14,6 +14,12 @@ test('prefers the code of a system error', () => {
   expect(summariseError(Object.assign(new Error(), { code: 'ENOSPC' })).error).toBe('ENOSPC')
 })
 
+test('prefers the name to a code that is a number', () => {
+  expect(summariseError(new DOMException('', 'QuotaExceededError')).error).toBe(
+    'QuotaExceededError'
+  )
+})
+
 test.each([null, undefined, 'K7M2PQ'])('says only the type of a thrown %p', thrown => {
   expect(summariseError(thrown)).toEqual({ error: typeof thrown, frames: [] })
 })

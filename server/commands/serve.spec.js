@@ -159,6 +159,8 @@ it('keeps all that it acknowledged through 20 SIGKILLs in mid-traffic', async ()
   expect(ids.filter(id => deleted.includes(id))).toEqual([])
   expect(map.filter(({ id, status }) => flagsOn.get(id) === 3 && status !== 'disputed')).toEqual([])
   expect(photoFiles(host.dataDir)).toHaveLength(2 * map.length)
+  // A backup checks the database's integrity.
+  expect((await host.run(['backup', tempFolder()])).exitCode).toBe(0)
 
   const whole = await server.get(`/reports/${(await server.report({ photo })).id}/photo`)
   for (const { photoUrl } of map) {

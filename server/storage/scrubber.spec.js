@@ -37,31 +37,32 @@ function serialsOnDisk(dataDir) {
 
 // Adds and deletes reports at random, which makes SQLite split and merge pages. Two connections
 // take turns, each with a cache of its own. Returns how many deleted reports each round left.
-function churn(dataDir, afterRound) {
+function churn(dataDir, scrub) {
   const settings = parseSettings({ DATA_DIR: dataDir })
   const stores = [openExclusive(settings), openShared(settings)]
   const live = new Map()
+  let nextSerial = 0
+
+  function addReports(store, count) {
+    for (const end = nextSerial + count; nextSerial < end; nextSerial++) {
+      live.set(nextSerial, aReport(nextSerial))
+      store.reports.add(live.get(nextSerial))
+    }
+  }
 
   const leftBehind = Array.from({ length: ROUNDS }, (_, round) => {
-    const store = stores[Math.floor(round / 2) % 2]
-    store.transaction(() => {
-      for (let serial = round * BATCH; serial < (round + 1) * BATCH; serial++) {
-        live.set(serial, aReport(serial))
-        store.reports.add(live.get(serial))
-      }
+    const [writing, scrubbing] = [stores[Math.floor(round / 2) % 2], stores[round % 2]]
+    writing.transaction(() => {
+      addReports(writing, BATCH)
       for (const [serial, { id }] of live) {
         if (numberOf(serial, round) % 3 > 0) continue
-        store.reports.remove(id)
+        writing.reports.remove(id)
         live.delete(serial)
       }
     })
-    const scrubbing = stores[round % 2]
-    afterRound(scrubbing)
-    // Writes every page of reports again, which must not bring old bytes back from a cache.
-    const flagState = { flagCount: round + 2, status: 'active', covered: false }
-    scrubbing.transaction(() =>
-      live.forEach(({ id }) => scrubbing.reports.setFlagState({ id, ...flagState }))
-    )
+    scrub(scrubbing)
+    // A page that is written again from a cache must not bring its old bytes back.
+    writing.transaction(() => addReports(writing, BATCH / 10))
     return [...serialsOnDisk(dataDir)].filter(serial => !live.has(serial)).length
   })
 
