@@ -86,6 +86,7 @@ export class Phone {
 
   async answerHereAndNow() {
     const answers = this.control('radio', /^(Her|Da jeg startede rapporten)$/)
+    await answers.first().waitFor()
     for (const answer of await answers.all()) await answer.click()
   }
 

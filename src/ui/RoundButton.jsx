@@ -31,6 +31,13 @@ export function RoundButton({ icon, label, color = 'primary', raised, busy, ...p
 }
 
 const makeStyles = ({ colors, target }) => ({
-  root: { width: target, height: target, margin: 0, borderRadius: target / 2 },
-  raised: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outline }
+  root: { width: target, height: target, margin: 0, borderRadius: target },
+  // Paper draws the border outside the part that can be pressed.
+  raised: {
+    width: target + 2,
+    height: target + 2,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.outline
+  }
 })

@@ -1,8 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen, waitFor } from '@testing-library/react-native'
 
 import { MINUTE } from '../../../rules/time'
 import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
+import { makePhoto } from '../../../test/photos'
 
 const SEND = 'POST /reports'
 
@@ -177,6 +179,49 @@ test('a draft that is saved for later after a lost answer turns into its receipt
   await app.see('Din rapport nåede frem')
   expect(screen.queryByText('Fortsæt kladde')).toBeNull()
   await expectSettled()
+})
+
+test('picking the photo again after a restart is no lost edit', async () => {
+  const photo = await makePhoto()
+  await app.startReport('Aflivning')
+  await app.pickPhoto(photo)
+  phone.network.dropNextAnswer(SEND)
+  await app.tap('Indsend')
+  await app.see(/^Vi fik ikke svar/)
+  phone.network.failNext('GET /receipt')
+  await app.restartApp()
+  await app.pickPhoto(photo)
+  await app.send()
+
+  await app.see(/Der er kun én rapport\.$/)
+})
+
+test('a phone that cannot read its attempts never says that a report was not sent', async () => {
+  await app.startReport()
+  const listing = jest
+    .spyOn(AsyncStorage, 'getAllKeys')
+    .mockRejectedValue(new Error('disk I/O error'))
+  phone.network.failNext(SEND)
+  await app.tap('Indsend')
+  await app.see(/^Vi fik ikke svar/)
+  await app.tap('Tilbage')
+
+  await app.see(/^Vi ved ikke, om rapporten nåede frem/)
+  listing.mockRestore()
+})
+
+test('a send that is under way is not searched for', async () => {
+  await app.startReport()
+  const { answered, release } = phone.network.delayNextAnswer(SEND)
+  await app.tap('Indsend')
+  await answered
+  await app.returnToApp()
+  await app.settle()
+  release()
+
+  await screen.findByTestId('code')
+  expect(app.requestCount('GET /receipt')).toBe(0)
+  expect(screen.queryByText('Rapporten var allerede nået frem')).toBeNull()
 })
 
 test('a new form is a new report, and leaves the pending one to be found', async () => {

@@ -158,3 +158,17 @@ test('a send is on record before it leaves the phone', async () => {
   release()
   await screen.findByTestId('code')
 })
+
+test('the fields are locked during a send, and leaving the form ends it', async () => {
+  await app.startReport()
+  const release = phone.network.stallNext(SEND)
+  await app.tap('Indsend')
+  await waitFor(() => expect(app.requestCount(SEND)).toBe(1))
+  expect(screen.queryByRole('button', { name: 'Én ulv mere' })).toBeNull()
+
+  await app.tap('Tilbage')
+  await app.tap('Kassér')
+  release()
+  await app.settle()
+  expect(await app.storedReports()).toEqual([])
+})
