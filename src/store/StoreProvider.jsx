@@ -12,7 +12,7 @@ import {
 
 import { watchConnection } from '../device/connection'
 import { logError } from '../tools/logger'
-import { subscribeToClock } from '../tools/serverClock'
+import { clockOffset, resetClock, subscribeToClock } from '../tools/serverClock'
 
 import { saveClock } from './clock'
 
@@ -34,7 +34,11 @@ export function StoreProvider({ children }) {
   useEffect(() => {
     onlineManager.setEventListener(watchConnection)
     focusManager.setEventListener(setFocused => {
-      const listener = AppState.addEventListener('change', state => setFocused(state === 'active'))
+      const listener = AppState.addEventListener('change', state => {
+        // The phone's clock may be set while the app is away.
+        if (state === 'background') resetClock(clockOffset())
+        setFocused(state === 'active')
+      })
       return () => listener.remove()
     })
     return subscribeToClock(saveClock)

@@ -13,7 +13,7 @@ export const serverNow = () => Date.now() + offset
 
 export const clockOffset = () => offset
 
-// Whether the server has confirmed the offset since the app started.
+// Whether the server has confirmed the offset since the app started or was last left.
 export const isClockSynced = () => isSynced
 
 export function subscribeToClock(listener) {
@@ -21,7 +21,7 @@ export function subscribeToClock(listener) {
   return () => listeners.delete(listener)
 }
 
-// Starts from the offset that an earlier launch found.
+// Starts from an offset that was found earlier, and may no longer hold.
 export function resetClock(savedOffset) {
   offset = savedOffset
   isSynced = false
@@ -38,7 +38,9 @@ export function syncClock(serverTime, { startedAt, endedAt }) {
   if (offset !== previous) listeners.forEach(listener => listener())
 }
 
-// Records the present moment. One recorded before the first sync is corrected once that happens.
-export const stampNow = () => (isSynced ? { serverTime: serverNow() } : { phoneTime: Date.now() })
+// Records a time as the app now reads it. If the clock is not synced, the next sync corrects it.
+export const stampOf = time => (isSynced ? { serverTime: time } : { phoneTime: time - offset })
+
+export const stampNow = () => stampOf(serverNow())
 
 export const timeOfStamp = ({ serverTime, phoneTime }) => serverTime ?? phoneTime + offset

@@ -19,9 +19,16 @@ export function PlacePickerScreen({ navigation, route }) {
   const { startPlace } = route.params
   const { t } = useTranslation()
   const [view, setView] = useState(null)
+  // The map tells where it is only once it has stopped.
+  const [isMoving, setIsMoving] = useState(false)
   const styles = useStyles(makeStyles)
 
   const problem = findProblem(view)
+
+  const handleChange = newView => {
+    setView(newView)
+    setIsMoving(false)
+  }
 
   const handleChoose = () =>
     navigation.popTo(
@@ -35,7 +42,7 @@ export function PlacePickerScreen({ navigation, route }) {
       mode="main"
       icon="map-marker-check-outline"
       label={t('placePicker.confirm')}
-      disabled={problem !== null}
+      disabled={isMoving || problem !== null}
       onPress={handleChoose}
     />
   )
@@ -48,7 +55,8 @@ export function PlacePickerScreen({ navigation, route }) {
           startView={
             startPlace ? { lat: startPlace.lat, lng: startPlace.lng, zoom: START_ZOOM } : undefined
           }
-          onChange={setView}
+          onMoveStart={() => setIsMoving(true)}
+          onChange={handleChange}
         />
       </View>
       <PageFooter action={button}>

@@ -19,7 +19,8 @@ import { RestoredNotice } from './components/RestoredNotice'
 import { SendDialog } from './components/SendDialog'
 import { SendFooter } from './components/SendFooter'
 import { TimeField } from './components/TimeField'
-import { withEdit, withPhoto, withPlace, withTime } from './formUpdates'
+import { withEdit, withoutPlace, withPhoto, withTime } from './formUpdates'
+import { useDraftSaving } from './useDraftSaving'
 import { useForm } from './useForm'
 import { useMapChoice } from './useMapChoice'
 import { useReceiptRedirect } from './useReceiptRedirect'
@@ -31,16 +32,21 @@ export function ReportFormScreen({ navigation, route }) {
   const { t } = useTranslation()
   const now = useNow()
   const { access } = useLocationAccess()
-  const { form, setForm, isFilled, locating, picking, saveForLater, discard } = useForm(
-    route.params
-  )
+  const { form, setForm, isFilled, locating, picking } = useForm(route.params)
   const sending = useSend(form.id)
   const mayHaveArrived = useMayHaveArrived(form.id)
   const hasReceipt = useReceiptRedirect(form.id, sending.receipt)
+  const hasDraft = isFilled && !hasReceipt
+  const { saveForLater, discard } = useDraftSaving({
+    form,
+    setForm,
+    isEnabled: hasDraft,
+    isPicking: picking.isPending
+  })
   const [isTyping, setIsTyping] = useState(false)
 
   const change = (update, ...values) => setForm(current => update(current, ...values))
-  const openMap = useMapChoice(form, place => change(withPlace, 'map', place))
+  const openMap = useMapChoice(form, setForm)
   const steps = useSendSteps({ form, setForm, onSend: sending.send, onOpenMap: openMap })
 
   const missing = findMissing(form, {
@@ -78,9 +84,13 @@ export function ReportFormScreen({ navigation, route }) {
           access={access}
           locating={locating}
           onOpenMap={openMap}
-          onClearPlace={() => change(withPlace, null)}
+          onClearPlace={() => change(withoutPlace)}
         />
-        <TimeField time={observedAtOf(form)} now={now} onChange={time => change(withTime, time)} />
+        <TimeField
+          time={observedAtOf(form)}
+          now={now}
+          onChange={time => change(withTime, 'picker', time)}
+        />
         <CountField
           kind={form.kind}
           count={form.wolfCount}
@@ -90,7 +100,7 @@ export function ReportFormScreen({ navigation, route }) {
           form={form}
           picking={picking}
           onRemove={() => change(withPhoto, null)}
-          onUseTime={time => change(withTime, time)}
+          onUseTime={time => change(withTime, 'photo', time)}
         />
         <NotesField
           kind={form.kind}
@@ -101,7 +111,7 @@ export function ReportFormScreen({ navigation, route }) {
       </FieldLock>
       {steps.step && <SendDialog form={form} now={now} steps={steps} />}
       <LeaveGuard
-        isGuarding={isFilled && !hasReceipt}
+        isGuarding={hasDraft}
         mayHaveArrived={mayHaveArrived || sending.isSending}
         onLeave={sending.cancel}
         onSave={saveForLater}

@@ -33,6 +33,37 @@ describe.each([
     expectJustNow(await app.sendAndRead())
   })
 
+  test('corrects a time that was picked before any contact', async () => {
+    phone.network.failNext('GET /reports')
+    await app.startReport()
+    await app.chooseTime(Date.now() - 30 * MINUTE)
+
+    const { observedAt } = await app.sendAndRead()
+    expectJustNow({ observedAt: observedAt + 30 * MINUTE })
+  })
+
+  test('verifies a photo that it has just taken', async () => {
+    await app.openApp()
+    await app.see('Ingen observationer i perioden')
+    await app.openForm()
+    await app.takeFix()
+    await app.pickPhoto(await app.photoTaken(phone.location.position))
+
+    expect((await app.sendAndRead()).verified).toBe(true)
+  })
+
+  test('reports the true time after its clock is put right', async () => {
+    await app.openApp()
+    await app.see('Ingen observationer i perioden')
+    await app.openTab('Indberet')
+    app.server.clock.advance(-serverAhead)
+    await app.returnToApp()
+    await app.tap('Observation')
+    await app.takeFix()
+
+    expectJustNow(await app.sendAndRead())
+  })
+
   test('filters and gives ages by the true time, also after a start with no signal', async () => {
     await app.reportByOther({ observedAt: trueNow() - 3 * HOUR - 5 * MINUTE })
     await app.reportByOther({ lat: 55, observedAt: trueNow() - 7 * DAY - 5 * MINUTE })

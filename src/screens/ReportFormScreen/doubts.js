@@ -15,20 +15,21 @@ export const isRecentFix = (fix, now) => now - timeOfStamp(fix.takenAt) < RECENT
 
 export const isFarFrom = (one, other) => metresBetween(one, other) > MATCH_METRES
 
-// Returns why the fix may not be where it happened: 'photo', 'time', 'moved' or null.
+export const isPhotoFarFromFix = ({ photo, fix }) =>
+  Boolean(photo && fix) && isRealPosition(photo.exif) && isFarFrom(photo.exif, fix)
+
+export const isPhotoFromOtherTime = form =>
+  Math.abs((form.photo?.exif.takenAt ?? NaN) - observedAtOf(form)) > MATCH_HOURS * HOUR
+
+// Returns why the fix may not be where it happened: 'photo', 'moved', 'map', 'time' or null.
 export function findPlaceDoubt(form) {
-  const { fix, place, photo } = form
+  const { fix, place, placeDoubt } = form
   if (!fix || place) return null
-  if (photo && isRealPosition(photo.exif) && isFarFrom(photo.exif, fix)) return 'photo'
-  if (Math.abs(observedAtOf(form) - timeOfStamp(fix.takenAt)) > MAX_TIME_FROM_FIX_MS) return 'time'
-  return fix.hasMoved ? 'moved' : null
+  const msFromFix = Math.abs(observedAtOf(form) - timeOfStamp(fix.takenAt))
+  return placeDoubt ?? (msFromFix > MAX_TIME_FROM_FIX_MS ? 'time' : null)
 }
 
-export function hasTimeDoubt(form) {
-  const takenAt = form.photo?.exif.takenAt ?? null
-  if (form.observedAt !== null || takenAt === null) return false
-  return Math.abs(takenAt - observedAtOf(form)) > MATCH_HOURS * HOUR
-}
+export const hasTimeDoubt = form => !form.time && form.isTimeInDoubt
 
 // The photo's place, or null if it has none that a report can have.
 export function photoPlaceOf({ photo }) {

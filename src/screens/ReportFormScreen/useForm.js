@@ -1,22 +1,19 @@
-import { useEffect, useEffectEvent, useState } from 'react'
-import { AppState } from 'react-native'
+import { useState } from 'react'
 
-import { useQueryClient } from '@tanstack/react-query'
-
+import { MATCH_HOURS } from '../../../rules/photoMatch'
+import { HOUR } from '../../../rules/time'
 import { pickPhoto } from '../../device/photo'
-import { dropDraft, newDraft, saveDraft } from '../../store/draft'
+import { newDraft } from '../../store/draft'
 import { useLocate } from '../../store/location'
 import { useSingleFlightMutation } from '../../store/useSingleFlightMutation'
-import { stampNow } from '../../tools/serverClock'
+import { clockOffset, stampNow } from '../../tools/serverClock'
 
-import { withFix, withFixKept, withPhoto } from './formUpdates'
+import { withFix, withPhoto } from './formUpdates'
 
-// What the person has entered. Every change is also saved as a draft.
+// What the person has entered, and the searches for a fix and a photo that fill it in.
 export function useForm({ kind, draft }) {
-  const client = useQueryClient()
   const [initialForm] = useState(() => draft ?? newDraft(kind))
   const [form, setForm] = useState(initialForm)
-  const isFilled = Boolean(draft) || form !== initialForm
 
   const locating = useLocate(
     fix => fix && setForm(current => withFix(current, { ...fix, takenAt: stampNow() }))
@@ -24,35 +21,17 @@ export function useForm({ kind, draft }) {
   const picking = useSingleFlightMutation({
     mutationKey: ['pick', form.id],
     mutationFn: pickPhoto,
-    onSuccess: photo => photo && setForm(current => withPhoto(current, photo))
+    onSuccess: photo => photo && setForm(current => withPhoto(current, withTrueTime(photo)))
   })
 
-  useEffect(() => {
-    if (isFilled) saveDraft(client, form, { isInUse: true })
-  }, [client, form, isFilled])
+  return { form, setForm, isFilled: Boolean(draft) || form !== initialForm, locating, picking }
+}
 
-  // A new fix may be the person's home, and the photo or time that shows it may be yet to come. So
-  // it is stored only when it could be lost: on sending, on saving for later, and here, as the app
-  // is left for anything but the gallery.
-  const handleAppState = useEffectEvent(state => {
-    if (state === 'active' || !isFilled) return
-    const leftForm = picking.isPending ? form : withFixKept(form)
-    setForm(leftForm)
-    // The app may be closed before the effect above gets to run.
-    saveDraft(client, leftForm, { isInUse: true })
-  })
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', handleAppState)
-    return () => subscription.remove()
-  }, [])
-
-  return {
-    form,
-    setForm,
-    isFilled,
-    locating,
-    picking,
-    saveForLater: () => saveDraft(client, withFixKept(form), { isInUse: false }),
-    discard: () => dropDraft(client, form.id)
-  }
+// A phone whose clock is far off dates its own photos by it. A photo that is recent by that clock
+// is taken to be one of them.
+function withTrueTime(photo) {
+  const { takenAt } = photo.exif
+  const margin = MATCH_HOURS * HOUR
+  const isOwn = Math.abs(clockOffset()) > margin && Math.abs(Date.now() - (takenAt ?? NaN)) < margin
+  return isOwn ? { ...photo, exif: { ...photo.exif, takenAt: takenAt + clockOffset() } } : photo
 }

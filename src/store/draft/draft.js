@@ -6,15 +6,21 @@ import { randomBytes } from '../../device/random'
 import { stampNow, timeOfStamp } from '../../tools/serverClock'
 
 export const DRAFT_DEFAULTS = {
-  // The chosen time. While it is null, the time is when the form was opened.
-  observedAt: null,
+  // When the person says that it happened: `{ source, stamp }`, with the source 'opened', 'photo' or
+  // 'picker'. Until they do, the time is when the form was opened.
+  time: null,
+  // Where they say that it happened: `{ source: 'fix' }`, or `{ source, lat, lng }` with the source
+  // 'photo' or 'map'. Until they do, the place is the fix.
+  place: null,
+  // Signs that those defaults are wrong. They last until answered, even if their cause is gone.
+  placeDoubt: null,
+  isTimeInDoubt: false,
+  // `{ lat, lng, accuracy, takenAt, isKept }`. Only a kept fix is written to storage.
+  fix: null,
+  // A fix far from the present one, until the person has said which of them is the place.
+  earlierFix: null,
   wolfCount: WOLF_COUNT.min,
   notes: '',
-  // `{ lat, lng, accuracy, takenAt, hasMoved, isKept }`. Only a kept fix is written to storage.
-  fix: null,
-  // Where the person says that it happened: `{ source: 'fix' }`, or `{ source, lat, lng }` with the
-  // source 'photo' or 'map'.
-  place: null,
   // `{ uri, exif }`. It lives in memory only, so after a restart `isPhotoLost` is set instead.
   photo: null,
   isPhotoLost: false,
@@ -30,7 +36,7 @@ export const newDraft = kind => ({
   openedAt: stampNow()
 })
 
-export const observedAtOf = ({ observedAt, openedAt }) =>
-  observedAt ?? toWholeMinute(timeOfStamp(openedAt))
+export const observedAtOf = ({ time, openedAt }) =>
+  toWholeMinute(timeOfStamp(time?.stamp ?? openedAt))
 
 export const isPlacedByHand = ({ place }) => place !== null && place.source !== 'fix'

@@ -31,11 +31,7 @@ const isReport = report =>
 
 const areReports = reports => Array.isArray(reports) && reports.every(isReport)
 
-const isIndex = index =>
-  Array.isArray(index?.revisions) &&
-  Array.isArray(index.edits) &&
-  index.edits.every(edit => edit?.report === null || isReport(edit?.report)) &&
-  /^[\w-]*$/.test(index.cursor ?? '')
+const isIndex = index => Array.isArray(index?.revisions) && /^[\w-]*$/.test(index.cursor ?? '')
 
 function toChunks(reports) {
   const chunks = CHUNK_KEYS.map(() => [])
@@ -48,7 +44,7 @@ function toChunks(reports) {
 const isSameChunk = (chunk, other) =>
   chunk.length === other?.length && chunk.every((report, index) => report === other[index])
 
-async function write({ listed, ...index }) {
+async function write({ listed, edits, cursor, confirmedAt }) {
   const previous = saved
   saved = null
 
@@ -61,8 +57,14 @@ async function write({ listed, ...index }) {
     entries.push([CHUNK_KEYS[chunk], JSON.stringify({ revision: revisions[chunk], reports })])
   })
 
+  // An edit that adds a report is left out, since it would show that the report is the person's own.
+  const updates = edits.filter(edit => listed.some(({ id }) => id === edit.id))
+
   if (entries.length > 0) await cacheStorage.setMany(Object.fromEntries(entries))
-  await AsyncStorage.setItem(INDEX_KEY, JSON.stringify({ ...index, revisions }))
+  await AsyncStorage.setItem(
+    INDEX_KEY,
+    JSON.stringify({ edits: updates, cursor, confirmedAt, revisions })
+  )
   if (!previous) await AsyncStorage.removeItem(UNCHUNKED_KEY)
   saved = { listed, chunks, revisions }
 }
@@ -85,10 +87,9 @@ export function saveList(list) {
   return lastWrite
 }
 
-async function readChunked(index) {
+async function readChunked({ revisions, ...rest }) {
   const texts = await cacheStorage.getMany(CHUNK_KEYS)
   const stored = CHUNK_KEYS.map(key => parseJson(texts[key]))
-  const { revisions, ...rest } = index
   const isIntact = stored.every(
     (chunk, number) => areReports(chunk?.reports) && chunk.revision === revisions[number]
   )

@@ -40,6 +40,10 @@ function editList(client, id, report) {
   return saveList(list)
 }
 
-export const upsertReport = (client, report) => editList(client, report.id, report)
+// Shows the report at once. The refresh brings it into the saved list.
+export function upsertReport(client, report) {
+  editList(client, report.id, report)
+  reloadReports(client)
+}
 
 export const removeReport = (client, id) => editList(client, id, null)

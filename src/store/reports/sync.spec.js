@@ -12,12 +12,18 @@ import { startServer } from '../../../test/server/startServer'
 import { parseReport } from '../api'
 
 import { visibleReports } from './reportList'
-import { removeReport, REPORTS_QUERY, restoreReports, upsertReport } from './reportsQuery'
+import {
+  reloadReports,
+  removeReport,
+  REPORTS_QUERY,
+  restoreReports,
+  upsertReport
+} from './reportsQuery'
 
 let dataDir, server, client, sent
 
 const someone = () => newInstall(server.url)
-const refresh = () => client.prefetchQuery(REPORTS_QUERY)
+const refresh = () => reloadReports(client)
 const byId = reports => [...reports].sort((a, b) => (a.id < b.id ? -1 : 1))
 
 async function launchApp() {
@@ -88,6 +94,7 @@ const REFRESHES = {
     await refresh()
   },
   async withLateAnswer(event) {
+    await refresh()
     const { answered, release } = phone.network.delayNextAnswer()
     const refreshing = refresh()
     await answered
@@ -154,12 +161,13 @@ test('an answer that predates a send and a deletion undoes neither', async () =>
   await REFRESHES.withLateAnswer(async () => {
     await removeReport(client, deleted.id)
     own = await send(2)
-    await upsertReport(client, parseReport(own.report))
+    phone.network.failNext()
+    upsertReport(client, parseReport(own.report))
   })
-  await launchApp()
 
   expect(visibleReports(client.getQueryData(REPORTS_QUERY.queryKey))).toMatchObject([
     { id: own.id }
   ])
-  expect([...phone.storage.values()].join()).not.toContain('Nummer 1')
+  await launchApp()
+  expect([...phone.storage.values()].join()).not.toMatch(/Nummer [12]/)
 })

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { GRID_METRES } from '../../../../rules/blur'
+import { settings } from '../../../device/settings'
 import { isPlacedByHand } from '../../../store/draft'
 import { ActionButton, Hint, ListRow, Section } from '../../../ui'
 import { isRecentFix } from '../doubts'
@@ -35,7 +36,13 @@ export function PlaceField({ form, now, access, locating, onOpenMap, onClearPlac
         onPress={() => locating.mutate()}
       />
       <Hint>{t(isByHand ? 'form.position.unusedNote' : fixNote, { grid: GRID_METRES })}</Hint>
-      <ActionButton icon="map-search-outline" label={t('form.place.choose')} onPress={onOpenMap} />
+      {settings.hasMapKey && (
+        <ActionButton
+          icon="map-search-outline"
+          label={t('form.place.choose')}
+          onPress={onOpenMap}
+        />
+      )}
     </Section>
   )
 }

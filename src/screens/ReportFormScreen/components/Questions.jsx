@@ -9,19 +9,26 @@ import { formatAge, formatDateAndClock, formatWhen } from '../../../tools/dates'
 import { formatDistance } from '../../../tools/numbers'
 import { timeOfStamp } from '../../../tools/serverClock'
 import { AppText, RadioRow } from '../../../ui'
-import { isRecentFix, photoPlaceOf, photoTimeOf } from '../doubts'
+import { isPhotoFarFromFix, isRecentFix, photoPlaceOf, photoTimeOf } from '../doubts'
 
 export function PlaceQuestion({ form, now, doubt, ...answerProps }) {
   const { t } = useTranslation()
 
-  const { fix, photo } = form
-  const distance = doubt === 'photo' && formatDistance(metresBetween(photo.exif, fix))
+  const { fix, earlierFix, photo } = form
+  const reason = isPhotoFarFromFix(form)
+    ? t('form.ask.reason.distance', { distance: formatDistance(metresBetween(photo.exif, fix)) })
+    : t(`form.ask.reason.${doubt}`)
   const hereNote = isRecentFix(fix, now)
     ? t('form.ask.hereNow')
     : t('form.ask.hereThen', { when: formatWhen(timeOfStamp(fix.takenAt)) })
 
   const options = [
     { value: 'fix', title: t('form.ask.here'), description: hereNote },
+    earlierFix && {
+      value: 'earlierFix',
+      title: t('form.ask.earlier'),
+      description: t('form.ask.hereThen', { when: formatWhen(timeOfStamp(earlierFix.takenAt)) })
+    },
     photoPlaceOf(form) && {
       value: 'photo',
       title: t('form.place.photo'),
@@ -37,7 +44,7 @@ export function PlaceQuestion({ form, now, doubt, ...answerProps }) {
   return (
     <Question
       label={t('form.ask.title.place')}
-      reason={t(`form.ask.reason.${doubt}`, { distance })}
+      reason={reason}
       options={options}
       {...answerProps}
     />
@@ -48,6 +55,11 @@ export function TimeQuestion({ form, now, ...answerProps }) {
   const { t } = useTranslation()
 
   const photoTime = photoTimeOf(form)
+  const takenAt = form.photo?.exif.takenAt
+  const reason =
+    takenAt && !photoTime
+      ? t('form.ask.reason.unusableTime', { time: formatDateAndClock(takenAt) })
+      : t(photoTime ? 'form.ask.reason.otherTime' : 'form.ask.reason.lostTime')
   const describe = time => `${formatDateAndClock(time)}, ${formatAge(time, now)}`
 
   const options = [
@@ -56,18 +68,11 @@ export function TimeQuestion({ form, now, ...answerProps }) {
       title: t('form.ask.photoTime'),
       description: describe(photoTime)
     },
-    { value: 'form', title: t('form.ask.formTime'), description: describe(observedAtOf(form)) }
+    { value: 'opened', title: t('form.ask.formTime'), description: describe(observedAtOf(form)) }
   ]
 
   return (
-    <Question
-      label={t('form.ask.title.time')}
-      reason={t(photoTime ? 'form.ask.reason.otherTime' : 'form.ask.reason.unusableTime', {
-        time: formatDateAndClock(form.photo.exif.takenAt)
-      })}
-      options={options}
-      {...answerProps}
-    />
+    <Question label={t('form.ask.title.time')} reason={reason} options={options} {...answerProps} />
   )
 }
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 
 import { termsOfUse } from '../../../../legal'
 import { settings } from '../../../device/settings'
-import { observedAtOf } from '../../../store/draft'
 import { ConfirmDialog } from '../../../ui'
 import { LegalSections } from '../../components/LegalSections'
 import { findPlaceDoubt, hasTimeDoubt, photoPlaceOf, photoTimeOf } from '../doubts'
@@ -37,12 +36,10 @@ export function SendDialog({ form, now, steps }) {
   const photoTime = asksTime ? photoTimeOf(form) : null
   // Choosing the photo's time would put the place in doubt too, so both are asked at once.
   const placeDoubt =
-    findPlaceDoubt(form) ?? (photoTime && findPlaceDoubt(withTime(form, photoTime)))
+    findPlaceDoubt(form) ?? (photoTime && findPlaceDoubt(withTime(form, 'photo', photoTime)))
 
   const handleConfirm = () => {
-    const timed = asksTime
-      ? withTime(form, timeAnswer === 'photo' ? photoTime : observedAtOf(form))
-      : form
+    const timed = asksTime ? withTime(form, timeAnswer, photoTime) : form
     const needsMap = placeAnswer === 'map'
     const position = placeAnswer === 'photo' ? photoPlaceOf(form) : null
     const placed = placeDoubt && !needsMap ? withPlace(timed, placeAnswer, position) : timed
