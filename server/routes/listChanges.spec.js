@@ -1,5 +1,5 @@
 import { DAY } from '../../rules/time.js'
-import { testServer, times } from '../../test/server/fixtures.js'
+import { eventually, testServer, times } from '../../test/server/fixtures.js'
 import { createChangeLog } from '../services/changeLog.js'
 
 const NOTHING = { changed: [], removed: [] }
@@ -70,6 +70,15 @@ it('answers with the whole list for a cursor that it did not hand out with this 
   for (const cursor of ['', '0', Date.now(), ofAnotherFilter, await witness(await testServer())]) {
     expect((await ask(cursor)).body).toEqual(await server.map())
   }
+})
+
+it('drops a deleted report from a list that nobody asks for again', async () => {
+  const { code } = await server.report()
+  await server.get('/reports?days=2')
+  const rebuilding = jest.spyOn(server.store.reports, 'shownOnDay')
+  await server.install().deleteByCode(code)
+
+  await eventually(() => expect(rebuilding).toHaveReturnedWith([]))
 })
 
 it('forgets a cursor after 5,000 changes', () => {

@@ -38,9 +38,9 @@ const AS_JSON = {
 const AS_GZIP = { ...AS_JSON, 'content-encoding': 'gzip' }
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i
 
-export async function listRoute(server, { listFor }) {
+export async function listRoute(server, { mapLists }) {
   server.get('/reports', { schema: LIST }, async ({ query, headers }, reply) => {
-    const list = await listFor(query)
+    const list = await mapLists.listFor(query)
     const { gzipped, json, etag } = (query.since && list.changesSince(query.since)) || list.whole()
     reply.headers({
       [CURSOR_HEADER]: list.cursor,

@@ -7,11 +7,12 @@ import { applyRetention } from './retention.js'
 const ROUND_MS = 1000
 
 // Runs the periodic tasks at once, and then while the server is up. Returns the stop function.
-export function startHousekeeping({ store, limits, now, log }) {
+export function startHousekeeping({ store, limits, mapLists, now, log }) {
   const tasks = [
     periodic('limits', MINUTE, limits.forgetOldCounts),
     periodic('retention', MINUTE, retentionTask({ store, now, log })),
     periodic('scrub', 0, store.scrub),
+    periodic('lists', 0, mapLists.refreshAll),
     periodic('headroom', 0, store.headroom.keep)
   ]
 

@@ -26,7 +26,6 @@ const isCurrent = (built, version, time) =>
 
 // Every open map polls the same few lists, so each is kept as finished bytes. A list is made of a
 // slice for each day of observation, and a change rebuilds only its own day.
-// Returns a function from a filter to its `{ cursor, whole(), changesSince(cursor) }`.
 export function createMapLists({ store, now }) {
   const lists = new Map()
 
@@ -88,12 +87,23 @@ export function createMapLists({ store, now }) {
     return nextVersion
   }
 
-  return async function listFor(filter) {
-    const version = await readVersion()
+  function currentList(filter, version) {
     const name = `${filter.days} ${filter.type}`
     const [old, time] = [lists.get(name), now()]
-    if (!isCurrent(old, version, time)) lists.set(name, { ...rebuild(filter, old, time), version })
+    if (!isCurrent(old, version, time))
+      lists.set(name, { ...rebuild(filter, old, time), filter, version })
     return lists.get(name)
+  }
+
+  return {
+    // Resolves to `{ cursor, whole(), changesSince(cursor) }`.
+    listFor: async ({ days, type }) => currentList({ days, type }, await readVersion()),
+
+    // A list that nobody asks for again must not keep a deleted report in memory.
+    refreshAll() {
+      const version = store.reports.mapVersion()
+      for (const { filter } of lists.values()) currentList(filter, version)
+    }
   }
 }
 

@@ -22,14 +22,13 @@ export async function openServices({ settings, memory, now, log }) {
 }
 
 function startServices(basics) {
-  const context = { ...basics, limits: createLimits(basics) }
+  const context = { ...basics, limits: createLimits(basics), mapLists: createMapLists(basics) }
   const sending = createSending(context)
   const stopHousekeeping = startHousekeeping(context)
 
   return {
     ...context,
     sending,
-    listFor: createMapLists(context),
     async close() {
       await sending.finish()
       stopHousekeeping()

@@ -31,7 +31,11 @@ const isReport = report =>
 
 const areReports = reports => Array.isArray(reports) && reports.every(isReport)
 
-const isIndex = index => Array.isArray(index?.revisions) && /^[\w-]*$/.test(index.cursor ?? '')
+const isIndex = index =>
+  Array.isArray(index?.revisions) &&
+  Array.isArray(index.edits) &&
+  index.edits.every(edit => isReport(edit?.report)) &&
+  /^[\w-]*$/.test(index.cursor ?? '')
 
 function toChunks(reports) {
   const chunks = CHUNK_KEYS.map(() => [])
