@@ -34,6 +34,17 @@ test('offline, the map keeps its reports under the banner until the network retu
   await expect(phone.text('Offline – viser gemte data')).toHaveCount(0)
 })
 
+test('under the offline banner the overview is still the overview', async ({ install }) => {
+  const phone = await install({ viewport: SMALL_PHONE })
+  await expect(phone.text('Ingen observationer i perioden')).toBeVisible()
+  await phone.page.context().setOffline(true)
+  await expect(phone.text('Offline – viser gemte data')).toBeVisible()
+
+  await expect(phone.button('Zoom ud')).toBeDisabled()
+  for (let step = 0; step < 3; step++) await phone.tap('Zoom ind')
+  await expect(phone.text('Silkeborg')).toBeInViewport()
+})
+
 test('an unchanged list is not sent again, and its marker stays', async ({ install, server }) => {
   await newInstall(server.url).report()
   const phone = await install()

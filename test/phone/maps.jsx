@@ -26,7 +26,8 @@ const MoveContext = createContext()
 export function Marker({ ref, onPress, ...props }) {
   deviceState.renders.markers++
   const move = useContext(MoveContext)
-  useImperativeHandle(ref, () => ({ hideCallout() {} }))
+  const [snapshots, setSnapshots] = useState(0)
+  useImperativeHandle(ref, () => ({ hideCallout() {}, redraw: () => setSnapshots(n => n + 1) }))
 
   const handlePress = () => {
     onPress?.()
@@ -34,7 +35,7 @@ export function Marker({ ref, onPress, ...props }) {
     if (Platform.OS === 'ios') move({ center: props.coordinate })
   }
 
-  return <NativeMarker {...props} onPress={handlePress} />
+  return <NativeMarker {...props} snapshots={snapshots} onPress={handlePress} />
 }
 
 // Both platforms report the mean of the visible bounds, which is south of the camera's centre.

@@ -13,24 +13,26 @@ const CENTRE = { x: 0.5, y: 0.5 }
 const DRAW_MS = 500
 
 // Google's map shows a snapshot of a marker's view. Returns whether it must still take new ones,
-// which costs time on every frame.
-function useTracksViewChanges(isLoaded) {
+// which costs time on every frame. Android stops by itself, before a nested image has loaded.
+function useSnapshots(marker, isLoaded) {
   const [isDrawn, setIsDrawn] = useState(false)
 
   useEffect(() => {
     if (!isLoaded) return
+    marker.current.redraw()
+    if (isDrawn) return
     const timer = setTimeout(() => setIsDrawn(true), DRAW_MS)
     return () => clearTimeout(timer)
-  }, [isLoaded])
+  }, [marker, isLoaded, isDrawn])
 
   return !isDrawn
 }
 
-// The snapshot is never renewed, so a marker that looks different needs a new `id` and key.
+// The last snapshot is kept, so a marker that looks different needs a new `id` and key.
 export const MapMarker = memo(function MapMarker({ id, lat, lng, label, onPress, ...art }) {
   const marker = useRef(null)
   const [symbolsLoaded, setSymbolsLoaded] = useState(0)
-  const tracksViewChanges = useTracksViewChanges(symbolsLoaded >= art.appearances.length)
+  const tracksViewChanges = useSnapshots(marker, symbolsLoaded >= art.appearances.length)
 
   // The `image` prop needs no view and no snapshot, but it does not load on iOS.
   const isImage = Platform.OS === 'android' && art.count === 1 && !art.isNew && !art.isSelected
@@ -64,10 +66,12 @@ export const MapMarker = memo(function MapMarker({ id, lat, lng, label, onPress,
 }, isSameMarker)
 
 export function OwnPositionMarker({ coordinate }) {
-  const tracksViewChanges = useTracksViewChanges(true)
+  const marker = useRef(null)
+  const tracksViewChanges = useSnapshots(marker, true)
 
   return (
     <Marker
+      ref={marker}
       testID="own-position"
       coordinate={coordinate}
       anchor={CENTRE}

@@ -82,7 +82,7 @@ const makeStyles = ({ colors }) => ({
   pad: {
     ...CENTRED,
     position: 'absolute',
-    borderRadius: '50%',
+    borderRadius: 99,
     borderWidth: 1.5,
     borderColor: colors.onGroup,
     backgroundColor: colors.group

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native'
-import { Platform } from 'react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
+import { Image, Platform } from 'react-native'
 import PagerView from 'react-native-pager-view'
 
 import { isInDenmark, metresBetween } from '../../../rules/geography'
@@ -66,6 +66,22 @@ test('a group shows its count and each appearance, and is redrawn when one turns
     { count: 4, appearances: ['unverified', 'verified', 'kill', 'disputed'] }
   ])
   expect(nativeMarker().props.title).toMatch(/^4 rapporter\..*Aflivning; Observation, omstridt$/)
+})
+
+test('a group is pictured anew once its last toe has loaded, and then left alone', async () => {
+  for (const fields of [{}, await kill()]) await app.reportByOther(fields)
+  await app.openApp()
+  await app.expectMarkers('group')
+  const [first, last] = nativeMarker().findAllByType(Image)
+
+  await app.withFastClock(async advance => {
+    fireEvent(first, 'load')
+    await advance(2000)
+    expect(nativeMarker().props).toMatchObject({ snapshots: 0, tracksViewChanges: true })
+    fireEvent(last, 'load')
+    await advance(2000)
+    expect(nativeMarker().props).toMatchObject({ snapshots: 2, tracksViewChanges: false })
+  })
 })
 
 test('a tap on a group zooms in until its reports are apart', async () => {

@@ -121,6 +121,21 @@ test('a pile opens as a list, newest first, and Back returns to it from a report
   expect(app.rows()).toHaveLength(3)
 })
 
+test('a pile’s marker stays marked when its first report is hidden', async () => {
+  for (const wolfCount of [1, 2, 3]) await app.reportByOther({ wolfCount })
+  await app.openApp()
+  await app.tapMarker('group')
+
+  for (const count of [2, 1]) {
+    fireEvent.press(screen.getAllByTestId('report-row')[0])
+    await app.tap('Skjul på denne telefon')
+    await app.see('Rapporten er skjult')
+    await app.tap('Tilbage til listen')
+    expect(app.rows()).toHaveLength(count)
+    expect(app.drawnMarkers()).toMatchObject([{ count, isSelected: true }])
+  }
+})
+
 test('one’s own report can be deleted from its sheet, after a question', async () => {
   await app.startReport()
   await app.send()

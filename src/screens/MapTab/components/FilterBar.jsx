@@ -1,5 +1,4 @@
-import { useState } from 'react'
-import { RefreshControl, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
@@ -7,6 +6,7 @@ import { FILTER_DAYS } from '../../../../rules/filters'
 import { useMapSettings } from '../../../store/map'
 import { useStyles } from '../../../styles'
 import { ChoiceChip } from '../../../ui'
+import { usePullToRefresh } from '../usePullToRefresh'
 
 import { TypeMenu } from './TypeMenu'
 
@@ -14,23 +14,17 @@ import { TypeMenu } from './TypeMenu'
 export function FilterBar({ onPull }) {
   const { t } = useTranslation()
   const [{ filter }, updateSettings] = useMapSettings()
-  const [isPulled, setIsPulled] = useState(false)
+  const refreshControl = usePullToRefresh(onPull)
   const styles = useStyles(makeStyles)
 
   const changeFilter = changes => updateSettings({ filter: { ...filter, ...changes } })
-
-  const handlePull = async () => {
-    setIsPulled(true)
-    await onPull()
-    setIsPulled(false)
-  }
 
   return (
     <View style={styles.root}>
       <ScrollView
         testID="filter-bar"
         contentContainerStyle={styles.content}
-        refreshControl={<RefreshControl refreshing={isPulled} onRefresh={handlePull} />}
+        refreshControl={refreshControl}
       >
         <View role="radiogroup" aria-label={t('map.period')} style={styles.periods}>
           {FILTER_DAYS.map(days => (

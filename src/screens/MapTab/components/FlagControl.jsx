@@ -10,15 +10,18 @@ import { useFlag } from '../../../store/flags'
 import { ActionButton, ConfirmDialog, Hint, Notice, RadioRow, useAnnouncement } from '../../../ui'
 import { useHasPassed } from '../../components/useHasPassed'
 
+import { OverSheet } from './Sheet'
+
 // Every flag goes through the dialog, also another attempt after a failure.
-export function FlagControl({ reportId, dialog }) {
+export function FlagControl({ reportId }) {
   const { t } = useTranslation()
   const { isFlagged, isSending, failure, lastReason, send } = useFlag(reportId)
+  const [isAsking, setIsAsking] = useState(false)
   const isWaitOver = useHasPassed(failure?.retryAt)
   useAnnouncement(isFlagged ? t('flag.done') : null)
 
   const handleConfirm = reason => {
-    dialog.onClose()
+    setIsAsking(false)
     send(reason)
   }
 
@@ -32,14 +35,16 @@ export function FlagControl({ reportId, dialog }) {
         label={t('flag.action')}
         busy={isSending}
         disabled={failure?.reason === 'own_report'}
-        onPress={dialog.onOpen}
+        onPress={() => setIsAsking(true)}
       />
-      {dialog.isOpen && (
-        <FlagDialog
-          initialReason={lastReason}
-          onCancel={dialog.onClose}
-          onConfirm={handleConfirm}
-        />
+      {isAsking && (
+        <OverSheet>
+          <FlagDialog
+            initialReason={lastReason}
+            onCancel={() => setIsAsking(false)}
+            onConfirm={handleConfirm}
+          />
+        </OverSheet>
       )}
     </>
   )

@@ -10,8 +10,11 @@ export function Layer({ isCovered, isHidden, style, children }) {
       collapsable={false}
       inert={isInert}
       aria-hidden={isInert}
-      pointerEvents={isInert ? 'none' : 'box-none'}
-      style={[StyleSheet.absoluteFill, isHidden && { opacity: 0 }, style]}
+      style={[
+        StyleSheet.absoluteFill,
+        { opacity: isHidden ? 0 : 1, pointerEvents: isInert ? 'none' : 'box-none' },
+        style
+      ]}
     >
       {children}
     </View>

@@ -49,9 +49,6 @@ export function Legend({ onClose }) {
 const makeStyles = ({ colors, unit }) => ({
   root: {
     paddingBottom: unit,
-    borderRadius: 16,
-    borderWidth: 1,
-    borderColor: colors.outlineVariant,
     backgroundColor: colors.surface
   },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: unit * 2 },
@@ -63,7 +60,7 @@ const makeStyles = ({ colors, unit }) => ({
     paddingHorizontal: unit
   },
   symbol: { width: 48, alignItems: 'center' },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: unit / 2 },
   territory: {
     width: 24,
     height: 24,

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { useStyles } from '../../../styles'
 import { ActionButton, AppText, Notice, useAnnouncement } from '../../../ui'
 import { ButtonGroup } from '../../components/map/ButtonGroup'
+import { usePullToRefresh } from '../usePullToRefresh'
 
 import { ListStateNotice } from './ListStateNotice'
 import { ReportList } from './ReportList'
@@ -22,12 +23,14 @@ export function ListPanel({
   ...listProps
 }) {
   const { t } = useTranslation()
+  const refreshControl = usePullToRefresh(list.refresh)
   const styles = useStyles(makeStyles)
 
   const title =
     list.hasList && reports.length > 0 ? t('list.title', { count: reports.length }) : t('list.open')
   useAnnouncement(title)
 
+  // Android's Back returns to the map. In a browser, BackHandler only logs an error.
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android') return
@@ -53,7 +56,7 @@ export function ListPanel({
   return (
     <View style={styles.root} onAccessibilityEscape={onClose}>
       <View style={styles.header}>
-        <AppText variant="subhead" color="primary" role="heading" style={styles.title}>
+        <AppText variant="button" color="primary" role="heading" style={styles.title}>
           {title}
         </AppText>
         <ButtonGroup>
@@ -64,6 +67,7 @@ export function ListPanel({
         {...listProps}
         reports={reports}
         ListHeaderComponent={(reports.length === 0 || !list.hasList) && notices}
+        refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
     </View>

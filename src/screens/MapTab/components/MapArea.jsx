@@ -32,7 +32,7 @@ export function MapArea({ list, size }) {
   const nearMe = useNearMe(moveTo)
   const [territory, selectTerritory] = useSelectedTerritory(showsTerritories, view, size)
   const [showsList, setShowsList] = useState(false)
-  const [justSentId, setJustSentId] = useState(null)
+  const [justSentIds, setJustSentIds] = useState(null)
 
   const inView = useMemo(() => reportsInView(shown, view, size), [shown, view, size])
   const isSheetOpen = Boolean(selection.ids)
@@ -44,7 +44,7 @@ export function MapArea({ list, size }) {
   useReportFromReceipt(list.reports, report => {
     updateSettings({ filter: widenFilter(filter, report, serverNow()) })
     setShowsList(false)
-    setJustSentId(report.id)
+    setJustSentIds(new Set([report.id]))
     moveTo(viewOfReport(report, list.reports, size), { isAnimated: false })
   })
 
@@ -54,7 +54,7 @@ export function MapArea({ list, size }) {
   })
 
   const handleGroupPress = group => {
-    setJustSentId(null)
+    setJustSentIds(null)
     const closer = viewToSplit(group, view, size)
     if (closer) moveTo(closer)
     else selection.open(group.reports, { lat: group.lat, lng: group.lng, zoom: view.zoom })
@@ -71,7 +71,7 @@ export function MapArea({ list, size }) {
             size={size}
             view={selection.camera ?? view}
             camera={selection.camera ?? mapCamera.camera}
-            selectedId={selection.ids?.[0] ?? justSentId}
+            selectedIds={selection.ids ?? justSentIds}
             showsTerritories={showsTerritories}
             selectedTerritory={territory}
             {...rowProps}

@@ -39,9 +39,9 @@ export function MapControls({ size, list, mapCamera, nearMe, onShowList, childre
   const toggleLegend = () => updateSettings({ showsLegend: !showsLegend })
 
   return (
-    <View pointerEvents="box-none" style={styles.root}>
-      <View pointerEvents="box-none" style={styles.top}>
-        <View pointerEvents="box-none" style={styles.noticeColumn}>
+    <View style={styles.root}>
+      <View style={styles.top}>
+        <View style={styles.noticeColumn}>
           <ScrollView style={styles.scroller} contentContainerStyle={styles.notices}>
             <AppThemeProvider maxFontScale={1.3}>
               {children}
@@ -49,7 +49,7 @@ export function MapControls({ size, list, mapCamera, nearMe, onShowList, childre
             </AppThemeProvider>
           </ScrollView>
         </View>
-        <View pointerEvents="box-none" style={styles.buttonColumn}>
+        <View style={styles.buttonColumn}>
           <ButtonGroup>
             <RoundButton
               icon="refresh"
@@ -67,8 +67,8 @@ export function MapControls({ size, list, mapCamera, nearMe, onShowList, childre
           {isZoomColumn && <ZoomButtons mapCamera={mapCamera} />}
         </View>
       </View>
-      {!isZoomColumn && <ZoomButtons isRow mapCamera={mapCamera} style={styles.zoomRow} />}
-      <ButtonGroup isRow style={styles.toolbar}>
+      {!isZoomColumn && <ZoomButtons isRow mapCamera={mapCamera} style={styles.atRight} />}
+      <ButtonGroup isRow style={styles.atRight}>
         <ToolbarButton
           icon="crosshairs-gps"
           label={t('map.nearMe')}
@@ -87,8 +87,11 @@ export function MapControls({ size, list, mapCamera, nearMe, onShowList, childre
   )
 }
 
-const makeStyles = ({ unit, insets }) => ({
+const PASSES_TOUCHES = { pointerEvents: 'box-none' }
+
+const makeStyles = ({ colors, unit, insets, radius }) => ({
   root: {
+    ...PASSES_TOUCHES,
     flex: 1,
     gap: unit,
     paddingTop: unit,
@@ -96,11 +99,15 @@ const makeStyles = ({ unit, insets }) => ({
     paddingLeft: insets.left + unit,
     paddingRight: insets.right + unit
   },
-  top: { flex: 1, flexDirection: 'row', gap: unit },
-  noticeColumn: { flex: 1 },
-  scroller: { flexGrow: 0 },
-  notices: { gap: unit },
-  buttonColumn: { justifyContent: 'space-between' },
-  zoomRow: { alignSelf: 'flex-end' },
-  toolbar: { alignSelf: 'flex-end' }
+  top: { ...PASSES_TOUCHES, flex: 1, flexDirection: 'row', gap: unit },
+  noticeColumn: { ...PASSES_TOUCHES, flex: 1 },
+  scroller: {
+    flexGrow: 0,
+    borderRadius: radius,
+    backgroundColor: colors.surface,
+    boxShadow: '0 1px 6px #00000059'
+  },
+  notices: { gap: unit / 4 },
+  buttonColumn: { ...PASSES_TOUCHES, justifyContent: 'space-between' },
+  atRight: { alignSelf: 'flex-end' }
 })

@@ -14,13 +14,13 @@ const RIGHT_TO_LEFT = { writingDirection: 'rtl', textAlign: 'right' }
 const directionOf = text => FIRST_LETTER.exec(text)?.[1] && RIGHT_TO_LEFT
 
 // A report's notes and photo. While it is `covered`, neither is shown or fetched before a tap.
-export function ReportContent({ report, viewer }) {
+export function ReportContent({ report }) {
   const { t } = useTranslation()
   const [isRevealed, setIsRevealed] = useState(false)
 
   const { notes, photoUrl, covered, redacted } = report
   const parts = [notes !== null && 'notes', photoUrl !== null && 'photo'].filter(Boolean)
-  const isCovered = covered && parts.length > 0 && !isRevealed && !viewer.isOpen
+  const isCovered = covered && parts.length > 0 && !isRevealed
   const keyOf = names => (names.length > 1 ? 'both' : names[0])
 
   return (
@@ -45,7 +45,7 @@ export function ReportContent({ report, viewer }) {
           </AppText>
         </Fact>
       )}
-      {!isCovered && photoUrl !== null && <ReportPhoto report={report} viewer={viewer} />}
+      {!isCovered && photoUrl !== null && <ReportPhoto report={report} />}
     </>
   )
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 
 import { useTranslation } from 'react-i18next'
 
@@ -11,24 +11,20 @@ import { useConfirmedDeletion } from '../../components/useConfirmedDeletion'
 import { FlagControl } from './FlagControl'
 import { ReportContent } from './ReportContent'
 import { ReportFacts } from './ReportFacts'
+import { OverSheet } from './Sheet'
 
 const REFERENCE_LENGTH = 8
 
 // The sheet's body for the report with this `id`. `report` is undefined once it has left the list.
-// `onCoverChange` is told whether a dialog or the photo lies over the sheet.
-export function ReportDetails({ id, report, ownPosition, onCoverChange }) {
+export function ReportDetails({ id, report, ownPosition }) {
   const { t } = useTranslation()
   const { data: codes } = useSavedCodes()
   const isHidden = useHiddenIds().includes(id)
   const hiding = useHiding()
   const deletion = useConfirmedDeletion()
   const [hasAskedToDelete, setHasAskedToDelete] = useState(false)
-  // 'photo', 'flag' or null.
-  const [overlay, setOverlay] = useState(null)
 
-  const isCovered = Boolean(report && (overlay || deletion.dialog))
-  useEffect(() => onCoverChange(isCovered), [isCovered, onCoverChange])
-
+  // The notice also tells of deletions that were asked for on other screens.
   const deletionNotice = hasAskedToDelete && deletion.notice
   const hidingFailure = hiding.failure && (
     <Notice tone="warning" text={describeFailure('hidden', hiding.failure)} />
@@ -57,26 +53,20 @@ export function ReportDetails({ id, report, ownPosition, onCoverChange }) {
     deletion.askToDelete(ownCode)
   }
 
-  const overlayProps = name => ({
-    isOpen: overlay === name,
-    onOpen: () => setOverlay(name),
-    onClose: () => setOverlay(null)
-  })
-
   return (
     <>
       <ReportFacts report={report} ownPosition={ownPosition} />
-      <ReportContent report={report} viewer={overlayProps('photo')} />
+      <ReportContent report={report} />
       <Hint>{t('general.disclaimer')}</Hint>
       {ownCode ? (
         <>
           {deletionNotice}
           <ActionButton icon="delete-outline" label={t('sheet.delete')} onPress={handleDelete} />
-          {deletion.dialog}
+          {deletion.dialog && <OverSheet>{deletion.dialog}</OverSheet>}
         </>
       ) : (
         <>
-          <FlagControl reportId={id} dialog={overlayProps('flag')} />
+          <FlagControl reportId={id} />
           {hidingFailure}
           <ActionButton
             mode="text"

@@ -13,7 +13,7 @@ export function ReportMap({
   view,
   size,
   newIds,
-  selectedId,
+  selectedIds,
   showsTerritories,
   onGroupPress,
   ...canvasProps
@@ -22,8 +22,8 @@ export function ReportMap({
 
   const groups = useMemo(() => groupReports(reports, view, size), [reports, view, size])
   const markers = useMemo(
-    () => groups.map(group => toMarker(group, newIds, selectedId)),
-    [groups, newIds, selectedId]
+    () => groups.map(group => toMarker(group, newIds, selectedIds)),
+    [groups, newIds, selectedIds]
   )
 
   const handleMarkerPress = useStableCallback(key => {
@@ -45,11 +45,13 @@ export function ReportMap({
   )
 }
 
-function toMarker(group, newIds, selectedId) {
+const includesAny = (reports, ids) => ids?.size > 0 && reports.some(({ id }) => ids.has(id))
+
+function toMarker(group, newIds, selectedIds) {
   const { lat, lng, reports, appearances } = group
   const count = reports.length
-  const isNew = newIds.size > 0 && reports.some(({ id }) => newIds.has(id))
-  const isSelected = selectedId !== null && reports.some(({ id }) => id === selectedId)
+  const isNew = includesAny(reports, newIds)
+  const isSelected = includesAny(reports, selectedIds)
   // A native marker keeps its picture for as long as its key, so the key holds all that is drawn.
   const key = [reports[0].id, count, appearances, isNew, isSelected].join('/')
   const label = describeGroup(group, isNew)

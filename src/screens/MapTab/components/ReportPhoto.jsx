@@ -8,10 +8,13 @@ import { useStyles } from '../../../styles'
 import { ActionButton, Icon, Notice } from '../../../ui'
 import { PhotoViewer } from '../../components/PhotoViewer'
 
+import { OverSheet } from './Sheet'
+
 // The small copy comes first; the large one is fetched only for those who ask for it.
-export function ReportPhoto({ report, viewer }) {
+export function ReportPhoto({ report }) {
   const { t } = useTranslation()
   const [hasFailed, setHasFailed] = useState(false)
+  const [isEnlarged, setIsEnlarged] = useState(false)
   const styles = useStyles(makeStyles)
 
   const smallUri = photoAddress(report, 'small')
@@ -27,7 +30,7 @@ export function ReportPhoto({ report, viewer }) {
           role="button"
           aria-label={t('sheet.openPhoto')}
           style={({ pressed }) => pressed && styles.pressed}
-          onPress={viewer.onOpen}
+          onPress={() => setIsEnlarged(true)}
         >
           <Image
             testID="small-photo"
@@ -40,12 +43,14 @@ export function ReportPhoto({ report, viewer }) {
           </View>
         </Pressable>
       )}
-      {viewer.isOpen && (
-        <PhotoViewer
-          uri={photoAddress(report)}
-          placeholderUri={smallUri}
-          onClose={viewer.onClose}
-        />
+      {isEnlarged && (
+        <OverSheet>
+          <PhotoViewer
+            uri={photoAddress(report)}
+            placeholderUri={smallUri}
+            onClose={() => setIsEnlarged(false)}
+          />
+        </OverSheet>
       )}
     </>
   )

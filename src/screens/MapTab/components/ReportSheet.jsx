@@ -20,15 +20,11 @@ export function ReportSheet({ ids, reports, newIds, ownPosition, maxHeight, onCl
   const { t } = useTranslation()
   const now = useNow()
   const hiddenIds = useHiddenIds()
-  const isPile = ids.length > 1
-  const [openId, setOpenId] = useState(isPile ? null : ids[0])
-  const [isCovered, setIsCovered] = useState(false)
+  const isPile = ids.size > 1
+  const [openId, setOpenId] = useState(isPile ? null : [...ids][0])
   const styles = useStyles(makeStyles)
 
-  const selected = useMemo(() => {
-    const wanted = new Set(ids)
-    return reports.filter(({ id }) => wanted.has(id))
-  }, [ids, reports])
+  const selected = useMemo(() => reports.filter(({ id }) => ids.has(id)), [ids, reports])
   const pile = useMemo(
     () => selected.filter(({ id }) => !hiddenIds.includes(id)),
     [selected, hiddenIds]
@@ -51,39 +47,29 @@ export function ReportSheet({ ids, reports, newIds, ownPosition, maxHeight, onCl
     </>
   )
 
-  const pileList = (
-    <ReportList
-      reports={pile}
-      newIds={newIds}
-      ownPosition={ownPosition}
-      onOpen={({ id }) => setOpenId(id)}
-    />
-  )
-
   return (
     <Sheet
       {...describeHeader()}
       label={t('sheet.name')}
       leading={leading}
       maxHeight={maxHeight}
-      isCovered={isCovered}
       onRequestClose={backToPile}
       onClose={onClose}
     >
       <View style={styles.body}>
         {isPile && (
           <Layer isHidden={Boolean(openId)} style={!openId && styles.inFlow}>
-            {pileList}
+            <ReportList
+              reports={pile}
+              newIds={newIds}
+              ownPosition={ownPosition}
+              onOpen={({ id }) => setOpenId(id)}
+            />
           </Layer>
         )}
         {openId && (
           <ScrollView tabIndex={0} contentContainerStyle={styles.details}>
-            <ReportDetails
-              id={openId}
-              report={report}
-              ownPosition={ownPosition}
-              onCoverChange={setIsCovered}
-            />
+            <ReportDetails id={openId} report={report} ownPosition={ownPosition} />
           </ScrollView>
         )}
       </View>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react'
+import { createContext, useContext, useEffect, useRef, useState } from 'react'
 import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
@@ -7,7 +7,20 @@ import BottomSheet from 'react-native-raw-bottom-sheet'
 import { useStyles } from '../../../styles'
 import { AppText, DOUBLE_TAP_MS, Hint, RoundButton } from '../../../ui'
 
-// A bottom sheet that is open while it is mounted. It `isCovered` when a dialog lies over it.
+const SetCoveredContext = createContext()
+
+// Wraps a dialog or photo that opens over a Sheet, which a keyboard must not reach meanwhile.
+export function OverSheet({ children }) {
+  const setIsCovered = useContext(SetCoveredContext)
+  useEffect(() => {
+    setIsCovered(true)
+    return () => setIsCovered(false)
+  }, [setIsCovered])
+
+  return children
+}
+
+// A bottom sheet that is open while it is mounted.
 export function Sheet({
   title,
   label = title,
@@ -15,7 +28,6 @@ export function Sheet({
   leading,
   maxHeight = '88%',
   hasBackdrop,
-  isCovered,
   onRequestClose,
   onClose,
   children
@@ -24,6 +36,7 @@ export function Sheet({
   const sheet = useRef(null)
   // The second half of a double tap must not close what the first half opened.
   const [isJustOpened, setIsJustOpened] = useState(true)
+  const [isCovered, setIsCovered] = useState(false)
   const styles = useStyles(makeStyles)
 
   useEffect(() => {
@@ -68,7 +81,7 @@ export function Sheet({
           onPress={onClose}
         />
       </View>
-      {children}
+      <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
     </BottomSheet>
   )
 }

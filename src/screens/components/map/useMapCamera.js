@@ -60,6 +60,13 @@ export function useMapCamera({ size, controlInsets = { top: 0, bottom: 0 }, star
     [moveTo]
   )
 
+  // A banner changes the map's height. A map that showed all of Denmark still does.
+  const [lastOverview, setLastOverview] = useState(overview)
+  if (!isSameView(overview, lastOverview)) {
+    setLastOverview(overview)
+    if (isSameView(view, lastOverview)) moveTo(overview)
+  }
+
   const isOverview = isSameView(view, overview)
   const wholeZoom = Math.round(view.zoom)
 
