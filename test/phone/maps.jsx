@@ -67,6 +67,7 @@ export default function MapView({ ref, children, ...props }) {
 
   const [move] = useState(() => (change, isGesture = false) => {
     const { minZoomLevel = 0, maxZoomLevel = 20 } = map.props
+    map.props.onRegionChangeStart?.(map.camera && regionOf(map.camera), { isGesture })
     const { center, zoom } = { ...map.camera, ...change }
     map.camera = { center, zoom: clamp(zoom, minZoomLevel, maxZoomLevel) }
     showTopmostMap()

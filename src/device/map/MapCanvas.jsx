@@ -29,6 +29,7 @@ function GoogleMap({
   territories = [],
   selectedTerritory,
   ownPosition,
+  onMoveStart,
   onViewChange,
   onMarkerPress,
   onTerritoryPress
@@ -74,6 +75,7 @@ function GoogleMap({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
+      onRegionChangeStart={() => onMoveStart?.()}
       onRegionChangeComplete={handleRegionChange}
     >
       {territories.map(territory => (

@@ -18,6 +18,7 @@ export const MapCanvas = memo(function MapCanvas({
   territories,
   selectedTerritory,
   ownPosition,
+  onMoveStart,
   onViewChange,
   onMarkerPress,
   onTerritoryPress
@@ -56,10 +57,13 @@ export const MapCanvas = memo(function MapCanvas({
   }, [startView])
 
   useEffect(() => {
-    const reportView = () => onViewChange({ ...map.getCenter(), zoom: map.getZoom() })
-    map?.on('moveend', reportView)
-    return () => map?.off('moveend', reportView)
-  }, [map, onViewChange])
+    const listeners = {
+      movestart: () => onMoveStart?.(),
+      moveend: () => onViewChange({ ...map.getCenter(), zoom: map.getZoom() })
+    }
+    map?.on(listeners)
+    return () => map?.off(listeners)
+  }, [map, onMoveStart, onViewChange])
 
   useEffect(() => {
     if (camera) map?.setView(camera, camera.zoom, { animate: camera.isAnimated })

@@ -12,10 +12,18 @@ const OFFLINE = 'Offline – viser gemte data'
 
 const untilFetched = () => screen.findByRole('button', { name: 'Opdatér kortet', busy: false })
 
-test('type filters answer offline, always keep kills, and the count follows', async () => {
+test('type filters answer offline, keep kills, and do not count a red report as verified', async () => {
   await app.reportByOther()
   await app.reportByOther({ kind: 'kill', lat: 55.2, photo: await makePhoto() })
-  await app.flagByOthers((await app.reportByOther({ lat: 57.3 })).id, 3)
+  const matchingPhoto = {
+    photo: await makePhoto(),
+    exifLat: 57.3,
+    exifLng: 10,
+    exifTakenAt: Date.now()
+  }
+  const { id, verified } = await app.reportByOther({ lat: 57.3, lng: 10, ...matchingPhoto })
+  expect(verified).toBe(true)
+  await app.flagByOthers(id, 3)
   await app.openApp()
   await app.expectMarkers('unverified', 'kill', 'disputed')
   await app.see('3 rapporter de seneste 7 dage')

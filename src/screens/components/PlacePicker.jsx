@@ -12,8 +12,8 @@ import { useMapCamera } from './map/useMapCamera'
 import { ZoomButtons } from './map/ZoomButtons'
 
 // A map under a fixed crosshair. `onChange` gets the `{ lat, lng, zoom }` under it, at the start and
-// whenever the map settles.
-export function PlacePicker({ startView, onChange }) {
+// whenever the map settles. Between `onMoveStart` and the next `onChange`, that point is unknown.
+export function PlacePicker(props) {
   const styles = useStyles(makeStyles)
 
   if (!settings.hasMapKey) {
@@ -24,14 +24,10 @@ export function PlacePicker({ startView, onChange }) {
     )
   }
 
-  return (
-    <MapFrame>
-      {size => <CrosshairMap size={size} startView={startView} onChange={onChange} />}
-    </MapFrame>
-  )
+  return <MapFrame>{size => <CrosshairMap size={size} {...props} />}</MapFrame>
 }
 
-function CrosshairMap({ size, startView, onChange }) {
+function CrosshairMap({ size, startView, onMoveStart, onChange }) {
   const mapCamera = useMapCamera({ size, startView })
   const styles = useStyles(makeStyles)
 
@@ -41,7 +37,13 @@ function CrosshairMap({ size, startView, onChange }) {
 
   return (
     <>
-      <MapCanvas view={view} camera={camera} width={size.width} onViewChange={handleViewChange} />
+      <MapCanvas
+        view={view}
+        camera={camera}
+        width={size.width}
+        onMoveStart={onMoveStart}
+        onViewChange={handleViewChange}
+      />
       <View testID="crosshair" style={styles.crosshair}>
         <Icon name="crosshairs" color="primary" size={56} />
         <View style={styles.dot} />

@@ -15,9 +15,9 @@ const near = ({ lat, lng, zoom }) => ({
   zoom: expect.closeTo(zoom, 6)
 })
 
-function renderPicker(startView) {
+function renderPicker(startView, props) {
   const views = []
-  render(<PlacePicker startView={startView} onChange={view => views.push(view)} />, {
+  render(<PlacePicker startView={startView} onChange={view => views.push(view)} {...props} />, {
     wrapper: AppThemeProvider
   })
   return views
@@ -53,6 +53,24 @@ test('a drag past the southern limit is corrected once', async () => {
   await phone.moveMap({ center: { latitude: 52.5, longitude: 10 }, zoom: 6 })
   expect(phone.camera.center.latitude).toBeCloseTo(54.45)
   expect(views.length).toBeLessThanOrEqual(2)
+})
+
+test.each([
+  ['a drag that ends where it began', () => phone.moveMap({})],
+  ['a drag out of Denmark', () => app.moveMapTo({ lat: 50, lng: 9 }, 8)],
+  ['a zoom button', () => app.tap('Zoom ind')]
+])('%s is announced, and followed by a point', async (_, move) => {
+  const events = []
+  renderPicker(undefined, {
+    onMoveStart: () => events.push('start'),
+    onChange: () => events.push('point')
+  })
+  await app.layOutMap()
+  events.length = 0
+
+  await move()
+  expect(events).toContain('start')
+  expect(events.at(-1)).toBe('point')
 })
 
 test('with no Maps key it shows a notice and reports no place', () => {

@@ -2,16 +2,12 @@ import { useEffect } from 'react'
 
 import { useMutationState, useQuery, useQueryClient } from '@tanstack/react-query'
 
-import { MINUTE } from '../../../rules/time'
 import { logError } from '../../tools/logger'
 import { reportIdStore } from '../reportIdStore'
 import { reloadReports, removeReport, upsertReport } from '../reports'
 import { useSingleFlightMutation } from '../useSingleFlightMutation'
 
 import { postFlag } from './flagsApi'
-
-// How long a failure waits for someone who closed the sheet before the answer came.
-const UNSEEN_FAILURE_MS = 10 * MINUTE
 
 const flags = reportIdStore('flag', 'flaggedAt')
 const keyOf = reportId => ['flag', reportId]
@@ -37,14 +33,16 @@ async function flagReport(client, reportId, reason) {
   }
 }
 
-// `send(reason)` goes on after its component has unmounted. A `failure` is shown by one mount only.
+// `send(reason)` goes on after its component has unmounted. A `failure` is forgotten when the
+// component that has shown it unmounts.
 export function useFlag(reportId) {
   const client = useQueryClient()
   const { data: flaggedIds } = useQuery(FLAGS_QUERY)
   const { mutate } = useSingleFlightMutation({
     mutationKey: keyOf(reportId),
     mutationFn: reason => flagReport(client, reportId, reason),
-    gcTime: UNSEEN_FAILURE_MS
+    // A failure that comes after the sheet has closed waits until it has been seen.
+    gcTime: Infinity
   })
   const latest = useMutationState({ filters: { mutationKey: keyOf(reportId) } }).at(-1)
 
