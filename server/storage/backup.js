@@ -65,7 +65,7 @@ export async function writeBackup(store, folder) {
 async function writeDraft(store, draft, photos) {
   await writePrivateFile(draft, '')
   store.copyTo(draft)
-  const { pageSize, ...contents } = await withDatabase(new Database(draft), async copy => {
+  const contents = await withDatabase(new Database(draft), async copy => {
     checkIntegrity(copy)
     copy.exec('PRAGMA journal_mode = MEMORY; PRAGMA secure_delete = ON; DELETE FROM rateCounters')
     // A photo is missing if its report has been deleted since the copy was made.
@@ -77,12 +77,11 @@ async function writeDraft(store, draft, photos) {
     const remove = copy.prepare('DELETE FROM reports WHERE id = ?')
     for (const id of ids) if (!store.reports.byId(id)) remove.run(id)
 
-    const pageSize = copy.pragma('page_size', { simple: true })
-    return { pageSize, count: countOf(copy), photoKeys: photoKeysOf(copy) }
+    return { count: countOf(copy), photoKeys: photoKeysOf(copy) }
   })
 
   const descriptor = openSync(draft, 'r+')
-  zeroUnusedSpace(descriptor, pageSize)
+  zeroUnusedSpace(descriptor)
   closeSync(descriptor)
   return contents
 }

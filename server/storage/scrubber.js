@@ -1,4 +1,4 @@
-import { closeSync, openSync, statSync } from 'node:fs'
+import { closeSync, openSync, realpathSync, statSync } from 'node:fs'
 
 import { zeroUnusedSpace } from './unusedSpace.js'
 
@@ -9,12 +9,13 @@ export function createScrubber(db) {
   const markScrubbed = db.prepare('UPDATE state SET unscrubbed = 0')
   // Stays open as long as the database, since closing it would release SQLite's locks on the file.
   const descriptor = openSync(db.name, 'r+')
+  const writeAheadLog = `${realpathSync(db.name)}-wal`
   let hasScrubbed = false
 
   // While the log is empty and this process holds the write lock, nothing else writes to the file.
   const scrubPages = db.transaction(() => {
-    if (statSync(`${db.name}-wal`).size > 0) return false
-    zeroUnusedSpace(descriptor, db.pragma('page_size', { simple: true }))
+    if (statSync(writeAheadLog).size > 0) return false
+    zeroUnusedSpace(descriptor)
     // A cached page would bring its old bytes back. Other connections drop theirs at this commit.
     db.pragma('shrink_memory')
     markScrubbed.run()
@@ -36,8 +37,8 @@ export function createScrubber(db) {
   }
 
   return {
-    // Returns false if another process was in the way. The first call always does the work, which
-    // keeps the later ones short.
+    // Returns false if another process was in the way. The first call scans the file even if nothing
+    // has been erased, so that the first deletion does not have every old gap to zero.
     scrub() {
       if (!hasScrubbed || selectUnscrubbed.get() > 0) hasScrubbed = scrubWithoutWaiting()
       return hasScrubbed

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto'
+import { symlinkSync } from 'node:fs'
 import Database from 'better-sqlite3'
 
-import { tempFolder, bytesIn } from '../../test/server/fixtures.js'
-import { startHousekeeping } from '../services/housekeeping.js'
+import { tempFolder, bytesIn, startChores } from '../../test/server/fixtures.js'
 import { parseSettings } from '../settings.js'
 import { openDatabase } from './database.js'
 import { databaseIn } from './dataFolder.js'
@@ -92,6 +92,36 @@ it('leaves no byte of a deleted report, and every byte of the others', () => {
   expect(stored).toEqual(live.map(({ id, codeHash, notes }) => ({ id, codeHash, notes })))
 })
 
+it('leaves a database whole after another program has turned auto_vacuum on', () => {
+  const dataDir = tempFolder()
+  const db = openDatabase(databaseIn(dataDir))
+  db.exec('PRAGMA auto_vacuum = FULL; VACUUM').close()
+  // Enough for a second pointer map, whose first bytes are those of a b-tree page.
+  const store = openExclusive(parseSettings({ DATA_DIR: dataDir }))
+  store.transaction(() => {
+    for (let serial = 0; serial < 10_000; serial++)
+      store.reports.add({ ...aReport(serial), notes: null })
+  })
+  expect(store.scrub()).toBe(true)
+  store.close()
+
+  const scrubbed = new Database(databaseIn(dataDir))
+  expect(scrubbed.pragma('integrity_check', { simple: true })).toBe('ok')
+  scrubbed.close()
+})
+
+it('scrubs a database that is reached through a symbolic link', () => {
+  const [dataDir, elsewhere] = [tempFolder(), tempFolder()]
+  openDatabase(databaseIn(elsewhere)).close()
+  symlinkSync(databaseIn(elsewhere), databaseIn(dataDir))
+  const store = openExclusive(parseSettings({ DATA_DIR: dataDir }))
+  store.reports.add(aReport(1))
+  store.reports.remove(aReport(1).id)
+
+  expect([store.scrub(), serialsOnDisk(elsewhere).size]).toEqual([true, 0])
+  store.close()
+})
+
 it('does not wait for a writer, and finishes when it has gone', () => {
   const dataDir = tempFolder()
   const store = openExclusive(parseSettings({ DATA_DIR: dataDir }))
@@ -125,7 +155,7 @@ it('runs within five seconds of a deletion', () => {
   const dataDir = tempFolder()
   const store = openExclusive(parseSettings({ DATA_DIR: dataDir }))
   jest.useFakeTimers()
-  const stop = startHousekeeping({ store, limits: { forgetOldCounts() {} }, now: Date.now })
+  const stop = startChores(store)
   store.reports.add(aReport(1))
   store.reports.remove(aReport(1).id)
 

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 
+import { startHousekeeping } from '../../server/services/housekeeping.js'
 import { call } from './http.js'
 import { newInstall } from './install.js'
 import { startServer } from './startServer.js'
@@ -61,6 +62,16 @@ export function testHost(hostEnv) {
     }
   }
 }
+
+// A server's housekeeping on a store, with no server around it. Returns the stop function.
+export const startChores = store =>
+  startHousekeeping({
+    store,
+    limits: { forgetOldCounts() {} },
+    mapLists: { refreshAll() {} },
+    now: Date.now,
+    log() {}
+  })
 
 export const times = (count, make) => Promise.all(Array.from({ length: count }, make))
 
