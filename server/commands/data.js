@@ -14,7 +14,7 @@ import { confirm } from './terminal.js'
 import { closeAfter, scrubNow, withStore } from './withStore.js'
 
 export const exportData = withStore(({ store, now }) =>
-  pipeline(exportCsv(store, now()), process.stdout)
+  pipeline(exportCsv(store, now()), process.stdout, { end: false })
 )
 
 export const backup = withStore(async ({ store, settings, now }, folder) => {
@@ -24,7 +24,7 @@ export const backup = withStore(async ({ store, settings, now }, folder) => {
     )
   }
   const count = await writeBackup(store, folder)
-  store.state.update({ backedUpAt: now() })
+  store.state.update({ backedUpAt: now(), backedUpFrom: store.markLog.folderId })
   console.log(`Reports backed up to ${folder}: ${count}.`)
   console.log(`The secret is not in the backup. ${secretAdvice(settings.secretFile)}`)
 })

@@ -55,7 +55,7 @@ describe('starting', () => {
 
   it('refuses a place for the marks that it cannot write to', async () => {
     const host = testHost({ MARKS_FILE: join(__filename, 'marks') })
-    expect((await host.run(['serve'])).stderr).toMatch(/Cannot write .*marks.*Set MARKS_FILE/)
+    expect((await host.run(['serve'])).stderr).toMatch(/Cannot write .*marks.*set MARKS_FILE/)
   })
 
   it('refuses a folder or a port that another server has', async () => {

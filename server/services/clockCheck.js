@@ -25,13 +25,18 @@ export function countHeldTime(store, ms, now) {
   })
 }
 
+// Returns how much to add to the times of what was sent during the wait, in whole minutes. That is
+// nothing if the clock has stayed where it jumped to.
+function correctionFor({ trustedTime, retentionHeldSince: heldSince }, now) {
+  const wasAhead = heldSince > trustedTime && heldSince > now + DAY
+  const wasBehind = heldSince < trustedTime && trustedTime < now + DAY
+  return wasAhead || wasBehind ? Math.floor((trustedTime - heldSince) / MINUTE) * MINUTE : 0
+}
+
 export const acceptClock = (store, now) =>
   store.transaction(() => {
-    const { trustedTime, retentionHeldSince: heldSince } = store.state.read()
-    // The clock ran ahead and is back. What was sent meanwhile would be dated in the future.
-    if (heldSince > now + DAY && heldSince > trustedTime) {
-      const jumpMs = Math.ceil((heldSince - trustedTime) / MINUTE) * MINUTE
-      store.reports.moveTimesBack(heldSince - MINUTE, jumpMs)
-    }
+    const state = store.state.read()
+    // Before retention runs, which would erase a report that is dated a year back.
+    if (state.retentionHeldSince !== null) store.reports.correctTimes(correctionFor(state, now))
     store.state.update({ trustedTime: now, retentionHeldSince: null, retentionHeldMs: 0 })
   })

@@ -5,10 +5,10 @@ import {
   testHost,
   testServer,
   eventually,
-  photoFiles
+  photoFiles,
+  startChores
 } from '../../test/server/fixtures.js'
 import { openMemoryStore } from '../storage/store.js'
-import { startHousekeeping } from './housekeeping.js'
 
 const WAITING = { warning: expect.stringMatching(/Retention is waiting.*accept-clock/) }
 
@@ -48,14 +48,27 @@ it('loses nothing to a jump while it runs', async () => {
   expect(await server.map()).toEqual(map)
 })
 
-it('dates a report that was sent under the wrong clock again, when the clock is back', async () => {
-  await sendAt(0)
-  await sendAt(365 * DAY)
-  const server = await serve(0)
+it.each([365, -20, -365])(
+  'corrects the times of a report sent with the clock %d days off, when it is back',
+  async days => {
+    await sendAt(0)
+    await sendAt(days * DAY)
+    const server = await serve(0)
 
-  const ages = server.moderation.list({}).map(({ createdAt }) => Date.now() - Date.parse(createdAt))
-  expect(await server.map({ days: 2 })).toHaveLength(2)
-  expect(ages.filter(age => age < 0 || age > 2 * MINUTE)).toEqual([])
+    const ages = server.moderation.list({}).map(report => Date.now() - Date.parse(report.createdAt))
+    expect(await server.map({ days: 2 })).toHaveLength(2)
+    expect(ages.filter(age => age < 0 || age > 2 * MINUTE)).toEqual([])
+  }
+)
+
+it.each([10, -10])('moves no report when a jump of %d days is accepted', async days => {
+  await sendAt(-days * DAY)
+  const [sent] = await sendAt(0)
+  await host.run(['accept-clock'])
+  await sendAt(365 * DAY)
+
+  const { moderation } = await serve(0)
+  expect(moderation.show(sent.id).observedAt).toBe(sent.observedAt)
 })
 
 it.each(['up', 'down'])('erases at accept-clock, with the server %s', async state => {
@@ -75,8 +88,7 @@ describe('with fake timers', () => {
   // Runs a server's housekeeping, and returns whether it has erased a counter of long ago.
   function runFor(store, ms) {
     store.counters.addFailedCode('hash', 1)
-    const limits = { forgetOldCounts() {} }
-    const stop = startHousekeeping({ store, limits, now: Date.now, log() {} })
+    const stop = startChores(store)
     jest.advanceTimersByTime(ms)
     stop()
     return store.counters.since(0).length === 0

@@ -25,10 +25,11 @@ export const ERASURES = {
     store.decisions.removeOn(report.id)
     store.tokens.resetLastSeen(report.tokenHash)
   },
-  // The token's row stays, so that the operator can still block the source.
   remove(store, report, now) {
     deleteRow(store, report, now)
     store.decisions.add(report, 'remove', now)
+    // The token's row stays, so that the operator can still block the source.
+    store.tokens.resetLastSeen(report.tokenHash, { keepUnused: true })
   },
   'redact-notes': redaction('notes'),
   'redact-photo': redaction('photo')

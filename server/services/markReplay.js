@@ -6,7 +6,7 @@ import { ERASURES } from './erasure.js'
 // erased reports are left for the sweep.
 export function replayMarks(store) {
   store.transaction(() => {
-    const entries = store.markLog.read()
+    const entries = entriesFor(store)
     replayErasures(
       store,
       entries.filter(({ action }) => Object.hasOwn(ERASURES, action))
@@ -16,6 +16,14 @@ export function replayMarks(store) {
       entries.filter(({ action }) => action.endsWith('block'))
     )
   })
+}
+
+// A backup that is restored to a second folder for practice shares the marks file. What is removed
+// there must not be removed here. A restored database does take the marks of the folder it came from.
+function entriesFor({ markLog, state }) {
+  const { backedUpFrom } = state.read()
+  const applies = ({ folderId }) => folderId === markLog.folderId || folderId === backedUpFrom
+  return backedUpFrom ? markLog.read().filter(applies) : markLog.read()
 }
 
 function replayErasures(store, entries) {

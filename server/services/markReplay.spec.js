@@ -7,6 +7,7 @@ import {
   testHost,
   testServer,
   bytesIn,
+  expectOperatorError,
   outcome,
   photoFiles,
   times
@@ -83,5 +84,29 @@ it('says when the marks are missing, and applies them when they are put back', a
   renameSync(marksFile, `${marksFile}.elsewhere`)
   expect((await host.run(['restore', backup])).stdout).toMatch(/: 4\.\nThere is no .*secret\.marks/)
   renameSync(`${marksFile}.elsewhere`, marksFile)
+  await expectNothingUndone()
+})
+
+it('applies the marks when it is restored to another folder', async () => {
+  const { stdout } = await host.run(['restore', backup], { env: { DATA_DIR: tempFolder() } })
+  expect(stdout).toMatch(/restored to .*: 2\.\n$/)
+})
+
+it('does not apply what was done to a practice copy with the same marks file', async () => {
+  await host.run(['restore', backup])
+  await host.run(['backup', backup])
+  const inCopy = { env: { DATA_DIR: tempFolder() } }
+  await host.run(['restore', backup], inCopy)
+  const { stdout } = await host.run(['remove', '--since', '1h', '--yes'], inCopy)
+
+  expect(stdout).toContain('Removed 2 reports.')
+  await expectNothingUndone()
+})
+
+it('changes nothing and names the cause when the marks have moved with their folder', async () => {
+  await host.run(['restore', backup])
+  const moved = { env: { SECRET_FILE: join(tempFolder(), 'gone', 'secret') } }
+
+  expectOperatorError(await host.run(['remove', expected.map[0].id], moved), /Cannot write .*marks/)
   await expectNothingUndone()
 })

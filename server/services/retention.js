@@ -12,9 +12,9 @@ export function applyRetention(store, now) {
   const photoKeys = store.transaction(() => {
     acceptClock(store, now)
     store.counters.removeUpTo(now - HOUR)
-    store.reports
-      .unlinkKillsUpTo(now - KILL_SOURCE_HOURS * HOUR)
-      .forEach(store.tokens.resetLastSeen)
+    for (const tokenHash of store.reports.unlinkKillsUpTo(now - KILL_SOURCE_HOURS * HOUR)) {
+      store.tokens.resetLastSeen(tokenHash)
+    }
     store.reports.expireUpTo(mapCutoff(now)).forEach(store.flags.unlinkOn)
     store.tokens.removeIdleSince(mapCutoff(now))
 

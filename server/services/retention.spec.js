@@ -155,6 +155,13 @@ describe('a kill', () => {
     ).toEqual([sighting.tokenHash + dateOf(sighting.createdAt)])
   })
 
+  it('leaves its date with no other report of its install when it is removed', async () => {
+    const { tokenHash, createdAt } = server.store.reports.byId(kill.id)
+    server.moderation.remove(kill.id)
+    server.store.scrub()
+    expect(tracesOf([tokenHash + new Date(createdAt).toISOString().slice(0, 10)])).toEqual([])
+  })
+
   it('still cannot be flagged by its sender, who can still delete it', async () => {
     await restartAfter(6 * DAY)
     const sender = server.install(phone.token)

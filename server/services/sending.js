@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { markOf } from '../storage/deletionMarkTable.js'
 import { anonymise } from './anonymise.js'
 import { ApiError, unavailable } from './ApiError.js'
+import { retentionHold } from './clockCheck.js'
 import { cleanPhoto } from './photoCleaning.js'
 import { publishedReport } from './published.js'
 
@@ -63,7 +64,8 @@ export function createSending({ store, keyring, limits, settings, now }) {
       ownerMark: keyring.markOwner(send.token, id),
       sendHash: keyring.hashSend(send),
       tokenHash: send.tokenHash,
-      createdAt: now()
+      createdAt: now(),
+      clockInDoubt: Boolean(retentionHold(store, now()))
     })
     store.tokens.markSeen(send.tokenHash, now())
     return true

@@ -84,6 +84,7 @@ export const MIGRATIONS = [
   ALTER TABLE reports ADD covered INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE reports ADD notesRedacted INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE reports ADD photoRedacted INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE reports ADD clockInDoubt INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE reports ADD verdict TEXT CHECK (verdict IN ('approved', 'upheld'));
   CREATE INDEX reportsByToken ON reports (tokenHash) WHERE tokenHash NOT NULL;
   CREATE INDEX reportsToExpire ON reports (createdAt) WHERE status != 'expired';
@@ -112,6 +113,7 @@ export const MIGRATIONS = [
   ALTER TABLE state ADD retentionHeldSince INTEGER;
   ALTER TABLE state ADD retentionHeldMs INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE state ADD backedUpAt INTEGER;
+  ALTER TABLE state ADD backedUpFrom TEXT;
   UPDATE state SET trustedTime = (SELECT max(createdAt) FROM reports);
 
   DROP TRIGGER statusChanged;

@@ -81,9 +81,11 @@ function operatorQueries(db) {
 function writes(db) {
   const insert = db.prepare(`
     INSERT INTO reports (id, codeHash, sendHash, codeDraw, tokenHash, ownerMark, kind, lat, lng,
-                         observedAt, createdAt, wolfCount, notes, photoKey, verified, placedByHand)
+                         observedAt, createdAt, wolfCount, notes, photoKey, verified, placedByHand,
+                         clockInDoubt)
     VALUES (:id, :codeHash, :sendHash, :codeDraw, :tokenHash, :ownerMark, :kind, :lat, :lng,
-            :observedAt, :createdAt, :wolfCount, :notes, :photoKey, :verified, :placedByHand)`)
+            :observedAt, :createdAt, :wolfCount, :notes, :photoKey, :verified, :placedByHand,
+            :clockInDoubt)`)
   const updateFlagState = db.prepare(`
     UPDATE reports SET flagCount = :flagCount, status = :status, covered = :covered
     WHERE id = :id AND status != 'expired'`)
@@ -99,8 +101,8 @@ function writes(db) {
     UPDATE reports INDEXED BY reportsToExpire SET status = 'expired', tokenHash = NULL
     WHERE createdAt <= ? AND status != 'expired' RETURNING id, createdAt`)
   const updateTimes = db.prepare(`
-    UPDATE reports SET createdAt = createdAt - :ms, observedAt = observedAt - :ms
-    WHERE createdAt >= :since`)
+    UPDATE reports SET createdAt = createdAt + :ms, observedAt = observedAt + :ms, clockInDoubt = 0
+    WHERE clockInDoubt`)
   const deleteDayVersions = db.prepare('DELETE FROM dayVersions WHERE day < ?')
   const deleteOne = db.prepare('DELETE FROM reports WHERE id = ?')
   const deleteOld = db
@@ -108,8 +110,13 @@ function writes(db) {
     .pluck()
 
   return {
-    add: ({ verified, placedByHand, ...report }) =>
-      insert.run({ ...report, verified: Number(verified), placedByHand: Number(placedByHand) }),
+    add: ({ verified, placedByHand, clockInDoubt = false, ...report }) =>
+      insert.run({
+        ...report,
+        verified: Number(verified),
+        placedByHand: Number(placedByHand),
+        clockInDoubt: Number(clockInDoubt)
+      }),
     setFlagState: state => updateFlagState.run({ ...state, covered: Number(state.covered) }),
     setVerdict: (id, verdict) => updateVerdict.run(verdict, id),
     redact: (id, part) => updateRedacted[part].run(id),
@@ -121,7 +128,8 @@ function writes(db) {
     },
     // Returns the `{ id, createdAt }` of each report that expired.
     expireUpTo: createdAt => updateExpired.all(createdAt),
-    moveTimesBack: (since, ms) => updateTimes.run({ since, ms }),
+    // Adds `ms` to the times of the reports that were sent while the clock was in doubt.
+    correctTimes: ms => updateTimes.run({ ms }),
     forgetDaysBefore: time => deleteDayVersions.run(dayOf(time)),
     remove: id => deleteOne.run(id),
     // Returns the photo keys of the removed reports.

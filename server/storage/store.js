@@ -66,7 +66,7 @@ function openFolder({ dataDir, marksFile }, unlock) {
     ...tablesOf(db),
     photos: photosIn(dataDir),
     headroom,
-    markLog: markLog(marksFile),
+    markLog: markLog(marksFile, dataDir),
     freeBytes() {
       const { bavail, bsize } = statfsSync(dataDir)
       return bavail * bsize

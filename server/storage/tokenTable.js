@@ -38,8 +38,8 @@ export function tokenTable(db) {
     block: (tokenHash, time) => upsertBlocked.run({ tokenHash, time }),
     unblock: tokenHash => updateUnblocked.run(tokenHash),
     // For when a report has lost its link to the token, whose date would still point to it.
-    resetLastSeen(tokenHash) {
-      deleteUnused.run({ tokenHash })
+    resetLastSeen(tokenHash, { keepUnused = false } = {}) {
+      if (!keepUnused) deleteUnused.run({ tokenHash })
       updateToStoredUse.run({ tokenHash })
     },
     removeIdleSince: time => deleteIdle.run({ time })
