@@ -12,6 +12,8 @@ import { parseTime } from './commands/times.js'
 import { OperatorError } from './OperatorError.js'
 import { PAUSABLE } from './services/limits.js'
 import { parseSettings, readEnvironment } from './settings.js'
+import { isDamageError } from './storage/database.js'
+import { databaseIn } from './storage/dataFolder.js'
 
 const inPackage = path => fileURLToPath(new URL(`../${path}`, import.meta.url))
 
@@ -20,12 +22,27 @@ const command = (usage, description, run) =>
   program
     .command(usage)
     .description(description)
-    .action((...args) => run(parseSettings(readEnvironment()), ...args))
+    .action(async (...args) => {
+      const settings = parseSettings(readEnvironment())
+      try {
+        await run(settings, ...args)
+      } catch (error) {
+        if (!isDamageError(error)) throw error
+        throw new OperatorError(
+          `${databaseIn(settings.dataDir)} is damaged. ` +
+            'Move wolfmap.sqlite* and photos away, and restore a backup.'
+        )
+      }
+    })
 
 const JSON_OPTION = ['--json', 'print JSON']
 const YES_OPTION = ['--yes', 'do not ask']
 
-const toTime = text => parseTime(text)
+// A filter that is given twice would otherwise lose its first value, and match more than was meant.
+const once = parse => (text, previous) => {
+  if (previous !== undefined) throw new InvalidArgumentError('Give each filter only once.')
+  return parse(text)
+}
 
 // An unset shell variable must not become a filter that matches everything.
 function notBlank(text) {
@@ -35,10 +52,14 @@ function notBlank(text) {
 
 const withFilters = subcommand =>
   subcommand
-    .option('--since <time>', 'sent at or after this: 2h, 21:15 or 2027-01-06T20:15Z', toTime)
-    .option('--until <time>', 'sent at or before this', toTime)
-    .option('--source <source>', 'sent by this source', notBlank)
-    .option('--text <word>', 'with this in the notes, in any case', notBlank)
+    .option(
+      '--since <time>',
+      'sent at or after this: 2h, 21:15 or 2027-01-06T20:15Z',
+      once(parseTime)
+    )
+    .option('--until <time>', 'sent at or before this', once(parseTime))
+    .option('--source <source>', 'sent by this source', once(notBlank))
+    .option('--text <word>', 'with this in the notes, in any case', once(notBlank))
 
 program
   .name('wolfmap')
@@ -78,7 +99,7 @@ program.commandsGroup('Deciding:')
 command('dismiss [id...]', "dismiss reports' flags", decisions.dismiss).option(
   '--since <time>',
   'dismiss every flag set since then, on any report',
-  toTime
+  once(parseTime)
 )
 command(
   'approve <id...>',

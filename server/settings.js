@@ -38,7 +38,10 @@ export function readEnvironment() {
   const file = existsSync('.env') ? readFileSync('.env') : Buffer.alloc(0)
   // In UTF-16, every other byte of plain text is zero.
   if (file.includes(0)) throw new OperatorError('.env looks like UTF-16. Save it as UTF-8.')
-  return { ...parseEnv(file), ...process.env }
+  const values = parseEnv(file)
+  const garbled = Object.keys(VARIABLES).find(name => values[name]?.includes('\ufffd'))
+  if (garbled) throw new OperatorError(`${garbled} in .env is not UTF-8. Save the file as UTF-8.`)
+  return { ...values, ...process.env }
 }
 
 export function parseSettings(environment) {

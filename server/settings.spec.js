@@ -63,3 +63,13 @@ it('refuses a .env in UTF-16', async () => {
   writeFileSync(join(host.cwd, '.env'), '\ufeffDATA_DIR=ulve\r\n', 'utf16le')
   expectOperatorError(await host.run(['serve']), /UTF-16.*UTF-8/)
 })
+
+it('refuses a value in Latin-1, but not a comment', async () => {
+  const host = testHost()
+  writeFileSync(
+    join(host.cwd, '.env'),
+    '# Sæt navnet\nPORT=1\nOPERATOR_NAME=Ærø Ulvelaug',
+    'latin1'
+  )
+  expectOperatorError(await host.run(['blocked']), /OPERATOR_NAME .*UTF-8/)
+})

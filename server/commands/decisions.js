@@ -1,6 +1,7 @@
 import { OperatorError } from '../OperatorError.js'
 import { createModeration } from '../services/moderation.js'
 import { confirm, counted, reportLine } from './terminal.js'
+import { formatSpan } from './times.js'
 import { scrubNow, withStore } from './withStore.js'
 
 const withModeration = command =>
@@ -44,7 +45,12 @@ export const remove = withModeration(async (moderation, ids, { yes, ...filter })
   const reports = moderation.list(filter)
   if (reports.length === 0) return console.log('No reports match.')
   console.log(reports.map(reportLine).join('\n'))
-  if (!yes) await confirm(`Remove ${counted(reports.length, 'report')} for good?`)
+  if (!yes) {
+    const age = formatSpan(Date.now() - Date.parse(reports.at(-1).createdAt))
+    await confirm(
+      `Remove ${counted(reports.length, 'report')} for good? The oldest was sent ${age} ago.`
+    )
+  }
   console.log(`Removed ${counted(moderation.removeListed(reports).length, 'report')}.`)
 })
 

@@ -1,7 +1,8 @@
-import { existsSync } from 'node:fs'
+import { existsSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import Database from 'better-sqlite3'
 
+import { DAY } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
 import { call } from '../../test/server/http.js'
 import {
@@ -151,6 +152,8 @@ describe('beside a running server, with three installs flagging two reports', ()
       [['remove'], /either ids or a filter/],
       [['remove', first.id, '--since', '1h'], /either ids or a filter/],
       [['remove', '--yes', '--text', ''], /is empty/],
+      [['remove', '--yes', '--text', 'ræv', '--text', 'e'], /only once/],
+      [['dismiss', '--since', '1s', '--since', '1h'], /only once/],
       [['dismiss'], /either ids or --since/],
       [['list', '--since', 'yesterday'], /a span such as/],
       [['redact', first.id], /--notes, --photo or both/],
@@ -175,6 +178,33 @@ it('makes no database where it finds none', async () => {
   const host = testHost()
   expectOperatorError(await host.run(['disputed']), /no database in .*DATA_DIR/)
   expect(existsSync(host.dataDir)).toBe(false)
+})
+
+it('says how old the oldest report is before it removes any by a filter', async () => {
+  const host = testHost()
+  const server = await testServer({ dataDir: host.dataDir, clockAhead: -3 * DAY })
+  await server.report({ observedAt: server.clock.now() })
+  server.clock.advance(3 * DAY)
+  await server.report()
+
+  const { stdout } = await host.run(['remove', '--until', '0s'], { input: 'n\n' })
+  expect(stdout).toContain('Remove 2 reports for good? The oldest was sent 3d ago. [y/N]')
+})
+
+it.each([
+  ['has a page written over', bytes => bytes.fill(0xff, 4096, 2 * 4096)],
+  ['is cut short', bytes => bytes.subarray(0, 20_000)]
+])('says that a database which %s is damaged', async (_, damage) => {
+  const host = testHost({ PORT: '0' })
+  const server = await testServer({ dataDir: host.dataDir })
+  await server.report()
+  await server.stop()
+  const file = join(host.dataDir, 'wolfmap.sqlite')
+  writeFileSync(file, damage(readFileSync(file)))
+
+  for (const command of ['serve', 'list', 'export']) {
+    expectOperatorError(await host.run([command]), /wolfmap.sqlite is damaged.*restore a backup/)
+  }
 })
 
 it('prints the stack of a command that crashes', async () => {

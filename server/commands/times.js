@@ -7,12 +7,19 @@ const SPAN = /^(\d+)([dhms])$/
 const TIME_OF_DAY = /^([01]?\d|2[0-3]):([0-5]\d)$/
 const DATE_AND_TIME =
   /^(\d{4}-\d\d-(\d\d))(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-]\d\d:?\d\d)?))?$/
+// Danish time typed on a server that runs in UTC has not come yet. Read as yesterday's, it would
+// match nearly a whole day of reports.
+const MAX_ZONE_MISTAKE_MS = 3 * HOUR
 
 function latestTimeOfDay(hours, minutes, now) {
   const date = new Date(now)
   date.setHours(hours, minutes, 0, 0)
   if (date > now) date.setDate(date.getDate() - 1)
-  return date.getTime()
+  if (now - date < DAY - MAX_ZONE_MISTAKE_MS) return date.getTime()
+  throw new InvalidArgumentError(
+    `The server's clock is only ${new Date(now).toTimeString()}. ` +
+      'Give a span such as 30m, or add the date.'
+  )
 }
 
 // Reads a span back from now, a time of day or a date. With no zone, it is the machine's time.

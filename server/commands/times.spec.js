@@ -22,3 +22,7 @@ it.each(['', '2', '-2h', '2 hours', '24:30', '05/01/2027', '2027-02-30', '2027-0
   'refuses %p',
   text => expect(() => parseTime(text, NOW)).toThrow('a span such as')
 )
+
+it.each(['1:31', '2:30', '4:29'])('does not take %s, which is soon to come, for yesterday', text =>
+  expect(() => parseTime(text, NOW)).toThrow("The server's clock is only 01:30")
+)

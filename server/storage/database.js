@@ -16,10 +16,7 @@ export function openDatabase(file) {
     return db
   } catch (error) {
     db.close()
-    if (!isDamageError(error)) throw error
-    throw new OperatorError(
-      `${file} is damaged. Move wolfmap.sqlite* and photos away, and restore a backup.`
-    )
+    throw error
   }
 }
 
