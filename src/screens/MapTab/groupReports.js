@@ -15,16 +15,13 @@ const MAX_SHIFT = 16
 // While there are too many groups, each keeps this much more room around it, in dp.
 const GAP_STEP = 8
 
-export function reportsInView(reports, view, size) {
-  const bounds = boundsOfView(view, size)
-  return reports.filter(report => isWithin(report, bounds))
-}
-
 // Returns the reports in a view as groups `{ lat, lng, reports, appearances }` whose markers do not
 // overlap. A report with room around it is a group of one, at its own position.
 export function groupReports(reports, view, size) {
   const frame = { ...project(view, view.zoom), width: size.width, height: size.height }
-  const cells = sortIntoCells(reportsInView(reports, view, size), view.zoom)
+  const bounds = boundsOfView(view, size)
+  const inView = reports.filter(report => isWithin(report, bounds))
+  const cells = sortIntoCells(inView, view.zoom)
 
   let boxes = removeOverlaps(
     cells.map(cell => toBox(cell, frame)),

@@ -1,9 +1,10 @@
-import { useCallback } from 'react'
+import { useCallback, useMemo } from 'react'
 import { BackHandler, Platform, View } from 'react-native'
 
 import { useFocusEffect } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
+import { isWithin } from '../../../../rules/geography'
 import { useStyles } from '../../../styles'
 import { ActionButton, AppText, Notice, useAnnouncement } from '../../../ui'
 import { ButtonGroup } from '../../components/map/ButtonGroup'
@@ -13,19 +14,13 @@ import { ListStateNotice } from './ListStateNotice'
 import { ReportList } from './ReportList'
 import { ToolbarButton } from './ToolbarButton'
 
-// The `reports` in the map's view, in place of the map. The filters above it still work.
-export function ListPanel({
-  list,
-  reports,
-  isFilteredEmpty,
-  onShowDenmark,
-  onClose,
-  ...listProps
-}) {
+// Those of the `shown` reports that lie within the map's `bounds`, in place of the map.
+export function ListPanel({ list, shown, bounds, onShowDenmark, onClose, ...listProps }) {
   const { t } = useTranslation()
   const refreshControl = usePullToRefresh(list.refresh)
   const styles = useStyles(makeStyles)
 
+  const reports = useMemo(() => shown.filter(report => isWithin(report, bounds)), [shown, bounds])
   const title =
     list.hasList && reports.length > 0 ? t('list.title', { count: reports.length }) : t('list.open')
   useAnnouncement(title)
@@ -44,8 +39,8 @@ export function ListPanel({
 
   const notices = (
     <View style={styles.notices}>
-      <ListStateNotice list={list} isEmpty={isFilteredEmpty} />
-      {reports.length === 0 && !isFilteredEmpty && (
+      <ListStateNotice list={list} isEmpty={shown.length === 0} />
+      {reports.length === 0 && shown.length > 0 && (
         <Notice icon="paw-off" title={t('list.empty')} text={t('map.emptyNote')}>
           <ActionButton label={t('map.showDenmark')} onPress={onShowDenmark} />
         </Notice>

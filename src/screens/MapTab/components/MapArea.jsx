@@ -3,9 +3,9 @@ import { useEffect, useMemo, useState } from 'react'
 import { widenFilter } from '../../../../rules/filters'
 import { settings } from '../../../device/settings'
 import { useMapSettings, useNewReportIds, useShownReports } from '../../../store/map'
+import { boundsOfView } from '../../../tools/mercator'
 import { serverNow } from '../../../tools/serverClock'
 import { useMapCamera } from '../../components/map/useMapCamera'
-import { reportsInView } from '../groupReports'
 import { useNearMe } from '../useNearMe'
 import { useReportFromReceipt } from '../useReportFromReceipt'
 import { useSelectedTerritory } from '../useSelectedTerritory'
@@ -34,7 +34,7 @@ export function MapArea({ list, size }) {
   const [showsList, setShowsList] = useState(false)
   const [justSentIds, setJustSentIds] = useState(null)
 
-  const inView = useMemo(() => reportsInView(shown, view, size), [shown, view, size])
+  const bounds = useMemo(() => boundsOfView(view, size), [view, size])
   const isSheetOpen = Boolean(selection.ids)
 
   useEffect(() => {
@@ -60,7 +60,7 @@ export function MapArea({ list, size }) {
     else selection.open(group.reports, { lat: group.lat, lng: group.lng, zoom: view.zoom })
   }
 
-  const rowProps = { newIds, ownPosition: nearMe.position }
+  const reportContext = { newIds, ownPosition: nearMe.position }
 
   return (
     <>
@@ -74,7 +74,7 @@ export function MapArea({ list, size }) {
             selectedIds={selection.ids ?? justSentIds}
             showsTerritories={showsTerritories}
             selectedTerritory={territory}
-            {...rowProps}
+            {...reportContext}
             onViewChange={handleViewChange}
             onGroupPress={handleGroupPress}
             onTerritoryPress={selectTerritory}
@@ -91,7 +91,7 @@ export function MapArea({ list, size }) {
             <MapNotices
               list={list}
               shown={shown}
-              isViewEmpty={inView.length === 0}
+              bounds={bounds}
               nearMe={nearMe}
               territory={territory}
               onCloseTerritory={() => selectTerritory(null)}
@@ -103,9 +103,9 @@ export function MapArea({ list, size }) {
         <Layer isHidden={isSheetOpen}>
           <ListPanel
             list={list}
-            reports={inView}
-            isFilteredEmpty={shown.length === 0}
-            {...rowProps}
+            shown={shown}
+            bounds={bounds}
+            {...reportContext}
             onOpen={report => selection.open([report], viewOfReport(report, shown, size))}
             onShowDenmark={mapCamera.showDenmark}
             onClose={() => setShowsList(false)}
@@ -117,7 +117,7 @@ export function MapArea({ list, size }) {
           ids={selection.ids}
           reports={list.reports}
           maxHeight={selection.maxSheetHeight}
-          {...rowProps}
+          {...reportContext}
           onClose={selection.close}
         />
       )}

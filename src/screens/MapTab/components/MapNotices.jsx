@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { metresBetween } from '../../../../rules/geography'
+import { isWithin, metresBetween } from '../../../../rules/geography'
 import { settings } from '../../../device/settings'
 import { Notice } from '../../../ui'
 import { LocationSettingsButton } from '../../components/LocationNotice'
@@ -14,7 +14,7 @@ const nearestTo = (position, reports) =>
     metresBetween(position, report) < metresBetween(position, nearest) ? report : nearest
   )
 
-export function MapNotices({ list, shown, isViewEmpty, nearMe, territory, onCloseTerritory }) {
+export function MapNotices({ list, shown, bounds, nearMe, territory, onCloseTerritory }) {
   const { t } = useTranslation()
 
   const { position, problem, dismissProblem } = nearMe
@@ -33,7 +33,7 @@ export function MapNotices({ list, shown, isViewEmpty, nearMe, territory, onClos
         </Notice>
       )}
       <ListStateNotice list={list} isEmpty={shown.length === 0} />
-      {position && isViewEmpty && shown.length > 0 && (
+      {position && shown.length > 0 && !shown.some(report => isWithin(report, bounds)) && (
         <Notice
           icon="map-marker-distance"
           text={t('map.nearest', {
