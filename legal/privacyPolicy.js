@@ -16,7 +16,7 @@ export const privacyPolicy = operator => ({
     section(
       'Det sender du',
       `En rapport indeholder type, tidspunkt, antal, din præcise position og eventuelle noter. Vælger du et foto, sendes det formindsket og uden metadata, og dets sted og tid sendes ved siden af. Serveren bruger dem kun til at se, om fotoet er taget højst ${MATCH_METRES / 1000}\u00a0km og ${MATCH_HOURS} timer fra rapporten, og kasserer dem derefter sammen med din præcise position.`,
-      'Vælger du stedet på kortet eller bruger fotoets sted, sendes kun det sted, afrundet, og ikke din egen position. Knappen "Nær mig" bruger din position på telefonen uden at sende eller gemme den.',
+      'Vælger du stedet på kortet eller bruger fotoets sted, sendes kun det sted, afrundet, og ikke din egen position. Knappen "Nær mig" sender ikke din position til serveren, og kun kortets omtrentlige udsnit gemmes.',
       'Det er frivilligt at indberette, men du kan ikke gøre det uden at give appen adgang til din position.'
     ),
     section(
@@ -27,11 +27,11 @@ export const privacyPolicy = operator => ({
     section(
       'Så længe gemmer vi data',
       `En rapport vises på kortet i op til ${DAYS_ON_MAP} dage. Derefter opbevares den til videnskabelig analyse og slettes helt efter ${DAYS_KEPT} dage. Udtræk, som kan deles med forskere og forskningsdatabaser, indeholder hverken noter eller fotos.`,
-      `Med koden kan du slette rapporten straks, og fra den app, der sendte den, kan du det altid. En sikkerhedskopi kan indeholde den i op til en time længere. I ${DAYS_KEPT} dage beholder vi et mærke med datoen og uden indhold, så en slettet rapport ikke kommer igen fra en sikkerhedskopi.`
+      `Med koden kan du slette rapporten straks og når som helst. Er der gættet på for mange koder, kan du komme til at vente, men normalt ikke i den app, der sendte rapporten. En sikkerhedskopi kan indeholde den i op til en time længere. I ${DAYS_KEPT} dage beholder vi et mærke med datoen og uden indhold, så en slettet rapport ikke kommer igen fra en sikkerhedskopi.`
     ),
     section(
       'Beskyttelse mod misbrug',
-      `Appen laver en tilfældig nøgle, som intet siger om dig eller telefonen, og sender den med, når den kontakter serveren. Serveren gemmer kun et uigenkendeligt aftryk af nøglen, og ikke når du blot ser på kortet. Aftrykket knytter dine observationer og spørgsmålstegn sammen i ${DAYS_ON_MAP} dage, så vi kan begrænse og blokere misbrug. Fra en aflivning fjernes det efter ${KILL_SOURCE_HOURS} timer, og så knytter intet på serveren den til dine andre rapporter. Hver rapport har desuden sit eget mærke, som kun din app kan genkende, så du altid kan slette den. Aftrykket slettes efter ${DAYS_ON_MAP} dage uden aktivitet, men en blokering består.`,
+      `Appen laver en tilfældig nøgle, som intet siger om dig eller telefonen, og sender den med, når den kontakter serveren. Serveren gemmer kun et uigenkendeligt aftryk af nøglen, og ikke når du blot ser på kortet. Aftrykket knytter dine observationer og spørgsmålstegn sammen i ${DAYS_ON_MAP} dage, så vi kan begrænse og blokere misbrug. Fra en aflivning fjernes det efter ${KILL_SOURCE_HOURS} timer, og så er den ikke længere knyttet til dine andre rapporter på serveren. Hver rapport har desuden sit eget mærke, som kun din app kan genkende, så du kan slette den uden ventetid. Aftrykket slettes efter ${DAYS_ON_MAP} dage uden aktivitet, men en blokering består.`,
       'Tre spørgsmålstegn gør automatisk en rapport omstridt. Kun et menneske kan fjerne en andens rapport eller blokere nogen. Afgørelser gemmes uden indhold, højst så længe rapporten ville være gemt.'
     ),
     section(
