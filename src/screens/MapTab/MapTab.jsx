@@ -2,6 +2,7 @@ import { View } from 'react-native'
 
 import { useIsFocused } from '@react-navigation/native'
 
+import { useNewReportIds } from '../../store/map'
 import { useReports } from '../../store/reports'
 import { MapFrame } from '../components/map/MapFrame'
 
@@ -11,12 +12,14 @@ import { SavedDataBanner } from './components/SavedDataBanner'
 
 export function MapTab() {
   const list = useReports(useIsFocused())
+  // Here, since the first refresh may arrive before the map has been measured.
+  const newIds = useNewReportIds(list)
 
   return (
     <View style={styles.root}>
       <FilterBar onPull={list.refresh} />
       {list.isSavedData && <SavedDataBanner list={list} />}
-      <MapFrame>{size => <MapArea list={list} size={size} />}</MapFrame>
+      <MapFrame>{size => <MapArea list={list} newIds={newIds} size={size} />}</MapFrame>
     </View>
   )
 }

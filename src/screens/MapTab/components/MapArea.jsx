@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react'
 
 import { widenFilter } from '../../../../rules/filters'
 import { settings } from '../../../device/settings'
-import { useMapSettings, useNewReportIds, useShownReports } from '../../../store/map'
+import { useMapSettings, useShownReports } from '../../../store/map'
 import { boundsOfView } from '../../../tools/mercator'
 import { serverNow } from '../../../tools/serverClock'
 import { useMapCamera } from '../../components/map/useMapCamera'
@@ -21,10 +21,9 @@ import { ReportMap } from './ReportMap'
 import { ReportSheet } from './ReportSheet'
 
 // All that lies under the filter bar: the map with its controls, the list, and the sheet.
-export function MapArea({ list, size }) {
+export function MapArea({ list, newIds, size }) {
   const [{ view: savedView, filter, showsTerritories }, updateSettings] = useMapSettings()
   const shown = useShownReports(list.reports)
-  const newIds = useNewReportIds(list)
   const controlInsets = useControlInsets(size)
   const mapCamera = useMapCamera({ size, controlInsets, startView: savedView })
   const { view, isOverview, moveTo } = mapCamera
