@@ -40,10 +40,6 @@ function editList(client, id, report) {
   return saveList(list)
 }
 
-// Shows the report at once. The refresh brings it into the saved list.
-export function upsertReport(client, report) {
-  editList(client, report.id, report)
-  reloadReports(client)
-}
+export const upsertReport = (client, report) => editList(client, report.id, report)
 
 export const removeReport = (client, id) => editList(client, id, null)

@@ -4,7 +4,7 @@ import { timeOfStamp } from '../../tools/serverClock'
 import { parseReport } from '../api'
 import { saveCode } from '../codes'
 import { dropDraft, findDraft } from '../draft'
-import { upsertReport } from '../reports'
+import { reloadReports, upsertReport } from '../reports'
 
 import { invalidateAttempts, listAttempts, removeAttempt, sendMutationKey } from './attempts'
 import { getReceipt } from './sendsApi'
@@ -47,6 +47,8 @@ export async function saveReceipt(client, attempt, { code, id, report }, source)
   }
 
   if (receipt.report) upsertReport(client, receipt.report)
+  // The marker shows already, but only a refresh brings the report into the saved list.
+  reloadReports(client)
   return receipt
 }
 
