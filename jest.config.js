@@ -35,8 +35,8 @@ const phone = (platform, specs) => ({
 
 export default {
   testTimeout: 60_000,
-  // The default leaves one core idle, which on two cores is half of them.
-  maxWorkers: '100%',
+  // More workers than cores, since the tests spend a quarter of their time waiting.
+  maxWorkers: '150%',
   projects: [
     { ...shared, displayName: 'rules', testMatch: ['<rootDir>/rules/**/*.spec.js'] },
     { ...shared, displayName: 'server', testMatch: ['<rootDir>/server/**/*.spec.js'] },

@@ -12,13 +12,7 @@ import { startServer } from '../../../test/server/startServer'
 import { parseReport } from '../api'
 
 import { visibleReports } from './reportList'
-import {
-  reloadReports,
-  removeReport,
-  REPORTS_QUERY,
-  restoreReports,
-  upsertReport
-} from './reportsQuery'
+import { removeReport, REPORTS_QUERY, restoreReports, upsertReport } from './reportsQuery'
 
 let dataDir, server, client, sent
 
