@@ -16,6 +16,8 @@ const overlap = (a, b) =>
 const overlapping = boxes =>
   boxes.filter(box => boxes.some(other => other !== box && overlap(box, other)))
 
+const controlsOf = page => page.getByTestId('map-frame').locator('[role=button], [role=switch]')
+
 test('offline, the map keeps its reports under the banner until the network returns', async ({
   install,
   server
@@ -94,7 +96,7 @@ test('a note is shown as text, whatever it holds', async ({ install, server }) =
   await expect(phone.text(notes)).toHaveCount(0)
 })
 
-test('as drawn, no marker or town name covers another, and the counts add up to the list', async ({
+test('as drawn, no marker, button or town name covers another, and the counts add up to the list', async ({
   install,
   server
 }) => {
@@ -104,7 +106,7 @@ test('as drawn, no marker or town name covers another, and the counts add up to 
   await expect(phone.text('36 rapporter de seneste 30 dage')).toBeVisible()
 
   for (let step = 0; step < 4; step++) {
-    expect(overlapping(await boxesOf(phone.markers()))).toEqual([])
+    expect(overlapping(await boxesOf(phone.markers().or(controlsOf(phone.page))))).toEqual([])
     expect(overlapping(await boxesOf(phone.page.locator('.town span')))).toEqual([])
 
     const counts = (await phone.markers().allInnerTexts()).map(text => parseInt(text) || 1)
@@ -118,9 +120,10 @@ test('as drawn, no marker or town name covers another, and the counts add up to 
   await expect(phone.text(/^\d+ km$/)).toBeInViewport()
 })
 
-for (const [name, options] of Object.entries({
+for (const [name, { hasLegend, ...options }] of Object.entries({
   'a small phone': { viewport: SMALL_PHONE },
   'a small phone with 200% text': { viewport: SMALL_PHONE, textScale: 2 },
+  'a small phone with the legend left open': { viewport: SMALL_PHONE, hasLegend: true },
   'a middling phone': { viewport: { width: 360, height: 760 } },
   'a large phone': {}
 })) {
@@ -130,6 +133,11 @@ for (const [name, options] of Object.entries({
   }) => {
     await newInstall(server.url).report()
     const { page, markers } = await install(options)
+    if (hasLegend) {
+      await page.getByRole('button', { name: 'Signaturforklaring' }).click()
+      await page.reload()
+      await page.getByTestId('legend').waitFor()
+    }
     await markers().waitFor()
 
     const [map] = await boxesOf(page.getByTestId('map'))
@@ -138,9 +146,7 @@ for (const [name, options] of Object.entries({
       [land.left - map.left, land.top - map.top, map.right - land.right].map(Math.sign)
     ).toEqual([1, 1, 1])
 
-    const controls = await boxesOf(
-      page.getByTestId('map-frame').locator('[role=button], [role=switch]')
-    )
+    const controls = await boxesOf(controlsOf(page))
     const covering = await page.locator('.land').evaluate(
       (path, controls) =>
         controls.filter(({ left, right, top, bottom }) => {

@@ -14,7 +14,7 @@ import { MapTab } from './screens/MapTab'
 import { ReportTab } from './screens/ReportTab'
 import { FLAGS_QUERY } from './store/flags'
 import { HIDDEN_QUERY } from './store/hidden'
-import { MAP_SETTINGS_QUERY } from './store/map'
+import { MAP_SETTINGS_QUERY, VISIT_QUERY } from './store/map'
 import { useStyles } from './styles'
 
 const Tabs = createMaterialTopTabNavigator()
@@ -27,7 +27,7 @@ export function HomeTabs() {
   const { t } = useTranslation()
   const tabBarStyles = useStyles(makeTabBarStyles)
   const isLoaded = useQueries({
-    queries: [MAP_SETTINGS_QUERY, HIDDEN_QUERY, FLAGS_QUERY],
+    queries: [MAP_SETTINGS_QUERY, VISIT_QUERY, HIDDEN_QUERY, FLAGS_QUERY],
     combine: results => results.every(({ isSuccess }) => isSuccess)
   })
 

@@ -2,16 +2,19 @@ import { View } from 'react-native'
 
 import { useIsFocused } from '@react-navigation/native'
 
-import { useNewReportIds } from '../../store/map'
+import { useMapSettings, useNewReportIds } from '../../store/map'
 import { useReports } from '../../store/reports'
+import { AppThemeProvider } from '../../styles'
 import { MapFrame } from '../components/map/MapFrame'
 
 import { FilterBar } from './components/FilterBar'
+import { Legend } from './components/Legend'
 import { MapArea } from './components/MapArea'
 import { SavedDataBanner } from './components/SavedDataBanner'
 
 export function MapTab() {
   const list = useReports(useIsFocused())
+  const [{ showsLegend }, updateSettings] = useMapSettings()
   // Here, since the first refresh may arrive before the map has been measured.
   const newIds = useNewReportIds(list)
 
@@ -19,6 +22,11 @@ export function MapTab() {
     <View style={styles.root}>
       <FilterBar onPull={list.refresh} />
       {list.isSavedData && <SavedDataBanner list={list} />}
+      {showsLegend && (
+        <AppThemeProvider maxFontScale={1.3}>
+          <Legend onClose={() => updateSettings({ showsLegend: false })} />
+        </AppThemeProvider>
+      )}
       <MapFrame>{size => <MapArea list={list} newIds={newIds} size={size} />}</MapFrame>
     </View>
   )

@@ -33,8 +33,34 @@ test('type filters answer offline, keep kills, and do not count a red report as 
   for (const type of ['Verificerede', 'Aflivninger']) {
     await app.chooseType(type)
     await app.expectMarkers('kill')
-    await app.see(/^1 rapport, hentet for /)
+    await app.see(new RegExp(`^${type}: 1, hentet for `))
   }
+})
+
+test('a type that leaves nothing is named, and is no all-clear', async () => {
+  await app.reportByOther()
+  await app.openApp()
+  await app.chooseType('Aflivninger')
+  await app.see('Aflivninger: 0 de seneste 7 dage')
+  await app.see(/^1 rapport i perioden vises ikke.*Aflivninger/)
+  expect(screen.queryByText(EMPTY)).toBeNull()
+
+  await app.tap('Vis alle')
+  await app.expectMarkers('unverified')
+})
+
+test('after days asleep, the list has its true age and old reports leave the period', async () => {
+  await app.reportByOther()
+  await app.openApp()
+  await app.expectMarkers('unverified')
+
+  await app.withFastClock(async () => {
+    jest.setSystemTime(Date.now() + 9 * DAY + HOUR)
+    phone.network.stallNext(LIST)
+    await app.returnToApp()
+    expect(screen.getByText('Gemte data, hentet for 9 dage siden')).toBeTruthy()
+    expect(app.markers()).toEqual([])
+  })
 })
 
 test('loading, failed and empty are three different states', async () => {

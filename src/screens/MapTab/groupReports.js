@@ -3,22 +3,24 @@ import { appearanceOf, APPEARANCES } from '../../../rules/status'
 import { shapeOf } from '../../device/map'
 import { MARKER_SIZE } from '../../styles'
 import { boundsOfView, project, unproject } from '../../tools/mercator'
-import { clamp } from '../../tools/numbers'
+
+import { distanceBetween, frameOf, isCovered, moveIntoSight, overlap } from './markerBoxes'
 
 // On iOS each marker is a view, and react-native-maps loses some when there are many (its issue
 // 5207). One more, for the person's own position, makes 150.
 const MAX_GROUPS = 149
 // Reports in a cell this small would overlap anyway, so each cell can start as one group.
 const CELL_SIZE = MARKER_SIZE * 0.75
-// How far a group may move from the mean of its reports to avoid a merge, in dp.
+// How far a group may move from its `home` to avoid a merge, in dp.
 const MAX_SHIFT = 16
 // While there are too many groups, each keeps this much more room around it, in dp.
 const GAP_STEP = 8
 
 // Returns the reports in a view as groups `{ lat, lng, reports, appearances }` whose markers do not
-// overlap. A report with room around it is a group of one, at its own position.
-export function groupReports(reports, view, size) {
-  const frame = { ...project(view, view.zoom), width: size.width, height: size.height }
+// overlap each other or the `controls`, which are boxes `{ left, top, width, height }` on the screen.
+// A report with room around it is a group of one, at its own position.
+export function groupReports(reports, view, size, controls = []) {
+  const frame = frameOf(view, size, controls)
   const bounds = boundsOfView(view, size)
   const inView = reports.filter(report => isWithin(report, bounds))
   const cells = sortIntoCells(inView, view.zoom)
@@ -32,8 +34,8 @@ export function groupReports(reports, view, size) {
     boxes = removeOverlaps(boxes, frame, gap)
   }
 
-  return boxes.map(({ x, y, reports, appearances }) => {
-    const { lat, lng } = reports.length > 1 ? unproject({ x, y }, view.zoom) : reports[0]
+  return boxes.map(({ x, y, isPinned, reports, appearances }) => {
+    const { lat, lng } = isPinned ? reports[0] : unproject({ x, y }, view.zoom)
     return { lat, lng, reports, appearances }
   })
 }
@@ -54,28 +56,16 @@ function sortIntoCells(reports, zoom) {
   return [...cells.values()]
 }
 
-// The marker's box, centred on `x` and `y`, at the mean of its reports.
+// The marker's box, as near the mean of its reports as it can be seen. A single report is pinned to
+// its position, unless a control would cover it.
 function toBox({ sumX, sumY, reports, seen }, frame) {
   const appearances = APPEARANCES.filter(appearance => seen.has(appearance))
   const { width, height } = shapeOf(reports.length, appearances)
-  const mean = { x: sumX / reports.length, y: sumY / reports.length }
-  const box = { x: mean.x, y: mean.y, width, height, mean, sumX, sumY, reports, appearances }
-  return reports.length > 1 ? moveIntoFrame(box, box.x, box.y, frame) : box
+  const atMean = { x: sumX / reports.length, y: sumY / reports.length, width, height }
+  const isPinned = reports.length === 1 && !isCovered(atMean, frame)
+  const home = isPinned ? atMean : moveIntoSight(atMean, frame)
+  return { x: home.x, y: home.y, width, height, home, isPinned, sumX, sumY, reports, appearances }
 }
-
-// A group that is cut by the screen's edge could lose its red toe.
-function moveIntoFrame(box, x, y, frame) {
-  const [roomX, roomY] = [(frame.width - box.width) / 2, (frame.height - box.height) / 2]
-  return {
-    ...box,
-    x: clamp(x, frame.x - roomX, frame.x + roomX),
-    y: clamp(y, frame.y - roomY, frame.y + roomY)
-  }
-}
-
-const overlap = (one, other, gap) =>
-  Math.abs(one.x - other.x) < (one.width + other.width) / 2 + gap &&
-  Math.abs(one.y - other.y) < (one.height + other.height) / 2 + gap
 
 // Parts or merges overlapping pairs, the closest first. A merged group is larger and has moved, so
 // this repeats until nothing overlaps.
@@ -116,11 +106,9 @@ function overlappingPairs(boxes, gap) {
   return pairs
 }
 
-const distanceBetween = (one, other) => Math.hypot(one.x - other.x, one.y - other.y)
-
-// Where a group would just clear `obstacle`, sideways or up and down. A single report never moves.
+// Where a group would just clear `obstacle`, sideways or up and down.
 function spotsBeside(box, obstacle, frame, gap) {
-  if (box.reports.length === 1) return []
+  if (box.isPinned) return []
 
   const clear = (axis, side) =>
     obstacle[axis] +
@@ -129,8 +117,8 @@ function spotsBeside(box, obstacle, frame, gap) {
     { x: clear('x', 'width'), y: box.y },
     { x: box.x, y: clear('y', 'height') }
   ]
-    .filter(spot => distanceBetween(spot, box.mean) <= MAX_SHIFT)
-    .map(({ x, y }) => moveIntoFrame(box, x, y, frame))
+    .filter(spot => distanceBetween(spot, box.home) <= MAX_SHIFT)
+    .map(spot => ({ ...box, ...moveIntoSight({ ...box, ...spot }, frame) }))
 }
 
 const merge = (one, other, frame) =>

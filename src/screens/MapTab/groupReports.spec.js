@@ -22,6 +22,15 @@ const sighting = (id, fields) => ({
   ...fields
 })
 
+// Buttons along the right edge and the foot, with the zoom buttons in a column or a row.
+const controlsOn = ({ width, height }) => [
+  { left: width - 56, top: 8, width: 48, height: 96 },
+  height > 600
+    ? { left: width - 56, top: height - 232, width: 48, height: 144 }
+    : { left: width - 152, top: height - 136, width: 144, height: 48 },
+  { left: width - 272, top: height - 80, width: 264, height: 48 }
+]
+
 // Any screen and view, with reports from one spot to well beyond the screen's edges.
 const scenes = fc
   .record({
@@ -59,7 +68,7 @@ const scenes = fc
 const expectForAnyScene = assertion =>
   fc.assert(
     fc.property(scenes, scene =>
-      assertion(groupReports(scene.reports, scene.view, scene.size), scene)
+      assertion(groupReports(scene.reports, scene.view, scene.size, controlsOn(scene.size)), scene)
     ),
     { seed: 13, numRuns: 25 }
   )
@@ -84,6 +93,19 @@ test('for any reports and view, no two markers overlap', () => {
   })
 })
 
+function isUnderControl(box, size) {
+  return controlsOn(size).some(({ left, top, width, height }) => {
+    const [x, y] = [left - size.width / 2, top - size.height / 2]
+    return overlap(box, { left: x, top: y, right: x + width, bottom: y + height })
+  })
+}
+
+test('no control covers any part of a marker', () => {
+  expectForAnyScene((groups, { view, size }) => {
+    expect(groups.filter(group => isUnderControl(boxOf(group, view), size))).toEqual([])
+  })
+})
+
 test('each report in view is in exactly one marker, and no other report is', () => {
   expectForAnyScene((groups, { reports }) => {
     expect(idsOf(groups.flatMap(group => group.reports))).toEqual(
@@ -100,11 +122,13 @@ test('a marker shows each appearance among its reports, so no red report or kill
   })
 })
 
-test('a single report is drawn at its position, and a group wholly on the screen', () => {
+test('a single report is drawn at its position if that is free, and any other marker wholly on the screen', () => {
   expectForAnyScene((groups, { view, size }) => {
     const isMisplaced = group => {
       const [first, second] = group.reports
-      if (!second) return group.lat !== first.lat || group.lng !== first.lng
+      const atPosition = boxOf({ ...group, lat: first.lat, lng: first.lng }, view)
+      if (!second && !isUnderControl(atPosition, size))
+        return group.lat !== first.lat || group.lng !== first.lng
       const { left, right, top, bottom } = boxOf(group, view)
       return (
         Math.max(-left, right) > size.width / 2 + ROUNDING ||

@@ -30,6 +30,17 @@ test('a hidden report leaves this phone’s map and count until it is shown agai
   expect(app.storedKeys('hidden')).toEqual([])
 })
 
+test('a period whose only report is hidden says so, and can show it', async () => {
+  await openReport()
+  await app.tap(HIDE)
+  await app.tap('Luk')
+  await app.see('1 rapport i perioden er skjult på denne telefon.')
+  expect(screen.queryByText('Ingen observationer i perioden')).toBeNull()
+
+  await app.tap('Vis alle')
+  await app.expectMarkers('unverified')
+})
+
 test('hiding can be undone at once', async () => {
   await openReport()
   await app.tap(HIDE)

@@ -28,7 +28,7 @@ describe('settings', () => {
     expect(screen.getByRole('radio', { name: '30 dage' })).toBeChecked()
     expect(app.button('Type: Aflivninger')).toBeTruthy()
     expect(screen.getByRole('switch', { name: 'Revirer' })).toBeChecked()
-    expect(screen.getByTestId('legend')).toHaveTextContent(/Flere rapporter.*ulverevir/)
+    expect(screen.getByTestId('legend')).toHaveTextContent(/ulverevir.*Flere rapporter/)
     expect(metresBetween(centre(), JUTLAND)).toBeLessThan(4500)
     expect(phone.camera.zoom).toBe(10)
   })
@@ -54,6 +54,7 @@ describe('settings', () => {
   ])('settings damaged to %s give a working map', async damage => {
     await app.reportByOther()
     phone.storage.set(SETTINGS, damage)
+    phone.storage.set('v1/visit', damage)
     await app.openApp()
 
     await app.see('1 rapport de seneste 7 dage')
@@ -87,8 +88,21 @@ describe('"Nær mig"', () => {
     await app.see('Ingen rapporter i udsnittet. Den nærmeste er ca. 60 km mod øst.')
   })
 
+  test('the position is forgotten when a new visit begins', async () => {
+    await app.openApp()
+    await app.tap('Nær mig')
+    await app.returnToApp()
+    await screen.findByTestId('own-position')
+
+    await app.withFastClock(async () => {
+      jest.setSystemTime(Date.now() + 31 * MINUTE)
+      await app.returnToApp()
+      await waitFor(() => expect(screen.queryByTestId('own-position')).toBeNull())
+    })
+  })
+
   test.each([
-    ['refused', { answer: 'denied' }, /^Giv appen adgang til din position/],
+    ['refused', { answer: 'denied' }, /^Giv appen adgang til din position.*udsnit.*Google/],
     ['switched off', { servicesOn: false }, /^Slå placering til/],
     ['abroad', { position: { lat: 48, lng: 2, accuracy: 5 } }, /^Du er uden for Danmark/]
   ])('with location %s it says so, and the map stays', async (_, location, message) => {
@@ -151,10 +165,12 @@ describe('"Liste"', () => {
     await app.expectMarkers('unverified', 'unverified')
   })
 
-  test('an empty view offers all of Denmark', async () => {
+  test('an empty view offers all of Denmark, on the map and in the list', async () => {
     await app.reportByOther()
     await app.openApp()
     await app.moveMapTo(ZEALAND, 11)
+    await app.see('Ingen rapporter i udsnittet')
+    expect(screen.getByText('Vis hele Danmark')).toBeTruthy()
     await app.tap('Liste')
     await app.see('Ingen rapporter i udsnittet')
 
@@ -181,7 +197,14 @@ describe('new reports', () => {
 
     await app.restartApp()
     await app.expectMarkers('unverified', 'unverified')
-    expect(newCount()).toBe(0)
+    expect(newCount()).toBe(1)
+
+    await app.withFastClock(async () => {
+      jest.setSystemTime(Date.now() + 31 * MINUTE)
+      await app.restartApp()
+      await app.expectMarkers('unverified', 'unverified')
+      expect(newCount()).toBe(0)
+    })
   })
 
   test('a short absence keeps the marks, and a long one starts a new visit', async () => {

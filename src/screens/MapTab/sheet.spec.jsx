@@ -121,6 +121,36 @@ test('a pile opens as a list, newest first, and Back returns to it from a report
   expect(app.rows()).toHaveLength(3)
 })
 
+test('an open pile takes in a report that joins it, and says when all are gone', async () => {
+  const reports = [await app.reportByOther(), await app.reportByOther()]
+  await app.openApp()
+  await app.tapMarker('group')
+  reports.push(await app.reportByOther())
+  await app.returnToApp()
+  await app.see('3 rapporter her')
+
+  for (const { id } of reports) await app.server.moderation.remove(id)
+  await app.returnToApp()
+  await app.see('Rapporten findes ikke længere')
+  expect(screen.queryByText('0 rapporter her')).toBeNull()
+})
+
+test('the sheet’s body is guarded against a double tap, also when a pile’s row opens', async () => {
+  const guard = () => screen.queryByTestId('sheet-guard')
+  for (const wolfCount of [1, 2]) await app.reportByOther({ wolfCount })
+  await app.openApp()
+  await app.expectMarkers('group')
+
+  await app.withFastClock(async advance => {
+    for (const target of ['marker-group', 'report-row']) {
+      fireEvent.press(screen.getAllByTestId(target)[0])
+      expect(guard()).toBeTruthy()
+      await advance(500)
+      expect(guard()).toBeNull()
+    }
+  })
+})
+
 test('a pile’s marker stays marked when its first report is hidden', async () => {
   for (const wolfCount of [1, 2, 3]) await app.reportByOther({ wolfCount })
   await app.openApp()

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { snapToGrid } from '../../../rules/blur'
 import { isInDenmark } from '../../../rules/geography'
 import { useLocate } from '../../store/location'
+import { useVisit } from '../../store/map'
 
 // About 30 km across a phone.
 const NEAR_ME_ZOOM = 10
@@ -16,6 +17,14 @@ export function useNearMe(moveTo) {
     setPosition(rounded)
     if (rounded) moveTo({ ...rounded, zoom: NEAR_ME_ZOOM })
   })
+
+  // By the next visit the person may be anywhere.
+  const visit = useVisit()
+  const [lastVisit, setLastVisit] = useState(visit)
+  if (visit !== lastVisit) {
+    setLastVisit(visit)
+    setPosition(null)
+  }
 
   const findProblem = () => {
     if (data === null || error?.reason === 'denied') return 'denied'

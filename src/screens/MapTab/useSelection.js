@@ -24,6 +24,15 @@ export function useSelection({ view, moveTo }, size) {
       }
       setSelection({ ids: new Set(reports.map(({ id }) => id)), camera, viewBefore: view })
     },
+    // An open pile takes in the reports that have joined its marker, which is one of `groups`.
+    followMarker(groups) {
+      if (!selection || selection.ids.size === 1) return
+      const ids = groups
+        .filter(({ reports }) => reports.some(({ id }) => selection.ids.has(id)))
+        .flatMap(({ reports }) => reports.map(({ id }) => id))
+      if (ids.every(id => selection.ids.has(id))) return
+      setSelection({ ...selection, ids: new Set([...selection.ids, ...ids]) })
+    },
     close() {
       setSelection(null)
       moveTo(selection.viewBefore)

@@ -28,6 +28,12 @@ export function viewToSplit({ reports }, view, { width, height }) {
   return zoom >= view.zoom + MIN_ZOOM_STEP ? { ...viewOfBounds(bounds, { width }), zoom } : null
 }
 
+// A view centred on a group's reports. Its marker may have stepped aside from them.
+export const viewOfGroup = ({ reports }, zoom) => ({
+  ...viewOfBounds(boundsAround(reports), { width: MARKER_SIZE }),
+  zoom
+})
+
 // A view centred on `report`, as close as it takes to give it a marker of its own among `reports`.
 export function viewOfReport(report, reports, size) {
   const view = { lat: report.lat, lng: report.lng, zoom: REPORT_ZOOM }

@@ -52,9 +52,9 @@ function CountTitleBar() {
   const describeList = () => {
     if (!list.hasList)
       return t(list.isOffline && !list.isFetching ? 'map.notLoaded' : 'map.loading')
-    return isCurrent
-      ? t('map.count', { count, days: filter.days })
-      : t('map.savedCount', { count, age })
+    const values = { count, age, days: filter.days, name: t(`map.types.${filter.type}.name`) }
+    if (filter.type === 'all') return t(isCurrent ? 'map.count' : 'map.savedCount', values)
+    return t(isCurrent ? 'map.typeCount' : 'map.savedTypeCount', values)
   }
 
   return <TitleBar title={t('general.appName')} subtitle={describeList()} />

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react'
 
+import { focusManager } from '@tanstack/react-query'
+
 import { MINUTE } from '../../../rules/time'
 import { serverNow, subscribeToClock } from '../../tools/serverClock'
 
@@ -11,9 +13,12 @@ export function useNow() {
     const update = () => setNow(serverNow())
     const timer = setInterval(update, MINUTE)
     const unsubscribe = subscribeToClock(update)
+    // Timers stop while the phone sleeps.
+    const stopWatchingFocus = focusManager.subscribe(update)
     return () => {
       clearInterval(timer)
       unsubscribe()
+      stopWatchingFocus()
     }
   }, [])
 

@@ -1,29 +1,32 @@
-import { useMemo } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 
-import { useQuery } from '@tanstack/react-query'
-
-import { MINUTE } from '../../../rules/time'
 import { useSavedCodes } from '../codes'
 
-const VISIT_MS = 30 * MINUTE
+import { saveVisit, useVisit } from './visit'
 
-// The set of others' reports that have come since the last visit. A visit starts at launch, or on a
-// return to the app once the previous visit is half an hour old. At that moment the phone still
-// holds the previous visit's list, so nothing more needs storing. On the first visit none is new.
+// The set of others' reports that have come since the last visit. When a visit begins, the phone
+// still holds the previous visit's list. On the first visit none is new.
 export function useNewReportIds({ reports, hasList }) {
   const { data: codes } = useSavedCodes()
-  const { data: knownIds } = useQuery({
-    queryKey: ['reportsAtStartOfVisit'],
-    queryFn: () => new Set(reports.map(({ id }) => id)),
-    enabled: hasList,
-    staleTime: VISIT_MS,
-    refetchOnMount: false
-  })
+  const visit = useVisit()
+  const [known, setKnown] = useState(null)
 
-  return useMemo(() => {
-    const arrived = knownIds ? reports.filter(({ id }) => !knownIds.has(id)) : []
-    const newIds = new Set(arrived.map(({ id }) => id))
-    codes?.forEach(({ reportId }) => newIds.delete(reportId))
-    return newIds
-  }, [reports, knownIds, codes])
+  if (hasList && known?.visit !== visit) {
+    const ids = new Set(reports.map(({ id }) => id))
+    visit.newIds.forEach(id => ids.delete(id))
+    setKnown({ visit, ids })
+  }
+
+  const newIds = useMemo(() => {
+    const arrived = known ? reports.filter(({ id }) => !known.ids.has(id)) : []
+    const ids = new Set(arrived.map(({ id }) => id))
+    codes?.forEach(({ reportId }) => ids.delete(reportId))
+    return ids
+  }, [reports, known, codes])
+
+  useEffect(() => {
+    if (known) saveVisit(known.visit, newIds)
+  }, [known, newIds])
+
+  return newIds
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
@@ -9,58 +9,64 @@ import { AppText, MarkerIcon, RoundButton } from '../../../ui'
 
 const EXAMPLE_GROUP = { count: 6, appearances: ['unverified', 'disputed'] }
 
+// A strip above the map, so that it covers nothing and the overview is fitted below it.
 export function Legend({ onClose }) {
   const { t } = useTranslation()
   const styles = useStyles(makeStyles)
 
   const entries = [
     ...APPEARANCES.map(appearance => ({
-      symbol: <MarkerIcon appearance={appearance} size={30} />,
+      symbol: <MarkerIcon appearance={appearance} size={28} />,
       text: t(`appearance.${appearance}.name`)
     })),
-    { symbol: <MarkerArt {...EXAMPLE_GROUP} />, text: t('legend.group') },
     { symbol: <NewTag />, text: t('legend.new') },
     { symbol: <View style={styles.territory} />, text: t('legend.territory') },
     { symbol: <OwnPositionDot />, text: t('legend.ownPosition') }
   ]
+  const pairs = entries.flatMap((_, index) => (index % 2 ? [] : [entries.slice(index, index + 2)]))
+  const group = { symbol: <MarkerArt {...EXAMPLE_GROUP} />, text: t('legend.group') }
 
   return (
     <View testID="legend" style={styles.root}>
-      <View style={styles.header}>
-        <AppText variant="subhead" color="primary" role="heading" style={styles.text}>
-          {t('map.legend')}
-        </AppText>
-        <RoundButton icon="close" label={t('legend.close')} onPress={onClose} />
-      </View>
-      {entries.map(({ symbol, text }) => (
-        <View key={text} style={styles.entry}>
-          <View aria-hidden style={styles.symbol}>
-            {symbol}
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        tabIndex={0}
+        role="group"
+        aria-label={t('map.legend')}
+        contentContainerStyle={styles.columns}
+      >
+        {[...pairs, [group]].map(column => (
+          <View key={column[0].text}>
+            {column.map(({ symbol, text }) => (
+              <View key={text} style={styles.entry}>
+                <View aria-hidden style={styles.symbol}>
+                  {symbol}
+                </View>
+                <AppText variant="caption">{text}</AppText>
+              </View>
+            ))}
           </View>
-          <AppText variant="caption" style={styles.text}>
-            {text}
-          </AppText>
-        </View>
-      ))}
+        ))}
+      </ScrollView>
+      <RoundButton icon="close" label={t('legend.close')} onPress={onClose} />
     </View>
   )
 }
 
-const makeStyles = ({ colors, unit }) => ({
+const makeStyles = ({ colors, unit, insets }) => ({
   root: {
-    paddingBottom: unit,
-    backgroundColor: colors.surface
-  },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: unit * 2 },
-  entry: {
-    minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: unit,
-    paddingHorizontal: unit
+    paddingLeft: insets.left,
+    paddingRight: insets.right + unit,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outlineVariant,
+    backgroundColor: colors.surface
   },
-  symbol: { width: 48, alignItems: 'center' },
-  text: { flex: 1, paddingVertical: unit / 2 },
+  columns: { alignItems: 'center', gap: unit, paddingHorizontal: unit / 2 },
+  entry: { minHeight: 32, flexDirection: 'row', alignItems: 'center', gap: unit / 4 },
+  symbol: { minWidth: 32, alignItems: 'center' },
   territory: {
     width: 24,
     height: 24,

@@ -6,16 +6,18 @@ import { useMapSettings, useShownReports } from '../../../store/map'
 import { boundsOfView } from '../../../tools/mercator'
 import { serverNow } from '../../../tools/serverClock'
 import { useMapCamera } from '../../components/map/useMapCamera'
+import { groupReports } from '../groupReports'
+import { useControlLayout } from '../useControlLayout'
 import { useNearMe } from '../useNearMe'
 import { useReportFromReceipt } from '../useReportFromReceipt'
 import { useSelectedTerritory } from '../useSelectedTerritory'
 import { useSelection } from '../useSelection'
 import { useStableCallback } from '../useStableCallback'
-import { viewOfReport, viewToSplit } from '../views'
+import { viewOfGroup, viewOfReport, viewToSplit } from '../views'
 
 import { Layer } from './Layer'
 import { ListPanel } from './ListPanel'
-import { MapControls, useControlInsets } from './MapControls'
+import { MapControls } from './MapControls'
 import { MapNotices } from './MapNotices'
 import { ReportMap } from './ReportMap'
 import { ReportSheet } from './ReportSheet'
@@ -24,8 +26,8 @@ import { ReportSheet } from './ReportSheet'
 export function MapArea({ list, newIds, size }) {
   const [{ view: savedView, filter, showsTerritories }, updateSettings] = useMapSettings()
   const shown = useShownReports(list.reports)
-  const controlInsets = useControlInsets(size)
-  const mapCamera = useMapCamera({ size, controlInsets, startView: savedView })
+  const controls = useControlLayout(size)
+  const mapCamera = useMapCamera({ size, controlInsets: controls.insets, startView: savedView })
   const { view, isOverview, moveTo } = mapCamera
   const selection = useSelection(mapCamera, size)
   const nearMe = useNearMe(moveTo)
@@ -35,6 +37,16 @@ export function MapArea({ list, newIds, size }) {
 
   const bounds = useMemo(() => boundsOfView(view, size), [view, size])
   const isSheetOpen = Boolean(selection.ids)
+
+  // The controls are hidden while the sheet is open.
+  const groups = useMemo(
+    () =>
+      selection.camera
+        ? groupReports(shown, selection.camera, size)
+        : groupReports(shown, view, size, controls.boxes),
+    [shown, selection.camera, view, size, controls.boxes]
+  )
+  selection.followMarker(groups)
 
   useEffect(() => {
     updateSettings({ view: isOverview ? null : view })
@@ -56,7 +68,7 @@ export function MapArea({ list, newIds, size }) {
     setJustSentIds(null)
     const closer = viewToSplit(group, view, size)
     if (closer) moveTo(closer)
-    else selection.open(group.reports, { lat: group.lat, lng: group.lng, zoom: view.zoom })
+    else selection.open(group.reports, viewOfGroup(group, view.zoom))
   }
 
   const reportContext = { newIds, ownPosition: nearMe.position }
@@ -66,7 +78,7 @@ export function MapArea({ list, newIds, size }) {
       <Layer isCovered={showsList && !isSheetOpen}>
         {settings.hasMapKey && (
           <ReportMap
-            reports={shown}
+            groups={groups}
             size={size}
             view={selection.camera ?? view}
             camera={selection.camera ?? mapCamera.camera}
@@ -81,7 +93,7 @@ export function MapArea({ list, newIds, size }) {
         )}
         <Layer isHidden={isSheetOpen}>
           <MapControls
-            size={size}
+            layout={controls}
             list={list}
             mapCamera={mapCamera}
             nearMe={nearMe}
@@ -90,9 +102,10 @@ export function MapArea({ list, newIds, size }) {
             <MapNotices
               list={list}
               shown={shown}
-              bounds={bounds}
+              isViewEmpty={groups.length === 0}
               nearMe={nearMe}
               territory={territory}
+              onShowDenmark={mapCamera.showDenmark}
               onCloseTerritory={() => selectTerritory(null)}
             />
           </MapControls>

@@ -4,38 +4,21 @@ import { useTranslation } from 'react-i18next'
 
 import { CREDITS_HEIGHT } from '../../../device/map'
 import { useMapSettings } from '../../../store/map'
-import { AppThemeProvider, useAppTheme, useStyles } from '../../../styles'
+import { AppThemeProvider, useStyles } from '../../../styles'
 import { RoundButton } from '../../../ui'
 import { ButtonGroup } from '../../components/map/ButtonGroup'
 import { ZoomButtons } from '../../components/map/ZoomButtons'
 
-import { Legend } from './Legend'
 import { ToolbarButton } from './ToolbarButton'
 
-// On a lower map the zoom buttons lie in a row, which leaves more height for Denmark.
-const MIN_HEIGHT_FOR_COLUMN = 600
-
-const hasZoomColumn = (size, insets) => size.height - insets.bottom >= MIN_HEIGHT_FOR_COLUMN
-
-// The height that controls take at the map's top and bottom, between which Denmark must fit. On a
-// low map the top's buttons need none, since they lie over Sweden.
-export function useControlInsets(size) {
-  const { insets, target, unit } = useAppTheme()
-
-  const toolbar = insets.bottom + CREDITS_HEIGHT + target + unit
-  return hasZoomColumn(size, insets)
-    ? { top: 2 * target, bottom: toolbar + 3 * target }
-    : { top: 0, bottom: toolbar + target }
-}
-
-// The buttons over the map. The notices in `children` float at its top, and scroll if they must.
-export function MapControls({ size, list, mapCamera, nearMe, onShowList, children }) {
+// The buttons over the map, whose places `useControlLayout` must know. The notices in `children`
+// float at its top, and scroll if they must.
+export function MapControls({ layout, list, mapCamera, nearMe, onShowList, children }) {
   const { t } = useTranslation()
-  const { insets } = useAppTheme()
   const [{ showsTerritories, showsLegend }, updateSettings] = useMapSettings()
   const styles = useStyles(makeStyles)
 
-  const isZoomColumn = hasZoomColumn(size, insets)
+  const { isZoomColumn, onToolbarLayout } = layout
   const toggleLegend = () => updateSettings({ showsLegend: !showsLegend })
 
   return (
@@ -43,10 +26,7 @@ export function MapControls({ size, list, mapCamera, nearMe, onShowList, childre
       <View style={styles.top}>
         <View style={styles.noticeColumn}>
           <ScrollView style={styles.scroller} contentContainerStyle={styles.notices}>
-            <AppThemeProvider maxFontScale={1.3}>
-              {children}
-              {showsLegend && <Legend onClose={toggleLegend} />}
-            </AppThemeProvider>
+            <AppThemeProvider maxFontScale={1.3}>{children}</AppThemeProvider>
           </ScrollView>
         </View>
         <View style={styles.buttonColumn}>
@@ -68,7 +48,7 @@ export function MapControls({ size, list, mapCamera, nearMe, onShowList, childre
         </View>
       </View>
       {!isZoomColumn && <ZoomButtons isRow mapCamera={mapCamera} style={styles.atRight} />}
-      <ButtonGroup isRow style={styles.atRight}>
+      <ButtonGroup isRow style={styles.atRight} onLayout={onToolbarLayout}>
         <ToolbarButton
           icon="crosshairs-gps"
           label={t('map.nearMe')}

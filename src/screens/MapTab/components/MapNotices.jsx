@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
-import { isWithin, metresBetween } from '../../../../rules/geography'
+import { metresBetween } from '../../../../rules/geography'
 import { settings } from '../../../device/settings'
-import { Notice } from '../../../ui'
+import { ActionButton, Notice } from '../../../ui'
 import { LocationSettingsButton } from '../../components/LocationNotice'
 import { NoMapKeyNotice } from '../../components/map/NoMapKeyNotice'
 import { describeDistance } from '../describeReport'
@@ -14,7 +14,15 @@ const nearestTo = (position, reports) =>
     metresBetween(position, report) < metresBetween(position, nearest) ? report : nearest
   )
 
-export function MapNotices({ list, shown, bounds, nearMe, territory, onCloseTerritory }) {
+export function MapNotices({
+  list,
+  shown,
+  isViewEmpty,
+  nearMe,
+  territory,
+  onShowDenmark,
+  onCloseTerritory
+}) {
   const { t } = useTranslation()
 
   const { position, problem, dismissProblem } = nearMe
@@ -33,13 +41,19 @@ export function MapNotices({ list, shown, bounds, nearMe, territory, onCloseTerr
         </Notice>
       )}
       <ListStateNotice list={list} isEmpty={shown.length === 0} />
-      {position && shown.length > 0 && !shown.some(report => isWithin(report, bounds)) && (
+      {isViewEmpty && shown.length > 0 && (
         <Notice
           icon="map-marker-distance"
-          text={t('map.nearest', {
-            distance: describeDistance(position, nearestTo(position, shown))
-          })}
-        />
+          text={
+            position
+              ? t('map.nearest', {
+                  distance: describeDistance(position, nearestTo(position, shown))
+                })
+              : t('list.empty')
+          }
+        >
+          <ActionButton label={t('map.showDenmark')} onPress={onShowDenmark} />
+        </Notice>
       )}
       {territory && (
         <Notice

@@ -5,11 +5,10 @@ import { useNavigation } from '@react-navigation/native'
 import { TERRITORIES } from '../../../data/territories'
 import { MapCanvas } from '../../../device/map'
 import { describeGroup } from '../describeReport'
-import { groupReports } from '../groupReports'
 import { useStableCallback } from '../useStableCallback'
 
 export function ReportMap({
-  reports,
+  groups,
   view,
   size,
   newIds,
@@ -20,7 +19,6 @@ export function ReportMap({
 }) {
   const isCovered = useIsCoveredByScreen()
 
-  const groups = useMemo(() => groupReports(reports, view, size), [reports, view, size])
   const markers = useMemo(
     () => groups.map(group => toMarker(group, newIds, selectedIds)),
     [groups, newIds, selectedIds]

@@ -8,7 +8,7 @@ import { useNow } from '../../../store/clock'
 import { useHiddenIds } from '../../../store/hidden'
 import { useStyles } from '../../../styles'
 import { formatAge } from '../../../tools/dates'
-import { MarkerIcon, RoundButton } from '../../../ui'
+import { MarkerIcon, Notice, RoundButton } from '../../../ui'
 
 import { Layer } from './Layer'
 import { ReportDetails } from './ReportDetails'
@@ -34,7 +34,7 @@ export function ReportSheet({ ids, reports, newIds, ownPosition, maxHeight, onCl
   const backToPile = isPile && openId ? () => setOpenId(null) : undefined
 
   const describeHeader = () => {
-    if (!openId)
+    if (!openId && pile.length > 0)
       return { title: t('sheet.pile', { count: pile.length }), subtitle: t('sheet.order') }
     if (!report) return { title: t('sheet.name') }
     return { title: t(`kind.${report.kind}`), subtitle: formatAge(report.observedAt, now) }
@@ -52,6 +52,7 @@ export function ReportSheet({ ids, reports, newIds, ownPosition, maxHeight, onCl
       {...describeHeader()}
       label={t('sheet.name')}
       leading={leading}
+      page={openId ?? 'pile'}
       maxHeight={maxHeight}
       onRequestClose={backToPile}
       onClose={onClose}
@@ -66,6 +67,15 @@ export function ReportSheet({ ids, reports, newIds, ownPosition, maxHeight, onCl
               onOpen={({ id }) => setOpenId(id)}
             />
           </Layer>
+        )}
+        {!openId && pile.length === 0 && (
+          <View style={styles.details}>
+            {selected.length > 0 ? (
+              <Notice icon="eye-off-outline" title={t('hidden.done')} text={t('hidden.doneNote')} />
+            ) : (
+              <Notice tone="warning" title={t('sheet.gone')} text={t('sheet.goneNote')} />
+            )}
+          </View>
         )}
         {openId && (
           <ScrollView tabIndex={0} contentContainerStyle={styles.details}>

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 import BottomSheet from 'react-native-raw-bottom-sheet'
@@ -20,12 +20,13 @@ export function OverSheet({ children }) {
   return children
 }
 
-// A bottom sheet that is open while it is mounted.
+// A bottom sheet that is open while it is mounted. `page` names what it shows, if that can change.
 export function Sheet({
   title,
   label = title,
   subtitle,
   leading,
+  page = 'only',
   maxHeight = '88%',
   hasBackdrop,
   onRequestClose,
@@ -34,16 +35,20 @@ export function Sheet({
 }) {
   const { t } = useTranslation()
   const sheet = useRef(null)
-  // The second half of a double tap must not close what the first half opened.
-  const [isJustOpened, setIsJustOpened] = useState(true)
+  const [settledPage, setSettledPage] = useState(null)
   const [isCovered, setIsCovered] = useState(false)
   const styles = useStyles(makeStyles)
 
   useEffect(() => {
     sheet.current.open()
-    const timer = setTimeout(() => setIsJustOpened(false), DOUBLE_TAP_MS)
-    return () => clearTimeout(timer)
   }, [])
+
+  // The second half of a double tap must not close or press what the first half opened.
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledPage(page), DOUBLE_TAP_MS)
+    return () => clearTimeout(timer)
+  }, [page])
+  const isJustOpened = settledPage !== page
 
   return (
     // The library can only animate to a fixed height, so the sheet fades in at its content's height.
@@ -82,6 +87,9 @@ export function Sheet({
         />
       </View>
       <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
+      {isJustOpened && (
+        <View testID="sheet-guard" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </BottomSheet>
   )
 }

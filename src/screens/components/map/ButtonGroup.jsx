@@ -3,10 +3,10 @@ import { View } from 'react-native'
 import { useStyles } from '../../../styles'
 
 // Buttons that float over the map on one rounded surface.
-export function ButtonGroup({ isRow, style, children }) {
+export function ButtonGroup({ isRow, style, ...viewProps }) {
   const styles = useStyles(makeStyles)
 
-  return <View style={[styles.root, isRow && styles.row, style]}>{children}</View>
+  return <View style={[styles.root, isRow && styles.row, style]} {...viewProps} />
 }
 
 const makeStyles = ({ colors, target }) => ({
