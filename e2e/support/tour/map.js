@@ -8,8 +8,8 @@ const refreshUnderSheet = ({ page }) =>
 
 export async function browsing(phone, stop) {
   await phone.tap('Signaturforklaring')
-  await stop('map-legend', 'Kendt ulverevir')
-  await phone.tap('Luk signaturforklaringen')
+  await stop('map-legend', 'Flere rapporter')
+  await phone.tap('Signaturforklaring')
 
   for (const days of [2, 30, 7]) await phone.choose(`${days} dage`)
   await phone.tap(/^Type: /)

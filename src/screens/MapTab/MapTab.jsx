@@ -14,7 +14,7 @@ import { SavedDataBanner } from './components/SavedDataBanner'
 
 export function MapTab() {
   const list = useReports(useIsFocused())
-  const [{ showsLegend }, updateSettings] = useMapSettings()
+  const [{ showsLegend }] = useMapSettings()
   // Here, since the first refresh may arrive before the map has been measured.
   const newIds = useNewReportIds(list)
 
@@ -23,8 +23,8 @@ export function MapTab() {
       <FilterBar onPull={list.refresh} />
       {list.isSavedData && <SavedDataBanner list={list} />}
       {showsLegend && (
-        <AppThemeProvider maxFontScale={1.3}>
-          <Legend onClose={() => updateSettings({ showsLegend: false })} />
+        <AppThemeProvider maxFontScale={1.15}>
+          <Legend />
         </AppThemeProvider>
       )}
       <MapFrame>{size => <MapArea list={list} newIds={newIds} size={size} />}</MapFrame>

@@ -28,7 +28,8 @@ const controlsOn = ({ width, height }) => [
   height > 600
     ? { left: width - 56, top: height - 232, width: 48, height: 144 }
     : { left: width - 152, top: height - 136, width: 144, height: 48 },
-  { left: width - 272, top: height - 80, width: 264, height: 48 }
+  { left: width - 272, top: height - 80, width: 264, height: 48 },
+  { left: 0, top: height - 32, width, height: 32 }
 ]
 
 // Any screen and view, with reports from one spot to well beyond the screen's edges.

@@ -24,14 +24,16 @@ export function useControlLayout({ width, height }) {
     })
 
     const top = boxAbove(unit + 2 * target, target, 2 * target)
-    const toolbar = boxAbove(height - insets.bottom - CREDITS_HEIGHT, toolbarWidth, target)
+    const footHeight = insets.bottom + CREDITS_HEIGHT
+    const credits = { left: 0, top: height - footHeight, width, height: footHeight }
+    const toolbar = boxAbove(credits.top, toolbarWidth, target)
     const zoom = isZoomColumn
       ? boxAbove(toolbar.top - unit, target, 3 * target)
       : boxAbove(toolbar.top - unit, 3 * target, target)
 
     return {
       isZoomColumn,
-      boxes: [top, zoom, toolbar],
+      boxes: [top, zoom, toolbar, credits],
       // On a low map the top's buttons need no inset, since they lie over Sweden.
       insets: { top: isZoomColumn ? top.height : 0, bottom: height - zoom.top },
       onToolbarLayout: ({ nativeEvent: { layout } }) =>

@@ -1,55 +1,41 @@
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
 import { APPEARANCES } from '../../../../rules/status'
 import { MarkerArt, NewTag, OwnPositionDot } from '../../../device/map'
 import { useStyles } from '../../../styles'
-import { AppText, MarkerIcon, RoundButton } from '../../../ui'
+import { AppText, MarkerIcon } from '../../../ui'
 
+const SYMBOL_SIZE = 26
 const EXAMPLE_GROUP = { count: 6, appearances: ['unverified', 'disputed'] }
 
 // A strip above the map, so that it covers nothing and the overview is fitted below it.
-export function Legend({ onClose }) {
+export function Legend() {
   const { t } = useTranslation()
   const styles = useStyles(makeStyles)
 
   const entries = [
     ...APPEARANCES.map(appearance => ({
-      symbol: <MarkerIcon appearance={appearance} size={28} />,
+      symbol: <MarkerIcon appearance={appearance} size={SYMBOL_SIZE} />,
       text: t(`appearance.${appearance}.name`)
     })),
-    { symbol: <NewTag />, text: t('legend.new') },
+    { symbol: <OwnPositionDot />, scale: 0.75, text: t('legend.ownPosition') },
+    { symbol: <MarkerArt {...EXAMPLE_GROUP} />, scale: 0.5, text: t('legend.group') },
     { symbol: <View style={styles.territory} />, text: t('legend.territory') },
-    { symbol: <OwnPositionDot />, text: t('legend.ownPosition') }
+    { symbol: <NewTag />, text: t('legend.new') }
   ]
-  const pairs = entries.flatMap((_, index) => (index % 2 ? [] : [entries.slice(index, index + 2)]))
-  const group = { symbol: <MarkerArt {...EXAMPLE_GROUP} />, text: t('legend.group') }
 
   return (
     <View testID="legend" style={styles.root}>
-      <ScrollView
-        horizontal
-        persistentScrollbar
-        tabIndex={0}
-        role="group"
-        aria-label={t('map.legend')}
-        contentContainerStyle={styles.columns}
-      >
-        {[...pairs, [group]].map(column => (
-          <View key={column[0].text}>
-            {column.map(({ symbol, text }) => (
-              <View key={text} style={styles.entry}>
-                <View aria-hidden style={styles.symbol}>
-                  {symbol}
-                </View>
-                <AppText variant="caption">{text}</AppText>
-              </View>
-            ))}
+      {entries.map(({ symbol, scale = 1, text }) => (
+        <View key={text} style={styles.entry}>
+          <View aria-hidden style={[styles.symbol, { transform: [{ scale }] }]}>
+            {symbol}
           </View>
-        ))}
-      </ScrollView>
-      <RoundButton icon="close" label={t('legend.close')} onPress={onClose} />
+          <AppText variant="caption">{text}</AppText>
+        </View>
+      ))}
     </View>
   )
 }
@@ -57,20 +43,26 @@ export function Legend({ onClose }) {
 const makeStyles = ({ colors, unit, insets }) => ({
   root: {
     flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: insets.left,
-    paddingRight: insets.right + unit,
+    flexWrap: 'wrap',
+    columnGap: unit * 0.75,
+    paddingVertical: unit / 4,
+    paddingLeft: insets.left + unit / 2,
+    paddingRight: insets.right,
     borderBottomWidth: 1,
     borderBottomColor: colors.outlineVariant,
     backgroundColor: colors.surface
   },
-  columns: { alignItems: 'center', gap: unit, paddingHorizontal: unit / 2 },
-  entry: { minHeight: 32, flexDirection: 'row', alignItems: 'center', gap: unit / 4 },
-  symbol: { minWidth: 32, alignItems: 'center' },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: unit / 4 },
+  symbol: {
+    width: SYMBOL_SIZE,
+    height: SYMBOL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center'
+  },
   territory: {
-    width: 24,
-    height: 24,
-    borderRadius: 12,
+    width: 20,
+    height: 20,
+    borderRadius: 10,
     borderWidth: 2,
     borderColor: colors.territory,
     backgroundColor: `${colors.territory}26`

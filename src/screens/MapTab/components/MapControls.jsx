@@ -38,7 +38,7 @@ export function MapControls({ layout, list, mapCamera, nearMe, onShowList, child
               onPress={list.refresh}
             />
             <RoundButton
-              icon="information-outline"
+              icon={showsLegend ? 'chevron-up' : 'information-outline'}
               label={t('map.legend')}
               aria-expanded={showsLegend}
               onPress={toggleLegend}
