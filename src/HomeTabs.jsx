@@ -14,7 +14,7 @@ import { MapTab } from './screens/MapTab'
 import { ReportTab } from './screens/ReportTab'
 import { FLAGS_QUERY } from './store/flags'
 import { HIDDEN_QUERY } from './store/hidden'
-import { MAP_SETTINGS_QUERY, VISIT_QUERY } from './store/map'
+import { MAP_SETTINGS_QUERY, ShownReportsProvider, VISIT_QUERY } from './store/map'
 import { useStyles } from './styles'
 
 const Tabs = createMaterialTopTabNavigator()
@@ -35,31 +35,33 @@ export function HomeTabs() {
   if (!isLoaded) return null
 
   return (
-    <Tabs.Navigator
-      initialRouteName="Map"
-      backBehavior="initialRoute"
-      style={NO_SIDEWAYS_SCROLL}
-      tabBar={props => (
-        <TabHeader navigation={props.navigation}>
-          <TabBar {...props} />
-        </TabHeader>
-      )}
-      // The map takes every drag, so tabs cannot be swiped.
-      screenOptions={({ route }) => ({
-        ...tabBarStyles,
-        title: t(`tabs.${route.name}`),
-        swipeEnabled: false,
-        animationEnabled: false,
-        lazy: true
-      })}
-    >
-      {/* Android's pager detaches all pages but the open one and its neighbours, and the navigator
+    <ShownReportsProvider>
+      <Tabs.Navigator
+        initialRouteName="Map"
+        backBehavior="initialRoute"
+        style={NO_SIDEWAYS_SCROLL}
+        tabBar={props => (
+          <TabHeader navigation={props.navigation}>
+            <TabBar {...props} />
+          </TabHeader>
+        )}
+        // The map takes every drag, so tabs cannot be swiped.
+        screenOptions={({ route }) => ({
+          ...tabBarStyles,
+          title: t(`tabs.${route.name}`),
+          swipeEnabled: false,
+          animationEnabled: false,
+          lazy: true
+        })}
+      >
+        {/* Android's pager detaches all pages but the open one and its neighbours, and the navigator
           does not pass on the prop that changes this. A detached map can lose its markers and
           crash, so the map is the middle page. */}
-      <Tabs.Screen name="Report" component={ReportTab} />
-      <Tabs.Screen name="Map" component={MapTab} />
-      <Tabs.Screen name="Info" component={InfoTab} />
-    </Tabs.Navigator>
+        <Tabs.Screen name="Report" component={ReportTab} />
+        <Tabs.Screen name="Map" component={MapTab} />
+        <Tabs.Screen name="Info" component={InfoTab} />
+      </Tabs.Navigator>
+    </ShownReportsProvider>
   )
 }
 

@@ -1,4 +1,4 @@
-import { Text, View } from 'react-native'
+import { StyleSheet, Text, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
@@ -35,7 +35,7 @@ export function MarkerArt({ count, appearances, isNew, isSelected, onSymbolLoad 
         <MarkerSymbol
           key={index}
           appearance={appearance}
-          style={{ position: 'absolute', ...symbols[index] }}
+          style={symbols[index]}
           onLoad={onSymbolLoad}
         />
       ))}
@@ -70,38 +70,39 @@ export function OwnPositionDot() {
 const CENTRED = { alignItems: 'center', justifyContent: 'center' }
 const circle = size => ({ width: size, height: size, borderRadius: size / 2, ...CENTRED })
 
-const makeStyles = ({ colors }) => ({
-  ring: {
-    position: 'absolute',
-    inset: -RING_MARGIN,
-    borderRadius: 28,
-    borderWidth: 3,
-    borderColor: colors.primary,
-    backgroundColor: `${colors.primaryContainer}CC`
-  },
-  pad: {
-    ...CENTRED,
-    position: 'absolute',
-    borderRadius: 99,
-    borderWidth: 1.5,
-    borderColor: colors.onGroup,
-    backgroundColor: colors.group
-  },
-  count: { color: colors.onGroup, fontWeight: '700' },
-  tag: {
-    paddingHorizontal: 4,
-    borderRadius: 6,
-    borderWidth: 1,
-    borderColor: colors.onNewTag,
-    backgroundColor: colors.newTag
-  },
-  tagOnMarker: { position: 'absolute', bottom: 0, alignSelf: 'center' },
-  tagText: { color: colors.onNewTag, fontSize: 10, lineHeight: 11, fontWeight: '700' },
-  positionHalo: { ...circle(32), backgroundColor: `${colors.position}40` },
-  positionDot: {
-    ...circle(16),
-    borderWidth: 2,
-    borderColor: colors.onGroup,
-    backgroundColor: colors.position
-  }
-})
+// In a browser a style sheet becomes classes, which are quicker to draw than inline styles.
+const makeStyles = ({ colors }) =>
+  StyleSheet.create({
+    ring: {
+      position: 'absolute',
+      inset: -RING_MARGIN,
+      borderRadius: 28,
+      borderWidth: 3,
+      borderColor: colors.primary,
+      backgroundColor: `${colors.primaryContainer}CC`
+    },
+    pad: {
+      ...CENTRED,
+      borderRadius: 99,
+      borderWidth: 1.5,
+      borderColor: colors.onGroup,
+      backgroundColor: colors.group
+    },
+    count: { color: colors.onGroup, fontWeight: '700' },
+    tag: {
+      paddingHorizontal: 4,
+      borderRadius: 6,
+      borderWidth: 1,
+      borderColor: colors.onNewTag,
+      backgroundColor: colors.newTag
+    },
+    tagOnMarker: { position: 'absolute', bottom: 0, alignSelf: 'center' },
+    tagText: { color: colors.onNewTag, fontSize: 10, lineHeight: 11, fontWeight: '700' },
+    positionHalo: { ...circle(32), backgroundColor: `${colors.position}40` },
+    positionDot: {
+      ...circle(16),
+      borderWidth: 2,
+      borderColor: colors.onGroup,
+      backgroundColor: colors.position
+    }
+  })

@@ -1,3 +1,5 @@
+import { memo } from 'react'
+
 import { MARKER_IMAGES } from '../../styles'
 
 const RULES = Object.entries(MARKER_IMAGES)
@@ -10,6 +12,6 @@ document.head.append(Object.assign(document.createElement('style'), { textConten
 for (const src of Object.values(MARKER_IMAGES)) Object.assign(new Image(), { src })
 
 // A class is several times as quick to draw as an image, whose address is parsed each time.
-export function MarkerSymbol({ appearance, style }) {
+export const MarkerSymbol = memo(function MarkerSymbol({ appearance, style }) {
   return <span className={`symbol-${appearance}`} style={style} />
-}
+})

@@ -14,6 +14,7 @@ const ROOM_FOR_NEW_TAG = 5
 
 // A circle's box, placed by its centre.
 const boxAround = (x, y, size) => ({
+  position: 'absolute',
   left: x - size / 2,
   top: y - size / 2,
   width: size,

@@ -39,7 +39,7 @@ const namesOf = appearances =>
 export function describeGroup({ reports, appearances }, isNew) {
   const names = namesOf(appearances)
   if (reports.length > 1) {
-    return t(isNew ? 'map.groupWithNew' : 'map.group', { count: reports.length, names })
+    return t(isNew ? 'map.groupWithNew' : 'map.group', { total: reports.length, names })
   }
   return t(isNew ? 'map.newReport' : 'map.report', {
     names,

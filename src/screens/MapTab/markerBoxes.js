@@ -3,7 +3,8 @@ import { clamp } from '../../tools/numbers'
 
 // A box is `{ x, y, width, height }` in dp on the projected world, with `x` and `y` at its centre.
 
-export const distanceBetween = (one, other) => Math.hypot(one.x - other.x, one.y - other.y)
+export const distanceBetween = (one, other) =>
+  Math.sqrt((one.x - other.x) ** 2 + (one.y - other.y) ** 2)
 
 export const overlap = (one, other, gap = 0) =>
   Math.abs(one.x - other.x) < (one.width + other.width) / 2 + gap &&
@@ -37,17 +38,20 @@ export function moveIntoSight({ x, y, width, height }, frame) {
   if (!isCovered(box, frame)) return box
 
   // The nearest free place lies straight beside a control, or in a corner between two.
-  const stops = (axis, side) => [
-    box[axis],
-    ...frame.controls.flatMap(control => {
-      const reach = (control[side] + box[side]) / 2 + 1
-      return [control[axis] - reach, control[axis] + reach]
-    })
-  ]
-  const rows = stops('y', 'height')
-  const [nearest] = stops('x', 'width')
-    .flatMap(x => rows.map(y => inFrame(x, y)))
-    .filter(spot => !isCovered(spot, frame))
-    .sort((a, b) => distanceBetween(a, box) - distanceBetween(b, box))
-  return nearest ?? box
+  const [columns, rows] = [[box.x], [box.y]]
+  for (const control of frame.controls) {
+    const [reachX, reachY] = [(control.width + width) / 2 + 1, (control.height + height) / 2 + 1]
+    columns.push(control.x - reachX, control.x + reachX)
+    rows.push(control.y - reachY, control.y + reachY)
+  }
+
+  let [nearest, shortest] = [box, Infinity]
+  for (const column of columns) {
+    for (const row of rows) {
+      const spot = inFrame(column, row)
+      const distance = distanceBetween(spot, box)
+      if (distance < shortest && !isCovered(spot, frame)) [nearest, shortest] = [spot, distance]
+    }
+  }
+  return nearest
 }

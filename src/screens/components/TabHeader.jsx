@@ -46,7 +46,7 @@ function CountTitleBar() {
   const { t } = useTranslation()
   const [{ filter }] = useMapSettings()
   const list = useReports(false)
-  const { length: count } = useShownReports(list.reports)
+  const { length: count } = useShownReports()
   const { isCurrent, age } = useListAge(list)
 
   const describeList = () => {

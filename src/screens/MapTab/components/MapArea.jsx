@@ -6,13 +6,13 @@ import { useMapSettings, useShownReports } from '../../../store/map'
 import { boundsOfView } from '../../../tools/mercator'
 import { serverNow } from '../../../tools/serverClock'
 import { useMapCamera } from '../../components/map/useMapCamera'
+import { useStableCallback } from '../../components/map/useStableCallback'
 import { groupReports } from '../groupReports'
 import { useControlLayout } from '../useControlLayout'
 import { useNearMe } from '../useNearMe'
 import { useReportFromReceipt } from '../useReportFromReceipt'
 import { useSelectedTerritory } from '../useSelectedTerritory'
 import { useSelection } from '../useSelection'
-import { useStableCallback } from '../useStableCallback'
 import { viewOfGroup, viewOfReport, viewToSplit } from '../views'
 
 import { Layer } from './Layer'
@@ -25,7 +25,7 @@ import { ReportSheet } from './ReportSheet'
 // All that lies under the filter bar: the map with its controls, the list, and the sheet.
 export function MapArea({ list, newIds, size }) {
   const [{ view: savedView, filter, showsTerritories }, updateSettings] = useMapSettings()
-  const shown = useShownReports(list.reports)
+  const shown = useShownReports()
   const controls = useControlLayout(size)
   const mapCamera = useMapCamera({ size, controlInsets: controls.insets, startView: savedView })
   const { view, isOverview, moveTo } = mapCamera

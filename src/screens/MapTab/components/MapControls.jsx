@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { CREDITS_HEIGHT } from '../../../device/map'
 import { useMapSettings } from '../../../store/map'
 import { AppThemeProvider, useStyles } from '../../../styles'
-import { RoundButton } from '../../../ui'
 import { ButtonGroup } from '../../components/map/ButtonGroup'
+import { MapButton } from '../../components/map/MapButton'
 import { ZoomButtons } from '../../components/map/ZoomButtons'
 
 import { ToolbarButton } from './ToolbarButton'
@@ -31,13 +31,13 @@ export function MapControls({ layout, list, mapCamera, nearMe, onShowList, child
         </View>
         <View style={styles.buttonColumn}>
           <ButtonGroup>
-            <RoundButton
+            <MapButton
               icon="refresh"
               label={t('map.refresh')}
               busy={list.isFetching}
               onPress={list.refresh}
             />
-            <RoundButton
+            <MapButton
               icon={showsLegend ? 'chevron-up' : 'information-outline'}
               label={t('map.legend')}
               aria-expanded={showsLegend}

@@ -10,8 +10,8 @@ import { useNow } from '../../../store/clock'
 import { useStyles } from '../../../styles'
 import { formatAge } from '../../../tools/dates'
 import { AppText, Hint, MarkerIcon } from '../../../ui'
+import { useStableCallback } from '../../components/map/useStableCallback'
 import { describePlace } from '../describeReport'
-import { useStableCallback } from '../useStableCallback'
 
 // Newest first. A row holds no notes and no photo, which may be covered.
 export function ReportList({ reports, newIds, ownPosition, onOpen, ...listProps }) {

@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native'
 
 import { TERRITORIES } from '../../../data/territories'
 import { MapCanvas } from '../../../device/map'
+import { useStableCallback } from '../../components/map/useStableCallback'
 import { describeGroup } from '../describeReport'
-import { useStableCallback } from '../useStableCallback'
 
 export function ReportMap({
   groups,

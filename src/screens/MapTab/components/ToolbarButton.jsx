@@ -4,12 +4,19 @@ import { TouchableRipple } from 'react-native-paper'
 
 import { useAppTheme, useStyles } from '../../../styles'
 import { AppText, Icon, Spinner } from '../../../ui'
+import { memoButton } from '../../components/map/memoButton'
 
 // With larger text, three labels with icons would not fit a small phone.
 const MAX_FONT_SCALE_WITH_ICON = 1.05
 
 // A labelled button for a ButtonGroup. With `isOn` it is a switch.
-export function ToolbarButton({ icon, label, isOn, busy, onPress }) {
+export const ToolbarButton = memoButton(function ToolbarButton({
+  icon,
+  label,
+  isOn,
+  busy,
+  onPress
+}) {
   const { fontScale } = useAppTheme()
   const styles = useStyles(makeStyles)
 
@@ -34,7 +41,7 @@ export function ToolbarButton({ icon, label, isOn, busy, onPress }) {
       </View>
     </TouchableRipple>
   )
-}
+})
 
 const makeStyles = ({ colors, target }) => ({
   root: { minHeight: target, justifyContent: 'center', borderRadius: target / 2 },

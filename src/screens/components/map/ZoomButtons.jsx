@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
-import { RoundButton } from '../../../ui'
-
 import { ButtonGroup } from './ButtonGroup'
+import { MapButton } from './MapButton'
 
 export function ZoomButtons({ mapCamera, ...groupProps }) {
   const { t } = useTranslation()
@@ -10,13 +9,9 @@ export function ZoomButtons({ mapCamera, ...groupProps }) {
 
   return (
     <ButtonGroup {...groupProps}>
-      <RoundButton icon="plus" label={t('map.zoomIn')} disabled={!canZoomIn} onPress={zoomIn} />
-      <RoundButton icon="minus" label={t('map.zoomOut')} disabled={!canZoomOut} onPress={zoomOut} />
-      <RoundButton
-        icon="fit-to-screen-outline"
-        label={t('map.showDenmark')}
-        onPress={showDenmark}
-      />
+      <MapButton icon="plus" label={t('map.zoomIn')} disabled={!canZoomIn} onPress={zoomIn} />
+      <MapButton icon="minus" label={t('map.zoomOut')} disabled={!canZoomOut} onPress={zoomOut} />
+      <MapButton icon="fit-to-screen-outline" label={t('map.showDenmark')} onPress={showDenmark} />
     </ButtonGroup>
   )
 }
