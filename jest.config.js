@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os'
+
 // The zone of the app's users, with its two changes of the clock. Workers inherit it.
 process.env.TZ = 'Europe/Copenhagen'
 
@@ -35,8 +37,8 @@ const phone = (platform, specs) => ({
 
 export default {
   testTimeout: 60_000,
-  // More workers than cores, since the tests spend a quarter of their time waiting.
-  maxWorkers: '150%',
+  // One worker more than there are cores, since the tests spend a quarter of their time waiting.
+  maxWorkers: availableParallelism() + 1,
   projects: [
     { ...shared, displayName: 'rules', testMatch: ['<rootDir>/rules/**/*.spec.js'] },
     { ...shared, displayName: 'server', testMatch: ['<rootDir>/server/**/*.spec.js'] },
