@@ -20,7 +20,7 @@ const shared = {
 }
 
 // Specs that depend on the platform. These run as iOS too, and all others only as Android.
-const PLATFORM_SPECS = ['device/**/*', 'screens/ReportFormScreen/*', 'acceptance', '**/*.platform']
+const PLATFORM_SPECS = ['device/**/*', 'acceptance', '**/*.platform']
 
 const phone = (platform, specs) => ({
   ...shared,

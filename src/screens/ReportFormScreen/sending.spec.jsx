@@ -103,20 +103,6 @@ test('nothing is sent by a phone that could not keep track of it', async () => {
   expect(app.requestCount(SEND)).toBe(0)
 })
 
-test('a rate limit names the minute when it ends, and its message goes then', async () => {
-  await app.withFastClock(async advance => {
-    jest.setSystemTime(new Date().setHours(12, 0, 0))
-    await app.startReport()
-    phone.network.answerNextWith(app.apiError(429, 'rate_limited', { 'Retry-After': '661' }), SEND)
-    await app.tap('Indsend')
-    await app.see('Du har sendt for mange rapporter. Prøv igen kl. 12.12.')
-
-    await advance(700_000)
-    expect(screen.queryByText(/^Du har sendt for mange/)).toBeNull()
-    expect(app.button('Indsend')).toBeEnabled()
-  })
-})
-
 test('a limit that others have used up does not blame the person', async () => {
   await app.startReport()
   const body = JSON.stringify({ error: 'rate_limited', limit: 'shared' })

@@ -162,3 +162,20 @@ test('Back from the receipt does not return to the sent form', async () => {
   await app.see('Hvad vil du indberette?')
   expect(screen.queryByText('Ny observation', { includeHiddenElements: true })).toBeNull()
 })
+
+test('a restored draft may be public, and its fix and photo taken again are no lost edits', async () => {
+  const photo = await app.photoTaken(FIELD)
+  await app.startReport('Aflivning')
+  await app.pickPhoto(photo)
+  phone.network.dropNextAnswer('POST /reports')
+  await app.tap('Indsend')
+  await app.see(/^Vi fik ikke svar/)
+  phone.network.failNext('GET /receipt')
+  await app.restartApp()
+  await app.see(/rapporten er måske allerede offentlig/)
+  await app.takeFix()
+  await app.pickPhoto(photo)
+  await app.send()
+
+  await app.see(/Der er kun én rapport\.$/)
+})

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native'
+
 import { DAY, HOUR, MINUTE } from '../../../rules/time'
 import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
@@ -85,4 +87,21 @@ test('a captive portal does not set the clock', async () => {
   await app.startReport()
 
   expect(phone.storage.has('v1/clockOffset')).toBe(false)
+})
+
+test('a rate limit names the minute when it ends, and its message goes then', async () => {
+  await app.withFastClock(async advance => {
+    jest.setSystemTime(new Date().setHours(12, 0, 0))
+    await app.startReport()
+    phone.network.answerNextWith(
+      app.apiError(429, 'rate_limited', { 'Retry-After': '661' }),
+      'POST /reports'
+    )
+    await app.tap('Indsend')
+    await app.see('Du har sendt for mange rapporter. Prøv igen kl. 12.12.')
+
+    await advance(700_000)
+    expect(screen.queryByText(/^Du har sendt for mange/)).toBeNull()
+    expect(app.button('Indsend')).toBeEnabled()
+  })
 })
