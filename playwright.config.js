@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os'
+
 import { defineConfig } from '@playwright/test'
 
 import { LAUNCH_OPTIONS } from './e2e/support/chromium.js'
@@ -5,7 +7,7 @@ import { LAUNCH_OPTIONS } from './e2e/support/chromium.js'
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

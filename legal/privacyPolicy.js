@@ -45,7 +45,7 @@ export const privacyPolicy = operator => ({
     ),
     section(
       'På din telefon',
-      `Appen gemmer nøglen, dine koder, dine spørgsmålstegn, de rapporter, du har skjult, dit valg af filtre, kortets udsnit inden for nogle kilometer, at du har accepteret vilkårene, og de senest hentede rapporter og fotos. En kode forsvinder af sig selv efter ${DAYS_KEPT} dage, og du kan fjerne den før med "Glem koden".`,
+      `Appen gemmer nøglen, dine koder, dine spørgsmålstegn, de rapporter, du har skjult, hvilke der er nye siden dit sidste besøg, dit valg af filtre, kortets udsnit inden for nogle kilometer, at du har accepteret vilkårene, og de senest hentede rapporter og fotos. En kode forsvinder af sig selv efter ${DAYS_KEPT} dage, og du kan fjerne den før med "Glem koden".`,
       `En kladde indeholder type, tidspunkt, antal, noter og enten din position eller det sted, du har valgt, afrundet til ${GRID_METRES}\u00a0m. Vælger du et andet sted, indeholder den ikke din position. Den formindskede kopi af et valgt foto slettes, når du har sendt eller kasseret rapporten, og senest ved næste start.`,
       'Intet af det kommer med i telefonens sikkerhedskopi, og det forsvinder, hvis du sletter appen. Den, der kan låse din telefon op, kan se dine koder og kladder.'
     ),
