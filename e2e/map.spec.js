@@ -202,6 +202,32 @@ test('a double tap opens the sheet, whose marker shows above it also on a small 
   expect(ring.bottom).toBeLessThan(sheet.top)
 })
 
+for (const [when, elapsed] of Object.entries({ early: 40, halfway: 125, late: 240 })) {
+  test(`a sheet that is closed ${when} in the map’s move leaves the map where it was`, async ({
+    install,
+    server
+  }) => {
+    await newInstall(server.url).report()
+    const phone = await install()
+    const { page } = phone
+    const before = await phone.markers().boundingBox()
+    const offset = async () => Math.abs((await phone.markers().boundingBox()).y - before.y)
+
+    // Leaflet moves by the clock, so a clock that stands still holds the map in mid-move.
+    const start = Date.now()
+    await page.clock.setFixedTime(start)
+    await phone.markers().click()
+    await phone.button('Luk').waitFor()
+    await page.clock.setFixedTime(start + elapsed)
+    await expect.poll(offset).toBeGreaterThan(20)
+    await page.keyboard.press('Escape')
+    await expect(phone.button('Luk')).toHaveCount(0)
+    await page.clock.setSystemTime(start + 1000)
+
+    await expect.poll(offset).toBeLessThan(2)
+  })
+}
+
 test('the list keeps its place while a report is open', async ({ install, server }) => {
   await sendSamples(server.url)
   const phone = await install()

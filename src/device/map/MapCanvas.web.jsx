@@ -57,9 +57,18 @@ export const MapCanvas = memo(function MapCanvas({
   }, [startView])
 
   useEffect(() => {
+    let isMoving = false
     const listeners = {
-      movestart: () => onMoveStart?.(),
-      moveend: () => onViewChange({ ...map.getCenter(), zoom: map.getZoom() })
+      movestart() {
+        isMoving = true
+        onMoveStart?.()
+      },
+      // Leaflet also ends a move that the next one cuts short. Like Google's map, this one reports
+      // only where it comes to rest.
+      moveend() {
+        isMoving = false
+        queueMicrotask(() => isMoving || onViewChange({ ...map.getCenter(), zoom: map.getZoom() }))
+      }
     }
     map?.on(listeners)
     return () => map?.off(listeners)
