@@ -1,1 +1,5 @@
-module.exports = { presets: ['module:@react-native/babel-preset'] }
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  // Bundles only those of Paper's components that the app imports.
+  plugins: ['react-native-paper/babel']
+}

@@ -15,7 +15,27 @@ const NEEDS_BABEL = [
   'yocto-queue'
 ]
 
+// Reading a global is slow in Jest's sandbox, so each module is handed the busiest ones.
+const BUSY_GLOBALS = 'Array JSON Map Math Number Object Reflect Set String Symbol WeakMap'
+
+const swc = parser => [
+  '@swc/jest',
+  {
+    jsc: {
+      parser,
+      transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false }
+    }
+  }
+]
+
 const shared = {
+  sandboxInjectedGlobals: BUSY_GLOBALS.split(' '),
+  // The app is compiled by Babel, as for a phone. SWC does the rest in a fraction of the time.
+  transform: {
+    '^(?!.*/node_modules/).*/src/.*\\.jsx?$': 'babel-jest',
+    '\\.jsx?$': swc({ syntax: 'flow', jsx: true, all: true, enums: true, components: true }),
+    '\\.tsx?$': swc({ syntax: 'typescript', tsx: true })
+  },
   transformIgnorePatterns: [`node_modules/(?!(.*/node_modules/)?(${NEEDS_BABEL.join('|')})/)`]
 }
 
@@ -28,9 +48,10 @@ const phone = (platform, specs) => ({
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   transform: {
-    '\\.jsx$': 'babel-jest',
+    ...shared.transform,
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'
   },
+  setupFiles: ['<rootDir>/test/phone/speedUps.js'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
   testMatch: specs.map(name => `<rootDir>/src/${name}.spec.{js,jsx}`)
 })

@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright'
+import axe from 'axe-core'
 
 import { trackControls } from './support/controlCoverage.js'
 import { expect, test } from './support/fixtures.js'
@@ -8,8 +8,12 @@ const SMALL_PHONE = { width: 320, height: 568 }
 
 test.slow()
 
+const loadAxe = page => page.addInitScript(axe.source)
+
 async function expectAccessible({ page }, stop) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze()
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations
+  )
   const serious = violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 160)}`))
@@ -42,7 +46,9 @@ test('every control is pressed, and axe finds nothing serious in the light theme
   server
 }) => {
   const controls = trackControls()
-  const phone = await install({ beforeLoad: controls.beforeLoad })
+  const phone = await install({
+    beforeLoad: page => Promise.all([controls.beforeLoad(page), loadAxe(page)])
+  })
 
   await tour(phone, server, async stop => {
     await controls.noteScreen(phone.page)
@@ -56,7 +62,7 @@ test('at 320 dp everything fits, and axe finds nothing serious in the dark theme
   install,
   server
 }) => {
-  const phone = await install({ viewport: SMALL_PHONE, colorScheme: 'dark' })
+  const phone = await install({ viewport: SMALL_PHONE, colorScheme: 'dark', beforeLoad: loadAxe })
 
   await tour(phone, server, async stop => {
     await expectFitting(phone, stop)

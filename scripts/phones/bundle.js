@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
-import { statSync } from 'node:fs'
 import path from 'node:path'
+
+import { minifySync } from 'vite'
 
 import { APPEARANCES } from '../../rules/status.js'
 
@@ -15,12 +16,12 @@ const SERVER_PACKAGES = Object.keys(JSON.parse(readText(ROOT, 'package.json')).d
 
 const packageOf = file => file.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1]
 
-/** Makes a minified release bundle and lists what went into it. */
+/** Makes the bundle that a release hands to Hermes, unminified, and lists what went into it. */
 export async function makeBundle(platform, folder) {
   const file = path.join(folder, `${platform}.js`)
   await reactNative(
     ...['bundle', '--platform', platform, '--dev', 'false', '--entry-file', 'index.js'],
-    ...['--bundle-output', file, '--sourcemap-output', `${file}.map`],
+    ...['--minify', 'false', '--bundle-output', file, '--sourcemap-output', `${file}.map`],
     ...['--assets-dest', path.join(folder, `${platform}-assets`)]
   )
 
@@ -50,9 +51,11 @@ function checkContents({ ownFiles, packages }) {
 export async function checkBundle(bundle) {
   checkContents(bundle)
 
-  const { size } = statSync(bundle.file)
-  assert.ok(size <= MAX_BYTES, `The bundle is ${size} bytes; the limit is ${MAX_BYTES}`)
+  const { code, errors } = minifySync(bundle.file, readText(bundle.file))
+  assert.deepEqual(errors, [])
+  const size = Buffer.byteLength(code)
+  assert.ok(size <= MAX_BYTES, `Minified, the bundle is ${size} bytes; the limit is ${MAX_BYTES}`)
 
   await compileToBytecode(bundle.file)
-  return `${(size / 1e6).toFixed(2)} MB`
+  return `${(size / 1e6).toFixed(2)} MB minified`
 }

@@ -1,6 +1,5 @@
 import { rmSync } from 'node:fs'
 
-import React from 'react'
 import { NativeModules } from 'react-native'
 
 import { blobUtil } from './blobUtil'
@@ -38,14 +37,6 @@ jest.mock('react-native-quick-crypto', () => ({ randomBytes: require('node:crypt
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
-)
-
-// In development React captures a stack for each element, up to a limit each second, which takes a
-// quarter of these tests' time. This tells it that the limit has been reached.
-Object.defineProperty(
-  React.__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
-  'recentlyCreatedOwnerStacks',
-  { get: () => Infinity, set() {} }
 )
 
 // As on a phone, it has no user agent.
