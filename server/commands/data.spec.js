@@ -1,11 +1,9 @@
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
-import { join } from 'node:path'
 
 import { DAY } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
 import {
   testHost,
-  testServer,
   bytesIn,
   expectOperatorError,
   outcome,
@@ -17,11 +15,8 @@ let photo
 beforeAll(async () => (photo = await makePhoto()))
 beforeEach(() => (host = testHost()))
 
-const secretOf = ({ dataDir }) => join(dataDir, 'secret')
-const serve = (where = host, options) => testServer({ dataDir: where.dataDir, ...options })
-
 it('exports Danish dates and uncertainty, and nothing a user wrote', async () => {
-  const server = await serve(host, { clockAhead: -100 * DAY })
+  const server = await host.start({ clockAhead: -100 * DAY })
   const dayAt = ms => new Date(server.clock.now() - ms).toISOString().slice(0, 10)
   const [lateEvening, nextDay] = [`${dayAt(3 * DAY)}T23:30Z`, dayAt(2 * DAY)]
   const { id } = await server.report({ observedAt: lateEvening, wolfCount: 2, notes: '=1+1' })
@@ -45,7 +40,7 @@ it('exports Danish dates and uncertainty, and nothing a user wrote', async () =>
 })
 
 it('exports an upheld report as disputed and an approved one as not, whatever the flags', async () => {
-  const server = await serve()
+  const server = await host.start()
   const [upheld, approved] = [await server.report(), await server.report({ wolfCount: 2 })]
   server.moderation.approve(approved.id)
   await times(3, () => server.install().flag(upheld.id))
@@ -59,7 +54,7 @@ it('exports an upheld report as disputed and an approved one as not, whatever th
 })
 
 it('exports each report under an id of its own that stays, and is not its public one', async () => {
-  const server = await serve()
+  const server = await host.start()
   const { id } = await server.report()
   const occurrenceIds = async () => (await host.run(['export'])).stdout.match(/ulvekort:\w+/g)
   const [before] = await occurrenceIds()
@@ -74,48 +69,48 @@ it('exports each report under an id of its own that stays, and is not its public
 describe('the secret', () => {
   let receipt
   beforeEach(async () => {
-    const server = await serve()
+    const server = await host.start()
     receipt = await server.report()
     server.blockToken(server.install().token)
     await server.stop()
   })
 
   it('stops the start when missing or changed, and works when pasted back', async () => {
-    const secret = readFileSync(secretOf(host), 'utf8').trim()
-    rmSync(secretOf(host))
+    const secret = readFileSync(host.secretFile, 'utf8').trim()
+    rmSync(host.secretFile)
     expectOperatorError(await host.run(['serve']), /is missing.*reset-secret/)
     expect(readdirSync(host.dataDir)).not.toContain('secret')
-    writeFileSync(secretOf(host), 'f'.repeat(64))
+    writeFileSync(host.secretFile, 'f'.repeat(64))
     expectOperatorError(await host.run(['serve']), /is not the one/)
 
-    writeFileSync(secretOf(host), `\ufeff${secret}\r\n`)
-    expect(outcome(await (await serve()).install().deleteByCode(receipt.code))).toBe('200')
+    writeFileSync(host.secretFile, `\ufeff${secret}\r\n`)
+    expect(outcome(await (await host.start()).install().deleteByCode(receipt.code))).toBe('200')
   })
 
   it('is not taken from a file that is too short', async () => {
     const fresh = testHost()
-    await (await serve(fresh)).stop()
-    writeFileSync(secretOf(fresh), 'ulv')
+    await (await fresh.start()).stop()
+    writeFileSync(fresh.secretFile, 'ulv')
     expectOperatorError(await fresh.run(['serve']), /too short/)
   })
 
   it('is renamed by a reset, never written over', async () => {
-    writeFileSync(secretOf(host), 'f'.repeat(64))
+    writeFileSync(host.secretFile, 'f'.repeat(64))
     const { stdout } = await host.run(['reset-secret', '--yes'])
 
-    expect(stdout).toContain(`not at ${secretOf(host)}`)
+    expect(stdout).toContain(`not at ${host.secretFile}`)
     expect(bytesIn(host.dataDir).includes('f'.repeat(64))).toBe(true)
   })
 
   it('is reset only when lost and agreed to, which brings the map back', async () => {
     expectOperatorError(await host.run(['reset-secret', '--yes']), /is not lost/)
-    rmSync(secretOf(host))
+    rmSync(host.secretFile)
     for (const input of ['', 'no\n']) {
       expectOperatorError(await host.run(['reset-secret'], { input }), /Nothing was changed/)
     }
 
     const { stdout } = await host.run(['reset-secret'], { input: 'y\n' })
-    const server = await serve()
+    const server = await host.start()
     expect(stdout).toMatch(/deletion codes stop working.*blocks/)
     expect(await server.map()).toMatchObject([{ id: receipt.id }])
     expect(server.moderation.blocked()).toEqual([])

@@ -7,7 +7,6 @@ import { makePhoto } from '../../test/photos.js'
 import { call } from '../../test/server/http.js'
 import {
   testHost,
-  testServer,
   bytesIn,
   expectOperatorError,
   inSequence,
@@ -25,7 +24,7 @@ describe('beside a running server, with three installs flagging two reports', ()
 
   beforeEach(async () => {
     host = testHost()
-    server = await testServer({ dataDir: host.dataDir })
+    server = await host.start()
     gang = await times(3, () => server.install())
     first = await server.report({
       photo: await makePhoto(),
@@ -182,7 +181,7 @@ it('makes no database where it finds none', async () => {
 
 it('says how old the oldest report is before it removes any by a filter', async () => {
   const host = testHost()
-  const server = await testServer({ dataDir: host.dataDir, clockAhead: -3 * DAY })
+  const server = await host.start({ clockAhead: -3 * DAY })
   await server.report({ observedAt: server.clock.now() })
   server.clock.advance(3 * DAY)
   await server.report()
@@ -196,7 +195,7 @@ it.each([
   ['is cut short', bytes => bytes.subarray(0, 20_000)]
 ])('says that a database which %s is damaged', async (_, damage) => {
   const host = testHost({ PORT: '0' })
-  const server = await testServer({ dataDir: host.dataDir })
+  const server = await host.start()
   await server.report()
   await server.stop()
   const file = join(host.dataDir, 'wolfmap.sqlite')
@@ -209,7 +208,7 @@ it.each([
 
 it('prints the stack of a command that crashes', async () => {
   const host = testHost()
-  await (await testServer({ dataDir: host.dataDir })).stop()
+  await (await host.start()).stop()
   new Database(join(host.dataDir, 'wolfmap.sqlite')).exec('DROP TABLE decisions').close()
 
   const { exitCode, stderr } = await host.run(['list'])

@@ -1,10 +1,8 @@
 import { DAY, HOUR } from '../../rules/time.js'
-import { tempFolder, testHost, testServer, outcome } from '../../test/server/fixtures.js'
+import { tempFolder, testHost, outcome } from '../../test/server/fixtures.js'
 
 let host
 beforeEach(() => (host = testHost()))
-
-const serve = clockAhead => testServer({ dataDir: host.dataDir, clockAhead })
 
 // The exit code, and the lines that ask for a person.
 async function status(env) {
@@ -13,7 +11,7 @@ async function status(env) {
 }
 
 it('asks for a person while a report waits, or the last backup is old', async () => {
-  const server = await serve(-4 * HOUR)
+  const server = await host.start({ clockAhead: -4 * HOUR })
   expect(await status()).toEqual([0])
   const { id } = await server.report({ observedAt: server.clock.now() })
   await server.install().flag(id, 'offensive')
@@ -32,7 +30,7 @@ it('asks for a person while a report waits, or the last backup is old', async ()
 })
 
 it('asks for a person while something is paused', async () => {
-  const server = await serve()
+  const server = await host.start()
   await host.run(['pause', 'reports', 'flags'])
   await host.run(['resume', 'flags'])
   expect(await status()).toEqual([2, expect.stringMatching(/pauses +New reports have [^.]*\.$/)])
@@ -43,7 +41,7 @@ it('asks for a person while something is paused', async () => {
 })
 
 it('asks for a person when the disk is low, and while retention is held', async () => {
-  await (await serve(-8 * DAY)).stop()
+  await (await host.start({ clockAhead: -8 * DAY })).stop()
   expect(await status({ DISK_RESERVE_MB: '1000000000' })).toEqual([
     2,
     expect.stringContaining('MB free'),

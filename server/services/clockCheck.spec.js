@@ -3,7 +3,6 @@ import { makePhoto } from '../../test/photos.js'
 import {
   tempFolder,
   testHost,
-  testServer,
   eventually,
   photoFiles,
   startChores
@@ -15,11 +14,9 @@ const WAITING = { warning: expect.stringMatching(/Retention is waiting.*accept-c
 let host
 beforeEach(() => (host = testHost()))
 
-const serve = clockAhead => testServer({ dataDir: host.dataDir, clockAhead })
-
 // Returns the map with one report, which was sent at that time.
 async function sendAt(clockAhead) {
-  const server = await serve(clockAhead)
+  const server = await host.start({ clockAhead })
   await server.report({ photo: await makePhoto(), observedAt: server.clock.now() })
   const map = await server.map()
   await server.stop()
@@ -28,12 +25,12 @@ async function sendAt(clockAhead) {
 
 it.each([31, 365, -365])('loses nothing to a start with the clock %d days off', async days => {
   const map = await sendAt(0)
-  const misled = await serve(days * DAY)
+  const misled = await host.start({ clockAhead: days * DAY })
   const folder = tempFolder()
   await host.run(['backup', folder])
   await misled.stop()
 
-  const server = await serve(0)
+  const server = await host.start()
   expect([misled.logs, server.logs]).toEqual([[WAITING], []])
   expect(await server.map()).toEqual(map)
   expect([host.dataDir, folder].map(where => photoFiles(where).length)).toEqual([2, 2])
@@ -41,7 +38,7 @@ it.each([31, 365, -365])('loses nothing to a start with the clock %d days off', 
 
 it('loses nothing to a jump while it runs', async () => {
   const map = await sendAt(0)
-  const server = await serve(0)
+  const server = await host.start()
   server.clock.advance(365 * DAY)
   await eventually(() => expect(server.logs).toEqual([WAITING]))
   server.clock.advance(-365 * DAY)
@@ -53,7 +50,7 @@ it.each([365, -20, -365])(
   async days => {
     await sendAt(0)
     await sendAt(days * DAY)
-    const server = await serve(0)
+    const server = await host.start()
 
     const ages = server.moderation.list({}).map(report => Date.now() - Date.parse(report.createdAt))
     expect(await server.map({ days: 2 })).toHaveLength(2)
@@ -67,13 +64,13 @@ it.each([10, -10])('moves no report when a jump of %d days is accepted', async d
   await host.run(['accept-clock'])
   await sendAt(365 * DAY)
 
-  const { moderation } = await serve(0)
+  const { moderation } = await host.start()
   expect(moderation.show(sent.id).observedAt).toBe(sent.observedAt)
 })
 
 it.each(['up', 'down'])('erases at accept-clock, with the server %s', async state => {
   await sendAt(-200 * DAY)
-  const server = await serve(0)
+  const server = await host.start()
   if (state === 'down') await server.stop()
   expect(photoFiles(host.dataDir)).toHaveLength(2)
 

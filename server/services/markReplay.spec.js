@@ -5,7 +5,6 @@ import { makePhoto } from '../../test/photos.js'
 import {
   tempFolder,
   testHost,
-  testServer,
   bytesIn,
   expectOperatorError,
   outcome,
@@ -21,9 +20,8 @@ let expected
 // A backup is made. Then reports are deleted, removed and redacted, blocks change, and the data
 // folder is lost.
 beforeEach(async () => {
-  const env = { SECRET_FILE: join(tempFolder(), 'secret') }
-  host = { ...testHost(env), start: () => testServer({ dataDir: host.dataDir, env }) }
-  marksFile = `${env.SECRET_FILE}.marks`
+  host = testHost({ SECRET_FILE: join(tempFolder(), 'secret') })
+  marksFile = `${host.secretFile}.marks`
   backup = tempFolder()
   const server = await host.start()
   const photo = await makePhoto()

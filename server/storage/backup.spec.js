@@ -15,7 +15,6 @@ import { makePhoto } from '../../test/photos.js'
 import {
   tempFolder,
   testHost,
-  testServer,
   bytesIn,
   expectOperatorError,
   outcome,
@@ -28,12 +27,9 @@ let photo
 beforeAll(async () => (photo = await makePhoto()))
 beforeEach(() => (host = testHost()))
 
-const secretOf = ({ dataDir }) => join(dataDir, 'secret')
-const serve = (where = host, options) => testServer({ dataDir: where.dataDir, ...options })
-
 describe('backup and restore', () => {
   it('give the same map, photos, blocks and codes elsewhere, with the secret', async () => {
-    const server = await serve()
+    const server = await host.start()
     const { id, code } = await server.report({ kind: 'kill', photo, notes: 'æøå' })
     await times(3, () => server.install().flag(id))
     const banned = server.install()
@@ -43,8 +39,8 @@ describe('backup and restore', () => {
 
     const elsewhere = testHost()
     expect((await elsewhere.run(['restore', folder])).stdout).toMatch(/put the secret/)
-    copyFileSync(secretOf(host), secretOf(elsewhere))
-    const twin = await serve(elsewhere)
+    copyFileSync(host.secretFile, elsewhere.secretFile)
+    const twin = await elsewhere.start()
 
     const photoOn = async server => (await server.get(`/reports/${id}/photo?size=small`)).body
     expect(await twin.map()).toEqual(await server.map())
@@ -54,7 +50,7 @@ describe('backup and restore', () => {
   })
 
   it('replace the last copy, and hold no secret, counter or deleted report', async () => {
-    const server = await serve()
+    const server = await host.start()
     const folder = tempFolder()
     const { id, code } = await server.report({ photo, notes: 'regretted' })
     await server.report({ photo })
@@ -63,7 +59,7 @@ describe('backup and restore', () => {
     await server.install().deleteByCode('AAAAAA')
     await host.run(['backup', folder])
 
-    const secret = readFileSync(secretOf(host), 'utf8').trim()
+    const secret = readFileSync(host.secretFile, 'utf8').trim()
     expect([secret, id, 'regretted'].filter(trace => bytesIn(folder).includes(trace))).toEqual([])
     expect(photoFiles(folder)).toEqual(photoFiles(host.dataDir))
     const copy = new Database(readFileSync(join(folder, 'backup.sqlite')))
@@ -71,7 +67,7 @@ describe('backup and restore', () => {
   })
 
   it('are consistent while reports come and go', async () => {
-    const server = await serve()
+    const server = await host.start()
     const folder = tempFolder()
     let isDone = false
     const backingUp = host.run(['backup', folder]).finally(() => (isDone = true))
@@ -86,7 +82,7 @@ describe('backup and restore', () => {
   })
 
   it('restore nothing past its time, once the clock is accepted', async () => {
-    const server = await serve(host, { clockAhead: -181 * DAY })
+    const server = await host.start({ clockAhead: -181 * DAY })
     await server.report({ photo, notes: 'long ago', observedAt: server.clock.now() })
     const folder = tempFolder()
     await host.run(['backup', folder])
@@ -102,7 +98,7 @@ describe('backup and restore', () => {
   })
 
   it('destroy nothing when aimed at the wrong folder', async () => {
-    const server = await serve()
+    const server = await host.start()
     await server.report({ photo })
     const folder = tempFolder()
     await host.run(['backup', folder])
@@ -118,18 +114,18 @@ describe('backup and restore', () => {
     expectOperatorError(await host.run(['restore', folder]), /Stop it first/)
     await server.stop()
     expectOperatorError(await host.run(['restore', folder]), /holds reports/)
-    expect(await (await serve()).map()).toHaveLength(2)
+    expect(await (await host.start()).map()).toHaveLength(2)
     expect(photoFiles(host.dataDir)).toHaveLength(4)
   })
 
   it('keep the last copy when the server has started over on an empty database', async () => {
-    const server = await serve()
+    const server = await host.start()
     await server.report({ photo })
     const folder = tempFolder()
     await host.run(['backup', folder])
     await server.stop()
     rmSync(host.dataDir, { recursive: true })
-    await (await serve()).stop()
+    await (await host.start()).stop()
 
     expectOperatorError(await host.run(['backup', folder]), /backup of another database/)
     expect((await host.run(['restore', folder])).stdout).toMatch(/restored to .*: 1\./)
@@ -138,7 +134,7 @@ describe('backup and restore', () => {
   })
 
   it('lose no photo to a server started where there is no database', async () => {
-    const server = await serve()
+    const server = await host.start()
     await server.report({ photo })
     const folder = tempFolder()
     await host.run(['backup', folder])
@@ -155,7 +151,7 @@ describe('backup and restore', () => {
   })
 
   it('say when photos are missing, and keep no half-copied one', async () => {
-    const server = await serve()
+    const server = await host.start()
     const { code } = await server.report({ photo })
     const folder = tempFolder()
     await host.run(['backup', folder])
@@ -170,7 +166,7 @@ describe('backup and restore', () => {
   })
 
   it('keep the good copy, and fail, when one bit of the live database has flipped', async () => {
-    const server = await serve()
+    const server = await host.start()
     const { codeHash } = server.store.reports.byId((await server.report({ photo })).id)
     const folder = tempFolder()
     await host.run(['backup', folder])
@@ -194,7 +190,7 @@ describe('backup and restore', () => {
     truncateSync(join(host.dataDir, 'wolfmap.sqlite'))
 
     await host.run(['restore', folder])
-    expect(await (await serve()).map()).toMatchObject([{ id }])
+    expect(await (await host.start()).map()).toMatchObject([{ id }])
   })
 
   it.each(['', 'not a database'])('refuse a backup of %p', async content => {

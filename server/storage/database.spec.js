@@ -1,5 +1,4 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs'
-import { join } from 'node:path'
 import Database from 'better-sqlite3'
 
 import { DAY } from '../../rules/time.js'
@@ -47,7 +46,7 @@ describe('what release 1.0.0 wrote', () => {
     // The command runs on the real clock, so it is set to the fixture's day.
     const NODE_OPTIONS = `--import=data:text/javascript,Date.now=()=>${Date.parse(facts.writtenAt)}`
     const { stdout } = await host.run(['restore', copyOf(BACKUP)], { env: { NODE_OPTIONS } })
-    writeFileSync(join(host.dataDir, 'secret'), facts.secret)
+    writeFileSync(host.secretFile, facts.secret)
 
     expect(stdout).toMatch(/restored to .*: 2\./)
     await expectWhole(host.dataDir, facts)

@@ -50,11 +50,15 @@ export async function testServer(options) {
 // A working folder, to run `wolfmap` in as its operator would.
 export function testHost(hostEnv) {
   const cwd = tempFolder()
+  const dataDir = join(cwd, 'data')
   const here = options => ({ cwd, ...options, env: { ...hostEnv, ...options?.env } })
   return {
     cwd,
-    dataDir: join(cwd, 'data'),
+    dataDir,
+    secretFile: hostEnv?.SECRET_FILE ?? join(dataDir, 'secret'),
     run: (args, options) => runWolfmap(args, here(options)),
+    // The same server in this process, where a test can reach its store and its clock.
+    start: options => testServer({ dataDir, env: hostEnv, ...options }),
     async serve(options) {
       const server = await spawnServer(here(options))
       cleanups.push(() => server.stop('SIGKILL'))
