@@ -73,6 +73,10 @@ export async function reportingAKill(phone, stop) {
   await stop('form-kill', 'Det bliver offentligt')
   await phone.tap('Én ulv mere')
   await phone.tap('Én ulv mindre')
+  // A second fix from elsewhere gives the question all its answers.
+  await phone.moveTo(travel(JUTLAND, 5000, 0))
+  await phone.takeFix()
+  await phone.moveTo(JUTLAND)
   await phone.takeFix()
   await phone.pickPhoto(photo)
   await phone.tap('Fjern foto')
@@ -83,6 +87,7 @@ export async function reportingAKill(phone, stop) {
   await stop('form-questions', 'Hvor og hvornår skete det?')
   await phone.tap('Annullér')
   await phone.tap('Indsend')
+  await phone.choose('Hvor du var før')
   await phone.choose('Hvor fotoet er taget')
   await phone.choose('Da fotoet blev taget')
   await phone.choose('Vælg på kortet')
