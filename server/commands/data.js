@@ -24,7 +24,7 @@ export const backup = withStore(async ({ store, settings, now }, folder) => {
     )
   }
   const count = await writeBackup(store, folder)
-  store.state.update({ backedUpAt: now(), backedUpFrom: store.markLog.folderId })
+  store.state.update({ backedUpAt: now() })
   console.log(`Reports backed up to ${folder}: ${count}.`)
   console.log(`The secret is not in the backup. ${secretAdvice(settings.secretFile)}`)
 })
@@ -33,7 +33,7 @@ export async function restore(settings, folder) {
   const { dataDir, secretFile, marksFile } = settings
   await restoreBackup(folder, dataDir)
   await closeAfter(openExclusive(settings), async store => {
-    replayMarks(store)
+    const skipped = replayMarks(store)
     const hold = applyRetention(store, Date.now())
     sweepOrphanPhotos(store)
     await scrubNow(store)
@@ -44,6 +44,9 @@ export async function restore(settings, folder) {
       `Reports restored to ${dataDir}: ${store.reports.count()}.`,
       missing.length > 0 && `Photos missing from the backup: ${missing.length}.`,
       hold,
+      skipped > 0 &&
+        `Deletions and blocks that were made in another data folder, and not applied: ${skipped}. ` +
+          'If that was the real one and not a copy for practice, restore to it instead.',
       !existsSync(marksFile) &&
         `There is no ${marksFile}, so deletions and blocks since the backup are undone. ` +
           'If you have that file, put it there, and the next start applies it.',

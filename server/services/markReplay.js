@@ -3,10 +3,14 @@ import { applyBlocks } from './blocking.js'
 import { ERASURES } from './erasure.js'
 
 // Does again what the mark log holds and the database lacks, as after a restore. The photos of
-// erased reports are left for the sweep.
-export function replayMarks(store) {
+// erased reports are left for the sweep. Returns how many entries it skipped.
+export const replayMarks = store =>
   store.transaction(() => {
-    const entries = entriesFor(store)
+    const logged = store.markLog.read()
+    // A copy that is restored for practice shares the marks file, and what is removed there must
+    // not be removed here. So only marks from the folders that this database has been in apply.
+    const folderIds = store.state.folderIds()
+    const entries = logged.filter(({ folderId }) => folderIds.includes(folderId))
     replayErasures(
       store,
       entries.filter(({ action }) => Object.hasOwn(ERASURES, action))
@@ -15,16 +19,8 @@ export function replayMarks(store) {
       store,
       entries.filter(({ action }) => action.endsWith('block'))
     )
+    return logged.length - entries.length
   })
-}
-
-// A backup that is restored to a second folder for practice shares the marks file. What is removed
-// there must not be removed here. A restored database does take the marks of the folder it came from.
-function entriesFor({ markLog, state }) {
-  const { backedUpFrom } = state.read()
-  const applies = ({ folderId }) => folderId === markLog.folderId || folderId === backedUpFrom
-  return backedUpFrom ? markLog.read().filter(applies) : markLog.read()
-}
 
 function replayErasures(store, entries) {
   if (entries.length === 0) return

@@ -90,14 +90,28 @@ it('applies the marks when it is restored to another folder', async () => {
   expect(stdout).toMatch(/restored to .*: 2\.\n$/)
 })
 
-it('does not apply what was done to a practice copy with the same marks file', async () => {
+it('applies the marks of every folder that the database has been in', async () => {
+  const moved = { env: { DATA_DIR: tempFolder() } }
+  await host.run(['restore', backup], moved)
+  await host.run(['backup', backup], moved)
+  await host.run(['remove', expected.map[0].id], moved)
+
+  expect((await host.run(['restore', backup])).stdout).toMatch(/restored to .*: 1\.\n$/)
+})
+
+it('does not apply what was done to a practice copy, and says so at a restore', async () => {
   await host.run(['restore', backup])
-  await host.run(['backup', backup])
   const inCopy = { env: { DATA_DIR: tempFolder() } }
   await host.run(['restore', backup], inCopy)
   const { stdout } = await host.run(['remove', '--since', '1h', '--yes'], inCopy)
 
   expect(stdout).toContain('Removed 2 reports.')
+  const server = await host.start()
+  expect(await server.map()).toEqual(expected.map)
+
+  await server.stop()
+  rmSync(host.dataDir, { recursive: true })
+  expect((await host.run(['restore', backup])).stdout).toMatch(/another data folder.*applied: 2\./)
   await expectNothingUndone()
 })
 

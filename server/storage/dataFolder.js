@@ -1,4 +1,5 @@
-import { existsSync, statSync } from 'node:fs'
+import { hash } from 'node:crypto'
+import { existsSync, realpathSync, statSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { OperatorError } from '../OperatorError.js'
@@ -9,6 +10,8 @@ const MIN_DATABASE_BYTES = 512
 
 export const databaseIn = folder => join(folder, 'wolfmap.sqlite')
 export const backupIn = folder => join(folder, 'backup.sqlite')
+
+export const folderIdOf = folder => hash('sha256', realpathSync(folder)).slice(0, 8)
 
 export const hasDatabase = folder =>
   statSync(databaseIn(folder), { throwIfNoEntry: false })?.size >= MIN_DATABASE_BYTES

@@ -1,12 +1,4 @@
-import { hash } from 'node:crypto'
-import {
-  appendFileSync,
-  existsSync,
-  readFileSync,
-  realpathSync,
-  renameSync,
-  writeFileSync
-} from 'node:fs'
+import { appendFileSync, existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs'
 import { dirname } from 'node:path'
 
 import { OperatorError } from '../OperatorError.js'
@@ -29,8 +21,7 @@ const toLines = entries =>
 // `{ time, action, marks }`, where marks are hashes and the time is kept as a date. It is read back
 // with the `folderId` of the data folder that wrote it. The file lies beside the secret, so that it
 // outlives the data folder. Write to it only in a transaction, whose lock keeps other processes out.
-export function markLog(file, dataDir) {
-  const folderId = hash('sha256', realpathSync(dataDir)).slice(0, 8)
+export function markLog(file, folderId) {
   const unwritable = error =>
     new OperatorError(`Cannot write ${file} (${error.code}). Check SECRET_FILE, or set MARKS_FILE.`)
   let prunedOn
@@ -46,7 +37,6 @@ export function markLog(file, dataDir) {
   }
 
   return {
-    folderId,
     read,
 
     append(entries) {

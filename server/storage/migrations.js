@@ -106,6 +106,9 @@ export const MIGRATIONS = [
 
   ALTER TABLE spentSends RENAME TO deletionMarks;
 
+  -- Each data folder that this database has been opened in, by its id in the marks file.
+  CREATE TABLE dataFolders (id TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
+
   -- Reports and flags are counted from their own rows, so that a deleted one leaves no time.
   DELETE FROM rateCounters WHERE action != 'failedCode';
 
@@ -113,7 +116,6 @@ export const MIGRATIONS = [
   ALTER TABLE state ADD retentionHeldSince INTEGER;
   ALTER TABLE state ADD retentionHeldMs INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE state ADD backedUpAt INTEGER;
-  ALTER TABLE state ADD backedUpFrom TEXT;
   UPDATE state SET trustedTime = (SELECT max(createdAt) FROM reports);
 
   DROP TRIGGER statusChanged;

@@ -6,6 +6,7 @@ import { openDatabase } from './database.js'
 import {
   databaseIn,
   describeMissingDatabase,
+  folderIdOf,
   hasDatabase,
   refuseLostDatabase
 } from './dataFolder.js'
@@ -61,12 +62,15 @@ function openFolder({ dataDir, marksFile }, unlock) {
   const headroom = headroomIn(dataDir)
   const db = headroom.releaseIfFull(() => openDatabase(databaseIn(dataDir)))
   const scrubber = createScrubber(db)
+  const tables = tablesOf(db)
+  const folderId = folderIdOf(dataDir)
+  headroom.releaseIfFull(() => tables.state.addFolderId(folderId))
 
   return {
-    ...tablesOf(db),
+    ...tables,
     photos: photosIn(dataDir),
     headroom,
-    markLog: markLog(marksFile, dataDir),
+    markLog: markLog(marksFile, folderId),
     freeBytes() {
       const { bavail, bsize } = statfsSync(dataDir)
       return bavail * bsize
