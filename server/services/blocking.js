@@ -1,3 +1,4 @@
+import { notBeforeTrustedTime } from './clockCheck.js'
 import { settleDismissals } from './flagging.js'
 
 // Blocks the tokens and dismisses their flags. Returns `{ flagsDismissed, disputesEnded }`.
@@ -6,8 +7,10 @@ export function applyBlocks(store, tokenHashes, now) {
   return settleDismissals(store, 'block-flagger', tokenHashes.flatMap(store.flags.dismissFrom), now)
 }
 
-const logEach = (store, action, tokenHashes, time) =>
+function logEach(store, action, tokenHashes, now) {
+  const time = notBeforeTrustedTime(store, now)
   store.markLog.append(tokenHashes.map(tokenHash => ({ time, action, marks: [tokenHash] })))
+}
 
 export const blockTokens = (store, tokenHashes, now) =>
   store.transaction(() => {

@@ -16,27 +16,35 @@ export function retentionHold(store, now) {
   )
 }
 
-// The wait is counted in running time, since the clock is what is in doubt.
-export function countHeldTime(store, ms, now) {
-  const { retentionHeldSince, retentionHeldMs } = store.state.read()
-  store.state.update({
-    retentionHeldSince: retentionHeldSince ?? now,
-    retentionHeldMs: retentionHeldMs + Math.round(ms)
-  })
+// The wait is counted in running time, since the clock is what is in doubt. Returns the new total.
+export function addHeldTime(store, ms) {
+  const retentionHeldMs = (store.state.read().retentionHeldMs ?? 0) + Math.round(ms)
+  store.state.update({ retentionHeldMs })
+  return retentionHeldMs
 }
 
-// Returns how much to add to the times of what was sent during the wait, in whole minutes. That is
-// nothing if the clock has stayed where it jumped to.
-function correctionFor({ trustedTime, retentionHeldSince: heldSince }, now) {
-  const wasAhead = heldSince > trustedTime && heldSince > now + DAY
-  const wasBehind = heldSince < trustedTime && trustedTime < now + DAY
-  return wasAhead || wasBehind ? Math.floor((trustedTime - heldSince) / MINUTE) * MINUTE : 0
+// Returns how long retention has waited, or null if it is not waiting.
+export const heldTime = (store, now) => (retentionHold(store, now) ? addHeldTime(store, 0) : null)
+
+// For a mark, which retention would erase early if a clock that is behind had dated it.
+export const notBeforeTrustedTime = (store, now) => Math.max(now, store.state.read().trustedTime)
+
+// Redates what a wrong clock dated during the wait. A report's true time is counted back from now
+// by the running time since it was sent.
+function correctTimes(store, { trustedTime, retentionHeldMs }, now) {
+  const isWrong = time => time > now + DAY || (time < trustedTime && trustedTime < now + DAY)
+  for (const { id, createdAt, sentAtHeldMs } of store.reports.sentWhileHeld()) {
+    const errorMs = isWrong(createdAt) ? now - (retentionHeldMs - sentAtHeldMs) - createdAt : 0
+    store.reports.correctTimes(id, Math.floor(errorMs / MINUTE) * MINUTE)
+  }
+  store.flags.clampTimes(now)
+  store.tokens.recomputeLastSeen(now)
 }
 
 export const acceptClock = (store, now) =>
   store.transaction(() => {
     const state = store.state.read()
     // Before retention runs, which would erase a report that is dated a year back.
-    if (state.retentionHeldSince !== null) store.reports.correctTimes(correctionFor(state, now))
-    store.state.update({ trustedTime: now, retentionHeldSince: null, retentionHeldMs: 0 })
+    if (state.retentionHeldMs !== null) correctTimes(store, state, now)
+    store.state.update({ trustedTime: now, retentionHeldMs: null })
   })

@@ -4,6 +4,7 @@ import {
   tempFolder,
   testHost,
   eventually,
+  outcome,
   photoFiles,
   startChores
 } from '../../test/server/fixtures.js'
@@ -66,6 +67,70 @@ it.each([10, -10])('moves no report when a jump of %d days is accepted', async d
 
   const { moderation } = await host.start()
   expect(moderation.show(sent.id).observedAt).toBe(sent.observedAt)
+})
+
+it.each([365, -365])(
+  'corrects only what a clock %d days off dated, when it follows a long stop',
+  async days => {
+    await sendAt(-10 * DAY)
+    await sendAt(days * DAY)
+    const before = await sendAt(0)
+    await host.run(['accept-clock'])
+
+    const server = await host.start()
+    const rightlyDated = before.filter(report => Date.parse(report.observedAt) <= Date.now())
+    expect(rightlyDated).toHaveLength(2)
+    expect(await server.map()).toEqual(expect.arrayContaining(rightlyDated))
+    expect(server.moderation.list({ since: Date.now() - HOUR, until: Date.now() })).toHaveLength(2)
+  }
+)
+
+it('lists a corrected report on its new day only, so that deleting it takes it off', async () => {
+  await sendAt(-10 * DAY)
+  await sendAt(-20 * DAY)
+  const server = await host.start()
+  const [, misdated] = await server.map()
+  server.acceptClock()
+  server.moderation.remove(misdated.id)
+
+  expect(await server.map()).toHaveLength(1)
+})
+
+describe.each([365, -365])('what is done with the clock %d days off', days => {
+  // Returns what `steps` returns, and a server whose clock is right again.
+  async function withWrongClock(steps) {
+    await sendAt(0)
+    const misled = await host.start({ clockAhead: days * DAY })
+    const result = await steps(misled, { observedAt: misled.clock.now() })
+    await misled.stop()
+    return [result, await host.start()]
+  }
+
+  it('keeps a deletion and a block marked', async () => {
+    const [token, server] = await withWrongClock(async (misled, fields) => {
+      const phone = misled.install()
+      await phone.deleteByCode((await phone.report({ ...fields, key: 'the-form' })).body.code)
+      misled.blockToken(misled.install().token)
+      return phone.token
+    })
+
+    expect(outcome(await server.install(token).report({ key: 'the-form' }))).toBe('404 not_found')
+    expect(server.store.markLog.read().map(({ action }) => action)).toEqual(['delete', 'block'])
+  })
+
+  it('dates a flag and its source today', async () => {
+    const [id, server] = await withWrongClock(async (misled, fields) => {
+      const { id } = await misled.report(fields)
+      await misled.install().flag(id)
+      return id
+    })
+
+    const [flag] = server.moderation.show(id).flags
+    server.moderation.block(flag.source)
+    const [{ lastSeen }] = server.store.tokens.blocked()
+    expect(Math.abs(Date.now() - Date.parse(flag.createdAt))).toBeLessThan(HOUR)
+    expect(lastSeen).toBe(flag.createdAt.slice(0, 10))
+  })
 })
 
 it.each(['up', 'down'])('erases at accept-clock, with the server %s', async state => {

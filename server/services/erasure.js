@@ -1,4 +1,5 @@
 import { markOf } from '../storage/deletionMarkTable.js'
+import { notBeforeTrustedTime } from './clockCheck.js'
 import { recountFlags } from './flagging.js'
 
 const marksOf = ({ sendHash, codeHash }) => [sendHash, codeHash].map(markOf)
@@ -37,11 +38,12 @@ export const ERASURES = {
 
 // Takes `{ action, report }` pairs, where an action is a key of ERASURES.
 export function erase(store, erasures, now) {
+  const time = notBeforeTrustedTime(store, now)
   store.headroom.releaseIfFull(() =>
     store.transaction(() => {
-      for (const { action, report } of erasures) ERASURES[action](store, report, now)
+      for (const { action, report } of erasures) ERASURES[action](store, report, time)
       store.markLog.append(
-        erasures.map(({ action, report }) => ({ time: now, action, marks: marksOf(report) }))
+        erasures.map(({ action, report }) => ({ time, action, marks: marksOf(report) }))
       )
     })
   )

@@ -1,6 +1,6 @@
 import { summariseError } from '../../rules/errorSummary.js'
 import { MINUTE } from '../../rules/time.js'
-import { countHeldTime } from './clockCheck.js'
+import { addHeldTime } from './clockCheck.js'
 import { applyRetention } from './retention.js'
 
 // Often enough to scrub within five seconds of a deletion, and one scrub serves several deletions.
@@ -49,7 +49,7 @@ function retentionTask({ store, now, log }) {
   return () => {
     const hold = applyRetention(store, now())
     if (hold && heldAt === null) log({ warning: hold })
-    if (hold) countHeldTime(store, heldAt === null ? 0 : performance.now() - heldAt, now())
+    if (hold) addHeldTime(store, heldAt === null ? 0 : performance.now() - heldAt)
     heldAt = hold ? performance.now() : null
   }
 }

@@ -19,6 +19,10 @@ export function flagTable(db) {
   // Its time goes too, since it could be matched to the same install's flags on other reports.
   const updateUnlinked = db.prepare(`
     UPDATE flags SET tokenHash = NULL, createdAt = :createdAt WHERE reportId = :id`)
+  const updateClamped = db.prepare(`
+    UPDATE flags SET createdAt = :now
+    WHERE createdAt NOT BETWEEN (SELECT createdAt FROM reports WHERE id = reportId) AND :now
+      AND tokenHash NOT NULL`)
 
   // The flags of an expired report have no token, and their count is final.
   function dismissWhere(condition) {
@@ -42,6 +46,8 @@ export function flagTable(db) {
     dismissFrom: dismissWhere('tokenHash = ?'),
     dismissSince: dismissWhere('createdAt >= ?'),
     markReviewed: reportId => updateReviewed.run(reportId),
+    // A flag that is dated before its report or in the future is dated `now`.
+    clampTimes: now => updateClamped.run({ now }),
     unlinkOn: ({ id, createdAt }) => updateUnlinked.run({ id, createdAt })
   }
 }

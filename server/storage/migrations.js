@@ -84,7 +84,7 @@ export const MIGRATIONS = [
   ALTER TABLE reports ADD covered INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE reports ADD notesRedacted INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE reports ADD photoRedacted INTEGER NOT NULL DEFAULT 0;
-  ALTER TABLE reports ADD clockInDoubt INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE reports ADD sentAtHeldMs INTEGER;
   ALTER TABLE reports ADD verdict TEXT CHECK (verdict IN ('approved', 'upheld'));
   CREATE INDEX reportsByToken ON reports (tokenHash) WHERE tokenHash NOT NULL;
   CREATE INDEX reportsToExpire ON reports (createdAt) WHERE status != 'expired';
@@ -113,8 +113,7 @@ export const MIGRATIONS = [
   DELETE FROM rateCounters WHERE action != 'failedCode';
 
   ALTER TABLE state ADD trustedTime INTEGER;
-  ALTER TABLE state ADD retentionHeldSince INTEGER;
-  ALTER TABLE state ADD retentionHeldMs INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE state ADD retentionHeldMs INTEGER;
   ALTER TABLE state ADD backedUpAt INTEGER;
   UPDATE state SET trustedTime = (SELECT max(createdAt) FROM reports);
 
@@ -123,6 +122,7 @@ export const MIGRATIONS = [
   WHEN (new.status, new.covered, new.notes, new.photoKey, new.observedAt)
     IS NOT (old.status, old.covered, old.notes, old.photoKey, old.observedAt) BEGIN
     UPDATE state SET mapVersion = mapVersion + 1;
+    REPLACE INTO dayVersions SELECT old.observedAt / 86400000, mapVersion FROM state;
     REPLACE INTO dayVersions SELECT new.observedAt / 86400000, mapVersion FROM state;
   END;
   CREATE TRIGGER fieldErased AFTER UPDATE ON reports

@@ -58,6 +58,9 @@ function operatorQueries(db) {
   const selectKept = db.prepare(`
     SELECT sendHash, kind, lat, lng, observedAt, wolfCount, verified, placedByHand, flagCount, verdict
     FROM reports NOT INDEXED WHERE createdAt > ?`)
+  const selectSentWhileHeld = db.prepare(
+    'SELECT id, createdAt, sentAtHeldMs FROM reports WHERE sentAtHeldMs NOT NULL'
+  )
   const selectSendHashes = db.prepare('SELECT sendHash FROM reports').pluck()
   const selectPhotoKeys = db.prepare('SELECT photoKey FROM reports WHERE photoKey NOT NULL').pluck()
   const selectFirstCreatedAt = db.prepare('SELECT min(createdAt) FROM reports').pluck()
@@ -71,6 +74,8 @@ function operatorQueries(db) {
     disputed: cutoff => selectDisputed.all({ cutoff }),
     awaitingReview: cutoff => selectAwaiting.all({ cutoff }),
     kept: cutoff => selectKept.all(cutoff),
+    // Those that were sent while retention waited because the clock was in doubt.
+    sentWhileHeld: () => selectSentWhileHeld.all(),
     sendHashes: () => selectSendHashes.all(),
     photoKeys: () => selectPhotoKeys.all(),
     firstCreatedAt: () => selectFirstCreatedAt.get(),
@@ -82,10 +87,10 @@ function writes(db) {
   const insert = db.prepare(`
     INSERT INTO reports (id, codeHash, sendHash, codeDraw, tokenHash, ownerMark, kind, lat, lng,
                          observedAt, createdAt, wolfCount, notes, photoKey, verified, placedByHand,
-                         clockInDoubt)
+                         sentAtHeldMs)
     VALUES (:id, :codeHash, :sendHash, :codeDraw, :tokenHash, :ownerMark, :kind, :lat, :lng,
             :observedAt, :createdAt, :wolfCount, :notes, :photoKey, :verified, :placedByHand,
-            :clockInDoubt)`)
+            :sentAtHeldMs)`)
   const updateFlagState = db.prepare(`
     UPDATE reports SET flagCount = :flagCount, status = :status, covered = :covered
     WHERE id = :id AND status != 'expired'`)
@@ -101,8 +106,8 @@ function writes(db) {
     UPDATE reports INDEXED BY reportsToExpire SET status = 'expired', tokenHash = NULL
     WHERE createdAt <= ? AND status != 'expired' RETURNING id, createdAt`)
   const updateTimes = db.prepare(`
-    UPDATE reports SET createdAt = createdAt + :ms, observedAt = observedAt + :ms, clockInDoubt = 0
-    WHERE clockInDoubt`)
+    UPDATE reports SET createdAt = createdAt + :ms, observedAt = observedAt + :ms, sentAtHeldMs = NULL
+    WHERE id = :id`)
   const deleteDayVersions = db.prepare('DELETE FROM dayVersions WHERE day < ?')
   const deleteOne = db.prepare('DELETE FROM reports WHERE id = ?')
   const deleteOld = db
@@ -110,12 +115,12 @@ function writes(db) {
     .pluck()
 
   return {
-    add: ({ verified, placedByHand, clockInDoubt = false, ...report }) =>
+    add: ({ verified, placedByHand, ...report }) =>
       insert.run({
+        sentAtHeldMs: null,
         ...report,
         verified: Number(verified),
-        placedByHand: Number(placedByHand),
-        clockInDoubt: Number(clockInDoubt)
+        placedByHand: Number(placedByHand)
       }),
     setFlagState: state => updateFlagState.run({ ...state, covered: Number(state.covered) }),
     setVerdict: (id, verdict) => updateVerdict.run(verdict, id),
@@ -128,8 +133,8 @@ function writes(db) {
     },
     // Returns the `{ id, createdAt }` of each report that expired.
     expireUpTo: createdAt => updateExpired.all(createdAt),
-    // Adds `ms` to the times of the reports that were sent while the clock was in doubt.
-    correctTimes: ms => updateTimes.run({ ms }),
+    // Adds `ms` to the report's times, which are then no longer in doubt.
+    correctTimes: (id, ms) => updateTimes.run({ id, ms }),
     forgetDaysBefore: time => deleteDayVersions.run(dayOf(time)),
     remove: id => deleteOne.run(id),
     // Returns the photo keys of the removed reports.

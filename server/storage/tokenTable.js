@@ -3,8 +3,8 @@ const dateOf = time => `date(${time} / 1000, 'unixepoch')`
 
 const LAST_STORED_USE = `(
   SELECT max(createdAt) FROM (
-    SELECT createdAt FROM reports WHERE tokenHash = :tokenHash
-    UNION ALL SELECT createdAt FROM flags WHERE tokenHash = :tokenHash))`
+    SELECT createdAt FROM reports WHERE tokenHash = abuseTokens.tokenHash
+    UNION ALL SELECT createdAt FROM flags WHERE tokenHash = abuseTokens.tokenHash))`
 
 export function tokenTable(db) {
   const selectIsBlocked = db.prepare('SELECT blocked FROM abuseTokens WHERE tokenHash = ?').pluck()
@@ -22,6 +22,9 @@ export function tokenTable(db) {
   const updateToStoredUse = db.prepare(`
     UPDATE abuseTokens SET lastSeen = coalesce(${dateOf(LAST_STORED_USE)}, lastSeen)
     WHERE tokenHash = :tokenHash`)
+  const updateAllToStoredUse = db.prepare(`
+    UPDATE abuseTokens
+    SET lastSeen = coalesce(${dateOf(LAST_STORED_USE)}, min(lastSeen, ${dateOf(':now')}))`)
   const deleteUnused = db.prepare(`
     DELETE FROM abuseTokens
     WHERE tokenHash = :tokenHash AND NOT blocked AND ${LAST_STORED_USE} IS NULL`)
@@ -42,6 +45,8 @@ export function tokenTable(db) {
       if (!keepUnused) deleteUnused.run({ tokenHash })
       updateToStoredUse.run({ tokenHash })
     },
+    // For when the times of reports and flags have been corrected.
+    recomputeLastSeen: now => updateAllToStoredUse.run({ now }),
     removeIdleSince: time => deleteIdle.run({ time })
   }
 }
