@@ -127,6 +127,7 @@ export const apiError = (status, error, headers = {}) => ({
 // Lets `steps` skip time. Sockets keep their real timers, and the clock also runs by itself.
 export async function withFastClock(steps) {
   jest.useFakeTimers({
+    now: Date.now(),
     advanceTimers: true,
     doNotFake: ['nextTick', 'setImmediate', 'performance']
   })

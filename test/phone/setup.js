@@ -3,6 +3,7 @@ import { rmSync } from 'node:fs'
 import { NativeModules } from 'react-native'
 
 import { blobUtil } from './blobUtil'
+import { restartClock } from './clock'
 import { appFolder } from './disk'
 import { documentPicker, imagePicker } from './gallery'
 import { geolocation } from './geolocation'
@@ -44,5 +45,6 @@ global.navigator = { product: 'ReactNative' }
 global.fetch = phoneFetch
 installSystemDoubles()
 
+beforeEach(restartClock)
 beforeEach(resetDeviceState)
 afterAll(() => rmSync(appFolder, { recursive: true }))

@@ -1,14 +1,5 @@
 // Removes work that takes much of the tests' time and checks nothing. It runs before React renders.
-import React from 'react'
 import ReactNative from 'react-native'
-
-// In development React captures a stack for each element, up to a limit each second. This tells it
-// that the limit has been reached.
-Object.defineProperty(
-  React.__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
-  'recentlyCreatedOwnerStacks',
-  { get: () => Infinity, set() {} }
-)
 
 // React reads this clock for each component, and the preset's mock would record every call.
 global.performance = { now: Date.now }
