@@ -1,3 +1,4 @@
+import { FLAGS_TO_DISPUTE } from '../../rules/limits.js'
 import { OperatorError } from '../OperatorError.js'
 import { blockTokens, unblockTokens } from './blocking.js'
 import { erase, hasPart } from './erasure.js'
@@ -53,8 +54,9 @@ export function createModeration(context) {
 
     // Returns how many reports it upheld.
     uphold: ids =>
-      decide('uphold', ids, ({ id, status }) => {
-        if (status !== 'disputed') {
+      decide('uphold', ids, ({ id, status, flagCount }) => {
+        // Enough new flags let the operator take an approval back.
+        if (status !== 'disputed' && flagCount < FLAGS_TO_DISPUTE) {
           throw new OperatorError(`Report ${id} is not disputed. Dismiss, approve or redact it.`)
         }
         store.reports.setVerdict(id, 'upheld')

@@ -45,7 +45,8 @@ const STEPS = {
   uphold({ server, report }) {
     if (report.isDeleted) return
     const uphold = () => server.moderation.uphold(report.id)
-    if (expectedState(report).status !== 'disputed') return expect(uphold).toThrow('not disputed')
+    const { status, flagCount } = expectedState(report)
+    if (status !== 'disputed' && flagCount < 3) return expect(uphold).toThrow('not disputed')
     uphold()
     report.flags.forEach(flag => (flag.isPending = false))
     report.verdict = 'upheld'
@@ -133,6 +134,7 @@ it('keeps colour, cover and review in line with flags and decisions, in any orde
     'approve active',
     'block active',
     'dismiss active',
-    'flag disputed'
+    'flag disputed',
+    'uphold disputed'
   ])
 })

@@ -48,6 +48,17 @@ it('refuses a prefix that fits two reports, and names both', async () => {
   expect(server.store.reports.count()).toBe(2)
 })
 
+it('takes an approval back by upholding, once there are three new flags', async () => {
+  const { id } = await server.report()
+  server.moderation.approve(id)
+  await flagged(id, 2)
+  expect(() => server.moderation.uphold(id)).toThrow('not disputed')
+
+  await flagged(id, 1)
+  server.moderation.uphold(id)
+  expect((await server.onMap(id)).status).toBe('disputed')
+})
+
 it('dismisses only the flags that were set since a time', async () => {
   const [early, late, upheld] = idsOf(await times(3, () => server.report()))
   await flagged(early, 3)

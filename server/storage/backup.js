@@ -97,13 +97,14 @@ function refuseForeignFolder(folder) {
 // A server that has started from nothing after a loss must not replace the one good copy.
 async function refuseOtherDatabase(store, folder) {
   if (!existsSync(backupIn(folder))) return
-  if ((await readBackup(folder, idOf)) === store.state.read().databaseId) return
+  const id = await readBackup(folder, idOf, 'Empty the folder to make a new backup.')
+  if (id === store.state.read().databaseId) return
   throw new OperatorError(
     `${folder} holds the backup of another database. Restore it, or empty the folder to give it up.`
   )
 }
 
-async function readBackup(folder, read) {
+async function readBackup(folder, read, adviceIfDamaged = 'Nothing was changed.') {
   const file = backupIn(folder)
   try {
     return await withDatabase(new Database(file, { readonly: true }), db => {
@@ -113,7 +114,7 @@ async function readBackup(folder, read) {
   } catch (error) {
     // An empty file opens, and gives SQLITE_ERROR for having no tables.
     if (!isDamageError(error) && error.code !== 'SQLITE_ERROR') throw error
-    throw new OperatorError(`${file} is damaged. Nothing was changed.`)
+    throw new OperatorError(`${file} is damaged. ${adviceIfDamaged}`)
   }
 }
 

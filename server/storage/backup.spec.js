@@ -198,5 +198,8 @@ describe('backup and restore', () => {
     writeFileSync(join(folder, 'backup.sqlite'), content)
     expectOperatorError(await host.run(['restore', folder]), /damaged/)
     expect(existsSync(host.dataDir)).toBe(false)
+
+    await host.start()
+    expectOperatorError(await host.run(['backup', folder]), /damaged\. Empty the folder/)
   })
 })
