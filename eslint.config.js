@@ -71,6 +71,7 @@ const PHONE_GLOBALS = Object.fromEntries(
     'clearInterval',
     'clearTimeout',
     'fetch',
+    'performance',
     'setInterval',
     'setTimeout'
   ].map(name => [name, 'readonly'])

@@ -3,7 +3,7 @@ export default {
     'web/main.js',
     'react-native.config.cjs',
     'demo/pretendPosition.js',
-    // The spec asks for it, though nothing calls it.
+    // Kept for push notifications, which nothing sends yet.
     'src/device/Notifier.js',
     // Metro and Vite pick these by platform, under the plain name.
     'src/**/*.{android,ios,web}.{js,jsx}'

@@ -1,6 +1,6 @@
 import { FLAGS_TO_DISPUTE } from './limits.js'
 
-// In drawing order: where markers overlap, a later one is on top.
+// In the order in which the legend and a group's marker show them.
 export const APPEARANCES = ['unverified', 'verified', 'kill', 'disputed', 'disputedKill']
 
 // Both count towards Disputed. The first is the default.

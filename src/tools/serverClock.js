@@ -7,14 +7,19 @@ const TOLERANCE_MS = 30 * SECOND
 
 const listeners = new Set()
 let offset = 0
-let isSynced = false
+// What `clockSetting` returned at the last sync, or null before one.
+let syncedSetting = null
+
+// This changes only when the phone's clock is set, by its owner or by the network.
+const clockSetting = () => Date.now() - performance.now()
 
 export const serverNow = () => Date.now() + offset
 
 export const clockOffset = () => offset
 
-// Whether the server has confirmed the offset since the app started or was last left.
-export const isClockSynced = () => isSynced
+// Whether the server has confirmed the offset since the app was opened and the clock was last set.
+export const isClockSynced = () =>
+  syncedSetting !== null && Math.abs(clockSetting() - syncedSetting) < TOLERANCE_MS
 
 export function subscribeToClock(listener) {
   listeners.add(listener)
@@ -24,7 +29,7 @@ export function subscribeToClock(listener) {
 // Starts from an offset that was found earlier, and may no longer hold.
 export function resetClock(savedOffset) {
   offset = savedOffset
-  isSynced = false
+  syncedSetting = null
 }
 
 // The server read `serverTime` at some point between the phone's `startedAt` and `endedAt`.
@@ -34,12 +39,13 @@ export function syncClock(serverTime, { startedAt, endedAt }) {
   const previous = offset
 
   offset = [offset, 0].find(fits) ?? Math.round((min + max) / 2)
-  isSynced = true
+  syncedSetting = clockSetting()
   if (offset !== previous) listeners.forEach(listener => listener())
 }
 
 // Records a time as the app now reads it. If the clock is not synced, the next sync corrects it.
-export const stampOf = time => (isSynced ? { serverTime: time } : { phoneTime: time - offset })
+export const stampOf = time =>
+  isClockSynced() ? { serverTime: time } : { phoneTime: time - offset }
 
 export const stampNow = () => stampOf(serverNow())
 

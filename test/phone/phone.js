@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { AppState, DeviceEventEmitter, Modal } from 'react-native'
 
 import { moveUploads } from './blobUtil'
+import { setClock } from './clock'
 import { emptyDisk, listFiles } from './disk'
 import { sendPosition } from './geolocation'
 import { networkFaults } from './network'
@@ -15,6 +16,7 @@ export const phone = Object.assign(deviceState, {
   network: { ...networkFaults, moveUploads },
   files: listFiles,
   clearCache: emptyDisk,
+  setClock,
   chooseTime,
   dismissTimeDialog,
 

@@ -54,12 +54,16 @@ describe.each([
     expect((await app.sendAndRead()).verified).toBe(true)
   })
 
-  test('reports the true time after its clock is put right', async () => {
+  test.each([
+    ['in the settings', app.returnToApp],
+    ['by the network, with the app open', () => {}]
+  ])('reports the true time after its clock is put right %s', async (_, afterwards) => {
     await app.openApp()
     await app.see('Ingen observationer i perioden')
     await app.openTab('Indberet')
+    phone.setClock(trueNow())
     app.server.clock.advance(-serverAhead)
-    await app.returnToApp()
+    await afterwards()
     await app.tap('Observation')
     await app.takeFix()
 

@@ -1,3 +1,4 @@
+import { GRID_METRES } from '../../../rules/blur'
 import { isInDenmark, metresBetween } from '../../../rules/geography'
 import { choosableTimes, toWholeMinute } from '../../../rules/observedAt'
 import { isRealPosition, MATCH_HOURS, MATCH_METRES } from '../../../rules/photoMatch'
@@ -14,6 +15,10 @@ const RECENT_FIX_MS = 10 * MINUTE
 export const isRecentFix = (fix, now) => now - timeOfStamp(fix.takenAt) < RECENT_FIX_MS
 
 export const isFarFrom = (one, other) => metresBetween(one, other) > MATCH_METRES
+
+// Further than the first fix's error and its rounding can explain. Home may be a short walk away.
+export const hasMovedFrom = (earlier, fix) =>
+  metresBetween(earlier, fix) > Math.min(GRID_METRES + earlier.accuracy, MATCH_METRES)
 
 export const isPhotoFarFromFix = ({ photo, fix }) =>
   Boolean(photo && fix) && isRealPosition(photo.exif) && isFarFrom(photo.exif, fix)

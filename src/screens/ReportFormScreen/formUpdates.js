@@ -4,7 +4,13 @@ import { isRealPosition } from '../../../rules/photoMatch'
 import { isPlacedByHand, observedAtOf } from '../../store/draft'
 import { stampOf } from '../../tools/serverClock'
 
-import { findPlaceDoubt, isFarFrom, isPhotoFarFromFix, isPhotoFromOtherTime } from './doubts'
+import {
+  findPlaceDoubt,
+  hasMovedFrom,
+  isFarFrom,
+  isPhotoFarFromFix,
+  isPhotoFromOtherTime
+} from './doubts'
 
 // Each of these returns the next state of the form. Only what changes the report counts as an edit.
 
@@ -22,7 +28,7 @@ const withPhotoDoubts = form => ({
 })
 
 export function withFix(form, fix) {
-  const hasMoved = form.fix !== null && isInDenmark(form.fix) && isFarFrom(form.fix, fix)
+  const hasMoved = form.fix !== null && isInDenmark(form.fix) && hasMovedFrom(form.fix, fix)
   return withPhotoDoubts({
     ...form,
     fix: { ...fix, isKept: false },

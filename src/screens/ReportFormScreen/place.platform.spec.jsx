@@ -137,13 +137,19 @@ test.each([
   await app.see(asks ? 'Hvor skete det?' : 'Din slettekode')
 })
 
-test('a second fix far from the first raises the question', async () => {
+test.each([
+  [400, 12, false],
+  [700, 12, true],
+  [700, 900, false],
+  [2500, 3000, true]
+])('a second fix %i m from a first of ±%i m asks where: %p', async (metres, accuracy, asks) => {
+  phone.location.position = { ...KITCHEN, accuracy }
   await app.startReport()
-  await phone.moveTo({ ...KITCHEN, ...WOLF })
+  await phone.moveTo({ ...KITCHEN, ...travel(KITCHEN, metres, 0) })
   await app.takeFix()
   await app.tap('Indsend')
 
-  await app.see(/^Du har flyttet dig/)
+  await app.see(asks ? /^Du har flyttet dig/ : 'Din slettekode')
 })
 
 test('the fix from the spot is an answer after a second one at home, also after a restart', async () => {

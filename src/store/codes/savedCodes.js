@@ -7,7 +7,7 @@ import { logError } from '../../tools/logger'
 import { isClockSynced, serverNow } from '../../tools/serverClock'
 import { recordStore } from '../recordStore'
 
-// The server erases old reports once an hour, so a report can outlive its 180 days by that much.
+// With a margin, so that a code never goes before its report.
 const KEPT_MS = DAYS_KEPT * DAY + 2 * HOUR
 
 // The code is the record's id, so it survives any damage to the rest of the record.
