@@ -164,12 +164,14 @@ for (const [name, { hasLegend, ...options }] of Object.entries({
   })
 }
 
-test('view, filter and count outlive a visit to the privacy policy', async ({
+test('view, filter, count and new marks outlive a visit to the privacy policy', async ({
   install,
   server
 }) => {
-  await newInstall(server.url).report()
   const phone = await install()
+  await phone.text('Ingen observationer i perioden').waitFor()
+  await newInstall(server.url).report()
+  await phone.tap('Opdatér kortet')
   await phone.choose('30 dage')
   await phone.tap('Nær mig')
   await phone.page.getByTestId('own-position').waitFor()
@@ -184,6 +186,22 @@ test('view, filter and count outlive a visit to the privacy policy', async ({
   await expect(phone.markers()).toBeInViewport()
   const after = await phone.markers().boundingBox()
   expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeLessThan(2)
+  await expect(phone.page.getByTestId('new-tag')).toBeVisible()
+})
+
+test('a map that is covered in mid-move is there afterwards', async ({ install, server }) => {
+  await newInstall(server.url).report()
+  const phone = await install()
+  await phone.markers().click()
+  await expect(phone.button('Luk')).toBeEnabled()
+  await phone.page.clock.setFixedTime(Date.now())
+  await phone.tap('Luk')
+  await phone.openForm()
+  await expect(phone.page.getByTestId('map')).toHaveCount(0)
+
+  await phone.tap('Tilbage')
+  await phone.openTab('Kort')
+  await expect(phone.markers()).toBeInViewport()
 })
 
 test('a double tap opens the sheet, whose marker shows above it also on a small phone', async ({

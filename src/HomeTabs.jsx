@@ -14,7 +14,12 @@ import { MapTab } from './screens/MapTab'
 import { ReportTab } from './screens/ReportTab'
 import { FLAGS_QUERY } from './store/flags'
 import { HIDDEN_QUERY } from './store/hidden'
-import { MAP_SETTINGS_QUERY, ShownReportsProvider, VISIT_QUERY } from './store/map'
+import {
+  MAP_SETTINGS_QUERY,
+  NewReportsProvider,
+  ShownReportsProvider,
+  VISIT_QUERY
+} from './store/map'
 import { useStyles } from './styles'
 
 const Tabs = createMaterialTopTabNavigator()
@@ -24,8 +29,6 @@ const ORDER_IN_BAR = ['Map', 'Report', 'Info']
 const NO_SIDEWAYS_SCROLL = Platform.select({ web: { overflow: 'clip' } })
 
 export function HomeTabs() {
-  const { t } = useTranslation()
-  const tabBarStyles = useStyles(makeTabBarStyles)
   const isLoaded = useQueries({
     queries: [MAP_SETTINGS_QUERY, VISIT_QUERY, HIDDEN_QUERY, FLAGS_QUERY],
     combine: results => results.every(({ isSuccess }) => isSuccess)
@@ -36,32 +39,43 @@ export function HomeTabs() {
 
   return (
     <ShownReportsProvider>
-      <Tabs.Navigator
-        initialRouteName="Map"
-        backBehavior="initialRoute"
-        style={NO_SIDEWAYS_SCROLL}
-        tabBar={props => (
-          <TabHeader navigation={props.navigation}>
-            <TabBar {...props} />
-          </TabHeader>
-        )}
-        // The map takes every drag, so tabs cannot be swiped.
-        screenOptions={({ route }) => ({
-          ...tabBarStyles,
-          title: t(`tabs.${route.name}`),
-          swipeEnabled: false,
-          animationEnabled: false,
-          lazy: true
-        })}
-      >
-        {/* Android's pager detaches all pages but the open one and its neighbours, and the navigator
+      <NewReportsProvider>
+        <TabNavigator />
+      </NewReportsProvider>
+    </ShownReportsProvider>
+  )
+}
+
+function TabNavigator() {
+  const { t } = useTranslation()
+  const tabBarStyles = useStyles(makeTabBarStyles)
+
+  return (
+    <Tabs.Navigator
+      initialRouteName="Map"
+      backBehavior="initialRoute"
+      style={NO_SIDEWAYS_SCROLL}
+      tabBar={props => (
+        <TabHeader navigation={props.navigation}>
+          <TabBar {...props} />
+        </TabHeader>
+      )}
+      // The map takes every drag, so tabs cannot be swiped.
+      screenOptions={({ route }) => ({
+        ...tabBarStyles,
+        title: t(`tabs.${route.name}`),
+        swipeEnabled: false,
+        animationEnabled: false,
+        lazy: true
+      })}
+    >
+      {/* Android's pager detaches all pages but the open one and its neighbours, and the navigator
           does not pass on the prop that changes this. A detached map can lose its markers and
           crash, so the map is the middle page. */}
-        <Tabs.Screen name="Report" component={ReportTab} />
-        <Tabs.Screen name="Map" component={MapTab} />
-        <Tabs.Screen name="Info" component={InfoTab} />
-      </Tabs.Navigator>
-    </ShownReportsProvider>
+      <Tabs.Screen name="Report" component={ReportTab} />
+      <Tabs.Screen name="Map" component={MapTab} />
+      <Tabs.Screen name="Info" component={InfoTab} />
+    </Tabs.Navigator>
   )
 }
 

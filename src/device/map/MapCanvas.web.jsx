@@ -63,11 +63,14 @@ export const MapCanvas = memo(function MapCanvas({
         isMoving = true
         onMoveStart?.()
       },
-      // Leaflet also ends a move that the next one cuts short. Like Google's map, this one reports
-      // only where it comes to rest.
+      // Leaflet also ends a move that is cut short by the next one, or by the map's removal. Like
+      // Google's map, this one reports only where it comes to rest.
       moveend() {
         isMoving = false
-        queueMicrotask(() => isMoving || onViewChange({ ...map.getCenter(), zoom: map.getZoom() }))
+        queueMicrotask(() => {
+          const isAtRest = !isMoving && container.current !== null
+          if (isAtRest) onViewChange({ ...map.getCenter(), zoom: map.getZoom() })
+        })
       }
     }
     map?.on(listeners)

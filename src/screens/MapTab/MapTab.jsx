@@ -2,7 +2,7 @@ import { View } from 'react-native'
 
 import { useIsFocused } from '@react-navigation/native'
 
-import { useMapSettings, useNewReportIds } from '../../store/map'
+import { useMapSettings } from '../../store/map'
 import { useReports } from '../../store/reports'
 import { AppThemeProvider } from '../../styles'
 import { MapFrame } from '../components/map/MapFrame'
@@ -15,8 +15,6 @@ import { SavedDataBanner } from './components/SavedDataBanner'
 export function MapTab() {
   const list = useReports(useIsFocused())
   const [{ showsLegend }] = useMapSettings()
-  // Here, since the first refresh may arrive before the map has been measured.
-  const newIds = useNewReportIds(list)
 
   return (
     <View style={styles.root}>
@@ -27,7 +25,7 @@ export function MapTab() {
           <Legend />
         </AppThemeProvider>
       )}
-      <MapFrame>{size => <MapArea list={list} newIds={newIds} size={size} />}</MapFrame>
+      <MapFrame>{size => <MapArea list={list} size={size} />}</MapFrame>
     </View>
   )
 }

@@ -42,7 +42,7 @@ test('a type that leaves nothing is named, and is no all-clear', async () => {
   await app.openApp()
   await app.chooseType('Aflivninger')
   await app.see('Aflivninger: 0 de seneste 7 dage')
-  await app.see(/^1 rapport i perioden vises ikke.*Aflivninger/)
+  await app.see(/^1 rapport her vises ikke.*Aflivninger/)
   expect(screen.queryByText(EMPTY)).toBeNull()
 
   await app.tap('Vis alle')

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { DAY } from '../../../rules/time'
 import * as app from '../../../test/app'
@@ -8,6 +8,7 @@ import { makePhoto } from '../../../test/photos'
 const FLAG = 'Sæt spørgsmålstegn'
 const OFFENSIVE = 'Stødende eller udpeger en person'
 const NO_ANSWER = /^Vi fik ikke svar/
+const UNCONFIRMED = 'Dit spørgsmålstegn blev ikke bekræftet.'
 const DONE = 'Tak – markeret'
 const OWN = 'Du kan ikke sætte spørgsmålstegn ved din egen rapport.'
 const EXPLANATION = 'Flere brugere har sat spørgsmålstegn ved denne rapport.'
@@ -130,7 +131,7 @@ test('a network failure records and queues nothing, and another attempt asks aga
   expect(screen.queryByText(NO_ANSWER)).toBeNull()
 })
 
-test('a flag that fails after its sheet was closed says so the next time, and only then', async () => {
+test('a flag that fails after its sheet was closed says so on the map, until it has been seen', async () => {
   const { id } = await openReport()
   const release = phone.network.stallNext(`POST /reports/${id}/flag`)
   await app.flagOpenReport()
@@ -141,12 +142,12 @@ test('a flag that fails after its sheet was closed says so the next time, and on
   await app.tap('Luk')
   await app.server.stop()
   release()
-  await app.tap('Opdatér kortet')
-  await app.see('Offline – viser gemte data')
-  await app.tapMarker('unverified')
+  await app.see(UNCONFIRMED)
+  await app.tap('Åbn rapporten')
   await app.see(NO_ANSWER)
 
   await app.tap('Luk')
+  expect(screen.queryByText(UNCONFIRMED)).toBeNull()
   await app.tapMarker('unverified')
   expect(screen.queryByText(NO_ANSWER)).toBeNull()
 })
@@ -161,6 +162,31 @@ test('after a lost answer, a retry counts as done and finds the report red', asy
   await app.see(DONE)
   await app.see(EXPLANATION)
   expect(flagCount(id)).toBe(3)
+})
+
+test('a retry that calls it offensive is told that the first reason stands', async () => {
+  const { id } = await openReport({ notes: 'Et navn' })
+  phone.network.dropNextAnswer(`POST /reports/${id}/flag`)
+  await app.flagOpenReport()
+  await app.see(NO_ANSWER)
+  await app.flagOpenReport(OFFENSIVE)
+
+  await app.see(/^Dit første forsøg var nået frem/)
+})
+
+test('a slow answer does not bring back a report that has since been removed', async () => {
+  const { id } = await openReport()
+  const { answered, release } = phone.network.delayNextAnswer(`POST /reports/${id}/flag`)
+  await app.flagOpenReport()
+  await answered
+  app.server.moderation.remove(id)
+  await app.returnToApp()
+  await app.see('Rapporten findes ikke længere')
+
+  release()
+  await waitFor(() => expect(app.storedKeys('flag')).toHaveLength(1))
+  await app.tap('Luk')
+  expect(app.markers()).toEqual([])
 })
 
 test('a report that has gone says so, and leaves the map', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
@@ -34,7 +34,7 @@ test('a period whose only report is hidden says so, and can show it', async () =
   await openReport()
   await app.tap(HIDE)
   await app.tap('Luk')
-  await app.see('1 rapport i perioden er skjult på denne telefon.')
+  await app.see('1 rapport her er skjult på denne telefon.')
   expect(screen.queryByText('Ingen observationer i perioden')).toBeNull()
 
   await app.tap('Vis alle')
@@ -58,4 +58,17 @@ test('a phone that cannot store the choice says so, and hides nothing', async ()
 
   await app.see(/^Appen kan ikke gemme på telefonen/)
   expect(screen.getByText('Ubehageligt')).toBeTruthy()
+})
+
+test('a double tap cannot press what uncovering, hiding or undoing puts in its place', async () => {
+  const { id } = await app.reportByOther({ notes: 'Et navn' })
+  await app.someoneElse().flag(id, 'offensive')
+  await app.openApp()
+  await app.tapMarker('unverified')
+
+  for (const name of ['Vis noterne', 'Skjul på denne telefon', 'Fortryd']) {
+    await waitFor(() => expect(screen.queryByTestId('sheet-guard')).toBeNull())
+    fireEvent.press(await screen.findByRole('button', { name }))
+    expect(screen.getByTestId('sheet-guard')).toBeTruthy()
+  }
 })

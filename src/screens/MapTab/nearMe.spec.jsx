@@ -85,7 +85,20 @@ describe('"Nær mig"', () => {
     await app.openApp()
     await app.tap('Nær mig')
 
-    await app.see('Ingen rapporter i udsnittet. Den nærmeste er ca. 60 km mod øst.')
+    await app.see('Den nærmeste er ca. 60 km mod øst.')
+  })
+
+  test('a type filter gives no all-clear for a report that it leaves out', async () => {
+    await app.reportByOther(JUTLAND)
+    await app.reportByOther({ ...ZEALAND, kind: 'kill', photo: await makePhoto() })
+    await app.openApp()
+    await app.chooseType('Aflivninger')
+    await app.tap('Nær mig')
+    await app.see(/^1 rapport her vises ikke/)
+
+    await app.tap('Liste')
+    await app.tap('Vis alle')
+    await app.see('1 rapport i udsnittet')
   })
 
   test('the position is forgotten when a new visit begins', async () => {

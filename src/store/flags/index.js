@@ -1,1 +1,1 @@
-export { FLAGS_QUERY, useFlag } from './useFlag'
+export { FLAGS_QUERY, useFlag, useUnseenFlagFailures } from './useFlag'

@@ -4,16 +4,20 @@ import { useMutationState, useQuery, useQueryClient } from '@tanstack/react-quer
 
 import { logError } from '../../tools/logger'
 import { reportIdStore } from '../reportIdStore'
-import { reloadReports, removeReport, upsertReport } from '../reports'
+import { reloadReports, removeReport, updateReport } from '../reports'
 import { useSingleFlightMutation } from '../useSingleFlightMutation'
 
 import { postFlag } from './flagsApi'
 
 const flags = reportIdStore('flag', 'flaggedAt')
-const keyOf = reportId => ['flag', reportId]
+const MUTATION_KEY = ['flag']
+const keyOf = reportId => [...MUTATION_KEY, reportId]
+
+const seenFailures = new WeakSet()
 
 export const FLAGS_QUERY = flags.query
 
+// Resolves to `{ isRepeat }`, which is true if the server had this install's flag already.
 async function flagReport(client, reportId, reason) {
   const remember = async () => {
     // If this fails, the server still knows of the flag and refuses a second one.
@@ -22,7 +26,8 @@ async function flagReport(client, reportId, reason) {
   }
 
   try {
-    await Promise.all([upsertReport(client, await postFlag(reportId, reason)), remember()])
+    await Promise.all([updateReport(client, await postFlag(reportId, reason)), remember()])
+    return { isRepeat: false }
   } catch (failure) {
     if (failure.reason === 'not_found') await removeReport(client, reportId)
     if (failure.reason !== 'already_flagged') throw failure
@@ -30,6 +35,7 @@ async function flagReport(client, reportId, reason) {
     await remember()
     // An earlier attempt arrived, and may have been the flag that made the report disputed.
     reloadReports(client)
+    return { isRepeat: true }
   }
 }
 
@@ -45,6 +51,11 @@ export function useFlag(reportId) {
     gcTime: Infinity
   })
   const latest = useMutationState({ filters: { mutationKey: keyOf(reportId) } }).at(-1)
+  const failure = latest?.error
+
+  useEffect(() => {
+    if (failure) seenFailures.add(failure)
+  }, [failure])
 
   useEffect(() => {
     const cache = client.getMutationCache()
@@ -55,8 +66,20 @@ export function useFlag(reportId) {
   return {
     isFlagged: flaggedIds.includes(reportId),
     isSending: latest?.status === 'pending',
-    failure: latest?.error,
+    isRepeat: Boolean(latest?.data?.isRepeat),
+    failure,
     lastReason: latest?.variables,
     send: mutate
   }
 }
+
+// The ids of the reports whose flag has failed while no component was there to show it.
+export const useUnseenFlagFailures = () =>
+  useMutationState({
+    filters: {
+      mutationKey: MUTATION_KEY,
+      status: 'error',
+      predicate: ({ state }) => !seenFailures.has(state.error)
+    },
+    select: ({ options }) => options.mutationKey.at(-1)
+  })

@@ -1,4 +1,4 @@
 export { MAP_SETTINGS_QUERY, useMapSettings } from './mapSettings'
+export { NewReportsProvider, useNewReportIds } from './NewReports'
 export { ShownReportsProvider, useShownReports } from './ShownReports'
-export { useNewReportIds } from './useNewReportIds'
 export { useVisit, VISIT_QUERY } from './visit'

@@ -1,3 +1,9 @@
 export { photoAddress } from './reportsApi'
-export { reloadReports, removeReport, restoreReports, upsertReport } from './reportsQuery'
+export {
+  reloadReports,
+  removeReport,
+  restoreReports,
+  updateReport,
+  upsertReport
+} from './reportsQuery'
 export { useReports } from './useReports'

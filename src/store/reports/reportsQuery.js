@@ -1,7 +1,7 @@
 import { serverNow } from '../../tools/serverClock'
 
 import { loadList, saveList } from './listStorage'
-import { applyAnswer, applyEdit, EMPTY_LIST } from './reportList'
+import { applyAnswer, applyEdit, EMPTY_LIST, visibleReports } from './reportList'
 import { getReports } from './reportsApi'
 
 const queryKey = ['reports']
@@ -41,5 +41,11 @@ function editList(client, id, report) {
 }
 
 export const upsertReport = (client, report) => editList(client, report.id, report)
+
+// A slow answer must not bring back a report that a refresh has since removed.
+export async function updateReport(client, report) {
+  const isListed = visibleReports(listIn(client)).some(({ id }) => id === report.id)
+  if (isListed) await upsertReport(client, report)
+}
 
 export const removeReport = (client, id) => editList(client, id, null)

@@ -5,7 +5,7 @@ import { useHiddenIds, useHiding } from '../../../store/hidden'
 import { useMapSettings } from '../../../store/map'
 import { ActionButton, Hint, Notice } from '../../../ui'
 
-// For a period whose `reports` are all of another type or hidden, which is no all-clear.
+// For a view whose `reports` are all of another type or hidden, which is no all-clear.
 export function FilteredOutNotice({ reports }) {
   const { t } = useTranslation()
   const [{ filter }, updateSettings] = useMapSettings()

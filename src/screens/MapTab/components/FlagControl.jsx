@@ -13,9 +13,9 @@ import { useHasPassed } from '../../components/useHasPassed'
 import { OverSheet } from './Sheet'
 
 // Every flag goes through the dialog, also another attempt after a failure.
-export function FlagControl({ reportId }) {
+export function FlagControl({ report }) {
   const { t } = useTranslation()
-  const { isFlagged, isSending, failure, lastReason, send } = useFlag(reportId)
+  const { isFlagged, isSending, isRepeat, failure, lastReason, send } = useFlag(report.id)
   const [isAsking, setIsAsking] = useState(false)
   const isWaitOver = useHasPassed(failure?.retryAt)
   useAnnouncement(isFlagged ? t('flag.done') : null)
@@ -25,7 +25,15 @@ export function FlagControl({ reportId }) {
     send(reason)
   }
 
-  if (isFlagged) return <ActionButton disabled icon="check" label={t('flag.done')} />
+  if (isFlagged) {
+    const isReasonUnused = isRepeat && lastReason === 'offensive' && !report.covered
+    return (
+      <>
+        <ActionButton disabled icon="check" label={t('flag.done')} />
+        {isReasonUnused && <Notice text={t('flag.firstReasonStands')} />}
+      </>
+    )
+  }
 
   return (
     <>

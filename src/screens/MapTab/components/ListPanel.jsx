@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 
 import { isWithin } from '../../../../rules/geography'
 import { useStyles } from '../../../styles'
-import { ActionButton, AppText, Notice, useAnnouncement } from '../../../ui'
+import { AppText, useAnnouncement } from '../../../ui'
 import { ButtonGroup } from '../../components/map/ButtonGroup'
 import { usePullToRefresh } from '../usePullToRefresh'
 
@@ -15,7 +15,7 @@ import { ReportList } from './ReportList'
 import { ToolbarButton } from './ToolbarButton'
 
 // Those of the `shown` reports that lie within the map's `bounds`, in place of the map.
-export function ListPanel({ list, shown, bounds, onShowDenmark, onClose, ...listProps }) {
+export function ListPanel({ list, shown, bounds, notice, onShowDenmark, onClose, ...listProps }) {
   const { t } = useTranslation()
   const refreshControl = usePullToRefresh(list.refresh)
   const styles = useStyles(makeStyles)
@@ -39,12 +39,13 @@ export function ListPanel({ list, shown, bounds, onShowDenmark, onClose, ...list
 
   const notices = (
     <View style={styles.notices}>
-      <ListStateNotice list={list} isEmpty={shown.length === 0} />
-      {reports.length === 0 && shown.length > 0 && (
-        <Notice icon="paw-off" title={t('list.empty')} text={t('map.emptyNote')}>
-          <ActionButton label={t('map.showDenmark')} onPress={onShowDenmark} />
-        </Notice>
-      )}
+      <ListStateNotice
+        isEmpty
+        list={list}
+        bounds={bounds}
+        ownPosition={listProps.ownPosition}
+        onShowDenmark={onShowDenmark}
+      />
     </View>
   )
 
@@ -58,6 +59,7 @@ export function ListPanel({ list, shown, bounds, onShowDenmark, onClose, ...list
           <ToolbarButton icon="map-outline" label={t('list.close')} onPress={onClose} />
         </ButtonGroup>
       </View>
+      {notice}
       <ReportList
         {...listProps}
         reports={reports}

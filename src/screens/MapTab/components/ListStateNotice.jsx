@@ -1,15 +1,23 @@
 import { useTranslation } from 'react-i18next'
 
 import { passesFilter } from '../../../../rules/filters'
+import { isWithin, metresBetween } from '../../../../rules/geography'
 import { useNow } from '../../../store/clock'
 import { useMapSettings } from '../../../store/map'
 import { ActionButton, Notice } from '../../../ui'
 import { useListAge } from '../../components/useListAge'
+import { describeDistance } from '../describeReport'
 
 import { FilteredOutNotice } from './FilteredOutNotice'
 
-// Says why there is nothing to show. Only a current list may say that there are no reports.
-export function ListStateNotice({ list, isEmpty }) {
+const nearestTo = (position, reports) =>
+  reports.reduce((nearest, report) =>
+    metresBetween(position, report) < metresBetween(position, nearest) ? report : nearest
+  )
+
+// Says why there is nothing to show within `bounds`. Only a current list may say that the period has
+// no reports.
+export function ListStateNotice({ list, bounds, isEmpty, ownPosition, onShowDenmark }) {
   const { t } = useTranslation()
   const { isCurrent } = useListAge(list)
   const [{ filter }] = useMapSettings()
@@ -32,9 +40,25 @@ export function ListStateNotice({ list, isEmpty }) {
 
   if (hasList && !isEmpty) return null
 
+  // Of every type, hidden or not, so that a filter never gives a false all-clear.
   const period = { ...filter, type: 'all' }
-  const inPeriod = list.reports.filter(report => passesFilter(report, period, now))
-  if (hasList && inPeriod.length > 0) return <FilteredOutNotice reports={inPeriod} />
+  const inPeriod = hasList ? list.reports.filter(report => passesFilter(report, period, now)) : []
+  const inView = inPeriod.filter(report => isWithin(report, bounds))
+  if (inView.length > 0) return <FilteredOutNotice reports={inView} />
+
+  if (inPeriod.length > 0) {
+    const distance = ownPosition && describeDistance(ownPosition, nearestTo(ownPosition, inPeriod))
+    return (
+      <Notice
+        icon="map-marker-distance"
+        title={t('list.empty')}
+        text={distance ? t('map.nearest', { distance }) : t('map.emptyNote')}
+      >
+        <ActionButton label={t('map.showDenmark')} onPress={onShowDenmark} />
+      </Notice>
+    )
+  }
+
   if (isCurrent) return <Notice icon="paw-off" title={t('map.empty')} text={t('map.emptyNote')} />
   if (isSavedData) return <Notice title={t('map.savedEmpty')} text={t('map.savedEmptyNote')} />
   return <Notice icon="timer-sand" title={t('map.loading')} />

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react'
 
 import { widenFilter } from '../../../../rules/filters'
 import { settings } from '../../../device/settings'
-import { useMapSettings, useShownReports } from '../../../store/map'
+import { useMapSettings, useNewReportIds, useShownReports } from '../../../store/map'
 import { boundsOfView } from '../../../tools/mercator'
 import { serverNow } from '../../../tools/serverClock'
 import { useMapCamera } from '../../components/map/useMapCamera'
@@ -15,6 +15,7 @@ import { useSelectedTerritory } from '../useSelectedTerritory'
 import { useSelection } from '../useSelection'
 import { viewOfGroup, viewOfReport, viewToSplit } from '../views'
 
+import { FailedFlagNotice } from './FailedFlagNotice'
 import { Layer } from './Layer'
 import { ListPanel } from './ListPanel'
 import { MapControls } from './MapControls'
@@ -23,9 +24,10 @@ import { ReportMap } from './ReportMap'
 import { ReportSheet } from './ReportSheet'
 
 // All that lies under the filter bar: the map with its controls, the list, and the sheet.
-export function MapArea({ list, newIds, size }) {
+export function MapArea({ list, size }) {
   const [{ view: savedView, filter, showsTerritories }, updateSettings] = useMapSettings()
   const shown = useShownReports()
+  const newIds = useNewReportIds()
   const controls = useControlLayout(size)
   const mapCamera = useMapCamera({ size, controlInsets: controls.insets, startView: savedView })
   const { view, isOverview, moveTo } = mapCamera
@@ -71,7 +73,10 @@ export function MapArea({ list, newIds, size }) {
     else selection.open(group.reports, viewOfGroup(group, view.zoom))
   }
 
+  const openReport = report => selection.open([report], viewOfReport(report, shown, size))
+
   const reportContext = { newIds, ownPosition: nearMe.position }
+  const flagNotice = !isSheetOpen && <FailedFlagNotice reports={list.reports} onOpen={openReport} />
 
   return (
     <>
@@ -99,10 +104,11 @@ export function MapArea({ list, newIds, size }) {
             nearMe={nearMe}
             onShowList={() => setShowsList(true)}
           >
+            {!showsList && flagNotice}
             <MapNotices
               list={list}
-              shown={shown}
-              isViewEmpty={groups.length === 0}
+              bounds={bounds}
+              isEmpty={groups.length === 0}
               nearMe={nearMe}
               territory={territory}
               onShowDenmark={mapCamera.showDenmark}
@@ -118,7 +124,8 @@ export function MapArea({ list, newIds, size }) {
             shown={shown}
             bounds={bounds}
             {...reportContext}
-            onOpen={report => selection.open([report], viewOfReport(report, shown, size))}
+            notice={flagNotice}
+            onOpen={openReport}
             onShowDenmark={mapCamera.showDenmark}
             onClose={() => setShowsList(false)}
           />

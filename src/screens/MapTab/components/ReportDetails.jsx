@@ -11,7 +11,7 @@ import { useConfirmedDeletion } from '../../components/useConfirmedDeletion'
 import { FlagControl } from './FlagControl'
 import { ReportContent } from './ReportContent'
 import { ReportFacts } from './ReportFacts'
-import { OverSheet } from './Sheet'
+import { OverSheet, SheetButton } from './Sheet'
 
 const REFERENCE_LENGTH = 8
 
@@ -40,9 +40,10 @@ export function ReportDetails({ id, report, ownPosition }) {
     return (
       <>
         <Notice icon="eye-off-outline" title={t('hidden.done')} text={t('hidden.doneNote')}>
-          <ActionButton label={t('hidden.undo')} onPress={() => hiding.unhide(id)} />
+          <SheetButton label={t('hidden.undo')} onPress={() => hiding.unhide(id)} />
         </Notice>
         {hidingFailure}
+        <FlagControl report={report} />
       </>
     )
   }
@@ -66,9 +67,9 @@ export function ReportDetails({ id, report, ownPosition }) {
         </>
       ) : (
         <>
-          <FlagControl reportId={id} />
+          <FlagControl report={report} />
           {hidingFailure}
-          <ActionButton
+          <SheetButton
             mode="text"
             icon="eye-off-outline"
             label={t('hidden.hide')}

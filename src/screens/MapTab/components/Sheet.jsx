@@ -5,9 +5,21 @@ import { useTranslation } from 'react-i18next'
 import BottomSheet from 'react-native-raw-bottom-sheet'
 
 import { useStyles } from '../../../styles'
-import { AppText, DOUBLE_TAP_MS, Hint, RoundButton } from '../../../ui'
+import { ActionButton, AppText, DOUBLE_TAP_MS, Hint, RoundButton } from '../../../ui'
 
 const SetCoveredContext = createContext()
+const SetSettledPageContext = createContext()
+
+// A button whose press puts other controls in its place, which a double tap must not reach.
+export function SheetButton({ onPress, ...props }) {
+  const setSettledPage = useContext(SetSettledPageContext)
+  const handlePress = () => {
+    setSettledPage(null)
+    onPress()
+  }
+
+  return <ActionButton {...props} onPress={handlePress} />
+}
 
 // Wraps a dialog or photo that opens over a Sheet, which a keyboard must not reach meanwhile.
 export function OverSheet({ children }) {
@@ -44,18 +56,19 @@ export function Sheet({
   }, [])
 
   // The second half of a double tap must not close or press what the first half opened.
+  const isGuarded = settledPage !== page
   useEffect(() => {
+    if (!isGuarded) return
     const timer = setTimeout(() => setSettledPage(page), DOUBLE_TAP_MS)
     return () => clearTimeout(timer)
-  }, [page])
-  const isJustOpened = settledPage !== page
+  }, [page, isGuarded])
 
   return (
     // The library can only animate to a fixed height, so the sheet fades in at its content's height.
     <BottomSheet
       ref={sheet}
       draggable
-      closeOnPressMask={!isJustOpened}
+      closeOnPressMask={!isGuarded}
       openDuration={0}
       closeDuration={0}
       customStyles={{
@@ -82,12 +95,14 @@ export function Sheet({
         <RoundButton
           icon="close"
           label={t('general.close')}
-          disabled={isJustOpened}
+          disabled={isGuarded}
           onPress={onClose}
         />
       </View>
-      <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
-      {isJustOpened && (
+      <SetCoveredContext value={setIsCovered}>
+        <SetSettledPageContext value={setSettledPage}>{children}</SetSettledPageContext>
+      </SetCoveredContext>
+      {isGuarded && (
         <View testID="sheet-guard" collapsable={false} style={StyleSheet.absoluteFill} />
       )}
     </BottomSheet>

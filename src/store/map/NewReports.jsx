@@ -1,12 +1,16 @@
-import { useEffect, useMemo, useState } from 'react'
+import { createContext, useContext, useEffect, useMemo, useState } from 'react'
 
 import { useSavedCodes } from '../codes'
+import { useReports } from '../reports'
 
 import { saveVisit, useVisit } from './visit'
 
-// The set of others' reports that have come since the last visit. When a visit begins, the phone
-// still holds the previous visit's list. On the first visit none is new.
-export function useNewReportIds({ reports, hasList }) {
+const NewIdsContext = createContext()
+
+// When a visit begins, the phone still holds the previous visit's list, and this remembers its ids.
+// It lies above the tabs, since a browser unmounts a tab that another screen covers.
+export function NewReportsProvider({ children }) {
+  const { reports, hasList } = useReports(false)
   const { data: codes } = useSavedCodes()
   const visit = useVisit()
   const [known, setKnown] = useState(null)
@@ -28,5 +32,8 @@ export function useNewReportIds({ reports, hasList }) {
     if (known) saveVisit(known.visit, newIds)
   }, [known, newIds])
 
-  return newIds
+  return <NewIdsContext value={newIds}>{children}</NewIdsContext>
 }
+
+// The set of others' reports that have come since the last visit. On the first visit none is new.
+export const useNewReportIds = () => useContext(NewIdsContext)
