@@ -6,6 +6,11 @@ import { LAUNCH_OPTIONS } from './e2e/support/chromium.js'
 
 export default defineConfig({
   testDir: 'e2e',
+  // The tours take longest, so they start first.
+  projects: [
+    { name: 'tours', testMatch: 'screens.spec.js' },
+    { name: 'flows', testIgnore: 'screens.spec.js' }
+  ],
   fullyParallel: true,
   workers: availableParallelism(),
   forbidOnly: true,
