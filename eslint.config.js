@@ -72,6 +72,7 @@ const PHONE_GLOBALS = Object.fromEntries(
     'clearTimeout',
     'fetch',
     'performance',
+    'queueMicrotask',
     'setInterval',
     'setTimeout'
   ].map(name => [name, 'readonly'])

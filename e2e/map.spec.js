@@ -218,6 +218,13 @@ test('a double tap opens the sheet, whose marker shows above it also on a small 
   const [ring] = await boxesOf(phone.page.getByTestId('selection-ring'))
   expect(ring.top).toBeGreaterThan(map.top)
   expect(ring.bottom).toBeLessThan(sheet.top)
+
+  const uppermost = await phone.markers().evaluate(marker => {
+    const { x, y, width, height } = marker.getBoundingClientRect()
+    const atCentre = document.elementsFromPoint(x + width / 2, y + height / 2)
+    return atCentre.find(element => marker.contains(element)).className
+  })
+  expect(uppermost).toContain('marker-picture')
 })
 
 for (const [when, elapsed] of Object.entries({ early: 40, halfway: 125, late: 240 })) {

@@ -40,8 +40,9 @@ export default defineConfig({
       { find: /^react-native$/, replacement: 'react-native-web' },
       // Paper imports the icons together with their whole font.
       { find: /material-design-icons$/, replacement: 'material-design-icons/static' },
-      // Metro picks an image's density by itself; a browser gets a sharp one.
-      { find: /(\/markers\/\w+)\.png$/, replacement: '$1@3x.png' }
+      // Metro picks an image's density by itself; a browser gets a sharp one. It stays a file, since
+      // many style rules name it.
+      { find: /(\/markers\/\w+)\.png$/, replacement: '$1@3x.png?no-inline' }
     ]
   },
   build: {

@@ -4,6 +4,7 @@ import { AppState } from 'react-native'
 import {
   focusManager,
   MutationCache,
+  notifyManager,
   onlineManager,
   QueryCache,
   QueryClient,
@@ -20,6 +21,9 @@ import { saveClock } from './clock'
 // queued or repeated: it is tried once, and the person decides what happens next.
 const ONCE = { networkMode: 'always', retry: false }
 const DEFAULTS = { queries: { ...ONCE, gcTime: Infinity }, mutations: { ...ONCE, gcTime: 0 } }
+
+// With the default timer, a tap is drawn in one frame and its change to the store in the next.
+notifyManager.setScheduler(queueMicrotask)
 
 const createClient = () =>
   new QueryClient({

@@ -31,16 +31,20 @@ export function AppThemeProvider({ maxFontScale = Infinity, children }) {
 export const useAppTheme = () => useContext(AppThemeContext)
 
 // `makeStyles` is a pure function of the theme, declared at the foot of each component's file.
-export function useStyles(makeStyles) {
-  const theme = useAppTheme()
-  return useMemo(() => makeStyles(theme), [makeStyles, theme])
-}
+export const useStyles = makeStyles => useAppTheme().stylesOf(makeStyles)
 
 function makeTheme(isDark, fontScale, insets) {
   const colors = PALETTES[isDark ? 'dark' : 'light']
   const material = isDark ? MD3DarkTheme : MD3LightTheme
 
-  return {
+  const styleSheets = new Map()
+
+  const theme = {
+    // Made once for each theme, and shared by all the markers or rows that use them.
+    stylesOf(makeStyles) {
+      if (!styleSheets.has(makeStyles)) styleSheets.set(makeStyles, makeStyles(theme))
+      return styleSheets.get(makeStyles)
+    },
     isDark,
     fontScale,
     insets,
@@ -64,4 +68,5 @@ function makeTheme(isDark, fontScale, insets) {
       }
     }
   }
+  return theme
 }

@@ -50,7 +50,7 @@ export const button = name => screen.getByRole('button', { name })
 async function press(role, name) {
   const control = await screen.findByRole(role, { name, disabled: false })
   await act(async () => void fireEvent.press(control))
-  // The store tells the screens of a change on the next timer.
+  // Lets the timers run that the press has set, as they would before a person's next tap.
   await act(() => new Promise(resolve => setTimeout(resolve)))
 }
 

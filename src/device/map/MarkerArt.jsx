@@ -4,41 +4,21 @@ import { useTranslation } from 'react-i18next'
 
 import { useStyles } from '../../styles'
 
-import { shapeOf } from './markerShapes'
-import { MarkerSymbol } from './MarkerSymbol'
+import { MarkerPicture } from './MarkerPicture'
 
 // How far a selected marker's ring reaches outside its box, in dp.
 export const RING_MARGIN = 6
 
-// By the number of digits.
-const COUNT_FONT_SIZES = [16, 15, 13, 11]
-const SMALLEST_FONT_SIZE = 9
-
-// The picture of one report or a group. `onSymbolLoad` is called once for each of `appearances`.
-export function MarkerArt({ count, appearances, isNew, isSelected, onSymbolLoad }) {
+// The picture of one report or a group, with the marks that it has.
+export function MarkerArt({ isNew, isSelected, ...picture }) {
   const styles = useStyles(makeStyles)
 
-  const { width, height, pad, symbols } = shapeOf(count, appearances)
-  const fontSize = COUNT_FONT_SIZES[String(count).length - 1] ?? SMALLEST_FONT_SIZE
+  if (!isNew && !isSelected) return <MarkerPicture {...picture} />
 
   return (
-    <View style={{ width, height }}>
+    <View>
       {isSelected && <View testID="selection-ring" style={styles.ring} />}
-      {pad && (
-        <View style={[styles.pad, pad]}>
-          <Text allowFontScaling={false} style={[styles.count, { fontSize }]}>
-            {count}
-          </Text>
-        </View>
-      )}
-      {appearances.map((appearance, index) => (
-        <MarkerSymbol
-          key={index}
-          appearance={appearance}
-          style={symbols[index]}
-          onLoad={onSymbolLoad}
-        />
-      ))}
+      <MarkerPicture {...picture} />
       {isNew && <NewTag style={styles.tagOnMarker} />}
     </View>
   )
@@ -67,8 +47,13 @@ export function OwnPositionDot() {
   )
 }
 
-const CENTRED = { alignItems: 'center', justifyContent: 'center' }
-const circle = size => ({ width: size, height: size, borderRadius: size / 2, ...CENTRED })
+const circle = size => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+  alignItems: 'center',
+  justifyContent: 'center'
+})
 
 // In a browser a style sheet becomes classes, which are quicker to draw than inline styles.
 const makeStyles = ({ colors }) =>
@@ -81,14 +66,6 @@ const makeStyles = ({ colors }) =>
       borderColor: colors.primary,
       backgroundColor: `${colors.primaryContainer}CC`
     },
-    pad: {
-      ...CENTRED,
-      borderRadius: 99,
-      borderWidth: 1.5,
-      borderColor: colors.onGroup,
-      backgroundColor: colors.group
-    },
-    count: { color: colors.onGroup, fontWeight: '700' },
     tag: {
       paddingHorizontal: 4,
       borderRadius: 6,

@@ -53,7 +53,7 @@
 .leaflet-container .leaflet-control-scale-line,
 .leaflet-container .leaflet-control-attribution.leaflet-control {
   border-color: var(--onSurfaceVariant);
-  background: none;
+  background: color-mix(in srgb, var(--surface) 90%, transparent);
   color: var(--onSurfaceVariant);
   font-size: 11px;
   text-shadow: none;
@@ -70,6 +70,16 @@
   border: none;
   background: none;
   cursor: pointer;
+}
+
+.marker-picture {
+  position: relative;
+  display: block;
+  flex: none;
+  box-sizing: border-box;
+  font-family: Roboto, system-ui, sans-serif;
+  font-weight: 700;
+  text-align: center;
 }
 
 .own-position {

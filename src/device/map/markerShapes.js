@@ -3,6 +3,7 @@ import { MARKER_SIZE } from '../../styles'
 // A group is drawn as a paw print: a pad with the count, and a toe for each appearance in it. Kills
 // and disputed reports get larger toes, so that they stand out without colour. Lengths are in dp.
 const PAD_SIZE = 34
+export const PAD_BORDER = 1.5
 const TOE_SIZES = { unverified: 21, verified: 21, kill: 27, disputed: 30, disputedKill: 30 }
 // A marker's picture has a clear margin, so only this share of it is the symbol.
 const SYMBOL_SHARE = 0.76
@@ -11,6 +12,13 @@ const TOE_INSET = 2
 // A single toe straight above the pad would look like a head on a body.
 const SINGLE_TOE_ANGLE = 0.7
 const ROOM_FOR_NEW_TAG = 5
+
+// By the number of digits.
+const COUNT_FONT_SIZES = [16, 15, 13, 11]
+const SMALLEST_FONT_SIZE = 9
+
+export const countFontSize = count =>
+  COUNT_FONT_SIZES[String(count).length - 1] ?? SMALLEST_FONT_SIZE
 
 // A circle's box, placed by its centre.
 const boxAround = (x, y, size) => ({
