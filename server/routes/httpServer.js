@@ -44,6 +44,8 @@ export function createHttpServer({ services, settings, https, webRoot, log }) {
     requestTimeout: MAX_UPLOAD_MS + MINUTE,
     connectionTimeout: 3 * MINUTE,
     return503OnClosing: false,
+    // The schemas are fixed, so checking them at every start would only slow it.
+    ajv: { customOptions: { validateSchema: false } },
     frameworkErrors: handleError
   })
 

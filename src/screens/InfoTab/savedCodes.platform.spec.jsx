@@ -41,10 +41,11 @@ describe('Mine koder', () => {
   })
 
   test('a closed dialog covers the rows for a moment, against a double tap', async () => {
-    await deleteSaved()
+    await app.tap(/^Slet rapporten med koden/)
+    fireEvent.press(await screen.findByRole('button', { name: 'Slet', disabled: false }))
 
     expect(screen.getByTestId('double-tap-guard')).toBeTruthy()
-    await waitFor(() => expect(screen.queryByTestId('double-tap-guard')).toBeNull())
+    await waitFor(() => expect(screen.queryByTestId('double-tap-guard')).not.toBeOnTheScreen())
   })
 
   test('drops a code whose report the server knows to be deleted', async () => {

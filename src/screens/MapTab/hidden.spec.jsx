@@ -67,7 +67,7 @@ test('a double tap cannot press what uncovering, hiding or undoing puts in its p
   await app.tapMarker('unverified')
 
   for (const name of ['Vis noterne', 'Skjul på denne telefon', 'Fortryd']) {
-    await waitFor(() => expect(screen.queryByTestId('sheet-guard')).toBeNull())
+    await waitFor(() => expect(screen.queryByTestId('sheet-guard')).not.toBeOnTheScreen())
     fireEvent.press(await screen.findByRole('button', { name }))
     expect(screen.getByTestId('sheet-guard')).toBeTruthy()
   }

@@ -110,7 +110,7 @@ describe('"Nær mig"', () => {
     await app.withFastClock(async () => {
       jest.setSystemTime(Date.now() + 31 * MINUTE)
       await app.returnToApp()
-      await waitFor(() => expect(screen.queryByTestId('own-position')).toBeNull())
+      await waitFor(() => expect(screen.queryByTestId('own-position')).not.toBeOnTheScreen())
     })
   })
 

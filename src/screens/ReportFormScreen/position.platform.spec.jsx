@@ -121,7 +121,7 @@ test('a refusal also shows on the Report tab, until access is granted in the set
 
   phone.location.permission = 'granted'
   await app.returnToApp()
-  await waitFor(() => expect(screen.queryByText(REFUSED)).toBeNull())
+  await waitFor(() => expect(screen.queryByText(REFUSED)).not.toBeOnTheScreen())
   await app.tap('Observation')
   await app.takeFix()
 })
