@@ -12,7 +12,8 @@ export default defineConfig({
     { name: 'flows', testIgnore: 'screens.spec.js' }
   ],
   fullyParallel: true,
-  workers: availableParallelism(),
+  // One more than there are cores, since the tests spend a fifth of their time waiting.
+  workers: availableParallelism() + 1,
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },
