@@ -36,7 +36,7 @@ export const redact = withModeration((moderation, ids, chosenParts) => {
   for (const { id, parts } of moderation.redact(ids, chosenParts)) {
     console.log(`Erased the ${parts.join(' and the ')} of ${id}.`)
   }
-  console.log('The rest is public, and no longer covered.')
+  console.log('The rest is kept, and is not covered.')
 })
 
 export const remove = withModeration(async (moderation, ids, { yes, ...filter }) => {

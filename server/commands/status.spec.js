@@ -1,5 +1,8 @@
+import Database from 'better-sqlite3'
+
 import { DAY, HOUR } from '../../rules/time.js'
 import { tempFolder, testHost, outcome } from '../../test/server/fixtures.js'
+import { databaseIn } from '../storage/dataFolder.js'
 
 let host
 beforeEach(() => (host = testHost()))
@@ -47,4 +50,12 @@ it('asks for a person when the disk is low, and while retention is held', async 
     expect.stringContaining('MB free'),
     expect.stringContaining('accept-clock')
   ])
+})
+
+it('answers while another program is writing', async () => {
+  await (await host.start()).stop()
+  const writer = new Database(databaseIn(host.dataDir)).exec('BEGIN IMMEDIATE')
+  const result = await status()
+  writer.close()
+  expect(result).toEqual([0])
 })

@@ -23,8 +23,9 @@ export function addHeldTime(store, ms) {
   return retentionHeldMs
 }
 
-// Returns how long retention has waited, or null if it is not waiting.
-export const heldTime = (store, now) => (retentionHold(store, now) ? addHeldTime(store, 0) : null)
+// For a send, which may come before housekeeping has noticed the jump. Returns how long retention has
+// waited, or null if it is not waiting.
+export const recordHold = (store, now) => (retentionHold(store, now) ? addHeldTime(store, 0) : null)
 
 // For a mark, which retention would erase early if a clock that is behind had dated it.
 export const notBeforeTrustedTime = (store, now) => Math.max(now, store.state.read().trustedTime)

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { markOf } from '../storage/deletionMarkTable.js'
 import { anonymise } from './anonymise.js'
 import { ApiError, unavailable } from './ApiError.js'
-import { heldTime } from './clockCheck.js'
+import { recordHold } from './clockCheck.js'
 import { cleanPhoto } from './photoCleaning.js'
 import { publishedReport } from './published.js'
 
@@ -65,7 +65,7 @@ export function createSending({ store, keyring, limits, settings, now }) {
       sendHash: keyring.hashSend(send),
       tokenHash: send.tokenHash,
       createdAt: now(),
-      sentAtHeldMs: heldTime(store, now())
+      sentAtHeldMs: recordHold(store, now())
     })
     store.tokens.markSeen(send.tokenHash, now())
     return true

@@ -64,7 +64,10 @@ function openFolder({ dataDir, marksFile }, unlock) {
   const scrubber = createScrubber(db)
   const tables = tablesOf(db)
   const folderId = folderIdOf(dataDir)
-  headroom.releaseIfFull(() => tables.state.addFolderId(folderId))
+  // Asks first, so that a command that only reads needs no write lock.
+  if (!tables.state.folderIds().includes(folderId)) {
+    headroom.releaseIfFull(() => tables.state.addFolderId(folderId))
+  }
 
   return {
     ...tables,
