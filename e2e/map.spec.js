@@ -253,6 +253,27 @@ for (const [when, elapsed] of Object.entries({ early: 40, halfway: 125, late: 24
   })
 }
 
+test('notices lead back to a report that is filtered out, or whose flag failed', async ({
+  install,
+  server
+}) => {
+  await newInstall(server.url).report()
+  const phone = await install()
+  await phone.map.chooseType('Aflivninger')
+  await phone.tap('Vis alle')
+
+  const heldFlags = []
+  await phone.page.route('**/flag?*', route => heldFlags.push(route))
+  await phone.markers().click()
+  await phone.map.flagOpenReport()
+  await phone.tap('Luk')
+  await expect.poll(() => heldFlags.length).toBe(1)
+  await heldFlags[0].abort()
+
+  await phone.tap('Åbn rapporten')
+  await expect(phone.text(/^Vi fik ikke svar/)).toBeVisible()
+})
+
 test('the list keeps its place while a report is open', async ({ install, server }) => {
   await sendSamples(server.url)
   const phone = await install()

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
@@ -71,4 +72,17 @@ test('a double tap cannot press what uncovering, hiding or undoing puts in its p
     fireEvent.press(await screen.findByRole('button', { name }))
     expect(screen.getByTestId('sheet-guard')).toBeTruthy()
   }
+})
+
+test('hiding the report that the map has closed in on announces no filter', async () => {
+  for (const lat of [55.2, 57]) await app.reportByOther({ lat })
+  await app.openApp()
+  await app.tap('Liste')
+  fireEvent.press((await screen.findAllByTestId('report-row'))[0])
+  await app.tap(HIDE)
+  await app.see('Rapporten er skjult')
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+    expect.stringContaining('vises ikke')
+  )
 })

@@ -85,6 +85,7 @@ describe('"Nær mig"', () => {
     await app.openApp()
     await app.tap('Nær mig')
 
+    await app.see('Ingen rapporter i udsnittet')
     await app.see('Den nærmeste er ca. 60 km mod øst.')
   })
 

@@ -13,6 +13,7 @@ const flags = reportIdStore('flag', 'flaggedAt')
 const MUTATION_KEY = ['flag']
 const keyOf = reportId => [...MUTATION_KEY, reportId]
 
+// A shown failure leaves the cache only after its sheet has closed, and would flash on the map.
 const seenFailures = new WeakSet()
 
 export const FLAGS_QUERY = flags.query

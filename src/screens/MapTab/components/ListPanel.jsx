@@ -59,7 +59,7 @@ export function ListPanel({ list, shown, bounds, notice, onShowDenmark, onClose,
           <ToolbarButton icon="map-outline" label={t('list.close')} onPress={onClose} />
         </ButtonGroup>
       </View>
-      {notice}
+      <View style={styles.notice}>{notice}</View>
       <ReportList
         {...listProps}
         reports={reports}
@@ -82,6 +82,7 @@ const makeStyles = ({ colors, unit, insets }) => ({
     paddingRight: insets.right + unit
   },
   title: { flex: 1 },
+  notice: { paddingHorizontal: unit },
   notices: { padding: unit },
   content: { paddingBottom: insets.bottom }
 })

@@ -108,7 +108,7 @@ export function MapArea({ list, size }) {
             <MapNotices
               list={list}
               bounds={bounds}
-              isEmpty={groups.length === 0}
+              isEmpty={!isSheetOpen && groups.length === 0}
               nearMe={nearMe}
               territory={territory}
               onShowDenmark={mapCamera.showDenmark}
