@@ -8,7 +8,7 @@ import { metresBetween } from '../rules/geography.js'
 import { MAX_ZOOM, MIN_ZOOM } from '../src/device/map/zoomLimits.js'
 import { project } from '../src/tools/mercator.js'
 
-const FILE = new URL('../src/data/towns.json', import.meta.url)
+const FILE = new URL('../rules/towns.json', import.meta.url)
 const DANISH_NAMES = { Copenhagen: 'København', Århus: 'Aarhus', Skaerbaek: 'Skærbæk' }
 // A label's box in dp, with the space that is kept free around it.
 const LETTER_WIDTH = 7

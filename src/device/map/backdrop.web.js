@@ -1,7 +1,7 @@
 import Leaflet from 'leaflet'
 import countries from 'virtual:countries'
 
-import towns from '../../data/towns.json'
+import towns from '../../../rules/towns.json'
 
 // The browser's map contacts no tile host. It is a bundled coastline, town names and a scale bar.
 export function addBackdrop(map) {
