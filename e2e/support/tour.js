@@ -1,8 +1,9 @@
 import { sendSamples } from '../../demo/samples.js'
 
 import { infoAndDeletion } from './tour/info.js'
-import { browsing, reading, withoutNetwork } from './tour/map.js'
+import { browsing, withoutNetwork } from './tour/map.js'
 import { reporting, reportingAKill } from './tour/reporting.js'
+import { reading } from './tour/sheet.js'
 
 // Runs in the page. A spinner never stops, and does not count.
 const hasStoppedFading = () =>

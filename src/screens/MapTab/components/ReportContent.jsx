@@ -28,13 +28,13 @@ export function ReportContent({ report }) {
     <>
       {redacted.length > 0 && (
         <Fact icon="eraser">
-          <Hint>{t(`sheet.redacted.${keyOf(redacted)}`)}</Hint>
+          <Hint>{t(`details.redacted.${keyOf(redacted)}`)}</Hint>
         </Fact>
       )}
       {isCovered && (
-        <Notice isStatic tone="warning" icon="eye-off-outline" text={t('sheet.covered')}>
+        <Notice isStatic tone="warning" icon="eye-off-outline" text={t('details.covered')}>
           <SheetButton
-            label={t(`sheet.reveal.${keyOf(parts)}`)}
+            label={t(`details.reveal.${keyOf(parts)}`)}
             onPress={() => setIsRevealed(true)}
           />
         </Notice>

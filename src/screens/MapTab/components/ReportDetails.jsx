@@ -62,7 +62,7 @@ export function ReportDetails({ id, report, ownPosition }) {
       {ownCode ? (
         <>
           {deletionNotice}
-          <ActionButton icon="delete-outline" label={t('sheet.delete')} onPress={handleDelete} />
+          <ActionButton icon="delete-outline" label={t('details.delete')} onPress={handleDelete} />
           {deletion.dialog && <OverSheet>{deletion.dialog}</OverSheet>}
         </>
       ) : (
@@ -78,7 +78,7 @@ export function ReportDetails({ id, report, ownPosition }) {
         </>
       )}
       <Hint selectable variant="caption" style={styles.reference}>
-        {t('sheet.reference', { reference: id.slice(0, REFERENCE_LENGTH).toUpperCase() })}
+        {t('details.reference', { reference: id.slice(0, REFERENCE_LENGTH).toUpperCase() })}
       </Hint>
     </>
   )

@@ -24,12 +24,12 @@ export function PhotoField({ form, picking, onRemove, onUseTime }) {
   }
 
   return (
-    <Section title={t(`form.photo.title.${kind}`)}>
+    <Section title={t(`photo.title.${kind}`)}>
       <View style={styles.row}>
         {photo && (
           <TouchableRipple
             role="button"
-            aria-label={t('form.photo.enlarge')}
+            aria-label={t('photo.enlarge')}
             onPress={() => setIsEnlarged(true)}
           >
             <Image aria-hidden source={{ uri: photo.uri }} style={styles.thumbnail} />
@@ -38,18 +38,18 @@ export function PhotoField({ form, picking, onRemove, onUseTime }) {
         <View style={styles.buttons}>
           <ActionButton
             icon="image-outline"
-            label={t(photo ? 'form.photo.replace' : 'form.photo.pick')}
+            label={t(photo ? 'photo.replace' : 'photo.pick')}
             busy={picking.isPending}
             onPress={() => picking.mutate()}
           />
           {photo && (
-            <ActionButton icon="close" label={t('form.photo.remove')} onPress={handleRemove} />
+            <ActionButton icon="close" label={t('photo.remove')} onPress={handleRemove} />
           )}
         </View>
       </View>
       {picking.isError && (
         <ScrollIntoView>
-          <Notice tone="warning" text={describeFailure('form.photo', picking.error)} />
+          <Notice tone="warning" text={describeFailure('photo', picking.error)} />
         </ScrollIntoView>
       )}
       {photo && (
@@ -58,7 +58,7 @@ export function PhotoField({ form, picking, onRemove, onUseTime }) {
           <MatchPreview form={form} onUseTime={onUseTime} />
         </ScrollIntoView>
       )}
-      {!photo && <Hint>{t('form.photo.note')}</Hint>}
+      {!photo && <Hint>{t('photo.note')}</Hint>}
       {isEnlarged && <PhotoViewer uri={photo.uri} onClose={() => setIsEnlarged(false)} />}
     </Section>
   )
