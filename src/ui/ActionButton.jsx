@@ -1,10 +1,9 @@
 import { View } from 'react-native'
 
-import { TouchableRipple } from 'react-native-paper'
-
 import { useStyles } from '../styles'
 
 import { AppText } from './AppText'
+import { Touchable } from './DoubleTapGuard'
 import { Icon } from './Icon'
 import { Spinner } from './Spinner'
 
@@ -24,6 +23,7 @@ export function ActionButton({
   mode = 'outlined',
   busy,
   disabled,
+  repeats,
   onPress
 }) {
   const styles = useStyles(makeStyles)
@@ -33,12 +33,13 @@ export function ActionButton({
   const color = isDisabled ? 'onSurfaceVariant' : TEXT_COLORS[mode]
 
   return (
-    <TouchableRipple
+    <Touchable
       borderless
       role="button"
       aria-label={spokenLabel}
       aria-busy={busy}
       disabled={isDisabled}
+      repeats={repeats}
       onPress={onPress}
       style={[styles.root, styles[mode], isDisabled && hasBackground && styles.disabled]}
     >
@@ -48,7 +49,7 @@ export function ActionButton({
           {label}
         </AppText>
       </View>
-    </TouchableRipple>
+    </Touchable>
   )
 }
 

@@ -3,13 +3,19 @@ import { Pressable, View } from 'react-native'
 import { useStyles } from '../styles'
 
 import { AppText } from './AppText'
+import { guardPress } from './DoubleTapGuard'
 
 // The target is taller than the chip that is drawn in it.
 export function ChoiceChip({ label, role = 'radio', isChosen, onPress }) {
   const styles = useStyles(makeStyles)
 
   return (
-    <Pressable role={role} aria-checked={isChosen} onPress={onPress} style={styles.target}>
+    <Pressable
+      role={role}
+      aria-checked={isChosen}
+      onPress={guardPress(onPress)}
+      style={styles.target}
+    >
       {({ pressed }) => (
         <View style={[styles.chip, isChosen && styles.chosen, pressed && styles.pressed]}>
           <AppText variant="control" color={isChosen ? 'onPrimary' : 'onSurface'}>

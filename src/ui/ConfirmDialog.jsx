@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react'
-import { Modal, ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
@@ -7,7 +6,7 @@ import { useStyles } from '../styles'
 
 import { ActionButton } from './ActionButton'
 import { AppText } from './AppText'
-import { DOUBLE_TAP_MS, useDoubleTapGuardOnUnmount } from './DoubleTapGuard'
+import { AppModal } from './DoubleTapGuard'
 
 // Uses a Modal of its own, since Paper's dialog would open underneath the report sheet.
 export function ConfirmDialog({
@@ -22,19 +21,10 @@ export function ConfirmDialog({
   children
 }) {
   const { t } = useTranslation()
-  const [settledTitle, setSettledTitle] = useState(null)
   const styles = useStyles(makeStyles)
-  useDoubleTapGuardOnUnmount()
-
-  // The second half of a double tap must not answer what the first half asked.
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledTitle(title), DOUBLE_TAP_MS)
-    return () => clearTimeout(timer)
-  }, [title])
-  const isJustOpened = settledTitle !== title
 
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onCancel}>
+    <AppModal transparent aria-label={title} onRequestClose={onCancel}>
       <View style={styles.backdrop}>
         <View style={styles.card} onAccessibilityEscape={onCancel}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.texts}>
@@ -53,14 +43,13 @@ export function ConfirmDialog({
             <ActionButton
               mode={isDestructive ? 'dangerText' : 'text'}
               label={confirmLabel}
-              disabled={isJustOpened || confirmDisabled}
+              disabled={confirmDisabled}
               onPress={onConfirm}
             />
           </View>
         </View>
-        {isJustOpened && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </View>
-    </Modal>
+    </AppModal>
   )
 }
 

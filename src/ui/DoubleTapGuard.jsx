@@ -1,32 +1,92 @@
-import { createContext, useContext, useEffect, useLayoutEffect, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useLayoutEffect, useSyncExternalStore } from 'react'
+import { Modal, StyleSheet, View } from 'react-native'
 
-export const DOUBLE_TAP_MS = 400
+import { TouchableRipple } from 'react-native-paper'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
-const SetGuardingContext = createContext()
+// A press puts an invisible shield on its spot for a moment. The second tap of a double tap lands on
+// that, and not on whatever the first tap has brought there.
 
-// Covers the app for a moment after a dialog closes. The second half of a double tap on the
-// dialog's button would otherwise press whatever lay beneath it.
-export function DoubleTapGuard({ children }) {
-  const [isGuarding, setIsGuarding] = useState(false)
+const SHIELD_MS = 400
+const SHIELD_RADIUS = 40
 
-  useEffect(() => {
-    if (!isGuarding) return
-    const timer = setTimeout(() => setIsGuarding(false), DOUBLE_TAP_MS)
-    return () => clearTimeout(timer)
-  }, [isGuarding])
+const listeners = new Set()
+let lastTouch = null
+let shieldedSpot = null
+let timer
 
+function subscribe(listener) {
+  listeners.add(listener)
+  return () => listeners.delete(listener)
+}
+
+function setShieldedSpot(spot) {
+  shieldedSpot = spot
+  listeners.forEach(listener => listener())
+}
+
+function noteTouch({ nativeEvent: { pageX, pageY } }) {
+  lastTouch = { x: pageX, y: pageY }
+  return false
+}
+
+function raiseShield() {
+  if (!lastTouch) return
+  setShieldedSpot(lastTouch)
+  clearTimeout(timer)
+  timer = setTimeout(() => setShieldedSpot(null), SHIELD_MS)
+}
+
+// A control's `onPress`, guarded. One that `repeats`, such as a stepper, takes quick taps.
+export function guardPress(onPress, repeats) {
+  if (repeats || !onPress) return onPress
+  return () => {
+    raiseShield()
+    onPress()
+  }
+}
+
+export function Touchable({ onPress, repeats, ...props }) {
+  return <TouchableRipple {...props} onPress={guardPress(onPress, repeats)} />
+}
+
+export function AppModal({ children, ...props }) {
   return (
-    <SetGuardingContext value={setIsGuarding}>
-      {children}
-      {isGuarding && (
-        <View testID="double-tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />
-      )}
-    </SetGuardingContext>
+    <Modal animationType="fade" {...props}>
+      <DoubleTapGuard>{children}</DoubleTapGuard>
+    </Modal>
   )
 }
 
-export function useDoubleTapGuardOnUnmount() {
-  const setIsGuarding = useContext(SetGuardingContext)
-  useLayoutEffect(() => () => setIsGuarding(true), [setIsGuarding])
+export const useShieldedSpot = () => useSyncExternalStore(subscribe, () => shieldedSpot)
+
+// Wraps the app, and the content of each modal, since a modal is a window of its own.
+export function DoubleTapGuard({ style, children }) {
+  // A marker opens its sheet without a guarded press.
+  useLayoutEffect(raiseShield, [])
+
+  return (
+    <View style={style ?? styles.window} onStartShouldSetResponderCapture={noteTouch}>
+      {children}
+      <Shield />
+    </View>
+  )
 }
+
+// It is placed from the middle of the screen's foot, which a bottom sheet shares with the screen.
+function Shield() {
+  const spot = useShieldedSpot()
+  const { width, height } = useSafeAreaFrame()
+  if (!spot) return null
+
+  const place = {
+    marginLeft: spot.x - width / 2 - SHIELD_RADIUS,
+    bottom: height - spot.y - SHIELD_RADIUS
+  }
+  return <View testID="double-tap-shield" collapsable={false} style={[styles.shield, place]} />
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1 },
+  shield: { position: 'absolute', left: '50%', width: 2 * SHIELD_RADIUS, height: 2 * SHIELD_RADIUS }
+})

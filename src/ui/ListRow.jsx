@@ -1,10 +1,9 @@
 import { View } from 'react-native'
 
-import { TouchableRipple } from 'react-native-paper'
-
 import { useStyles } from '../styles'
 
 import { AppText } from './AppText'
+import { Touchable } from './DoubleTapGuard'
 import { Hint } from './Hint'
 import { Icon } from './Icon'
 
@@ -37,9 +36,9 @@ export function ListRow({
   if (!pressProps.onPress) return row
 
   return (
-    <TouchableRipple role="button" style={styles.pressable} {...pressProps}>
+    <Touchable role="button" style={styles.pressable} {...pressProps}>
       {row}
-    </TouchableRipple>
+    </Touchable>
   )
 }
 

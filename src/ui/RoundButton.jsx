@@ -2,10 +2,20 @@ import { IconButton } from 'react-native-paper'
 
 import { useAppTheme, useStyles } from '../styles'
 
+import { guardPress } from './DoubleTapGuard'
 import { Icon } from './Icon'
 import { Spinner } from './Spinner'
 
-export function RoundButton({ icon, label, color = 'primary', raised, busy, ...pressProps }) {
+export function RoundButton({
+  icon,
+  label,
+  color = 'primary',
+  raised,
+  busy,
+  repeats,
+  onPress,
+  ...pressProps
+}) {
   const { colors } = useAppTheme()
   const styles = useStyles(makeStyles)
 
@@ -25,6 +35,7 @@ export function RoundButton({ icon, label, color = 'primary', raised, busy, ...p
       // Paper's default would overlap the next button's target.
       hitSlop={0}
       style={[styles.root, raised && styles.raised]}
+      onPress={guardPress(onPress, repeats)}
       {...pressProps}
     />
   )

@@ -1,10 +1,10 @@
 import { useState } from 'react'
-import { Image, Modal, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
 import { AppThemeProvider, useStyles } from '../../styles'
-import { ActionButton, Notice, RoundButton } from '../../ui'
+import { ActionButton, AppModal, Notice, RoundButton } from '../../ui'
 
 import { usePhotoZoom } from './usePhotoZoom'
 
@@ -30,7 +30,7 @@ export function PhotoViewer({ uri, placeholderUri, onClose }) {
   })
 
   return (
-    <Modal animationType="fade" aria-label={t('photoViewer.photo')} onRequestClose={onClose}>
+    <AppModal aria-label={t('photoViewer.photo')} onRequestClose={onClose}>
       <View style={styles.root} onAccessibilityEscape={onClose}>
         <View testID="photo-stage" style={styles.stage} {...zoom.handlers}>
           <View testID="zoomed-photo" style={[styles.photo, { transform: zoom.transform }]}>
@@ -66,6 +66,7 @@ export function PhotoViewer({ uri, placeholderUri, onClose }) {
             <View style={styles.buttons}>
               <RoundButton
                 raised
+                repeats
                 icon="magnify-minus-outline"
                 label={t('photoViewer.zoomOut')}
                 disabled={!zoom.canZoomOut}
@@ -73,6 +74,7 @@ export function PhotoViewer({ uri, placeholderUri, onClose }) {
               />
               <RoundButton
                 raised
+                repeats
                 icon="magnify-plus-outline"
                 label={t('photoViewer.zoomIn')}
                 disabled={!zoom.canZoomIn}
@@ -82,7 +84,7 @@ export function PhotoViewer({ uri, placeholderUri, onClose }) {
           </View>
         </View>
       </View>
-    </Modal>
+    </AppModal>
   )
 }
 

@@ -2,11 +2,10 @@ import { useState } from 'react'
 
 import { useTranslation } from 'react-i18next'
 
-import { AppText, Hint, Notice } from '../../../ui'
+import { ActionButton, AppText, Hint, Notice } from '../../../ui'
 
 import { Fact } from './Fact'
 import { ReportPhoto } from './ReportPhoto'
-import { SheetButton } from './Sheet'
 
 // The first letter decides a text's direction. These are Latin to Armenian, and Hebrew to Arabic.
 const FIRST_LETTER = /[a-z\u00c0-\u058f]|([\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc])/i
@@ -33,7 +32,7 @@ export function ReportContent({ report }) {
       )}
       {isCovered && (
         <Notice isStatic tone="warning" icon="eye-off-outline" text={t('details.covered')}>
-          <SheetButton
+          <ActionButton
             label={t(`details.reveal.${keyOf(parts)}`)}
             onPress={() => setIsRevealed(true)}
           />

@@ -11,7 +11,7 @@ import { useConfirmedDeletion } from '../../components/useConfirmedDeletion'
 import { FlagControl } from './FlagControl'
 import { ReportContent } from './ReportContent'
 import { ReportFacts } from './ReportFacts'
-import { OverSheet, SheetButton } from './Sheet'
+import { OverSheet } from './Sheet'
 
 const REFERENCE_LENGTH = 8
 
@@ -40,7 +40,7 @@ export function ReportDetails({ id, report, ownPosition }) {
     return (
       <>
         <Notice icon="eye-off-outline" title={t('hidden.done')} text={t('hidden.doneNote')}>
-          <SheetButton label={t('hidden.undo')} onPress={() => hiding.unhide(id)} />
+          <ActionButton label={t('hidden.undo')} onPress={() => hiding.unhide(id)} />
         </Notice>
         {hidingFailure}
         <FlagControl report={report} />
@@ -69,7 +69,7 @@ export function ReportDetails({ id, report, ownPosition }) {
         <>
           <FlagControl report={report} />
           {hidingFailure}
-          <SheetButton
+          <ActionButton
             mode="text"
             icon="eye-off-outline"
             label={t('hidden.hide')}

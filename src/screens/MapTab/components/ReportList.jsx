@@ -2,14 +2,13 @@ import { memo, useMemo } from 'react'
 import { FlatList, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
-import { TouchableRipple } from 'react-native-paper'
 
 import { appearanceOf, statusLabelOf } from '../../../../rules/status'
 import { NewTag } from '../../../device/map'
 import { useNow } from '../../../store/clock'
 import { useStyles } from '../../../styles'
 import { formatAge } from '../../../tools/dates'
-import { AppText, Hint, MarkerIcon } from '../../../ui'
+import { AppText, Hint, MarkerIcon, Touchable } from '../../../ui'
 import { useStableCallback } from '../../components/map/useStableCallback'
 import { describePlace } from '../describeReport'
 
@@ -52,12 +51,7 @@ const ReportRow = memo(function ReportRow({ report, isNew, ownPosition, now, onO
   const label = [isNew && t('list.new'), title, status, age, place].filter(Boolean).join(', ')
 
   return (
-    <TouchableRipple
-      testID="report-row"
-      role="button"
-      aria-label={label}
-      onPress={() => onOpen(report)}
-    >
+    <Touchable testID="report-row" role="button" aria-label={label} onPress={() => onOpen(report)}>
       <View style={styles.row}>
         <View>
           <MarkerIcon appearance={appearanceOf(report)} />
@@ -72,7 +66,7 @@ const ReportRow = memo(function ReportRow({ report, isNew, ownPosition, now, onO
           {place !== '' && <Hint>{place}</Hint>}
         </View>
       </View>
-    </TouchableRipple>
+    </Touchable>
   )
 })
 

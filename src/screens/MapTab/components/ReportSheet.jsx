@@ -52,7 +52,6 @@ export function ReportSheet({ ids, reports, newIds, ownPosition, maxHeight, onCl
       {...describeHeader()}
       label={t('sheet.name')}
       leading={leading}
-      page={openId ?? 'pile'}
       maxHeight={maxHeight}
       onRequestClose={backToPile}
       onClose={onClose}

@@ -1,25 +1,13 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 import BottomSheet from 'react-native-raw-bottom-sheet'
 
 import { useStyles } from '../../../styles'
-import { ActionButton, AppText, DOUBLE_TAP_MS, Hint, RoundButton } from '../../../ui'
+import { AppText, DoubleTapGuard, Hint, RoundButton, useShieldedSpot } from '../../../ui'
 
 const SetCoveredContext = createContext()
-const SetSettledPageContext = createContext()
-
-// A button whose press puts other controls in its place, which a double tap must not reach.
-export function SheetButton({ onPress, ...props }) {
-  const setSettledPage = useContext(SetSettledPageContext)
-  const handlePress = () => {
-    setSettledPage(null)
-    onPress()
-  }
-
-  return <ActionButton {...props} onPress={handlePress} />
-}
 
 // Wraps a dialog or photo that opens over a Sheet, which a keyboard must not reach meanwhile.
 export function OverSheet({ children }) {
@@ -32,13 +20,12 @@ export function OverSheet({ children }) {
   return children
 }
 
-// A bottom sheet that is open while it is mounted. `page` names what it shows, if that can change.
+// A bottom sheet that is open while it is mounted.
 export function Sheet({
   title,
   label = title,
   subtitle,
   leading,
-  page = 'only',
   maxHeight = '88%',
   hasBackdrop,
   onRequestClose,
@@ -47,7 +34,8 @@ export function Sheet({
 }) {
   const { t } = useTranslation()
   const sheet = useRef(null)
-  const [settledPage, setSettledPage] = useState(null)
+  // The shield against double taps cannot reach the library's backdrop.
+  const isShielded = useShieldedSpot() !== null
   const [isCovered, setIsCovered] = useState(false)
   const styles = useStyles(makeStyles)
 
@@ -55,20 +43,12 @@ export function Sheet({
     sheet.current.open()
   }, [])
 
-  // The second half of a double tap must not close or press what the first half opened.
-  const isGuarded = settledPage !== page
-  useEffect(() => {
-    if (!isGuarded) return
-    const timer = setTimeout(() => setSettledPage(page), DOUBLE_TAP_MS)
-    return () => clearTimeout(timer)
-  }, [page, isGuarded])
-
   return (
     // The library can only animate to a fixed height, so the sheet fades in at its content's height.
     <BottomSheet
       ref={sheet}
       draggable
-      closeOnPressMask={!isGuarded}
+      closeOnPressMask={!isShielded}
       openDuration={0}
       closeDuration={0}
       customStyles={{
@@ -84,27 +64,19 @@ export function Sheet({
       }}
       onClose={onClose}
     >
-      <View style={styles.header} onAccessibilityEscape={onClose}>
-        {leading}
-        <View style={styles.titles}>
-          <AppText variant="heading" role="heading">
-            {title}
-          </AppText>
-          {subtitle && <Hint variant="caption">{subtitle}</Hint>}
+      <DoubleTapGuard style={styles.content}>
+        <View style={styles.header} onAccessibilityEscape={onClose}>
+          {leading}
+          <View style={styles.titles}>
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
+            {subtitle && <Hint variant="caption">{subtitle}</Hint>}
+          </View>
+          <RoundButton icon="close" label={t('general.close')} onPress={onClose} />
         </View>
-        <RoundButton
-          icon="close"
-          label={t('general.close')}
-          disabled={isGuarded}
-          onPress={onClose}
-        />
-      </View>
-      <SetCoveredContext value={setIsCovered}>
-        <SetSettledPageContext value={setSettledPage}>{children}</SetSettledPageContext>
-      </SetCoveredContext>
-      {isGuarded && (
-        <View testID="sheet-guard" collapsable={false} style={StyleSheet.absoluteFill} />
-      )}
+        <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
+      </DoubleTapGuard>
     </BottomSheet>
   )
 }
@@ -116,12 +88,12 @@ const makeStyles = ({ colors, unit, insets }) => ({
     height: 'auto',
     maxWidth: 640,
     alignSelf: 'center',
-    paddingBottom: insets.bottom,
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
     backgroundColor: colors.surface,
     boxShadow: `0 0 0 1px ${colors.outlineVariant}, 0 -2px 16px #00000040`
   },
+  content: { flexShrink: 1, paddingBottom: insets.bottom },
   handle: { marginBottom: 0, backgroundColor: colors.outline },
   header: {
     flexDirection: 'row',

@@ -1,9 +1,7 @@
 import { View } from 'react-native'
 
-import { TouchableRipple } from 'react-native-paper'
-
 import { useAppTheme, useStyles } from '../../../styles'
-import { AppText, Icon, Spinner } from '../../../ui'
+import { AppText, Icon, Spinner, Touchable } from '../../../ui'
 import { memoButton } from '../../components/map/memoButton'
 
 // With larger text, three labels with icons would not fit a small phone.
@@ -24,7 +22,7 @@ export const ToolbarButton = memoButton(function ToolbarButton({
   const hasIcon = fontScale <= MAX_FONT_SCALE_WITH_ICON
 
   return (
-    <TouchableRipple
+    <Touchable
       borderless
       role={isOn === undefined ? 'button' : 'switch'}
       aria-label={label}
@@ -39,7 +37,7 @@ export const ToolbarButton = memoButton(function ToolbarButton({
           {label}
         </AppText>
       </View>
-    </TouchableRipple>
+    </Touchable>
   )
 })
 

@@ -20,6 +20,7 @@ export function CountField({ kind, count, onChange }) {
       <View style={styles.stepper}>
         <RoundButton
           raised
+          repeats
           icon="minus"
           label={t('form.count.fewer')}
           disabled={count <= WOLF_COUNT.min}
@@ -30,6 +31,7 @@ export function CountField({ kind, count, onChange }) {
         </AppText>
         <RoundButton
           raised
+          repeats
           icon="plus"
           label={t('form.count.more')}
           disabled={count >= WOLF_COUNT.max}

@@ -2,11 +2,10 @@ import { useState } from 'react'
 import { Image, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
-import { TouchableRipple } from 'react-native-paper'
 
 import { describeFailure } from '../../../i18n/describe'
 import { useStyles } from '../../../styles'
-import { ActionButton, Hint, Notice, ScrollIntoView, Section } from '../../../ui'
+import { ActionButton, Hint, Notice, ScrollIntoView, Section, Touchable } from '../../../ui'
 import { PhotoViewer } from '../../components/PhotoViewer'
 
 import { MatchPreview } from './MatchPreview'
@@ -27,13 +26,13 @@ export function PhotoField({ form, picking, onRemove, onUseTime }) {
     <Section title={t(`photo.title.${kind}`)}>
       <View style={styles.row}>
         {photo && (
-          <TouchableRipple
+          <Touchable
             role="button"
             aria-label={t('photo.enlarge')}
             onPress={() => setIsEnlarged(true)}
           >
             <Image aria-hidden source={{ uri: photo.uri }} style={styles.thumbnail} />
-          </TouchableRipple>
+          </Touchable>
         )}
         <View style={styles.buttons}>
           <ActionButton
@@ -42,9 +41,7 @@ export function PhotoField({ form, picking, onRemove, onUseTime }) {
             busy={picking.isPending}
             onPress={() => picking.mutate()}
           />
-          {photo && (
-            <ActionButton icon="close" label={t('photo.remove')} onPress={handleRemove} />
-          )}
+          {photo && <ActionButton icon="close" label={t('photo.remove')} onPress={handleRemove} />}
         </View>
       </View>
       {picking.isError && (

@@ -1,10 +1,9 @@
 import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
-import { TouchableRipple } from 'react-native-paper'
 
 import { useStyles } from '../../../styles'
-import { AppText, Icon } from '../../../ui'
+import { AppText, Icon, Touchable } from '../../../ui'
 
 const VARIANTS = {
   sighting: { icon: 'paw', color: 'onPrimary' },
@@ -18,7 +17,7 @@ export function KindButton({ kind, onPress }) {
   const { icon, color } = VARIANTS[kind]
 
   return (
-    <TouchableRipple
+    <Touchable
       borderless
       role="button"
       aria-label={t(`kind.${kind}`)}
@@ -36,7 +35,7 @@ export function KindButton({ kind, onPress }) {
         </View>
         <Icon name="chevron-right" color={color} />
       </View>
-    </TouchableRipple>
+    </Touchable>
   )
 }
 

@@ -9,8 +9,20 @@ export function ZoomButtons({ mapCamera, ...groupProps }) {
 
   return (
     <ButtonGroup {...groupProps}>
-      <MapButton icon="plus" label={t('map.zoomIn')} disabled={!canZoomIn} onPress={zoomIn} />
-      <MapButton icon="minus" label={t('map.zoomOut')} disabled={!canZoomOut} onPress={zoomOut} />
+      <MapButton
+        repeats
+        icon="plus"
+        label={t('map.zoomIn')}
+        disabled={!canZoomIn}
+        onPress={zoomIn}
+      />
+      <MapButton
+        repeats
+        icon="minus"
+        label={t('map.zoomOut')}
+        disabled={!canZoomOut}
+        onPress={zoomOut}
+      />
       <MapButton icon="fit-to-screen-outline" label={t('map.showDenmark')} onPress={showDenmark} />
     </ButtonGroup>
   )
