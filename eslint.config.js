@@ -27,15 +27,15 @@ const SERVER_LAYERS = [
 const oneWay = layers =>
   layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() }))
 
-const SCREEN_FOLDERS = readdirSync(new URL('src/screens', import.meta.url))
+const SCREENS = readdirSync(new URL('src/screens', import.meta.url))
 
 const ZONES = [
   ...oneWay(APP_LAYERS),
   ...oneWay(SERVER_LAYERS),
-  ...SCREEN_FOLDERS.map(name => ({
+  ...SCREENS.map(name => ({
     target: `src/screens/${name}`,
     from: 'src/screens',
-    except: [...new Set([name, 'components'])]
+    except: [...new Set([name, 'components', 'hooks'])]
   })),
   { target: 'src/ui', from: 'src/store' },
   { target: 'src/store', from: 'src/ui' },

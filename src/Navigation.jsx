@@ -3,11 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
 import { HomeTabs } from './HomeTabs'
 import { DeleteScreen } from './screens/DeleteScreen'
+import { HelpScreen } from './screens/HelpScreen'
+import { PrivacyScreen, TermsScreen } from './screens/LegalScreens'
 import { PlacePickerScreen } from './screens/PlacePickerScreen'
-import { PrivacyScreen } from './screens/PrivacyScreen'
 import { ReceiptScreen } from './screens/ReceiptScreen'
 import { ReportFormScreen } from './screens/ReportFormScreen'
-import { TermsScreen } from './screens/TermsScreen'
 import { useLateReceiptSearch } from './store/sends'
 import { useLaunch } from './store/useLaunch'
 import { useAppTheme } from './styles'
@@ -37,6 +37,7 @@ function RootStack({ draft }) {
         <Stack.Screen name="ReportForm" component={ReportFormScreen} />
         <Stack.Screen name="PlacePicker" component={PlacePickerScreen} />
         <Stack.Screen name="Receipt" component={ReceiptScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Terms" component={TermsScreen} />
         <Stack.Screen name="Delete" component={DeleteScreen} />

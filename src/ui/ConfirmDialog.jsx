@@ -40,12 +40,14 @@ export function ConfirmDialog({
               label={cancelLabel ?? t('general.cancel')}
               onPress={onCancel}
             />
-            <ActionButton
-              mode={isDestructive ? 'dangerText' : 'text'}
-              label={confirmLabel}
-              disabled={confirmDisabled}
-              onPress={onConfirm}
-            />
+            {confirmLabel && (
+              <ActionButton
+                mode={isDestructive ? 'dangerText' : 'text'}
+                label={confirmLabel}
+                disabled={confirmDisabled}
+                onPress={onConfirm}
+              />
+            )}
           </View>
         </View>
       </View>

@@ -8,10 +8,18 @@ export async function infoAndDeletion(phone, stop) {
   // The links lead to the dialler and to other hosts, which a test must not open.
   await phone.page.evaluate(() => {
     window.open = () => {}
-    navigation.addEventListener('navigate', event => event.preventDefault(), { once: true })
+    navigation.addEventListener(
+      'navigate',
+      event => event.destination.url.startsWith('tel:') && event.preventDefault()
+    )
   })
   await phone.tap('Ring 112')
   for (const link of await phone.page.getByRole('link').all()) await link.click()
+  await phone.tap(/^Angrebne husdyr/)
+  await stop('help', 'Husdyr er angrebet')
+  await phone.tap('Ring 30 34 15 30')
+  await phone.tap('Ring 1812')
+  await phone.tap('Tilbage')
 
   await phone.tap(/^Vilkår for brug/)
   await stop('terms', 'Det må du ikke sende')

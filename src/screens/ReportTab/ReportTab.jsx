@@ -5,7 +5,7 @@ import { KINDS } from '../../../rules/limits'
 import { useDrafts } from '../../store/draft'
 import { Hint, Page, Section } from '../../ui'
 import { LocationNotice } from '../components/LocationNotice'
-import { SafetyCard } from '../components/SafetyCard'
+import { HelpRow, SafetyCard } from '../components/SafetyCard'
 
 import { DraftItem } from './components/DraftItem'
 import { KindButton } from './components/KindButton'
@@ -37,6 +37,7 @@ export function ReportTab({ navigation }) {
           />
         ))}
       </Section>
+      <HelpRow />
       <Hint>{t('report.anonymous')}</Hint>
     </Page>
   )

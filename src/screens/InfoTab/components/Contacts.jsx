@@ -6,28 +6,24 @@ import { contactOf } from '../../../../legal'
 import { settings } from '../../../device/settings'
 import { logError } from '../../../tools/logger'
 import { ListRow, Section } from '../../../ui'
+import { HelpRow } from '../../components/SafetyCard'
 
-const LINKS = [
-  { name: 'livestock', icon: 'sheep', url: 'https://naturstyrelsen.dk' },
-  { name: 'monitoring', icon: 'binoculars', url: 'https://www.ulveatlas.dk' }
-]
+const MONITORING_URL = 'https://www.ulveatlas.dk'
 
 export function Contacts() {
   const { t } = useTranslation()
 
   return (
     <Section title={t('info.contacts')}>
-      {LINKS.map(({ name, icon, url }) => (
-        <ListRow
-          key={name}
-          role="link"
-          icon={icon}
-          title={t(`info.${name}`)}
-          description={t(`info.${name}Note`)}
-          trailingIcon="open-in-new"
-          onPress={() => Linking.openURL(url).catch(logError)}
-        />
-      ))}
+      <HelpRow />
+      <ListRow
+        role="link"
+        icon="binoculars"
+        title={t('info.monitoring')}
+        description={t('info.monitoringNote')}
+        trailingIcon="open-in-new"
+        onPress={() => Linking.openURL(MONITORING_URL).catch(logError)}
+      />
       <ListRow
         icon="email-outline"
         title={t('info.complaints')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { ActionButton, Notice, Page } from '../../ui'
+import { ActionButton, Notice, Page } from '../ui'
 
 // Shown in place of the whole app, when it has crashed or was built without a server.
 export function FatalErrorScreen({ cause, onRetry }) {

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
-import { privacyPolicy } from '../../../legal'
-import { settings } from '../../device/settings'
-import { ListRow, Page } from '../../ui'
-import { LegalSections } from '../components/LegalSections'
+import { privacyPolicy, termsOfUse } from '../../legal'
+import { settings } from '../device/settings'
+import { ListRow, Page } from '../ui'
+
+import { LegalSections } from './components/LegalSections'
 
 export function PrivacyScreen({ navigation }) {
   const { t } = useTranslation()
@@ -18,6 +19,16 @@ export function PrivacyScreen({ navigation }) {
         description={t('deletion.note')}
         onPress={() => navigation.navigate('Delete')}
       />
+      <LegalSections sections={sections} />
+    </Page>
+  )
+}
+
+export function TermsScreen({ navigation }) {
+  const { title, sections } = termsOfUse(settings.operator)
+
+  return (
+    <Page title={title} onBack={navigation.goBack}>
       <LegalSections sections={sections} />
     </Page>
   )

@@ -1,1 +1,0 @@
-export { FatalErrorScreen } from './FatalErrorScreen'
