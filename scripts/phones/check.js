@@ -10,6 +10,7 @@ import { checkCodegen, checkLinking, linkedLibraries } from './linking.js'
 import { reactNative, ROOT } from './project.js'
 import { checkReleaseSettings } from './releaseSettings.js'
 import { checkRemovalsAreNoticed } from './selfCheck.js'
+import { checkWorkarounds } from './workarounds.js'
 
 const folder = mkdtempSync(path.join(tmpdir(), 'ulvekort-phones-'))
 process.on('exit', () => rmSync(folder, { recursive: true }))
@@ -39,6 +40,7 @@ if (!process.exitCode) {
 }
 
 await step('settings that a release needs', () => checkReleaseSettings(folder))
+await step('the libraries’ lines that workarounds rely on', checkWorkarounds)
 
 for (const platform of ['android', 'ios']) {
   const libraries = linkedLibraries(autolinking, platform)

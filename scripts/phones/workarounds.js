@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict'
+import { existsSync } from 'node:fs'
+import path from 'node:path'
+
+import { assertExists, filesUnder, readText, ROOT } from './project.js'
+
+// For each file with a workaround: the library, and the lines of its source that make it necessary
+// or make it work. If an upgrade changes one, read the new source, and then mend the workaround, its
+// double in test/phone/ and this list.
+const WORKAROUNDS = {
+  'src/device/location.js': {
+    '@react-native-community/geolocation': {
+      'AndroidLocationManager.java': [
+        'highAccuracy ? LocationManager.GPS_PROVIDER : LocationManager.NETWORK_PROVIDER;',
+        '(SystemClock.currentTimeMillis() - location.getTime()) < locationOptions.maximumAge'
+      ],
+      'RNCGeolocation.mm': [
+        'case kCLErrorLocationUnknown: default: jsError = RNCPositionError(RNCPositionErrorUnavailable, nil);'
+      ]
+    }
+  },
+  'src/device/locationAccess.android.js': {
+    'react-native-permissions': {
+      'RNPermissionsModuleImpl.kt': ['PERMISSION_GRANTED -> GRANTED else -> DENIED']
+    }
+  },
+  'src/device/post.js': {
+    'react-native-blob-util': {
+      'ReactNativeBlobUtilBody.java': ['File.createTempFile("rnfb-form-tmp", "", outputDir);'],
+      'ReactNativeBlobUtilReq.java': ['cType = cType.replace(";base64", "")'],
+      'ReactNativeBlobUtilReqBuilder.mm': [
+        '[cType stringByReplacingOccurrencesOfString:@";base64" withString:@""]'
+      ]
+    }
+  },
+  'src/device/photo/gallery.android.js': {
+    'react-native-image-picker': {
+      'ImagePickerModuleImpl.java': ['libraryIntent = new PickVisualMedia().createIntent(']
+    }
+  },
+  'src/HomeTabs.jsx': {
+    'react-native-pager-view': {
+      'ComposePagerView.kt': ['DEFAULT_BEYOND_VIEWPORT_PAGE_COUNT = 1']
+    }
+  }
+}
+
+const inOneLine = text => text.replace(/\s+/g, ' ')
+
+function readSources(library, name) {
+  const folders = ['android', 'ios', 'apple'].map(folder =>
+    path.join(ROOT, 'node_modules', library, folder)
+  )
+  return folders
+    .filter(existsSync)
+    .flatMap(filesUnder)
+    .filter(file => path.basename(file) === name)
+    .map(file => inOneLine(readText(file)))
+}
+
+export function checkWorkarounds() {
+  const changes = []
+  let count = 0
+  for (const [workaround, libraries] of Object.entries(WORKAROUNDS)) {
+    assertExists(ROOT, workaround)
+    for (const [library, files] of Object.entries(libraries)) {
+      for (const [name, lines] of Object.entries(files)) {
+        const sources = readSources(library, name)
+        const missing = lines.filter(line => !sources.some(source => source.includes(line)))
+        changes.push(...missing.map(line => `${workaround} relies on ${library}, ${name}: ${line}`))
+        count += lines.length
+      }
+    }
+  }
+  assert.ok(changes.length === 0, `These lines have changed:\n${changes.join('\n')}`)
+  return `${count} places`
+}
