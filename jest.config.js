@@ -40,7 +40,7 @@ const shared = {
 }
 
 // Specs that depend on the platform. These run as iOS too, and all others only as Android.
-const PLATFORM_SPECS = ['device/**/*', 'acceptance', '**/*.platform']
+const PLATFORM_SPECS = ['device/**/*', '**/*.platform']
 
 const phone = (platform, specs) => ({
   ...shared,

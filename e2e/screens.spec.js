@@ -41,7 +41,7 @@ async function expectFitting({ page }, stop) {
 }
 
 // As in every browser test, an error in the page fails it.
-test('every control is pressed, and axe finds nothing serious in the light theme', async ({
+test('every control is pressed and fits, and axe finds nothing serious in the light theme', async ({
   install,
   server
 }) => {
@@ -52,26 +52,26 @@ test('every control is pressed, and axe finds nothing serious in the light theme
 
   await tour(phone, server, async stop => {
     await controls.noteScreen(phone.page)
+    await expectFitting(phone, stop)
     await expectAccessible(phone, stop)
   })
   expect(controls.count()).toBeGreaterThan(50)
   expect(controls.unpressed()).toEqual([])
 })
 
-test('at 320 dp everything fits, and axe finds nothing serious in the dark theme', async ({
+test('at 320 dp with 200% text everything fits, and axe finds nothing serious in the dark theme', async ({
   install,
   server
 }) => {
-  const phone = await install({ viewport: SMALL_PHONE, colorScheme: 'dark', beforeLoad: loadAxe })
+  const phone = await install({
+    viewport: SMALL_PHONE,
+    textScale: 2,
+    colorScheme: 'dark',
+    beforeLoad: loadAxe
+  })
 
   await tour(phone, server, async stop => {
     await expectFitting(phone, stop)
     await expectAccessible(phone, stop)
   })
-})
-
-test('at 320 dp and 200% text, nothing is cut off or too small', async ({ install, server }) => {
-  const phone = await install({ viewport: SMALL_PHONE, textScale: 2 })
-
-  await tour(phone, server, stop => expectFitting(phone, stop))
 })
