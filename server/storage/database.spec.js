@@ -1,14 +1,22 @@
-import { cpSync, readFileSync, writeFileSync } from 'node:fs'
+import { copyFileSync, cpSync, readFileSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
 import Database from 'better-sqlite3'
 
 import { DAY } from '../../rules/time.js'
 import { isUpright } from '../../test/photos.js'
-import { tempFolder, testHost, testServer, bytesIn, outcome } from '../../test/server/fixtures.js'
+import {
+  tempFolder,
+  testHost,
+  testServer,
+  bytesIn,
+  outcome,
+  photoFiles
+} from '../../test/server/fixtures.js'
 import { openDatabase } from './database.js'
 import { databaseIn } from './dataFolder.js'
 import { MIGRATIONS } from './migrations.js'
 
-// As that release wrote them. Never write one again: add one for each new format.
+// As each release wrote them. Never write one again: add one for each new format.
 const DATA_FOLDER = 'test/fixtures/release-1.0.0'
 const BACKUP = 'test/fixtures/backup-1.0.0'
 const ADDED_FIELDS = { placedByHand: false, covered: false, redacted: [] }
@@ -23,6 +31,11 @@ function copyOf(fixture) {
 
 const serveAt = (dataDir, { writtenAt }, laterMs = 0) =>
   testServer({ dataDir, clockAhead: Date.parse(writtenAt) + laterMs - Date.now() })
+
+// A command runs on the real clock, so it is set to the fixture's day.
+const onDayOf = ({ writtenAt }) => ({
+  env: { NODE_OPTIONS: `--import=data:text/javascript,Date.now=()=>${Date.parse(writtenAt)}` }
+})
 
 async function expectWhole(dataDir, { map, kill, blockedToken, ...facts }) {
   const server = await serveAt(dataDir, facts)
@@ -43,9 +56,7 @@ describe('what release 1.0.0 wrote', () => {
 
   it('restores from its backup with the same', async () => {
     const [host, facts] = [testHost(), factsOf(BACKUP)]
-    // The command runs on the real clock, so it is set to the fixture's day.
-    const NODE_OPTIONS = `--import=data:text/javascript,Date.now=()=>${Date.parse(facts.writtenAt)}`
-    const { stdout } = await host.run(['restore', copyOf(BACKUP)], { env: { NODE_OPTIONS } })
+    const { stdout } = await host.run(['restore', copyOf(BACKUP)], onDayOf(facts))
     writeFileSync(host.secretFile, facts.secret)
 
     expect(stdout).toMatch(/restored to .*: 2\./)
@@ -62,6 +73,57 @@ describe('what release 1.0.0 wrote', () => {
     const [dataDir, facts] = [copyOf(DATA_FOLDER), factsOf(DATA_FOLDER)]
     await (await serveAt(dataDir, facts, 365 * DAY)).stop()
     await expectWhole(dataDir, facts)
+  })
+})
+
+// It was stopped with reports paused, and with retention waiting after ten days without a server.
+describe('what release 1.1.0 wrote', () => {
+  const FOLDER = 'test/fixtures/release-1.1.0'
+  const facts = factsOf(FOLDER)
+  const { sends } = facts
+
+  async function expectAllOfIt(host) {
+    const exported = (await host.run(['export'], onDayOf(facts))).stdout.trim().split('\n')
+    const datesAndPlaces = rows => rows.map(row => row.split(',', 3))
+    expect(datesAndPlaces(exported)).toEqual(datesAndPlaces(facts.exported))
+
+    const server = await serveAt(host.dataDir, facts)
+    expect(await server.map()).toEqual(facts.map)
+    expect(server.moderation.showAll(facts.shown.map(({ id }) => id))).toMatchObject(facts.shown)
+    expect(server.moderation.awaitingReview().map(({ id }) => id)).toEqual(facts.awaitingReview)
+    expect(photoFiles(host.dataDir)).toEqual(photoFiles(FOLDER))
+    for (const { photoUrl } of facts.map.filter(report => report.photoUrl)) {
+      expect(await isUpright((await server.get(photoUrl)).body)).toBe(true)
+    }
+
+    expect(outcome(await server.install().report())).toBe('503 paused')
+    expect(outcome(await server.install(facts.blockedToken).report())).toBe('403 blocked')
+    expect(outcome(await server.install(facts.flaggerToken).flag(sends.disputed.id))).toBe(
+      '409 already_flagged'
+    )
+
+    const { deleted, removed, ...stored } = sends
+    for (const { token, key, code } of [deleted, removed]) {
+      expect(outcome(await server.install(token).report({ key }))).toBe('404 not_found')
+      expect((await server.install().deleteByCode(code)).body.deleted).toBe(true)
+    }
+    for (const { token, key, id, code } of Object.values(stored)) {
+      expect((await server.install(token).receipt(key)).body).toMatchObject({ id, code })
+      expect((await server.install().deleteByCode(code)).body).toEqual({ id })
+    }
+  }
+
+  it('opens with every report, photo, flag, decision, block, pause, receipt and code', () => {
+    const host = testHost()
+    cpSync(FOLDER, host.dataDir, { recursive: true })
+    return expectAllOfIt(host)
+  })
+
+  it('restores from its backup with the same', async () => {
+    const host = testHost()
+    await host.run(['restore', copyOf('test/fixtures/backup-1.1.0')], onDayOf(facts))
+    copyFileSync(join(FOLDER, 'secret'), host.secretFile)
+    await expectAllOfIt(host)
   })
 })
 
