@@ -3,10 +3,11 @@ export const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789'
 export const CODE_LENGTH = 6
 
 const CODE_PATTERN = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`)
-// Notes apps turn a hyphen into a dash or a minus, and messengers add invisible formatting.
-const SEPARATORS = /[\s\p{Dash}\p{Cf}\p{Default_Ignorable_Code_Point}]/gu
+// A code is pasted with quotes, a full stop or a dash of any kind, and messengers add invisible
+// formatting.
+const NOT_PART_OF_CODE = /[\s`´\p{P}\p{Dash}\p{Cf}\p{Default_Ignorable_Code_Point}]/gu
 
-export const normaliseCode = typed => typed.replace(SEPARATORS, '').toUpperCase()
+export const normaliseCode = typed => typed.replace(NOT_PART_OF_CODE, '').toUpperCase()
 
 export const isCode = text => CODE_PATTERN.test(text)
 

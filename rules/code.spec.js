@@ -32,3 +32,17 @@ test('drops every invisible formatting character from a pasted code', () => {
   expect(formatting).toContain('\u202a\u202b\u202c')
   expect(normaliseCode(`${formatting}k7m\ufe0f2pq${formatting}`)).toBe('K7M2PQ')
 })
+
+test.each([
+  '"K7M2PQ"',
+  "'K7M2PQ'",
+  '“K7M2PQ”',
+  '„K7M2PQ“',
+  '»K7M2PQ«',
+  '`K7M2PQ´',
+  'K7M2PQ.',
+  '(*K7M2PQ*),',
+  '”k7m-2pq”.\n'
+])('takes the code out of %j', pasted => {
+  expect(normaliseCode(pasted)).toBe('K7M2PQ')
+})

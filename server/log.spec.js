@@ -51,7 +51,7 @@ it('leaks no position, EXIF value, code, token or address to disk or log', async
     await owner.report({ ...form, ...ABROAD }),
     await owner.report({ ...form, lng: `${FIX.lng}x`, notes: 'a refused note' }),
     await owner.report({ ...form, photo: photo.subarray(0, -1500) }),
-    await owner.flag(sighting.id),
+    await other.flag(sighting.id),
     await other.deleteByCode(kill.code),
     await server.install(`${owner.token}!`).deleteByCode(sighting.code),
     await server.get(`/reports?days=${FIX.lat}`),

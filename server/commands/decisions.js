@@ -70,6 +70,8 @@ export const unblock = withModeration((moderation, sources) => {
 export const pause = withModeration((moderation, what) => {
   moderation.pause(what)
   console.log(`New ${what.join(' and ')} are refused until you run "wolfmap resume".`)
+  if (what.includes('flags'))
+    console.log('Offensive flags still reach review, but turn nothing red.')
 })
 
 export const resume = withModeration((moderation, what) => {

@@ -15,9 +15,11 @@ function describe({ id, notes, flags, decisions, redacted, ...facts }) {
   return [id, ...rows.map(([name, value]) => `  ${name.padEnd(14)}${value ?? '-'}`)].join('\n')
 }
 
-const describeFlag = ({ source, createdAt, reason, otherReports, dismissed }) =>
-  `${source ?? '-'}  ${createdAt}  ${reason}  flagged ${counted(otherReports, 'other report')}` +
-  (dismissed ? '  (dismissed)' : '')
+const describeFlag = flag =>
+  `${flag.source ?? '-'}  ${flag.createdAt}  ${flag.reason}  ` +
+  `flagged ${counted(flag.otherReports, 'other report')}` +
+  (flag.dismissed ? '  (dismissed)' : '') +
+  (flag.counted ? '' : '  (not counted)')
 
 function reviewLine(report) {
   const why = report.offensiveFlags > 0 ? `${report.offensiveFlags} offensive` : 'wrong'

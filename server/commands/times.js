@@ -1,12 +1,12 @@
 import { InvalidArgumentError } from 'commander'
 
-import { DAY, HOUR, MINUTE, SECOND } from '../../rules/time.js'
+import { DAY, HOUR, isRealDate, MINUTE, SECOND } from '../../rules/time.js'
 
 const UNITS = { d: DAY, h: HOUR, m: MINUTE, s: SECOND }
 const SPAN = /^(\d+)([dhms])$/
 const TIME_OF_DAY = /^([01]?\d|2[0-3]):([0-5]\d)$/
 const DATE_AND_TIME =
-  /^(\d{4}-\d\d-(\d\d))(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-]\d\d:?\d\d)?))?$/
+  /^(\d{4})-(\d\d)-(\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-]\d\d:?\d\d)?))?$/
 // Danish time typed on a server that runs in UTC has not come yet. Read as yesterday's, it would
 // match nearly a whole day of reports.
 const MAX_ZONE_MISTAKE_MS = 3 * HOUR
@@ -30,10 +30,9 @@ export function parseTime(text, now = Date.now()) {
   const timeOfDay = TIME_OF_DAY.exec(text)
   if (timeOfDay) return latestTimeOfDay(timeOfDay[1], timeOfDay[2], now)
 
-  const [, date, day, clock = '00:00'] = DATE_AND_TIME.exec(text) ?? []
-  const time = Date.parse(`${date}T${clock}`)
-  // Date.parse takes 30 February for 2 March.
-  if (time && new Date(date).getUTCDate() === Number(day)) return time
+  const [, year, month, day, clock = '00:00'] = DATE_AND_TIME.exec(text) ?? []
+  const time = Date.parse(`${year}-${month}-${day}T${clock}`)
+  if (time && isRealDate(year, month, day)) return time
   throw new InvalidArgumentError(
     'Give a span such as 30m, 2h or 3d, or a time such as 21:15 or 2027-01-06T20:15Z.'
   )

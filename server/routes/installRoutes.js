@@ -52,7 +52,7 @@ const FLAG = {
   },
   response: {
     200: exactly('The report as it is now', { status: STATUS, report: REPORT }),
-    ...errorResponses(...POST_ERRORS, 'already_flagged', 'own_report')
+    ...errorResponses(...POST_ERRORS, 'already_flagged')
   }
 }
 

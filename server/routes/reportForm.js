@@ -1,3 +1,4 @@
+import { isRealDate } from '../../rules/time.js'
 import { invalid, ApiError } from '../services/ApiError.js'
 import { REPORT_FORM } from './schemas.js'
 
@@ -10,13 +11,13 @@ const PARSING = {
 
 // Number() would take "", "0x37" and "Infinity"; Date.parse a time with no zone, and 30 February.
 const DECIMAL = /^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i
-const ZONED_TIME = /^(\d{4}-\d\d-(\d\d))T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/
+const ZONED_TIME = /^(\d{4})-(\d\d)-(\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/
 
 const toNumber = text => (DECIMAL.test(text) ? Number(text) : NaN)
 
 function toTime(text) {
-  const [, date, day] = ZONED_TIME.exec(text) ?? []
-  return new Date(date).getUTCDate() === Number(day) ? Date.parse(text) : NaN
+  const [, year, month, day] = ZONED_TIME.exec(text) ?? []
+  return isRealDate(year, month, day) ? Date.parse(text) : NaN
 }
 
 function toBoolean(name, text = 'false') {

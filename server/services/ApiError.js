@@ -9,7 +9,6 @@ export const API_ERRORS = {
   not_found: [404, 'Rapporten findes ikke'],
   no_such_route: [404, 'Adressen findes ikke'],
   already_flagged: [409, 'Du har allerede sat spørgsmålstegn ved denne rapport'],
-  own_report: [409, 'Du kan ikke sætte spørgsmålstegn ved din egen rapport'],
   too_large: [413, 'Indsendelsen er for stor'],
   unreadable_photo: [415, 'Fotoet kan ikke læses'],
   rate_limited: [429, 'For mange forsøg. Prøv igen senere'],

@@ -99,10 +99,10 @@ it('deletes on a full disk, by giving up the headroom file', async () => {
   ])
 })
 
-it('takes a code in lower case, with spaces and hyphens', async () => {
+it('takes a code in lower case, with spaces, hyphens, quotes and a full stop', async () => {
   const server = await testServer()
   const { code } = await server.report()
-  const typed = ` ${code.slice(0, 3)}-${code.slice(3)} `.toLowerCase()
+  const typed = ` “${code.slice(0, 3)}-${code.slice(3)}”. `.toLowerCase()
   expect(outcome(await server.install().deleteByCode(typed))).toBe('200')
 })
 
@@ -120,6 +120,16 @@ describe('past the limit on failed codes', () => {
     expect((await guesser.deleteByCode('BBBBBB')).body).toEqual(right.body)
     server.clock.advance(HOUR)
     expect(outcome(await guesser.deleteByCode(code))).toBe('200')
+  })
+
+  it("still says of a deleted report's code that it is deleted", async () => {
+    const server = await testServer({ env: { ALL_FAILED_CODES_PER_HOUR: '10' } })
+    const phone = server.install()
+    const { id, code } = (await phone.report()).body
+    server.moderation.remove(id)
+    await useUpGuesses(phone)
+
+    expect(await phone.deleteByCode(code)).toMatchObject({ status: 404, body: { deleted: true } })
   })
 
   it.each([0, 31, 179])("still works for the report's own install after %d days", async days => {

@@ -1,4 +1,5 @@
 import { statusForFlags } from '../../rules/status.js'
+import { SENDER } from '../storage/flagTable.js'
 import { ApiError } from './ApiError.js'
 import { isOwnReport } from './keyring.js'
 import { mapCutoff } from './lifetimes.js'
@@ -25,21 +26,24 @@ export function settleDismissals(store, action, reportIds, now) {
   return { flagsDismissed: reportIds.length, disputesEnded }
 }
 
-// Returns the report as it is published after the flag.
+// Returns the report as it is published after the flag. The report's sender gets the same answers
+// as anyone else, since a different one would tell whoever holds the phone who sent it.
 export function flagReport({ store, keyring, limits, now }, caller, reportId, reason) {
-  const { tokenHash } = caller
   const flagged = store.transaction(() => {
     limits.refuseBlocked(caller)
     const report = store.reports.shownById(reportId, mapCutoff(now()))
     if (!report) throw new ApiError('not_found')
-    if (isOwnReport(keyring, caller, report)) throw new ApiError('own_report')
+    const isOwn = isOwnReport(keyring, caller, report)
+    const tokenHash = isOwn ? SENDER : caller.tokenHash
     // Before the pause and the limit, so that the retry of a flag that arrived is told so.
     if (store.flags.has(reportId, tokenHash)) throw new ApiError('already_flagged')
-    limits.refusePaused('flags')
+    // A person who is exposed must reach the operator in a pause too.
+    if (reason !== 'offensive') limits.refusePaused('flags')
     limits.refuseExcess('flag', caller)
 
-    store.flags.add({ reportId, tokenHash, reason, createdAt: now() })
-    store.tokens.markSeen(tokenHash, now())
+    const counted = !isOwn && !store.state.pauses().has('flags')
+    store.flags.add({ reportId, tokenHash, reason, counted, createdAt: now() })
+    if (!isOwn) store.tokens.markSeen(tokenHash, now())
     recountFlags(store, reportId)
     return store.reports.byId(reportId)
   })

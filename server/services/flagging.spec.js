@@ -1,9 +1,18 @@
 import { randomUUID } from 'node:crypto'
 
+import { FLAG_REASONS } from '../../rules/status.js'
 import { DAY } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
 import { JUTLAND } from '../../test/server/install.js'
-import { testServer, inSequence, outcome, tally, times } from '../../test/server/fixtures.js'
+import {
+  tempFolder,
+  testServer,
+  bytesIn,
+  inSequence,
+  outcome,
+  tally,
+  times
+} from '../../test/server/fixtures.js'
 
 let server
 beforeEach(async () => (server = await testServer()))
@@ -43,11 +52,72 @@ it('counts one token 50 times at once as 1', async () => {
   expect(flagCount(id)).toBe(1)
 })
 
-it("refuses the report's creator", async () => {
-  const phone = server.install()
-  const { id } = (await phone.report()).body
-  expect(outcome(await phone.flag(id))).toBe('409 own_report')
-  expect(flagCount(id)).toBe(0)
+describe('a flag from the install that sent a kill', () => {
+  async function oldKill() {
+    const sender = server.install()
+    const { id } = (await sender.report({ kind: 'kill', photo: await makePhoto() })).body
+    server.clock.advance(2 * DAY)
+    server.acceptClock()
+    return { id, sender }
+  }
+
+  const useUpFlags = async (phone, count) => {
+    for (const { id } of await times(count, () =>
+      server.report({ observedAt: server.clock.now() })
+    ))
+      await phone.flag(id)
+  }
+
+  it.each(
+    Object.entries({
+      'at first': () => {},
+      'a second time': (phone, id) => phone.flag(id),
+      'after a dismissal': async (phone, id) => {
+        await phone.flag(id, 'offensive')
+        server.moderation.dismiss(id)
+      },
+      'after an approval': (phone, id) => server.moderation.approve(id),
+      'in a pause': () => server.moderation.pause('flags'),
+      'under a block': phone => server.blockToken(phone.token),
+      'as the last of the day': phone => useUpFlags(phone, 29),
+      'past the limit': phone => useUpFlags(phone, 30)
+    }).flatMap(entry => FLAG_REASONS.map(reason => [reason, ...entry]))
+  )("is answered as a stranger's: %s, %s", async (reason, _, prepare) => {
+    const [own, other] = [await oldKill(), await oldKill()]
+    const next = await server.report({ observedAt: server.clock.now() })
+
+    const [sender, stranger] = await inSequence(2, async turn => {
+      const [phone, id] = turn === 0 ? [own.sender, own.id] : [server.install(), other.id]
+      server.moderation.resume()
+      await prepare(phone, id)
+      const answers = await inSequence(2, () => phone.flag(id, reason))
+      const { status, covered } = await server.onMap(id)
+      return [
+        answers.map(answer => [outcome(answer), answer.body.status, answer.body.report?.covered]),
+        [status, covered, outcome(await phone.flag(next.id))]
+      ]
+    })
+    expect(sender).toEqual(stranger)
+  })
+
+  it('is not counted towards Disputed', async () => {
+    const { id, sender } = await oldKill()
+    await times(2, () => server.install().flag(id))
+
+    expect((await sender.flag(id)).body.status).toBe('active')
+    expect(flagCount(id)).toBe(2)
+    expect((await server.install().flag(id)).body.status).toBe('disputed')
+  })
+
+  it('stores nothing of the install', async () => {
+    const dataDir = tempFolder()
+    server = await testServer({ dataDir })
+    const { id, sender } = await oldKill()
+    await sender.flag(id, 'offensive')
+
+    expect(server.moderation.show(id).flags).toMatchObject([{ source: 'sender', counted: false }])
+    expect(bytesIn(dataDir).includes(server.keyring.hashToken(sender.token))).toBe(false)
+  })
 })
 
 it('finds no unknown, deleted or expired report', async () => {
@@ -113,6 +183,19 @@ describe('a flag for offensive content', () => {
       status: 'disputed',
       covered: true
     })
+  })
+
+  it('in a pause covers the report and reaches review, but never counts', async () => {
+    server.moderation.pause('flags')
+    expect(outcome(await server.install().flag(id, 'wrong'))).toBe('503 paused')
+    const answers = await times(3, () => server.install().flag(id, 'offensive'))
+
+    expect(answers.map(({ body }) => body.report)).toMatchObject(
+      Array(3).fill({ status: 'active', covered: true })
+    )
+    expect(server.moderation.awaitingReview()).toMatchObject([{ id, offensiveFlags: 3 }])
+    server.moderation.resume()
+    expect((await server.install().flag(id)).body.status).toBe('active')
   })
 
   it('is not what an unknown reason is taken for', async () => {

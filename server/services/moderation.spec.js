@@ -22,10 +22,10 @@ const STEPS = {
     const refusal =
       (model.blocked.has(phone) && '403 blocked') ||
       (report.isDeleted && '404 not_found') ||
-      (report.creator === phone && '409 own_report') ||
       (report.flags.has(phone) && '409 already_flagged')
     expect(outcome(await phone.flag(report.id, reason))).toBe(refusal || '200')
-    if (!refusal) report.flags.set(phone, { reason, counts: true, isPending: true })
+    const counts = report.creator !== phone
+    if (!refusal) report.flags.set(phone, { reason, counts, isPending: true })
   },
 
   dismiss({ server, report }) {
@@ -55,7 +55,9 @@ const STEPS = {
   block({ server, model, phone }) {
     server.blockToken(phone.token)
     model.blocked.add(phone)
-    for (const { flags } of model.reports) if (flags.has(phone)) dismissFlag(flags.get(phone))
+    for (const { flags, creator } of model.reports) {
+      if (flags.has(phone) && creator !== phone) dismissFlag(flags.get(phone))
+    }
   },
 
   unblock({ server, model, phone }) {

@@ -162,10 +162,11 @@ describe('a kill', () => {
     expect(tracesOf([tokenHash + new Date(createdAt).toISOString().slice(0, 10)])).toEqual([])
   })
 
-  it('still cannot be flagged by its sender, who can still delete it', async () => {
+  it('still counts no flag from its sender, who can still delete it', async () => {
     await restartAfter(6 * DAY)
     const sender = server.install(phone.token)
-    expect(outcome(await sender.flag(kill.id))).toBe('409 own_report')
+    await sender.flag(kill.id)
+    expect(server.moderation.show(kill.id).flagCount).toBe(0)
     expect(outcome(await sender.deleteByCode(kill.code))).toBe('200')
   })
 })

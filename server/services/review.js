@@ -34,6 +34,7 @@ export function createReview({ store, settings, now }) {
       reason: flag.reason,
       createdAt: isoTime(flag.createdAt),
       dismissed: Boolean(flag.dismissed),
+      counted: Boolean(flag.counted),
       otherReports: flag.otherReports
     })),
     decisions: decisionsOn(report.id)

@@ -46,7 +46,8 @@ async function expectWhole(dataDir, { map, kill, blockedToken, ...facts }) {
   expect(server.moderation.awaitingReview()).toMatchObject([{ id: map[1].id, flagCount: 3 }])
   expect(outcome(await server.install(blockedToken).report())).toBe('403 blocked')
   expect((await sender.receipt(kill.key)).body).toMatchObject(kill.receipt)
-  expect(outcome(await sender.flag(kill.receipt.id))).toBe('409 own_report')
+  await sender.flag(kill.receipt.id)
+  expect(server.moderation.show(kill.receipt.id).flags.at(-1).counted).toBe(false)
   expect(outcome(await server.install().deleteByCode(kill.receipt.code))).toBe('200')
 }
 

@@ -1,19 +1,24 @@
-// A flag counts until it is dismissed, and is pending until the operator has decided on it.
+// A flag is pending until the operator has decided on it.
 export const IS_PENDING = 'NOT dismissed AND NOT reviewed'
+
+// Stored in place of the token's hash when a report is flagged by the install that sent it. The hash
+// would tie a kill to that install again.
+export const SENDER = 'sender'
 
 export function flagTable(db) {
   const insert = db.prepare(`
-    INSERT INTO flags (reportId, tokenHash, reason, createdAt)
-    VALUES (:reportId, :tokenHash, :reason, :createdAt)`)
+    INSERT INTO flags (reportId, tokenHash, reason, createdAt, counted)
+    VALUES (:reportId, :tokenHash, :reason, :createdAt, :counted)`)
   const selectOne = db.prepare('SELECT 1 FROM flags WHERE reportId = ? AND tokenHash = ?')
   const selectCounts = db.prepare(`
-    SELECT count(*) FILTER (WHERE NOT dismissed) AS counting,
+    SELECT count(*) FILTER (WHERE counted AND NOT dismissed) AS counting,
            count(*) FILTER (WHERE reason = 'offensive' AND ${IS_PENDING}) AS pendingOffensive
     FROM flags WHERE reportId = ?`)
   const selectOnReport = db.prepare(`
-    SELECT tokenHash, reason, createdAt, dismissed,
+    SELECT tokenHash, reason, createdAt, dismissed, counted,
       (SELECT count(*) FROM flags AS other
-       WHERE other.tokenHash = flags.tokenHash AND other.reportId != flags.reportId) AS otherReports
+       WHERE other.tokenHash = nullif(flags.tokenHash, '${SENDER}')
+         AND other.reportId != flags.reportId) AS otherReports
     FROM flags WHERE reportId = ? ORDER BY createdAt, rowid`)
   const updateReviewed = db.prepare('UPDATE flags SET reviewed = 1 WHERE reportId = ?')
   // Its time goes too, since it could be matched to the same install's flags on other reports.
@@ -40,7 +45,7 @@ export function flagTable(db) {
     countsOn: reportId => selectCounts.get(reportId),
     on: reportId => selectOnReport.all(reportId),
 
-    add: flag => insert.run(flag),
+    add: ({ counted = true, ...flag }) => insert.run({ ...flag, counted: Number(counted) }),
     // These three return the report id of each flag that they dismissed.
     dismissOn: dismissWhere('reportId = ?'),
     dismissFrom: dismissWhere('tokenHash = ?'),

@@ -130,5 +130,8 @@ export const MIGRATIONS = [
     IS NOT (old.status = 'expired', old.tokenHash, old.notes, old.photoKey) BEGIN
     UPDATE state SET unscrubbed = unscrubbed + 1;
   END;
+  `,
+  `
+  ALTER TABLE flags ADD counted INTEGER NOT NULL DEFAULT 1;
   `
 ]

@@ -85,7 +85,7 @@ export async function inSequence(count, make) {
   return results
 }
 
-// An answer as '201' or '409 own_report'.
+// An answer as '201' or '403 blocked'.
 export const outcome = ({ status, body }) => [status, body.error].join(' ').trim()
 
 export function tally(answers) {
