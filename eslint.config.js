@@ -14,14 +14,14 @@ const APP_LAYERS = [
   ['src/device'],
   ['src/styles', 'src/i18n', 'src/data'],
   ['src/tools', 'legal'],
-  ['rules']
+  ['rules', 'common']
 ]
 const SERVER_LAYERS = [
   ['server/commands'],
   ['server/routes'],
   ['server/services'],
   ['server/storage'],
-  ['rules']
+  ['rules', 'common']
 ]
 
 const oneWay = layers =>
@@ -43,6 +43,7 @@ const ZONES = [
   { target: 'server', from: ['src', 'test', 'demo'] },
   { target: 'demo', from: ['test', 'e2e'] },
   { target: 'legal', from: '.', except: ['legal', 'rules'] },
+  { target: 'common', from: '.', except: ['common'] },
   { target: 'rules', from: '.', except: ['rules'] }
 ]
 
@@ -113,7 +114,7 @@ export default [
     }
   },
   {
-    files: ['{src,server,rules,legal,demo}/**/*.{js,jsx}'],
+    files: ['{src,server,rules,common,legal,demo}/**/*.{js,jsx}'],
     ignores: SPECS,
     rules: { 'import-x/no-restricted-paths': ['error', { zones: ZONES }] }
   },
@@ -136,12 +137,15 @@ export default [
     }
   },
   {
-    files: ['{src,rules,legal}/**/*.{js,jsx}'],
+    files: ['{src,rules,common,legal}/**/*.{js,jsx}'],
     ignores: ['**/*.web.*', ...SPECS],
     rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] }
   },
   { files: ['src/**'], languageOptions: { globals: PHONE_GLOBALS } },
-  { ignores: ['src/**', 'rules/**', 'legal/**'], languageOptions: { globals: globals.node } },
+  {
+    ignores: ['src/**', 'rules/**', 'common/**', 'legal/**'],
+    languageOptions: { globals: globals.node }
+  },
   {
     files: ['**/*.web.{js,jsx}', '{web,e2e,demo,bench}/**'],
     languageOptions: { globals: globals.browser }

@@ -61,7 +61,7 @@ export default {
   // One worker more than there are cores, since the tests spend a quarter of their time waiting.
   maxWorkers: availableParallelism() + 1,
   projects: [
-    { ...shared, displayName: 'rules', testMatch: ['<rootDir>/rules/**/*.spec.js'] },
+    { ...shared, displayName: 'rules', testMatch: ['<rootDir>/{rules,common}/**/*.spec.js'] },
     { ...shared, displayName: 'server', testMatch: ['<rootDir>/server/**/*.spec.js'] },
     phone('android', ['**/*']),
     phone('ios', PLATFORM_SPECS)

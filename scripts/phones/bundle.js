@@ -10,7 +10,8 @@ import { reactNative, readText, ROOT } from './project.js'
 
 const MAX_BYTES = 3_000_000
 
-const PHONE_FILE = /^(index\.js$|package\.json$|(assets|legal|rules|src)\/)(?!.*\.(web|spec)\.)/
+const PHONE_FILE =
+  /^(index\.js$|package\.json$|(assets|common|legal|rules|src)\/)(?!.*\.(web|spec)\.)/
 const BROWSER_PACKAGES = ['heic-to', 'leaflet', 'react-dom', 'react-native-web', 'world-atlas']
 const SERVER_PACKAGES = Object.keys(JSON.parse(readText(ROOT, 'package.json')).dependencies)
 
