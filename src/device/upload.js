@@ -1,7 +1,8 @@
+/* global TextEncoder -- Hermes has it, though not TextDecoder */
 import { AppError, rethrowAs } from '../tools/errors'
-import { readBytes } from './files'
-import { encodeForm } from './multipart'
+import { readPhoto } from './files'
 import { post } from './post'
+import { randomBytes } from './random'
 
 const STALL_MS = 45_000
 const SLOWEST_BYTES_PER_MS = 4
@@ -13,11 +14,16 @@ const timeoutAt = (sent, total) =>
 
 // Resolves to `{ status, headers, text }` for any HTTP answer.
 export async function upload({ url, headers, fields, photo, onProgress, signal }) {
-  // Android empties the cache when the disk runs low.
-  const jpeg = photo && (await readBytes(photo.uri).catch(rethrowAs('photo_gone')))
+  const jpeg = photo && (await readPhoto(photo).catch(rethrowAs('photo_gone')))
   if (signal.aborted) throw new AppError('cancelled')
 
-  const { answer, cancel } = post({ url, headers, ...encodeForm(fields, jpeg), onSent: handleSent })
+  const { answer, cancel } = post({
+    url,
+    // iOS may otherwise write the request, with the exact position, to its URL cache.
+    headers: { ...headers, 'cache-control': 'no-store' },
+    ...encodeForm(fields, jpeg),
+    onSent: handleSent
+  })
   let watchdog = setTimeout(cancel, STALL_MS)
   signal.addEventListener('abort', cancel)
 
@@ -35,4 +41,38 @@ export async function upload({ url, headers, fields, photo, onProgress, signal }
     clearTimeout(watchdog)
     signal.removeEventListener('abort', cancel)
   }
+}
+
+// Given a form, blob-util on Android first writes it to a file, exact position and all, and that
+// file outlives an app that is killed while sending. A body made here stays in memory.
+function encodeForm(fields, jpeg) {
+  const boundary = Array.from(randomBytes(16), byte => byte.toString(16)).join('')
+  const opening = name => `--${boundary}\r\nContent-Disposition: form-data; name="${name}"`
+
+  const text = Object.entries(fields).map(([name, value]) => `${opening(name)}\r\n\r\n${value}\r\n`)
+  const file = jpeg
+    ? [
+        `${opening('photo')}; filename="photo.jpg"\r\nContent-Type: image/jpeg\r\n\r\n`,
+        jpeg,
+        '\r\n'
+      ]
+    : []
+
+  return {
+    contentType: `multipart/form-data; boundary=${boundary}`,
+    body: joinBytes([...text, ...file, `--${boundary}--\r\n`])
+  }
+}
+
+function joinBytes(pieces) {
+  const chunks = pieces.map(piece =>
+    typeof piece === 'string' ? new TextEncoder().encode(piece) : piece
+  )
+  const joined = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0))
+  let offset = 0
+  for (const chunk of chunks) {
+    joined.set(chunk, offset)
+    offset += chunk.length
+  }
+  return joined
 }

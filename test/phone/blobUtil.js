@@ -1,8 +1,9 @@
-import { readdir, readFile, rm, stat } from 'node:fs/promises'
+import { existsSync } from 'node:fs'
+import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises'
 
 import { DeviceEventEmitter, Platform } from 'react-native'
 
-import { folders } from './disk'
+import { excludeFromBackup, folders } from './disk'
 import { sendOverNetwork } from './network'
 import { emitsEvents } from './system'
 import { deviceState, internals } from './deviceState'
@@ -63,6 +64,14 @@ export const blobUtil = {
   getConstants: () => ({ DocumentDir: folders.documents, CacheDir: folders.cache }),
   ls: path => readdir(path),
   readFile: (path, encoding) => readFile(path, encoding),
+  writeFile: (path, encoding, text) => writeFile(path, text, encoding),
+  exists: (path, callback) => callback(existsSync(path)),
+  // A folder that is already there is an error.
+  mkdir: path => mkdir(path),
+  // This one takes a URL. Before iOS 17, one that is not percent-encoded is ignored without an error.
+  async excludeFromBackupKey(url) {
+    if (!url.includes(' ')) excludeFromBackup(decodeURI(url.replace('file://', '')))
+  },
   stat: (path, callback) => withCallback(stat(path), callback),
   // A file that is already gone is an error on Android only.
   unlink: (path, callback) =>

@@ -21,7 +21,21 @@ export const listFiles = () =>
     .filter(entry => entry.isFile())
     .map(entry => join(entry.parentPath, entry.name))
 
+const excluded = new Set()
+
+export const excludeFromBackup = folder => excluded.add(folder)
+
+// iOS backs up Documents. Android's manifest turns backups off.
+export const listBackedUpFiles = () =>
+  listFiles().filter(
+    file =>
+      Platform.OS === 'ios' &&
+      file.startsWith(folders.documents) &&
+      ![...excluded].some(folder => file.startsWith(`${folder}/`))
+  )
+
 export function emptyDisk() {
+  excluded.clear()
   for (const folder of Object.values(folders)) {
     rmSync(folder, { recursive: true, force: true })
     mkdirSync(folder, { recursive: true })

@@ -2,7 +2,7 @@ import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/
 import { PERMISSIONS, request } from 'react-native-permissions'
 
 import { AppError } from '../../tools/errors'
-import { sweepFiles, UUID_NAMED } from '../files'
+import { sweepFiles } from '../files'
 
 // Android's Photo Picker zeroes a photo's position, so this opens the document picker.
 export async function chooseFromGallery() {
@@ -25,6 +25,6 @@ async function copyToCache(uri) {
   if (status === 'success') return localUri
 
   // Part of the file may have been written, in a folder that the library does not name.
-  await sweepFiles([UUID_NAMED])
+  await sweepFiles()
   throw new AppError('unreadable', { cause: copyError })
 }

@@ -1,5 +1,3 @@
-import { keepBlob } from '../files.web'
-
 // A browser opens its chooser only during the tap, so nothing may be awaited before this.
 export function chooseFromGallery() {
   const input = Object.assign(document.createElement('input'), {
@@ -11,7 +9,7 @@ export function chooseFromGallery() {
   document.body.append(input)
 
   return new Promise(resolve => {
-    input.onchange = () => resolve(keepBlob(input.files[0]))
+    input.onchange = () => resolve(input.files[0])
     input.oncancel = () => resolve(null)
     input.click()
   }).finally(() => input.remove())

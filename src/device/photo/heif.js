@@ -1,4 +1,4 @@
-import { textAt, uintAt } from './bytes'
+import { textAt, uintAt } from './formats'
 
 // HEIC and AVIF share a container (ISO/IEC 23008-12), in which the EXIF is one of several items.
 // exifr reads it too, but ignores an item's base offset and refuses iOS 18's long list of brands.

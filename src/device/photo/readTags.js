@@ -2,10 +2,8 @@ import './userAgent'
 
 import { parse } from 'exifr/dist/lite.umd.js'
 
-import { textAt } from './bytes'
-import { findPngExif, findWebpExif } from './chunks'
+import { findPngExif, findWebpExif, isJpeg, textAt } from './formats'
 import { findHeifExif } from './heif'
-import { isJpeg } from './jpeg'
 
 const MAX_SEGMENT_BYTES = 65_000
 

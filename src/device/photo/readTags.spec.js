@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import sharp from 'sharp'
 
 import { makePhoto } from '../../../test/photos'
-import { placeAndTimeOf } from '../../tools/exifValues'
+import { placeAndTimeOf } from './exifValues'
 
 const TAKEN = { lat: 56.25, lng: -8.5, dateTimeOriginal: '2026:07:15 12:00:00' }
 const TAGS = { latitude: 56.25, longitude: -8.5, DateTimeOriginal: TAKEN.dateTimeOriginal }

@@ -11,7 +11,7 @@ import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 import { isUpright, makePhoto } from '../../../test/photos'
 import { call } from '../../../test/server/http'
-import * as exifValues from '../../tools/exifValues'
+import * as exifValues from '../../device/photo/exifValues'
 import { timeOfStamp } from '../../tools/serverClock'
 
 const SVG = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')

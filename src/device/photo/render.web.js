@@ -1,28 +1,27 @@
 import { toRadians } from '../../../rules/geography'
 import { AppError } from '../../tools/errors'
-import { blobAt, keepBlob, readBytes } from '../files.web'
-import { findWebpExif } from './chunks'
-import { fittedSize, turnFor } from './geometry'
-import { isJpeg } from './jpeg'
+import { findWebpExif, isJpeg } from './formats'
+import { planRender } from './geometry'
 
 const END_MARKER = new Uint8Array([0xff, 0xd9])
 // Bytes 4 to 12 of the file.
 const HEIC_SIGNATURE = /^ftyp(hei|hev|mif1|msf1)/
 
-export async function shrink(uri, orientation) {
-  const blob = blobAt(uri)
-  const bytes = await readBytes(uri)
+export async function render({ bytes, orientation }, edits) {
   // Browsers turn a photo upright as they decode it, but disagree about WebP. So its EXIF is
   // hidden from them, and the turn is made here.
   const exif = findWebpExif(bytes)
-  const parts = exif ? [blob.slice(0, exif.at), 'JUNK', blob.slice(exif.at + 4)] : [blob]
+  const parts = exif ? [bytes.subarray(0, exif.at), 'JUNK', bytes.subarray(exif.at + 4)] : [bytes]
   // Browsers refuse a JPEG with no end marker, such as a Samsung panorama. A second one is ignored.
   const bitmap = await decode(new Blob(isJpeg(bytes) ? [...parts, END_MARKER] : parts))
-  const canvas = drawSmall(bitmap, turnFor(exif && orientation))
+  const canvas = draw(bitmap, planRender(bitmap, exif && orientation, edits))
   bitmap.close()
 
-  return async quality =>
-    keepBlob(await canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 }))
+  async function toJpeg(quality) {
+    const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 })
+    return new Uint8Array(await blob.arrayBuffer())
+  }
+  return { width: canvas.width, height: canvas.height, toJpeg }
 }
 
 async function decode(blob) {
@@ -37,17 +36,23 @@ async function decode(blob) {
   }
 }
 
-function drawSmall(bitmap, { isMirrored, degrees }) {
-  const [width, height] = fittedSize(bitmap)
-  const canvas = new OffscreenCanvas(...(degrees % 180 ? [height, width] : [width, height]))
+const asArguments = ({ x, y, width, height }) => [x, y, width, height]
+
+function draw(bitmap, { area, size, isMirrored, degrees, width, height, boxes }) {
+  const canvas = new OffscreenCanvas(width, height)
   const context = canvas.getContext('2d')
   context.fillStyle = 'white'
-  context.fillRect(0, 0, canvas.width, canvas.height)
+  context.fillRect(0, 0, width, height)
 
-  context.translate(canvas.width / 2, canvas.height / 2)
+  context.translate(width / 2, height / 2)
   context.rotate(toRadians(degrees))
   context.scale(isMirrored ? -1 : 1, 1)
   context.imageSmoothingQuality = 'high'
-  context.drawImage(bitmap, -width / 2, -height / 2, width, height)
+  const centred = { x: -size.width / 2, y: -size.height / 2, ...size }
+  context.drawImage(bitmap, ...asArguments(area), ...asArguments(centred))
+
+  context.resetTransform()
+  context.fillStyle = 'black'
+  for (const box of boxes) context.fillRect(...asArguments(box))
   return canvas
 }

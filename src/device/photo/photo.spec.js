@@ -1,17 +1,17 @@
 import { randomBytes } from 'node:crypto'
-import { readFileSync, writeFileSync } from 'node:fs'
+import { readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 
 import { Platform } from 'react-native'
 import sharp from 'sharp'
 
-import { folders } from '../../../test/phone/disk'
+import { folders, listBackedUpFiles } from '../../../test/phone/disk'
 import { phone } from '../../../test/phone/phone'
 import { isUpright, makePhoto } from '../../../test/photos'
 import { chooseFromGallery } from './gallery'
 import { sweepFiles } from '../files'
-import { discardPhoto, pickPhoto } from '.'
+import { createPhoto, discardPhoto, photoUri, pickOriginal, restorePhotos } from '.'
 
 const HEATH = { lat: 56.2634, lng: 8.4812 }
 const AT_HEATH = { lat: expect.closeTo(HEATH.lat, 5), lng: expect.closeTo(HEATH.lng, 5) }
@@ -20,10 +20,11 @@ const TEN_UTC = Date.parse('2026-07-15T10:00Z')
 
 async function pick(file) {
   phone.gallery.next = await file
-  return pickPhoto()
+  return createPhoto(await pickOriginal())
 }
 
-const bytesOf = photo => readFileSync(fileURLToPath(photo.uri))
+const pathOf = photo => fileURLToPath(photoUri(photo))
+const bytesOf = photo => readFileSync(pathOf(photo))
 const plain = (width, height, options) =>
   sharp({ create: { width, height, channels: 4, background: '#0000', ...options } })
 
@@ -37,7 +38,7 @@ test('reads place and time, and keeps only a small copy that has neither', async
     width: 1600,
     height: 1200
   })
-  expect(phone.files()).toEqual([fileURLToPath(photo.uri)])
+  expect(phone.files()).toEqual([pathOf(photo)])
 })
 
 test.each([
@@ -141,7 +142,7 @@ test.each([
 })
 
 test('returns null on cancel, and a reason when the picker fails', async () => {
-  expect(await pick(null)).toBeNull()
+  expect(await pickOriginal()).toBeNull()
 
   phone.gallery.isBroken = true
   await expect(pick(makePhoto())).rejects.toMatchObject({ reason: 'unavailable' })
@@ -156,13 +157,33 @@ test('discards a photo, even twice', async () => {
   await expect(discardPhoto(photo)).resolves.toBeUndefined()
 })
 
-test('sweeps what a killed app left, and nothing of anyone else’s', async () => {
-  await pick(makePhoto(HEATH))
+test('sweeps a picker’s copy that a killed app left, and nothing else', async () => {
+  const photo = await pick(makePhoto(HEATH))
   await chooseFromGallery()
   const stranger = join(folders.temporary, 'map-tiles.db')
   writeFileSync(stranger, '')
   expect(phone.files()).toHaveLength(3)
 
   await sweepFiles()
-  expect(phone.files()).toEqual([stranger])
+  expect(phone.files().sort()).toEqual([stranger, pathOf(photo)].sort())
+})
+
+test('a photo outlasts the caches, stays out of backups, and names no path', async () => {
+  const photo = await pick(makePhoto())
+  for (const folder of [folders.cache, folders.temporary])
+    rmSync(folder, { recursive: true, force: true })
+
+  expect(await restorePhotos([photo])).toEqual([photo])
+  expect(listBackedUpFiles()).toEqual([])
+  expect(JSON.stringify(photo)).not.toContain('/')
+})
+
+test('a launch keeps only the drafts’ photos, and tells which are gone', async () => {
+  expect(await restorePhotos([{ id: 'from-before' }])).toEqual([])
+  const [kept, lost] = [await pick(makePhoto()), await pick(makePhoto())]
+  await pick(makePhoto())
+  rmSync(pathOf(lost))
+
+  expect(await restorePhotos([lost, kept])).toEqual([kept])
+  expect(phone.files()).toEqual([pathOf(kept)])
 })

@@ -90,7 +90,7 @@ test.each(['0000:00:00 00:00:00', '    :  :     :  :  ', '2026:02:30 12:00:00'])
 // A process cannot change its zone from inside Jest, so this one starts another.
 test('keeps to the offset on a phone set to UTC', () => {
   const script = `
-    import { placeAndTimeOf } from './src/tools/exifValues.js'
+    import { placeAndTimeOf } from './src/device/photo/exifValues.js'
     const times = ['+02:00', undefined].map(OffsetTimeOriginal =>
       new Date(placeAndTimeOf({ DateTimeOriginal: '${SUMMER_NOON}', OffsetTimeOriginal }).takenAt))
     console.log(JSON.stringify(times))`

@@ -1,7 +1,7 @@
 // Imports name their extensions here, so that plain Node can load this file too.
-import { isInDenmark } from '../../rules/geography.js'
-import { isRealPosition } from '../../rules/photoMatch.js'
-import { HOUR, MINUTE, SECOND } from '../../rules/time.js'
+import { isInDenmark } from '../../../rules/geography.js'
+import { isRealPosition } from '../../../rules/photoMatch.js'
+import { HOUR, isRealDate, MINUTE, SECOND } from '../../../rules/time.js'
 
 const DATE_AND_TIME = /^(\d{4})\D(\d\d)\D(\d\d)\D(\d\d):(\d\d):(\d\d)(?:\.\d+)?\s*(.*)/
 const OFFSET = /^(?:Z|([+-])(\d\d):?(\d\d))$/
@@ -57,10 +57,9 @@ function readClock(text, offsetText) {
   const match = DATE_AND_TIME.exec(text)
   if (!match) return null
   const [year, month, day, hour, minute, second] = match.slice(1, 7).map(Number)
+  if (!isRealDate(year, month, day)) return null
   // Some phones write the first hour of a day as 24.
   const parts = [year, month - 1, day, hour === 24 ? 0 : hour, minute, second]
-  const date = new Date(Date.UTC(...parts))
-  if (date.getUTCMonth() !== month - 1 || date.getUTCDate() !== day) return null
   return { parts, offset: readOffset(match[7]) ?? readOffset(offsetText) }
 }
 
