@@ -10,6 +10,9 @@ const NEEDS_BABEL = [
   'react-native[^/]*',
   'react-error-boundary',
   'standard-navigation',
+  '@reduxjs',
+  'react-redux',
+  'immer',
   'content-disposition',
   'p-limit',
   'yocto-queue'
