@@ -38,6 +38,41 @@ const WORKAROUNDS = {
       'ImagePickerModuleImpl.java': ['libraryIntent = new PickVisualMedia().createIntent(']
     }
   },
+  'src/device/photo/render.js': {
+    'react-native-nitro-image': {
+      'HybridImage.kt': [
+        'val rect = Rect(x.toInt(), y.toInt(), width.toInt(), height.toInt())',
+        'val copy = bitmap.toMutable(true)',
+        'val resizedBitmap = bitmap.scale(width.toInt(), height.toInt(), true)'
+      ],
+      'HybridImageFactory.kt': [
+        'val bitmap = BitmapFactory.decodeByteArray(bytes, 0, bytes.size)',
+        'if (enableAlpha) Bitmap.Config.ARGB_8888 else Bitmap.Config.RGB_565'
+      ],
+      'Bitmap+fromRawPixelData.kt': ['PixelFormat.RGBA to Swizzle(0,1,2,3,4)'],
+      'NativeImage.swift': [
+        'var width: Double { uiImage.size.width }',
+        'let croppedUiImage = UIImage(cgImage: croppedCgImage)',
+        'format.scale = 1 let renderer = UIGraphicsImageRenderer(size: targetSize, format: format)',
+        'let targetRect = CGRect(origin: .zero, size: targetSize) uiImage.draw(in: targetRect)',
+        'let rect = CGRect(x: x, y: y, width: width, height: height)'
+      ],
+      'HybridImageFactory.swift': ['guard let uiImage = UIImage(data: copiedData)'],
+      'UIImage+fromRawPixelData.swift': ['case .rgba: self.init(rawValue: alphaLast | o32B)']
+    }
+  },
+  'src/device/files.js': {
+    'react-native-blob-util': {
+      'ReactNativeBlobUtil.mm': [
+        '[NSURL URLWithString:url] setResourceValue:[NSNumber numberWithBool:YES] forKey:NSURLIsExcludedFromBackupKey'
+      ]
+    }
+  },
+  'ios/Ulvekort/AppDelegate.swift': {
+    'react-native-blob-util': {
+      'ReactNativeBlobUtilRequest.mm': ['[NSURLSessionConfiguration defaultSessionConfiguration];']
+    }
+  },
   'src/HomeTabs.jsx': {
     'react-native-pager-view': {
       'ComposePagerView.kt': ['DEFAULT_BEYOND_VIEWPORT_PAGE_COUNT = 1']
