@@ -19,6 +19,12 @@ export function metresBetween(from, to) {
   return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(haversine)))
 }
 
+export const nearestFirst = (positions, from) =>
+  positions
+    .map(position => ({ position, metres: metresBetween(from, position) }))
+    .sort((a, b) => a.metres - b.metres)
+    .map(({ position }) => position)
+
 // The bearing is in radians, clockwise from north.
 export function travel(from, metres, bearing) {
   const arc = metres / EARTH_RADIUS_METRES

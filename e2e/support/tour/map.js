@@ -1,7 +1,7 @@
 export async function browsing(phone, stop) {
-  await phone.tap('Signaturforklaring')
-  await stop('map-legend', 'Flere rapporter')
-  await phone.tap('Signaturforklaring')
+  await phone.tap(/^\d+ nye$/)
+  await stop('list-new', 'nye rapporter i hele landet')
+  await phone.tap('Vis kort')
 
   for (const days of [2, 30, 7]) await phone.choose(`${days} dage`)
   await phone.tap(/^Type: /)
@@ -18,7 +18,7 @@ export async function browsing(phone, stop) {
   await stop('map-near-me', 'omtrentligt område')
   await phone.tap('Luk')
 
-  await phone.tap('Vis hele Danmark')
+  while (await phone.button('Zoom ud').isEnabled()) await phone.tap('Zoom ud')
   await phone.tap('Liste')
   await stop('list', 'rapporter i udsnittet')
   await phone.map.rows().first().click()

@@ -6,19 +6,42 @@ import MapView, { Polygon, PROVIDER_GOOGLE } from 'react-native-maps'
 import { useAppTheme } from '../../styles'
 import { viewOfBounds } from '../../tools/mercator'
 
-import { googleStyle } from './googleStyle'
+import { MAX_ZOOM, MIN_ZOOM } from './limits'
 import { MapMarker, OwnPositionMarker } from './MapMarker'
-import { MAX_ZOOM, MIN_ZOOM } from './zoomLimits'
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng })
 const toCamera = view => ({ center: toCoordinate(view), zoom: view.zoom, heading: 0, pitch: 0 })
 
+const paint = (featureType, elementType, color) => ({
+  featureType,
+  elementType,
+  stylers: [{ color }]
+})
+const hide = (featureType, elementType) => ({
+  featureType,
+  elementType,
+  stylers: [{ visibility: 'off' }]
+})
+
+// A quiet map in the theme's colours, on which the markers are the only pins.
+const googleStyle = colors => [
+  paint('all', 'geometry', colors.land),
+  paint('water', 'geometry', colors.sea),
+  paint('poi.park', 'geometry', colors.abroad),
+  paint('road', 'geometry', colors.coast),
+  paint('administrative', 'geometry.stroke', colors.outline),
+  paint('all', 'labels.text.fill', colors.onSurfaceVariant),
+  paint('all', 'labels.text.stroke', colors.land),
+  hide('all', 'labels.icon'),
+  hide('poi.business', 'all')
+]
+
 // Draws what it is given and reports what the person does. It starts at `view`, and moves to each
-// new `camera`.
-export const MapCanvas = memo(function MapCanvas({ isCovered, ...props }) {
-  // Android detaches a screen that another covers, and a detached map can lose its markers and
+// new `camera`. A marker is `{ key, lat, lng, label, count, appearances, isNew, isSelected }`.
+export const MapCanvas = memo(function MapCanvas({ isBehindScreen, ...props }) {
+  // Android detaches a screen that lies behind another, and a detached map can lose its markers and
   // crash (react-native-maps issue 5863). A new map is built when the screen returns.
-  return isCovered && Platform.OS === 'android' ? null : <GoogleMap {...props} />
+  return isBehindScreen && Platform.OS === 'android' ? null : <GoogleMap {...props} />
 })
 
 function GoogleMap({

@@ -1,12 +1,13 @@
 import { memo, useEffect, useRef, useState } from 'react'
 
 import Leaflet from 'leaflet'
+import countries from 'virtual:countries'
 
+import towns from '../../../rules/towns.json'
 import { useAppTheme } from '../../styles'
 
-import { addBackdrop } from './backdrop.web'
+import { MAX_ZOOM, MIN_ZOOM } from './limits'
 import { MarkerLayer } from './MarkerLayer.web'
-import { MAX_ZOOM, MIN_ZOOM } from './zoomLimits'
 
 import 'leaflet/dist/leaflet.css'
 import './leaflet.css'
@@ -43,7 +44,7 @@ export const MapCanvas = memo(function MapCanvas({
     })
     addBackdrop(leaflet)
 
-    // A covered screen has no size, and fitting the map to that would move it.
+    // A screen behind another has no size, and fitting the map to that would move it.
     const resizing = new ResizeObserver(([{ contentRect }]) => {
       if (contentRect.height > 0) leaflet.invalidateSize()
     })
@@ -108,3 +109,35 @@ export const MapCanvas = memo(function MapCanvas({
     </>
   )
 })
+
+// The browser's map contacts no tile host. It is a bundled coastline, town names and a scale bar.
+function addBackdrop(map) {
+  Leaflet.geoJSON(countries, {
+    interactive: false,
+    renderer: Leaflet.svg({ pane: 'tilePane', padding: 1 }),
+    style: ({ properties }) => ({ className: properties.name === 'Denmark' ? 'land' : 'abroad' })
+  }).addTo(map)
+
+  Leaflet.control.scale({ imperial: false }).addTo(map)
+  Leaflet.control.attribution({ prefix: 'GeoNames (CC BY 4.0) · Natural Earth' }).addTo(map)
+  addTowns(map)
+}
+
+function addTowns(map) {
+  const labels = towns.map(town => {
+    const html = Object.assign(document.createElement('span'), { textContent: town.name })
+    const icon = Leaflet.divIcon({ className: 'town', html, iconSize: [6, 6] })
+    const options = { icon, pane: 'shadowPane', interactive: false, keyboard: false }
+    return { town, layer: Leaflet.marker(town, options) }
+  })
+
+  const showLabels = () => {
+    const nearView = map.getBounds().pad(0.5)
+    for (const { town, layer } of labels) {
+      if (map.getZoom() >= town.fromZoom && nearView.contains(town)) layer.addTo(map)
+      else layer.remove()
+    }
+  }
+  showLabels()
+  map.on('moveend', showLabels)
+}

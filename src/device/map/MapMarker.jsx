@@ -5,8 +5,7 @@ import { Marker } from 'react-native-maps'
 
 import { MARKER_IMAGES } from '../../styles'
 
-import { MarkerArt, OwnPositionDot, RING_MARGIN } from './MarkerArt'
-import { isSameMarker, testIdOf } from './markerProps'
+import { MarkerArt, OwnPositionDot, RING_MARGIN, testIdOf } from './MarkerArt'
 
 const CENTRE = { x: 0.5, y: 0.5 }
 // The time that a loaded view is given to appear on the map.
@@ -27,6 +26,10 @@ function useSnapshots(marker, isLoaded) {
 
   return !isDrawn
 }
+
+// A marker's key stands for its picture, so the rest is all that can differ.
+const isSameMarker = (before, after) =>
+  ['lat', 'lng', 'label', 'onPress'].every(name => before[name] === after[name])
 
 // The last snapshot is kept, so a marker that looks different needs a new `id` and key.
 export const MapMarker = memo(function MapMarker({ id, lat, lng, label, onPress, ...art }) {

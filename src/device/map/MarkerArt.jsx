@@ -9,7 +9,10 @@ import { MarkerPicture } from './MarkerPicture'
 // How far a selected marker's ring reaches outside its box, in dp.
 export const RING_MARGIN = 6
 
-// The picture of one report or a group, with the marks that it has.
+export const testIdOf = ({ count, appearances }) =>
+  `marker-${count === 1 ? appearances[0] : 'group'}`
+
+// The picture of one report or a group, with its tag and ring if it has them.
 export function MarkerArt({ isNew, isSelected, ...picture }) {
   const styles = useStyles(makeStyles)
 

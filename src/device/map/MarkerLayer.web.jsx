@@ -1,8 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react'
 import { createPortal } from 'react-dom'
 
-import { MarkerArt, OwnPositionDot } from './MarkerArt'
-import { testIdOf } from './markerProps'
+import { MarkerArt, OwnPositionDot, testIdOf } from './MarkerArt'
 
 const RESCALE_EVENTS = 'zoom viewreset'
 

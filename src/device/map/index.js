@@ -1,5 +1,4 @@
-export { CREDITS_HEIGHT } from './credits'
+export { CREDITS_HEIGHT, MAX_ZOOM, MIN_ZOOM } from './limits'
 export { MapCanvas } from './MapCanvas'
 export { MarkerArt, NewTag, OwnPositionDot } from './MarkerArt'
 export { shapeOf } from './markerShapes'
-export { MAX_ZOOM, MIN_ZOOM } from './zoomLimits'

@@ -192,7 +192,7 @@ test('a refresh that is under way when a flag is sent still arrives', async () =
   await app.see('2 rapporter de seneste 7 dage')
 })
 
-test('"Se på kortet" gives one’s own report a marked marker of its own, while the list hangs', async () => {
+test('"Se på kortet" gives one’s own report a ringed marker of its own, while the list hangs', async () => {
   const { lat, lng } = phone.location.position
   await app.reportByOther({ lat: lat + 0.009, lng })
   await app.startReport()
@@ -208,6 +208,26 @@ test('"Se på kortet" gives one’s own report a marked marker of its own, while
       .sort()
   ).toEqual([false, true])
   expect(app.drawnMarkers().filter(({ isNew }) => isNew)).toEqual([])
+})
+
+test('the view of one’s own report is not stored, and ends when the tab is left', async () => {
+  await app.openApp()
+  await app.moveMapTo({ lat: 55.5, lng: 11.8 }, 9)
+  const before = phone.camera
+  await app.openForm()
+  await app.takeFix()
+  await app.send()
+  await app.tap('Se på kortet')
+  await app.expectMarkers('unverified')
+  await app.tap('Zoom ud')
+  await app.returnToApp()
+  expect(app.storedText()).toContain('"lat":55.5,"lng":11.8')
+
+  await app.openTab('Info')
+  await app.openTab('Kort')
+  expect(phone.camera.center.longitude).toBeCloseTo(before.center.longitude)
+  await app.moveMapTo(phone.location.position, 11)
+  expect(app.drawnMarkers()).toMatchObject([{ isSelected: false }])
 })
 
 test('a tapped territory is highlighted and named until it leaves the view', async () => {

@@ -1,133 +1,127 @@
-import { isWithin } from '../../../rules/geography'
 import { appearanceOf, APPEARANCES } from '../../../rules/status'
 import { shapeOf } from '../../device/map'
 import { MARKER_SIZE } from '../../styles'
-import { boundsOfView, project, unproject } from '../../tools/mercator'
+import { project, unproject } from '../../tools/mercator'
 
-import { distanceBetween, frameOf, isCovered, moveIntoSight, overlap } from './markerBoxes'
+// Lengths are in dp on the projected world, and `x` and `y` are a marker's centre.
 
 // On iOS each marker is a view, and react-native-maps loses some when there are many (its issue
 // 5207). One more, for the person's own position, makes 150.
-const MAX_GROUPS = 149
-// Reports in a cell this small would overlap anyway, so each cell can start as one group.
+const MAX_DRAWN = 149
+// Reports in a cell this small would overlap anyway, so each cell starts as one group.
 const CELL_SIZE = MARKER_SIZE * 0.75
-// How far a group may move from its `home` to avoid a merge, in dp.
-const MAX_SHIFT = 16
-// While there are too many groups, each keeps this much more room around it, in dp.
+const LARGEST = shapeOf(2, APPEARANCES)
 const GAP_STEP = 8
 
-// Returns the reports in a view as groups `{ lat, lng, reports, appearances }` whose markers do not
-// overlap each other or the `controls`, which are boxes `{ left, top, width, height }` on the screen.
-// A report with room around it is a group of one, at its own position.
-export function groupReports(reports, view, size, controls = []) {
-  const frame = frameOf(view, size, controls)
-  const bounds = boundsOfView(view, size)
-  const inView = reports.filter(report => isWithin(report, bounds))
-  const cells = sortIntoCells(inView, view.zoom)
-
-  let boxes = removeOverlaps(
-    cells.map(cell => toBox(cell, frame)),
-    frame,
-    0
-  )
-  for (let gap = GAP_STEP; boxes.length > MAX_GROUPS; gap += GAP_STEP) {
-    boxes = removeOverlaps(boxes, frame, gap)
+// Returns all `reports` as groups `{ lat, lng, reports, appearances }` whose markers do not overlap
+// at that zoom. A group lies at the mean of its reports. The map's `size` matters only where such a
+// map could show too many markers, and each then keeps a gap around it.
+export function groupReports(reports, zoom, size) {
+  const cells = sortIntoCells(reports, zoom)
+  let groups = mergeOverlapping(cells, 0)
+  for (let gap = GAP_STEP; couldOverfill(groups, size); gap += GAP_STEP) {
+    groups = mergeOverlapping(cells, gap)
   }
 
-  return boxes.map(({ x, y, isPinned, reports, appearances }) => {
-    const { lat, lng } = isPinned ? reports[0] : unproject({ x, y }, view.zoom)
-    return { lat, lng, reports, appearances }
-  })
+  for (const group of groups) {
+    const { lat, lng } = group.reports.length === 1 ? group.reports[0] : unproject(group, zoom)
+    Object.assign(group, { lat, lng })
+  }
+  return groups
 }
 
-// The cells are fixed to the world, so that groups keep their members while the map is dragged.
+// The groups whose markers reach into a view, ordered by an `id` that is one of their reports'.
+// On Android a marker that changes its place in the order is detached, and is then drawn blank.
+export function groupsInView(groups, view, size) {
+  const screen = { ...project(view, view.zoom), width: size.width, height: size.height }
+  const leastId = (least, { id }) => (id < least ? id : least)
+  return groups
+    .filter(group => overlap(group, screen, 0))
+    .map(group => ({ ...group, id: group.reports.reduce(leastId, group.reports[0].id) }))
+    .sort((one, other) => (one.id < other.id ? -1 : 1))
+}
+
+const overlap = (one, other, gap) =>
+  Math.abs(one.x - other.x) < (one.width + other.width) / 2 + gap &&
+  Math.abs(one.y - other.y) < (one.height + other.height) / 2 + gap
+
+const cellKey = (x, y, side) => Math.floor(x / side) * 2 ** 16 + Math.floor(y / side)
+
+function makeGroup(reports, sumX, sumY, seen) {
+  const appearances = APPEARANCES.filter(appearance => seen.includes(appearance))
+  const { width, height } = shapeOf(reports.length, appearances)
+  const [x, y] = [sumX / reports.length, sumY / reports.length]
+  return { reports, appearances, sumX, sumY, x, y, width, height }
+}
+
+// The fullest cell comes first. Neither the cells nor their order depend on the order of the reports.
 function sortIntoCells(reports, zoom) {
   const cells = new Map()
   for (const report of reports) {
     const { x, y } = project(report, zoom)
-    const key = Math.floor(x / CELL_SIZE) * 2 ** 16 + Math.floor(y / CELL_SIZE)
-    if (!cells.has(key)) cells.set(key, { sumX: 0, sumY: 0, reports: [], seen: new Set() })
+    const key = cellKey(x, y, CELL_SIZE)
+    if (!cells.has(key)) cells.set(key, { reports: [], sumX: 0, sumY: 0 })
     const cell = cells.get(key)
-    cell.sumX += x
-    cell.sumY += y
     cell.reports.push(report)
-    cell.seen.add(appearanceOf(report))
+    // With fewer digits the sums are exact, in whatever order they are added.
+    cell.sumX += Math.fround(x)
+    cell.sumY += Math.fround(y)
   }
   return [...cells.values()]
+    .map(({ reports, sumX, sumY }) => makeGroup(reports, sumX, sumY, reports.map(appearanceOf)))
+    .sort((a, b) => b.reports.length - a.reports.length || a.y - b.y || a.x - b.x)
 }
 
-// The marker's box, as near the mean of its reports as it can be seen. A single report is pinned to
-// its position, unless a control would cover it.
-function toBox({ sumX, sumY, reports, seen }, frame) {
-  const appearances = APPEARANCES.filter(appearance => seen.has(appearance))
-  const { width, height } = shapeOf(reports.length, appearances)
-  const atMean = { x: sumX / reports.length, y: sumY / reports.length, width, height }
-  const isPinned = reports.length === 1 && !isCovered(atMean, frame)
-  const home = isPinned ? atMean : moveIntoSight(atMean, frame)
-  return { x: home.x, y: home.y, width, height, home, isPinned, sumX, sumY, reports, appearances }
-}
+// Places one group at a time. One that overlaps a placed group merges with the nearest such, and the
+// result is placed anew. A grid keeps the search to the neighbourhood.
+function mergeOverlapping(groups, gap) {
+  const side = Math.max(LARGEST.width, LARGEST.height) + gap
+  const grid = new Map()
 
-// Parts or merges overlapping pairs, the closest first. A merged group is larger and has moved, so
-// this repeats until nothing overlaps.
-function removeOverlaps(boxes, frame, gap) {
-  const pairs = overlappingPairs(boxes, gap)
-  if (pairs.length === 0) return boxes
-
-  const current = new Set(boxes)
-  const replace = (old, box) => {
-    old.forEach(each => current.delete(each))
-    current.add(box)
-  }
-  const tryShifting = (box, obstacle) => {
-    const isFree = spot => [...current].every(other => other === box || !overlap(spot, other, gap))
-    const spot = spotsBeside(box, obstacle, frame, gap).find(isFree)
-    if (spot) replace([box], spot)
-    return Boolean(spot)
-  }
-
-  for (const { one, other } of pairs.sort((a, b) => a.distance - b.distance)) {
-    if (!current.has(one) || !current.has(other)) continue
-    if (!tryShifting(one, other) && !tryShifting(other, one)) {
-      replace([one, other], merge(one, other, frame))
+  function nearestOverlapping(group) {
+    const distanceTo = other => Math.hypot(group.x - other.x, group.y - other.y)
+    let nearest
+    for (let x = -side; x <= side; x += side) {
+      for (let y = -side; y <= side; y += side) {
+        grid.get(cellKey(group.x + x, group.y + y, side))?.forEach(other => {
+          if (!overlap(group, other, gap)) return
+          if (!nearest || distanceTo(other) < distanceTo(nearest)) nearest = other
+        })
+      }
     }
+    return nearest
   }
-  return removeOverlaps([...current], frame, gap)
-}
 
-function overlappingPairs(boxes, gap) {
-  const pairs = []
-  boxes.forEach((one, index) => {
-    for (let next = index + 1; next < boxes.length; next++) {
-      const other = boxes[next]
-      if (overlap(one, other, gap))
-        pairs.push({ one, other, distance: distanceBetween(one, other) })
+  for (let group of groups) {
+    for (let other; (other = nearestOverlapping(group)); group = merge(group, other)) {
+      grid.get(cellKey(other.x, other.y, side)).delete(other)
     }
-  })
-  return pairs
+    const key = cellKey(group.x, group.y, side)
+    grid.set(key, (grid.get(key) ?? new Set()).add(group))
+  }
+  return [...grid.values()].flatMap(placed => [...placed])
 }
 
-// Where a group would just clear `obstacle`, sideways or up and down.
-function spotsBeside(box, obstacle, frame, gap) {
-  if (box.isPinned) return []
-
-  const clear = (axis, side) =>
-    obstacle[axis] +
-    Math.sign(box[axis] - obstacle[axis]) * ((box[side] + obstacle[side]) / 2 + gap + 1)
-  return [
-    { x: clear('x', 'width'), y: box.y },
-    { x: box.x, y: clear('y', 'height') }
-  ]
-    .filter(spot => distanceBetween(spot, box.home) <= MAX_SHIFT)
-    .map(spot => ({ ...box, ...moveIntoSight({ ...box, ...spot }, frame) }))
-}
-
-const merge = (one, other, frame) =>
-  toBox(
-    {
-      sumX: one.sumX + other.sumX,
-      sumY: one.sumY + other.sumY,
-      reports: one.reports.concat(other.reports),
-      seen: new Set([...one.appearances, ...other.appearances])
-    },
-    frame
+const merge = (one, other) =>
+  makeGroup(
+    one.reports.concat(other.reports),
+    one.sumX + other.sumX,
+    one.sumY + other.sumY,
+    one.appearances.concat(other.appearances)
   )
+
+// Whether a map of that size could show too many of the groups, wherever it is dragged. It always
+// lies within five neighbouring columns that are a quarter of its width.
+function couldOverfill(groups, size) {
+  const [width, height] = [size.width + LARGEST.width, size.height + LARGEST.height]
+  const strips = {}
+  for (const { x, y } of [...groups].sort((a, b) => a.y - b.y)) {
+    const column = Math.floor(x / (width / 4))
+    for (let strip = column; strip < column + 5; strip++) {
+      const above = (strips[strip] ??= [])
+      if (above.length >= MAX_DRAWN && y - above.at(-MAX_DRAWN) < height) return true
+      above.push(y)
+    }
+  }
+  return false
+}

@@ -41,7 +41,7 @@ test.each([
   // Google's map keeps a marker's picture, so the red one must be another marker.
   expect(nativeMarker() === old).toBe(false)
   expect(app.drawnMarkers()).toMatchObject([{ appearances: [after] }])
-  expect(nativeMarker().props.title).toMatch(/omstridt, kl\. /)
+  expect(nativeMarker().props.title).toMatch(/omstridt, ca\. \d+ km \S+ for \S+, kl\. /)
 
   await app.tap('Luk')
   expect(app.drawnMarkers()).toMatchObject([{ appearances: [after], isSelected: false }])
@@ -64,7 +64,9 @@ test('a group shows its count and each appearance, and is redrawn when one turns
   expect(app.drawnMarkers()).toMatchObject([
     { count: 4, appearances: ['unverified', 'verified', 'kill', 'disputed'] }
   ])
-  expect(nativeMarker().props.title).toMatch(/^4 rapporter\..*Aflivning; Observation, omstridt$/)
+  expect(nativeMarker().props.title).toMatch(
+    /^4 rapporter, ca\. \d+ km .*Aflivning; Observation, omstridt$/
+  )
 })
 
 test('a group is pictured anew once its last toe has loaded, and then left alone', async () => {
@@ -93,7 +95,18 @@ test('a tap on a group zooms in until its reports are apart', async () => {
   expect(phone.camera.zoom).toBeGreaterThan(9)
 })
 
-test('the open report is marked above the sheet, and the map then returns', async () => {
+test('a drag keeps each marker as it is, although a phone reports its zoom inexactly', async () => {
+  for (const lat of [56.2, 56.21, 56.5]) await app.reportByOther({ lat })
+  await app.openApp()
+  await app.moveMapTo(JUTLAND, 8)
+  await app.expectMarkers('group', 'unverified')
+  const rendersBefore = phone.renders.markers
+
+  await app.moveMapTo({ lat: 56.9, lng: 7.96 }, 7.99)
+  expect([app.markers().length, phone.renders.markers]).toEqual([2, rendersBefore])
+})
+
+test('the open report is ringed above the sheet, and the map then returns', async () => {
   await app.reportByOther({ lat: 54.7, lng: 11.4 })
   await app.openApp()
   await app.expectMarkers('unverified')
@@ -135,6 +148,16 @@ test('"+" goes to Jutland from the overview, and keeps the centre anywhere else'
   await app.moveMapTo(JUTLAND, 6)
   for (let step = 0; step < 7; step++) await app.tap('Zoom ind')
   expect(metresBetween(centre(), JUTLAND)).toBeLessThan(1)
+})
+
+test('the last "−" shows all of Denmark', async () => {
+  await app.openApp()
+  const overview = phone.camera
+  await app.moveMapTo({ lat: 55.1, lng: 14.9 }, 8)
+  for (let step = 0; step < 2; step++) await app.tap('Zoom ud')
+
+  expect(phone.camera).toEqual(overview)
+  expect(app.button('Zoom ud')).toBeDisabled()
 })
 
 test('the map is within one page of every tab, so Android’s pager keeps it attached', async () => {

@@ -26,6 +26,7 @@ test('the sheet shows all that is public, and a note stays text', async () => {
   await app.see(/ikke at det viser en ulv/)
   await app.see(`Reference: ${id.slice(0, 8).toUpperCase()}`)
   await app.see('Ulfborg-reviret')
+  await app.see(/^ca\. \d+ km \S+ for \S+$/)
   expect(screen.queryByText(/^Stedet er valgt/)).toBeNull()
 })
 
@@ -42,11 +43,17 @@ test('the photo is small first, and Back closes the large one and then the sheet
   expect(screen.queryByText('1 dræbt ulv')).toBeNull()
 })
 
-test('a photo that fails gives a plain notice', async () => {
+test('a photo says that it is loading, and one that fails can be tried again', async () => {
   await openKill()
+  await app.see('Henter fotoet …')
   fireEvent(screen.getByTestId('small-photo'), 'error')
 
   await app.see('Fotoet kunne ikke hentes.')
+
+  await app.tap('Prøv igen')
+  await app.see('Henter fotoet …')
+  fireEvent(screen.getByTestId('small-photo'), 'load')
+  expect(screen.queryByText('Henter fotoet …')).toBeNull()
 })
 
 test('an open sheet follows the report as it is disputed and removed', async () => {
@@ -117,7 +124,7 @@ test('an open pile takes in a report that joins it, and says when all are gone',
   expect(screen.queryByText('0 rapporter her')).toBeNull()
 })
 
-test('a pile’s marker stays marked when its first report is hidden', async () => {
+test('a pile’s marker stays ringed when its first report is hidden', async () => {
   for (const wolfCount of [1, 2, 3]) await app.reportByOther({ wolfCount })
   await app.openApp()
   await app.tapMarker('group')

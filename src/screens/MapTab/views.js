@@ -1,12 +1,13 @@
 import { boundsAround } from '../../../rules/geography'
 import { MAX_ZOOM } from '../../device/map'
 import { MARKER_SIZE } from '../../styles'
-import { viewOfBounds } from '../../tools/mercator'
-
-import { groupReports } from './groupReports'
+import { project, viewOfBounds } from '../../tools/mercator'
+import { clamp } from '../../tools/numbers'
 
 // Close enough to tell where a report is, and wide enough to show a town.
 const REPORT_ZOOM = 11
+// With this many dp to the next report, a report has a marker of its own.
+const ROOM = 2 * MARKER_SIZE
 // A shorter step would hardly show, and a longer one would lose the person's bearings.
 const MIN_ZOOM_STEP = 0.25
 const MAX_ZOOM_STEP = 4
@@ -28,16 +29,14 @@ export function viewToSplit({ reports }, view, { width, height }) {
   return zoom >= view.zoom + MIN_ZOOM_STEP ? { ...viewOfBounds(bounds, { width }), zoom } : null
 }
 
-// A view centred on a group's reports. Its marker may have stepped aside from them.
-export const viewOfGroup = ({ reports }, zoom) => ({
-  ...viewOfBounds(boundsAround(reports), { width: MARKER_SIZE }),
-  zoom
-})
-
 // A view centred on `report`, as close as it takes to give it a marker of its own among `reports`.
-export function viewOfReport(report, reports, size) {
-  const view = { lat: report.lat, lng: report.lng, zoom: REPORT_ZOOM }
-  const isGrouped = group => group.reports.length > 1 && group.reports.includes(report)
-  while (view.zoom < MAX_ZOOM && groupReports(reports, view, size).some(isGrouped)) view.zoom++
-  return view
+export function viewOfReport(report, reports) {
+  const centre = project(report, 0)
+  let room = Infinity
+  for (const other of reports) {
+    const { x, y } = project(other, 0)
+    if (other !== report) room = Math.min(room, Math.hypot(x - centre.x, y - centre.y))
+  }
+  const zoom = clamp(Math.ceil(Math.log2(ROOM / room)), REPORT_ZOOM, MAX_ZOOM)
+  return { lat: report.lat, lng: report.lng, zoom }
 }

@@ -5,20 +5,17 @@ import { useTranslation } from 'react-i18next'
 
 import { AppThemeProvider, useStyles } from '../../styles'
 import { ActionButton, AppModal, Notice, RoundButton } from '../../ui'
-
-import { usePhotoZoom } from './usePhotoZoom'
+import { usePhotoZoom } from '../hooks/usePhotoZoom'
 
 // A photo in full screen. The small copy at `placeholderUri` shows until the one at `uri` has
 // loaded, and stays if that fails. On iOS, render it inside any Modal that is already open.
 export function PhotoViewer({ uri, placeholderUri, onClose }) {
   const { t } = useTranslation()
   const [hasFailed, setHasFailed] = useState(false)
+  const [isLoading, setIsLoading] = useState(true)
   const [aspectRatio, setAspectRatio] = useState(1)
   const zoom = usePhotoZoom(useWindowDimensions(), aspectRatio)
   const styles = useStyles(makeStyles)
-
-  const measure = loadedUri =>
-    Image.getSize(loadedUri, (width, height) => setAspectRatio(width / height))
 
   const photoProps = photoUri => ({
     source: { uri: photoUri },
@@ -26,8 +23,13 @@ export function PhotoViewer({ uri, placeholderUri, onClose }) {
     // Android would otherwise decode no more pixels than fit the screen.
     resizeMethod: 'none',
     style: StyleSheet.absoluteFill,
-    onLoad: () => measure(photoUri)
+    onLoad: ({ nativeEvent: { source } }) => setAspectRatio(source.width / source.height)
   })
+
+  const handleRetry = () => {
+    setHasFailed(false)
+    setIsLoading(true)
+  }
 
   return (
     <AppModal aria-label={t('photoViewer.photo')} onRequestClose={onClose}>
@@ -43,6 +45,7 @@ export function PhotoViewer({ uri, placeholderUri, onClose }) {
                 alt={t('photoViewer.photo')}
                 {...photoProps(uri)}
                 onError={() => setHasFailed(true)}
+                onLoadEnd={() => setIsLoading(false)}
               />
             )}
           </View>
@@ -52,17 +55,20 @@ export function PhotoViewer({ uri, placeholderUri, onClose }) {
             <RoundButton raised icon="close" label={t('photoViewer.close')} onPress={onClose} />
           </View>
           <View style={styles.foot}>
-            {hasFailed && (
-              <AppThemeProvider maxFontScale={1.3}>
+            <AppThemeProvider maxFontScale={1.3}>
+              {isLoading && !hasFailed && (
+                <Notice icon="timer-sand" text={t('photoViewer.loading')} />
+              )}
+              {hasFailed && (
                 <Notice
                   tone="warning"
                   icon="image-off-outline"
                   text={t(placeholderUri ? 'photoViewer.onlySmall' : 'photoViewer.failed')}
                 >
-                  <ActionButton label={t('general.retry')} onPress={() => setHasFailed(false)} />
+                  <ActionButton label={t('general.retry')} onPress={handleRetry} />
                 </Notice>
-              </AppThemeProvider>
-            )}
+              )}
+            </AppThemeProvider>
             <View style={styles.buttons}>
               <RoundButton
                 raised

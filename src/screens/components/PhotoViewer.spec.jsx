@@ -64,6 +64,19 @@ test('the buttons zoom between the limits', async () => {
   expect(zoom().scale).toBe(4)
 })
 
+test('it says that it is loading, and takes the photo’s shape from the load itself', () => {
+  expect(screen.getByText('Henter fotoet …')).toBeTruthy()
+  const photo = screen.getByTestId('full-photo')
+  fireEvent(photo, 'load', { nativeEvent: { source: { width: 100, height: 1000 } } })
+  fireEvent(photo, 'loadEnd')
+  expect(screen.queryByText('Henter fotoet …')).toBeNull()
+
+  // At twice its size, so narrow a photo still has no room to move sideways.
+  touch([[90], [90, 110], [80, 120]])
+  expect(zoom().scale).toBe(2)
+  expect(zoom().translateX).toBeCloseTo(0)
+})
+
 test('if the large copy fails, the small one stays and the large can be tried again', async () => {
   fireEvent(screen.getByTestId('full-photo'), 'error')
   await app.see(/Du ser en mindre udgave/)

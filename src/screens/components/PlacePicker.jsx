@@ -5,11 +5,10 @@ import { CREDITS_HEIGHT, MapCanvas } from '../../device/map'
 import { settings } from '../../device/settings'
 import { useStyles } from '../../styles'
 import { Icon } from '../../ui'
+import { useMapCamera } from '../hooks/useMapCamera'
 
-import { MapFrame } from './map/MapFrame'
-import { NoMapKeyNotice } from './map/NoMapKeyNotice'
-import { useMapCamera } from './map/useMapCamera'
-import { ZoomButtons } from './map/ZoomButtons'
+import { ZoomButtons } from './MapButtons'
+import { MapFrame, NoMapKeyNotice } from './MapFrame'
 
 // A map under a fixed crosshair. `onChange` gets the `{ lat, lng, zoom }` under it, at the start and
 // whenever the map settles. Between `onMoveStart` and the next `onChange`, that point is unknown.
@@ -48,7 +47,7 @@ function CrosshairMap({ size, startView, onMoveStart, onChange }) {
         <Icon name="crosshairs" color="primary" size={56} />
         <View style={styles.dot} />
       </View>
-      <ZoomButtons isRow mapCamera={mapCamera} style={styles.buttons} />
+      <ZoomButtons mapCamera={mapCamera} style={styles.buttons} />
     </>
   )
 }

@@ -1,14 +1,17 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
+import useLatestCallback from 'use-latest-callback'
 
 import { useMapSettings, useShownReports } from '../../store/map'
 import { useReports } from '../../store/reports'
 import { useLateReceipts } from '../../store/sends'
 import { useStyles } from '../../styles'
-import { ActionButton, Notice, TitleBar } from '../../ui'
+import { ActionButton, Notice, RoundButton, TitleBar } from '../../ui'
+import { useListAge } from '../hooks/useListAge'
 
-import { useListAge } from './useListAge'
+const RefreshButton = memo(RoundButton)
 
 // The title and the map's count, over the tab bar in `children`.
 export function TabHeader({ navigation, children }) {
@@ -48,6 +51,8 @@ function CountTitleBar() {
   const list = useReports(false)
   const { length: count } = useShownReports()
   const { isCurrent, age } = useListAge(list)
+  const refresh = useLatestCallback(list.refresh)
+  const styles = useStyles(makeStyles)
 
   const describeList = () => {
     if (!list.hasList)
@@ -57,9 +62,24 @@ function CountTitleBar() {
     return t(isCurrent ? 'map.typeCount' : 'map.savedTypeCount', values)
   }
 
-  return <TitleBar title={t('general.appName')} subtitle={describeList()} />
+  return (
+    <View>
+      <TitleBar title={t('general.appName')} subtitle={describeList()} />
+      <View style={styles.refresh}>
+        <RefreshButton
+          icon="refresh"
+          color="onBar"
+          label={t('map.refresh')}
+          busy={list.isFetching}
+          onPress={refresh}
+        />
+      </View>
+    </View>
+  )
 }
 
-const makeStyles = ({ colors, unit }) => ({
+const makeStyles = ({ colors, unit, insets }) => ({
+  // Beside the title only, so that the count keeps the bar's full width.
+  refresh: { position: 'absolute', top: insets.top, right: insets.right },
   late: { padding: unit, backgroundColor: colors.background }
 })

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 
-// Lies over all of its parent. It stays mounted when `isCovered` or `isHidden`, so that a list
+// Lies over all of its parent. It stays mounted when `isBehind` another or `isHidden`, so that a list
 // keeps its place, but fingers, keyboards and screen readers cannot reach it.
-export function Layer({ isCovered, isHidden, style, children }) {
-  const isInert = Boolean(isCovered || isHidden)
+export function Layer({ isBehind, isHidden, style, children }) {
+  const isInert = Boolean(isBehind || isHidden)
 
   return (
     <View

@@ -1,28 +1,27 @@
-import { useCallback, useMemo } from 'react'
+import { useCallback } from 'react'
 import { BackHandler, Platform, View } from 'react-native'
 
 import { useFocusEffect } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { isWithin } from '../../../../rules/geography'
+import { useMapSettings } from '../../../store/map'
 import { useStyles } from '../../../styles'
-import { AppText, useAnnouncement } from '../../../ui'
-import { ButtonGroup } from '../../components/map/ButtonGroup'
+import { AppText, Hint, useAnnouncement } from '../../../ui'
+import { ButtonGroup } from '../../components/MapButtons'
 import { usePullToRefresh } from '../usePullToRefresh'
 
-import { ListStateNotice } from './ListStateNotice'
+import { ToolbarButton } from './MapControls'
 import { ReportList } from './ReportList'
-import { ToolbarButton } from './ToolbarButton'
 
-// Those of the `shown` reports that lie within the map's `bounds`, in place of the map.
-export function ListPanel({ list, shown, bounds, notice, onShowDenmark, onClose, ...listProps }) {
+// The reports in view or the new ones, as `subject` says, in place of the map. `children` are notices.
+export function ListPanel({ subject, reports, onPull, onClose, children, ...listProps }) {
   const { t } = useTranslation()
-  const refreshControl = usePullToRefresh(list.refresh)
+  const [{ filter }] = useMapSettings()
+  const refreshControl = usePullToRefresh(onPull)
   const styles = useStyles(makeStyles)
 
-  const reports = useMemo(() => shown.filter(report => isWithin(report, bounds)), [shown, bounds])
-  const title =
-    list.hasList && reports.length > 0 ? t('list.title', { count: reports.length }) : t('list.open')
+  const title = t(`list.titles.${subject}`, { count: reports.length })
+  const isNearestFirst = subject === 'new' && listProps.ownPosition !== null
   useAnnouncement(title)
 
   // Android's Back returns to the map. In a browser, BackHandler only logs an error.
@@ -37,33 +36,28 @@ export function ListPanel({ list, shown, bounds, notice, onShowDenmark, onClose,
     }, [onClose])
   )
 
-  const notices = (
-    <View style={styles.notices}>
-      <ListStateNotice
-        isEmpty
-        list={list}
-        bounds={bounds}
-        ownPosition={listProps.ownPosition}
-        onShowDenmark={onShowDenmark}
-      />
-    </View>
-  )
-
   return (
     <View style={styles.root} onAccessibilityEscape={onClose}>
       <View style={styles.header}>
-        <AppText variant="button" color="primary" role="heading" style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.titles}>
+          <AppText variant="button" color="primary" role="heading">
+            {title}
+          </AppText>
+          {isNearestFirst && reports.length > 1 && (
+            <Hint variant="caption">{t('list.nearestFirst')}</Hint>
+          )}
+        </View>
         <ButtonGroup>
           <ToolbarButton icon="map-outline" label={t('list.close')} onPress={onClose} />
         </ButtonGroup>
       </View>
-      <View style={styles.notice}>{notice}</View>
+      {/* Another filter gives another list, which starts at its top. */}
       <ReportList
+        key={`${filter.days} ${filter.type}`}
         {...listProps}
         reports={reports}
-        ListHeaderComponent={(reports.length === 0 || !list.hasList) && notices}
+        isNearestFirst={isNearestFirst}
+        ListHeaderComponent={<View style={styles.notices}>{children}</View>}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
@@ -81,8 +75,7 @@ const makeStyles = ({ colors, unit, insets }) => ({
     paddingLeft: insets.left + unit * 2,
     paddingRight: insets.right + unit
   },
-  title: { flex: 1 },
-  notice: { paddingHorizontal: unit },
-  notices: { padding: unit },
+  titles: { flex: 1 },
+  notices: { gap: unit, paddingHorizontal: unit },
   content: { paddingBottom: insets.bottom }
 })

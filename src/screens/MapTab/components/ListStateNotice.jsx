@@ -1,26 +1,22 @@
 import { useTranslation } from 'react-i18next'
 
 import { passesFilter } from '../../../../rules/filters'
-import { isWithin, metresBetween } from '../../../../rules/geography'
+import { isWithin, nearestFirst } from '../../../../rules/geography'
+import { describeFailure } from '../../../i18n/describe'
 import { useNow } from '../../../store/clock'
-import { useMapSettings } from '../../../store/map'
-import { ActionButton, Notice } from '../../../ui'
-import { useListAge } from '../../components/useListAge'
+import { useHiddenIds, useHiding } from '../../../store/hidden'
+import { useMapSettings, useShownReports } from '../../../store/map'
+import { ActionButton, Hint, Notice } from '../../../ui'
+import { useListAge } from '../../hooks/useListAge'
 import { describeDistance } from '../describeReport'
-
-import { FilteredOutNotice } from './FilteredOutNotice'
-
-const nearestTo = (position, reports) =>
-  reports.reduce((nearest, report) =>
-    metresBetween(position, report) < metresBetween(position, nearest) ? report : nearest
-  )
 
 // Says why there is nothing to show within `bounds`. Only a current list may say that the period has
 // no reports.
-export function ListStateNotice({ list, bounds, isEmpty, ownPosition, onShowDenmark }) {
+export function ListStateNotice({ list, bounds, ownPosition, onShowDenmark }) {
   const { t } = useTranslation()
   const { isCurrent } = useListAge(list)
   const [{ filter }] = useMapSettings()
+  const shown = useShownReports()
   const now = useNow()
 
   const { hasList, isFetching, isOffline, isSavedData, refresh } = list
@@ -38,8 +34,6 @@ export function ListStateNotice({ list, bounds, isEmpty, ownPosition, onShowDenm
     )
   }
 
-  if (hasList && !isEmpty) return null
-
   // Of every type, hidden or not, so that a filter never gives a false all-clear.
   const period = { ...filter, type: 'all' }
   const inPeriod = hasList ? list.reports.filter(report => passesFilter(report, period, now)) : []
@@ -47,13 +41,15 @@ export function ListStateNotice({ list, bounds, isEmpty, ownPosition, onShowDenm
   if (inView.length > 0) return <FilteredOutNotice reports={inView} />
 
   if (inPeriod.length > 0) {
-    const distance = ownPosition && describeDistance(ownPosition, nearestTo(ownPosition, inPeriod))
+    const nearest = ownPosition && nearestFirst(shown, ownPosition)[0]
+    const text = nearest
+      ? t(filter.type === 'all' ? 'map.nearest' : 'map.nearestOfType', {
+          distance: describeDistance(ownPosition, nearest),
+          name: t(`map.types.${filter.type}.name`)
+        })
+      : t('map.emptyNote')
     return (
-      <Notice
-        icon="map-marker-distance"
-        title={t('list.empty')}
-        text={distance ? t('map.nearest', { distance }) : t('map.emptyNote')}
-      >
+      <Notice icon="map-marker-distance" title={t('list.empty')} text={text}>
         <ActionButton label={t('map.showDenmark')} onPress={onShowDenmark} />
       </Notice>
     )
@@ -62,4 +58,35 @@ export function ListStateNotice({ list, bounds, isEmpty, ownPosition, onShowDenm
   if (isCurrent) return <Notice icon="paw-off" title={t('map.empty')} text={t('map.emptyNote')} />
   if (isSavedData) return <Notice title={t('map.savedEmpty')} text={t('map.savedEmptyNote')} />
   return <Notice icon="timer-sand" title={t('map.loading')} />
+}
+
+// For a view whose `reports` are all of another type or hidden, which is no all-clear.
+function FilteredOutNotice({ reports }) {
+  const { t } = useTranslation()
+  const [{ filter }, updateSettings] = useMapSettings()
+  const hiddenIds = useHiddenIds()
+  const { unhide, failure } = useHiding()
+
+  const count = reports.filter(({ id }) => !hiddenIds.includes(id)).length
+  if (count > 0) {
+    const name = t(`map.types.${filter.type}.name`)
+    return (
+      <Notice icon="filter-outline" text={t('map.filteredOut', { count, name })}>
+        <ActionButton
+          label={t('map.showAll')}
+          onPress={() => updateSettings({ filter: { ...filter, type: 'all' } })}
+        />
+      </Notice>
+    )
+  }
+
+  return (
+    <Notice icon="eye-off-outline" text={t('map.allHidden', { count: reports.length })}>
+      {failure && <Hint>{describeFailure('hidden', failure)}</Hint>}
+      <ActionButton
+        label={t('map.showAll')}
+        onPress={() => reports.forEach(({ id }) => unhide(id))}
+      />
+    </Notice>
+  )
 }

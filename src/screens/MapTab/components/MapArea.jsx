@@ -1,134 +1,135 @@
 import { useEffect, useMemo, useState } from 'react'
 
-import { widenFilter } from '../../../../rules/filters'
+import useLatestCallback from 'use-latest-callback'
+
+import { isInPolygon, isWithin } from '../../../../rules/geography'
 import { settings } from '../../../device/settings'
 import { useMapSettings, useNewReportIds, useShownReports } from '../../../store/map'
 import { boundsOfView } from '../../../tools/mercator'
-import { serverNow } from '../../../tools/serverClock'
-import { useMapCamera } from '../../components/map/useMapCamera'
-import { useStableCallback } from '../../components/map/useStableCallback'
+import { useMapCamera } from '../../hooks/useMapCamera'
 import { groupReports } from '../groupReports'
-import { useControlLayout } from '../useControlLayout'
 import { useNearMe } from '../useNearMe'
-import { useReportFromReceipt } from '../useReportFromReceipt'
-import { useSelectedTerritory } from '../useSelectedTerritory'
+import { useRequestedReport } from '../useRequestedReport'
 import { useSelection } from '../useSelection'
-import { viewOfGroup, viewOfReport, viewToSplit } from '../views'
+import { viewOfReport, viewToSplit } from '../views'
 
 import { FailedFlagNotice } from './FailedFlagNotice'
 import { Layer } from './Layer'
 import { ListPanel } from './ListPanel'
-import { MapControls } from './MapControls'
-import { MapNotices } from './MapNotices'
+import { ListStateNotice } from './ListStateNotice'
+import { MapControls, useControlsHeight } from './MapControls'
 import { ReportMap } from './ReportMap'
 import { ReportSheet } from './ReportSheet'
 
 // All that lies under the filter bar: the map with its controls, the list, and the sheet.
 export function MapArea({ list, size }) {
-  const [{ view: savedView, filter, showsTerritories }, updateSettings] = useMapSettings()
+  const [{ view: savedView, showsTerritories }, updateSettings] = useMapSettings()
   const shown = useShownReports()
   const newIds = useNewReportIds()
-  const controls = useControlLayout(size)
-  const mapCamera = useMapCamera({ size, controlInsets: controls.insets, startView: savedView })
+  const mapCamera = useMapCamera({ size, bottomInset: useControlsHeight(), startView: savedView })
   const { view, isOverview, moveTo } = mapCamera
   const selection = useSelection(mapCamera, size)
   const nearMe = useNearMe(moveTo)
-  const [territory, selectTerritory] = useSelectedTerritory(showsTerritories, view, size)
-  const [showsList, setShowsList] = useState(false)
-  const [justSentIds, setJustSentIds] = useState(null)
+  const [territory, setTerritory] = useState(null)
+  // 'inView' or 'new', while a list takes the map's place.
+  const [openList, setOpenList] = useState(null)
 
-  const bounds = useMemo(() => boundsOfView(view, size), [view, size])
+  const closeList = () => setOpenList(null)
+  const requestedIds = useRequestedReport({
+    reports: list.reports,
+    mapCamera,
+    selection,
+    onRequest: closeList
+  })
+  useEffect(() => {
+    if (!requestedIds) updateSettings({ view: isOverview ? null : view })
+  }, [view, isOverview, requestedIds, updateSettings])
+
   const isSheetOpen = Boolean(selection.ids)
-
-  // The controls are hidden while the sheet is open.
-  const groups = useMemo(
-    () =>
-      selection.camera
-        ? groupReports(shown, selection.camera, size)
-        : groupReports(shown, view, size, controls.boxes),
-    [shown, selection.camera, view, size, controls.boxes]
-  )
+  const drawnView = selection.camera ?? view
+  const { zoom } = drawnView
+  const groups = useMemo(() => groupReports(shown, zoom, size), [shown, zoom, size])
   selection.followMarker(groups)
 
-  useEffect(() => {
-    updateSettings({ view: isOverview ? null : view })
-  }, [view, isOverview, updateSettings])
+  const bounds = useMemo(() => boundsOfView(view, size), [view, size])
+  const inView = useMemo(() => shown.filter(report => isWithin(report, bounds)), [shown, bounds])
+  const newReports = useMemo(() => shown.filter(({ id }) => newIds.has(id)), [shown, newIds])
 
-  useReportFromReceipt(list.reports, report => {
-    updateSettings({ filter: widenFilter(filter, report, serverNow()) })
-    setShowsList(false)
-    setJustSentIds(new Set([report.id]))
-    moveTo(viewOfReport(report, list.reports, size), { isAnimated: false })
-  })
+  const isInView = ({ corners }) =>
+    corners.some(corner => isWithin(corner, bounds)) || isInPolygon(view, corners)
+  if (territory && !(showsTerritories && isInView(territory))) setTerritory(null)
 
   // A move that makes room for the sheet is not the person's view.
-  const handleViewChange = useStableCallback(reached => {
+  const handleViewChange = useLatestCallback(reached => {
     if (!isSheetOpen) mapCamera.handleViewChange(reached)
   })
 
   const handleGroupPress = group => {
-    setJustSentIds(null)
     const closer = viewToSplit(group, view, size)
     if (closer) moveTo(closer)
-    else selection.open(group.reports, viewOfGroup(group, view.zoom))
+    else selection.open(group.reports, { lat: group.lat, lng: group.lng, zoom })
   }
 
-  const openReport = report => selection.open([report], viewOfReport(report, shown, size))
+  const openReport = report => selection.open([report], viewOfReport(report, shown))
 
   const reportContext = { newIds, ownPosition: nearMe.position }
-  const flagNotice = !isSheetOpen && <FailedFlagNotice reports={list.reports} onOpen={openReport} />
+  const notices = !isSheetOpen && (
+    <>
+      <FailedFlagNotice reports={list.reports} onOpen={openReport} />
+      {openList !== 'new' && (inView.length === 0 || !list.hasList) && (
+        <ListStateNotice
+          list={list}
+          bounds={bounds}
+          ownPosition={nearMe.position}
+          onShowDenmark={mapCamera.showDenmark}
+        />
+      )}
+    </>
+  )
 
   return (
     <>
-      <Layer isCovered={showsList && !isSheetOpen}>
+      <Layer isBehind={openList && !isSheetOpen}>
         {settings.hasMapKey && (
           <ReportMap
             groups={groups}
             size={size}
-            view={selection.camera ?? view}
+            view={drawnView}
             camera={selection.camera ?? mapCamera.camera}
-            selectedIds={selection.ids ?? justSentIds}
+            selectedIds={selection.ids ?? requestedIds}
             showsTerritories={showsTerritories}
             selectedTerritory={territory}
             {...reportContext}
             onViewChange={handleViewChange}
             onGroupPress={handleGroupPress}
-            onTerritoryPress={selectTerritory}
+            onTerritoryPress={setTerritory}
           />
         )}
         <Layer isHidden={isSheetOpen}>
           <MapControls
-            layout={controls}
-            list={list}
             mapCamera={mapCamera}
             nearMe={nearMe}
-            onShowList={() => setShowsList(true)}
+            newCount={newReports.length}
+            territory={territory}
+            onCloseTerritory={() => setTerritory(null)}
+            onOpenList={setOpenList}
           >
-            {!showsList && flagNotice}
-            <MapNotices
-              list={list}
-              bounds={bounds}
-              isEmpty={!isSheetOpen && groups.length === 0}
-              nearMe={nearMe}
-              territory={territory}
-              onShowDenmark={mapCamera.showDenmark}
-              onCloseTerritory={() => selectTerritory(null)}
-            />
+            {!openList && notices}
           </MapControls>
         </Layer>
       </Layer>
-      {showsList && (
+      {openList && (
         <Layer isHidden={isSheetOpen}>
           <ListPanel
-            list={list}
-            shown={shown}
-            bounds={bounds}
+            subject={openList}
+            reports={openList === 'new' ? newReports : inView}
             {...reportContext}
-            notice={flagNotice}
+            onPull={list.refresh}
             onOpen={openReport}
-            onShowDenmark={mapCamera.showDenmark}
-            onClose={() => setShowsList(false)}
-          />
+            onClose={closeList}
+          >
+            {notices}
+          </ListPanel>
         </Layer>
       )}
       {isSheetOpen && (

@@ -1,77 +1,153 @@
+import { memo } from 'react'
 import { ScrollView, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
+import useLatestCallback from 'use-latest-callback'
 
 import { CREDITS_HEIGHT } from '../../../device/map'
+import { settings } from '../../../device/settings'
 import { useMapSettings } from '../../../store/map'
-import { AppThemeProvider, useStyles } from '../../../styles'
-import { ButtonGroup } from '../../components/map/ButtonGroup'
-import { MapButton } from '../../components/map/MapButton'
-import { ZoomButtons } from '../../components/map/ZoomButtons'
+import { AppThemeProvider, useAppTheme, useStyles } from '../../../styles'
+import { AppText, Icon, Notice, Spinner, Touchable, useAnnouncement } from '../../../ui'
+import { LocationSettingsButton } from '../../components/LocationNotice'
+import { ButtonGroup, ZoomButtons } from '../../components/MapButtons'
+import { NoMapKeyNotice } from '../../components/MapFrame'
 
-import { ToolbarButton } from './ToolbarButton'
+// With larger text, three labels with icons would not fit a small phone.
+const MAX_FONT_SCALE_WITH_ICON = 1.05
 
-// The buttons over the map, whose places `useControlLayout` must know. The notices in `children`
-// float at its top, and scroll if they must.
-export function MapControls({ layout, list, mapCamera, nearMe, onShowList, children }) {
+// How far the two rows of buttons reach up from the map's foot.
+export function useControlsHeight() {
+  const { insets, target, unit } = useAppTheme()
+  return insets.bottom + CREDITS_HEIGHT + 2 * target + unit
+}
+
+// What floats over the map. Notices, with those in `children`, are at its top and scroll if they must.
+export function MapControls({
+  mapCamera,
+  nearMe,
+  newCount,
+  territory,
+  onCloseTerritory,
+  onOpenList,
+  children
+}) {
   const { t } = useTranslation()
-  const [{ showsTerritories, showsLegend }, updateSettings] = useMapSettings()
+  const [{ showsTerritories }, updateSettings] = useMapSettings()
   const styles = useStyles(makeStyles)
 
-  const { isZoomColumn, onToolbarLayout } = layout
-  const toggleLegend = () => updateSettings({ showsLegend: !showsLegend })
+  const { problem } = nearMe
+  const locate = useLatestCallback(nearMe.locate)
+  const toggle = useLatestCallback(() => updateSettings({ showsTerritories: !showsTerritories }))
+  const listInView = useLatestCallback(() => onOpenList('inView'))
 
   return (
     <View style={styles.root}>
       <View style={styles.top}>
-        <View style={styles.noticeColumn}>
-          <ScrollView style={styles.scroller} contentContainerStyle={styles.notices}>
-            <AppThemeProvider maxFontScale={1.3}>{children}</AppThemeProvider>
-          </ScrollView>
-        </View>
-        <View style={styles.buttonColumn}>
-          <ButtonGroup>
-            <MapButton
-              icon="refresh"
-              label={t('map.refresh')}
-              busy={list.isFetching}
-              onPress={list.refresh}
-            />
-            <MapButton
-              icon={showsLegend ? 'chevron-up' : 'information-outline'}
-              label={t('map.legend')}
-              aria-expanded={showsLegend}
-              onPress={toggleLegend}
-            />
-          </ButtonGroup>
-          {isZoomColumn && <ZoomButtons mapCamera={mapCamera} />}
-        </View>
+        {newCount > 0 && <NewReportsButton count={newCount} onPress={() => onOpenList('new')} />}
+        <ScrollView style={styles.scroller} contentContainerStyle={styles.notices}>
+          <AppThemeProvider maxFontScale={1.3}>
+            {!settings.hasMapKey && <NoMapKeyNotice />}
+            {problem && (
+              <Notice
+                tone="warning"
+                icon="map-marker-off-outline"
+                text={t(`map.nearMeProblem.${problem}`)}
+                onClose={nearMe.dismissProblem}
+              >
+                {['denied', 'off'].includes(problem) && <LocationSettingsButton access={problem} />}
+              </Notice>
+            )}
+            {children}
+            {territory && (
+              <Notice
+                icon="selection-ellipse"
+                title={territory.name}
+                text={t('map.territoryNote')}
+                onClose={onCloseTerritory}
+              />
+            )}
+          </AppThemeProvider>
+        </ScrollView>
       </View>
-      {!isZoomColumn && <ZoomButtons isRow mapCamera={mapCamera} style={styles.atRight} />}
-      <ButtonGroup isRow style={styles.atRight} onLayout={onToolbarLayout}>
+      <ZoomButtons mapCamera={mapCamera} style={styles.atRight} />
+      <ButtonGroup style={styles.atRight}>
         <ToolbarButton
           icon="crosshairs-gps"
           label={t('map.nearMe')}
           busy={nearMe.isLocating}
-          onPress={nearMe.locate}
+          onPress={locate}
         />
         <ToolbarButton
           icon="selection-ellipse"
           label={t('map.territories')}
           isOn={showsTerritories}
-          onPress={() => updateSettings({ showsTerritories: !showsTerritories })}
+          onPress={toggle}
         />
-        <ToolbarButton icon="format-list-bulleted" label={t('list.open')} onPress={onShowList} />
+        <ToolbarButton icon="format-list-bulleted" label={t('list.open')} onPress={listInView} />
       </ButtonGroup>
     </View>
   )
 }
 
-const PASSES_TOUCHES = { pointerEvents: 'box-none' }
+function NewReportsButton({ count, onPress }) {
+  const { t } = useTranslation()
+  const styles = useStyles(makeStyles)
 
-const makeStyles = ({ colors, unit, insets, radius }) => ({
+  const label = t('map.newCount', { count })
+  useAnnouncement(t('list.titles.new', { count }))
+
+  return (
+    <ButtonGroup style={styles.new}>
+      <Touchable
+        borderless
+        role="button"
+        aria-label={label}
+        style={styles.button}
+        onPress={onPress}
+      >
+        <View style={[styles.content, styles.newContent]}>
+          <AppText variant="button" color="onNewTag">
+            {label}
+          </AppText>
+          <Icon name="chevron-right" color="onNewTag" />
+        </View>
+      </Touchable>
+    </ButtonGroup>
+  )
+}
+
+// A labelled button for a ButtonGroup. With `isOn` it is a switch.
+export const ToolbarButton = memo(function ToolbarButton({ icon, label, isOn, busy, onPress }) {
+  const { fontScale } = useAppTheme()
+  const styles = useStyles(makeStyles)
+
+  const color = isOn ? 'onPrimary' : 'primary'
+  const hasIcon = fontScale <= MAX_FONT_SCALE_WITH_ICON
+
+  return (
+    <Touchable
+      borderless
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={isOn}
+      aria-busy={busy}
+      style={[styles.button, isOn && styles.on]}
+      onPress={onPress}
+    >
+      <View style={styles.content}>
+        {busy ? <Spinner color={color} /> : hasIcon && <Icon name={icon} color={color} size={20} />}
+        <AppText variant="control" color={color}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  )
+})
+
+const makeStyles = ({ colors, unit, insets, radius, target }) => ({
   root: {
-    ...PASSES_TOUCHES,
+    pointerEvents: 'box-none',
     flex: 1,
     gap: unit,
     paddingTop: unit,
@@ -79,8 +155,7 @@ const makeStyles = ({ colors, unit, insets, radius }) => ({
     paddingLeft: insets.left + unit,
     paddingRight: insets.right + unit
   },
-  top: { ...PASSES_TOUCHES, flex: 1, flexDirection: 'row', gap: unit },
-  noticeColumn: { ...PASSES_TOUCHES, flex: 1 },
+  top: { pointerEvents: 'box-none', flex: 1, gap: unit },
   scroller: {
     flexGrow: 0,
     borderRadius: radius,
@@ -88,6 +163,10 @@ const makeStyles = ({ colors, unit, insets, radius }) => ({
     boxShadow: '0 1px 6px #00000059'
   },
   notices: { gap: unit / 4 },
-  buttonColumn: { ...PASSES_TOUCHES, justifyContent: 'space-between' },
-  atRight: { alignSelf: 'flex-end' }
+  atRight: { alignSelf: 'flex-end' },
+  new: { alignSelf: 'flex-end', backgroundColor: colors.newTag },
+  newContent: { gap: 0, paddingLeft: unit * 2.5 },
+  button: { minHeight: target, justifyContent: 'center', borderRadius: target / 2 },
+  on: { backgroundColor: colors.primary },
+  content: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 13 }
 })

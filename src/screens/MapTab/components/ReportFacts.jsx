@@ -1,11 +1,13 @@
+import { View } from 'react-native'
+
 import { useTranslation } from 'react-i18next'
 
+import { placeName } from '../../../../rules/placeName'
 import { statusLabelOf } from '../../../../rules/status'
+import { useStyles } from '../../../styles'
 import { formatDateAndClock } from '../../../tools/dates'
-import { AppText, Hint, useAnnouncement } from '../../../ui'
-import { describePlace } from '../describeReport'
-
-import { Fact } from './Fact'
+import { AppText, Hint, Icon, useAnnouncement } from '../../../ui'
+import { describeSurroundings } from '../describeReport'
 
 const STATUS_ICONS = {
   verified: 'check-circle-outline',
@@ -19,7 +21,7 @@ export function ReportFacts({ report, ownPosition }) {
   const statusLabel = statusLabelOf(report)
   const isDisputed = statusLabel === 'disputed'
   const color = isDisputed ? 'error' : undefined
-  const place = describePlace(report, ownPosition)
+  const surroundings = describeSurroundings(report, ownPosition)
   useAnnouncement(isDisputed ? t('sheet.disputed') : null)
 
   return (
@@ -36,12 +38,27 @@ export function ReportFacts({ report, ownPosition }) {
       <Fact icon="paw">
         <AppText>{t(`wolves.${report.kind}`, { count: report.wolfCount })}</AppText>
       </Fact>
-      {(place !== '' || report.placedByHand) && (
-        <Fact icon="map-marker-outline">
-          {place !== '' && <AppText>{place}</AppText>}
-          {report.placedByHand && <Hint>{t('sheet.placedByHand')}</Hint>}
-        </Fact>
-      )}
+      <Fact icon="map-marker-outline">
+        <AppText>{placeName(report)}</AppText>
+        {surroundings !== '' && <Hint>{surroundings}</Hint>}
+        {report.placedByHand && <Hint>{t('sheet.placedByHand')}</Hint>}
+      </Fact>
     </>
   )
 }
+
+export function Fact({ icon, color, children }) {
+  const styles = useStyles(makeStyles)
+
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} color={color} size={22} />
+      <View style={styles.texts}>{children}</View>
+    </View>
+  )
+}
+
+const makeStyles = ({ unit }) => ({
+  fact: { flexDirection: 'row', gap: unit * 2, paddingLeft: unit / 2 },
+  texts: { flex: 1 }
+})

@@ -2,22 +2,30 @@ import { memo, useMemo } from 'react'
 import { FlatList, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
+import useLatestCallback from 'use-latest-callback'
 
+import { nearestFirst } from '../../../../rules/geography'
+import { placeName } from '../../../../rules/placeName'
 import { appearanceOf, statusLabelOf } from '../../../../rules/status'
 import { NewTag } from '../../../device/map'
 import { useNow } from '../../../store/clock'
 import { useStyles } from '../../../styles'
 import { formatAge } from '../../../tools/dates'
 import { AppText, Hint, MarkerIcon, Touchable } from '../../../ui'
-import { useStableCallback } from '../../components/map/useStableCallback'
-import { describePlace } from '../describeReport'
+import { describeSurroundings } from '../describeReport'
 
-// Newest first. A row holds no notes and no photo, which may be covered.
-export function ReportList({ reports, newIds, ownPosition, onOpen, ...listProps }) {
+// Newest first, unless `isNearestFirst`. A row holds no notes and no photo, which may be covered.
+export function ReportList({ reports, newIds, ownPosition, isNearestFirst, onOpen, ...listProps }) {
   const now = useNow()
-  const handleOpen = useStableCallback(onOpen)
+  const handleOpen = useLatestCallback(onOpen)
 
-  const sorted = useMemo(() => [...reports].sort((a, b) => b.observedAt - a.observedAt), [reports])
+  const sorted = useMemo(
+    () =>
+      isNearestFirst
+        ? nearestFirst(reports, ownPosition)
+        : [...reports].sort((a, b) => b.observedAt - a.observedAt),
+    [reports, isNearestFirst, ownPosition]
+  )
 
   return (
     <FlatList
@@ -47,8 +55,11 @@ const ReportRow = memo(function ReportRow({ report, isNew, ownPosition, now, onO
   const title = `${t(`kind.${report.kind}`)} · ${wolves}`
   const status = t(`statusLabel.${statusLabel}`)
   const age = formatAge(report.observedAt, now)
-  const place = describePlace(report, ownPosition)
-  const label = [isNew && t('list.new'), title, status, age, place].filter(Boolean).join(', ')
+  const place = placeName(report)
+  const surroundings = describeSurroundings(report, ownPosition)
+  const label = [isNew && t('list.new'), title, place, status, age, surroundings]
+    .filter(Boolean)
+    .join(', ')
 
   return (
     <Touchable testID="report-row" role="button" aria-label={label} onPress={() => onOpen(report)}>
@@ -59,11 +70,12 @@ const ReportRow = memo(function ReportRow({ report, isNew, ownPosition, now, onO
         </View>
         <View style={styles.texts}>
           <AppText variant="strong">{title}</AppText>
+          <AppText>{place}</AppText>
           <Hint>
             <Hint color={statusLabel === 'disputed' ? 'error' : 'onSurfaceVariant'}>{status}</Hint>
             {` · ${age}`}
           </Hint>
-          {place !== '' && <Hint>{place}</Hint>}
+          {surroundings !== '' && <Hint>{surroundings}</Hint>}
         </View>
       </View>
     </Touchable>

@@ -1,11 +1,12 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react'
 
 import { useNavigation } from '@react-navigation/native'
+import useLatestCallback from 'use-latest-callback'
 
 import { TERRITORIES } from '../../../data/territories'
 import { MapCanvas } from '../../../device/map'
-import { useStableCallback } from '../../components/map/useStableCallback'
 import { describeGroup } from '../describeReport'
+import { groupsInView } from '../groupReports'
 
 export function ReportMap({
   groups,
@@ -17,23 +18,24 @@ export function ReportMap({
   onGroupPress,
   ...canvasProps
 }) {
-  const isCovered = useIsCoveredByScreen()
+  const isBehindScreen = useIsBehindScreen()
 
+  const drawn = useMemo(() => groupsInView(groups, view, size), [groups, view, size])
   const markers = useMemo(
-    () => groups.map(group => toMarker(group, newIds, selectedIds)),
-    [groups, newIds, selectedIds]
+    () => drawn.map(group => toMarker(group, newIds, selectedIds)),
+    [drawn, newIds, selectedIds]
   )
 
-  const handleMarkerPress = useStableCallback(key => {
+  const handleMarkerPress = useLatestCallback(key => {
     // A phone may report a tap on a marker that has just been replaced.
-    const group = groups[markers.findIndex(marker => marker.key === key)]
+    const group = drawn[markers.findIndex(marker => marker.key === key)]
     if (group) onGroupPress(group)
   })
 
   return (
     <MapCanvas
       {...canvasProps}
-      isCovered={isCovered}
+      isBehindScreen={isBehindScreen}
       view={view}
       width={size.width}
       markers={markers}
@@ -46,18 +48,18 @@ export function ReportMap({
 const includesAny = (reports, ids) => ids?.size > 0 && reports.some(({ id }) => ids.has(id))
 
 function toMarker(group, newIds, selectedIds) {
-  const { lat, lng, reports, appearances } = group
+  const { id, lat, lng, reports, appearances } = group
   const count = reports.length
   const isNew = includesAny(reports, newIds)
   const isSelected = includesAny(reports, selectedIds)
   // A native marker keeps its picture for as long as its key, so the key holds all that is drawn.
-  const key = [reports[0].id, count, appearances, isNew, isSelected].join('/')
+  const key = [id, count, appearances, isNew, isSelected].join('/')
   const label = describeGroup(group, isNew)
   return { key, lat, lng, label, count, appearances, isNew, isSelected }
 }
 
 // Whether a screen has been pushed over the tabs.
-function useIsCoveredByScreen() {
+function useIsBehindScreen() {
   const home = useNavigation().getParent()
   const subscribe = useCallback(listener => home.addListener('state', listener), [home])
   return useSyncExternalStore(subscribe, () => !home.isFocused())

@@ -1,11 +1,11 @@
 import { useState } from 'react'
-import { Image, Pressable, View } from 'react-native'
+import { Image, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
 import { photoAddress } from '../../../store/reports'
 import { useStyles } from '../../../styles'
-import { ActionButton, Icon, Notice } from '../../../ui'
+import { ActionButton, Hint, Icon, Notice, Spinner, Touchable } from '../../../ui'
 import { PhotoViewer } from '../../components/PhotoViewer'
 
 import { OverSheet } from './Sheet'
@@ -13,7 +13,7 @@ import { OverSheet } from './Sheet'
 // The small copy comes first; the large one is fetched only for those who ask for it.
 export function ReportPhoto({ report }) {
   const { t } = useTranslation()
-  const [hasFailed, setHasFailed] = useState(false)
+  const [status, setStatus] = useState('loading')
   const [isEnlarged, setIsEnlarged] = useState(false)
   const styles = useStyles(makeStyles)
 
@@ -21,27 +21,39 @@ export function ReportPhoto({ report }) {
 
   return (
     <>
-      {hasFailed ? (
+      {status === 'failed' ? (
         <Notice tone="warning" icon="image-off-outline" text={t('photoViewer.failed')}>
-          <ActionButton label={t('general.retry')} onPress={() => setHasFailed(false)} />
+          <ActionButton label={t('general.retry')} onPress={() => setStatus('loading')} />
         </Notice>
       ) : (
-        <Pressable
+        <Touchable
+          borderless
           role="button"
           aria-label={t('sheet.openPhoto')}
-          style={({ pressed }) => pressed && styles.pressed}
+          aria-busy={status === 'loading'}
+          style={styles.frame}
           onPress={() => setIsEnlarged(true)}
         >
-          <Image
-            testID="small-photo"
-            source={{ uri: smallUri }}
-            style={styles.small}
-            onError={() => setHasFailed(true)}
-          />
-          <View style={styles.hint}>
-            <Icon name="arrow-expand" color="onSurface" size={18} />
+          <View>
+            <Image
+              testID="small-photo"
+              source={{ uri: smallUri }}
+              style={styles.small}
+              onLoad={() => setStatus('loaded')}
+              onError={() => setStatus('failed')}
+            />
+            {status === 'loading' ? (
+              <View style={styles.loading}>
+                <Spinner color="primary" />
+                <Hint>{t('photoViewer.loading')}</Hint>
+              </View>
+            ) : (
+              <View style={styles.hint}>
+                <Icon name="arrow-expand" color="onSurface" size={18} />
+              </View>
+            )}
           </View>
-        </Pressable>
+        </Touchable>
       )}
       {isEnlarged && (
         <OverSheet>
@@ -57,8 +69,15 @@ export function ReportPhoto({ report }) {
 }
 
 const makeStyles = ({ colors, unit, radius }) => ({
-  small: { height: 160, borderRadius: radius, backgroundColor: colors.surfaceVariant },
-  pressed: { opacity: 0.7 },
+  frame: { borderRadius: radius, backgroundColor: colors.surfaceVariant },
+  small: { height: 160 },
+  loading: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: unit
+  },
   hint: {
     position: 'absolute',
     right: unit,

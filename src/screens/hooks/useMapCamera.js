@@ -1,9 +1,11 @@
 import { useCallback, useState } from 'react'
 
-import { DENMARK } from '../../../../rules/geography'
-import { MAX_ZOOM, MIN_ZOOM } from '../../../device/map'
-import { panView, project, viewOfBounds } from '../../../tools/mercator'
-import { clamp } from '../../../tools/numbers'
+import useLatestCallback from 'use-latest-callback'
+
+import { DENMARK } from '../../../rules/geography'
+import { MAX_ZOOM, MIN_ZOOM } from '../../device/map'
+import { panView, project, viewOfBounds } from '../../tools/mercator'
+import { clamp } from '../../tools/numbers'
 
 // In degrees. The margin lets an offset kill at the border be centred. The tolerance keeps a map
 // that stops just outside it from being sent back again and again.
@@ -22,25 +24,26 @@ const withinLimits = ({ lat, lng, zoom }) => ({
   zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM)
 })
 
-// The view that fits `bounds` between the controls at the map's `top` and `bottom`.
-function fit(bounds, { width, height }, { top, bottom }, padding) {
+// The view that fits Denmark above the controls at the map's foot.
+function fitDenmark({ width, height }, bottomInset) {
   const room = {
-    width: width - 2 * padding,
-    height: Math.max(1, height - top - bottom - 2 * padding)
+    width: width - 2 * PADDING,
+    height: Math.max(1, height - bottomInset - 2 * PADDING)
   }
-  const view = withinLimits(viewOfBounds(bounds, room))
-  return withinLimits(panView(view, 0, (bottom - top) / 2))
+  return withinLimits(panView(withinLimits(viewOfBounds(DENMARK, room)), 0, bottomInset / 2))
 }
+
+const isSameZoom = (one, other) => Math.abs(one.zoom - other.zoom) < ZOOM_TOLERANCE
 
 function isSameView(one, other) {
   const [a, b] = [one, other].map(view => project(view, one.zoom))
-  return Math.hypot(a.x - b.x, a.y - b.y) < 2 && Math.abs(one.zoom - other.zoom) < ZOOM_TOLERANCE
+  return Math.hypot(a.x - b.x, a.y - b.y) < 2 && isSameZoom(one, other)
 }
 
 // Keeps a map of that `size` within Denmark and its zoom limits. `view` is where the map is, and
 // `camera` where it was last told to go. With no `startView` it starts on all of Denmark.
-export function useMapCamera({ size, controlInsets = { top: 0, bottom: 0 }, startView }) {
-  const overview = fit(DENMARK, size, controlInsets, PADDING)
+export function useMapCamera({ size, bottomInset = 0, startView }) {
+  const overview = fitDenmark(size, bottomInset)
   const [view, setView] = useState(startView ? withinLimits(startView) : overview)
   const [camera, setCamera] = useState(null)
 
@@ -50,15 +53,14 @@ export function useMapCamera({ size, controlInsets = { top: 0, bottom: 0 }, star
     setCamera({ ...allowed, isAnimated })
   }, [])
 
-  const handleViewChange = useCallback(
-    reached => {
-      const allowed = withinLimits(reached)
-      const overshoot = Math.hypot(allowed.lat - reached.lat, allowed.lng - reached.lng)
-      if (overshoot > TOLERANCE) moveTo(allowed)
-      else setView(reached)
-    },
-    [moveTo]
-  )
+  const handleViewChange = useLatestCallback(reported => {
+    // A drag keeps the zoom exactly, since the markers' groups depend on it.
+    const reached = isSameZoom(reported, view) ? { ...reported, zoom: view.zoom } : reported
+    const allowed = withinLimits(reached)
+    const overshoot = Math.hypot(allowed.lat - reached.lat, allowed.lng - reached.lng)
+    if (overshoot > TOLERANCE) moveTo(allowed)
+    else setView(reached)
+  })
 
   // A banner changes the map's height. A map that showed all of Denmark still does.
   const [lastOverview, setLastOverview] = useState(overview)
@@ -69,17 +71,24 @@ export function useMapCamera({ size, controlInsets = { top: 0, bottom: 0 }, star
 
   const isOverview = isSameView(view, overview)
   const wholeZoom = Math.round(view.zoom)
+  const zoomIn = useLatestCallback(() =>
+    moveTo({ ...(isOverview ? MID_JUTLAND : view), zoom: wholeZoom + 1 })
+  )
+  // The last step out shows all of Denmark.
+  const zoomOut = useLatestCallback(() =>
+    moveTo(wholeZoom - 1 > Math.round(overview.zoom) ? { ...view, zoom: wholeZoom - 1 } : overview)
+  )
 
   return {
     view,
     camera,
     isOverview,
     canZoomIn: view.zoom < MAX_ZOOM - ZOOM_TOLERANCE,
-    canZoomOut: view.zoom > overview.zoom + ZOOM_TOLERANCE,
+    canZoomOut: !isOverview,
     moveTo,
     handleViewChange,
-    zoomIn: () => moveTo({ ...(isOverview ? MID_JUTLAND : view), zoom: wholeZoom + 1 }),
-    zoomOut: () => moveTo({ ...view, zoom: Math.max(wholeZoom - 1, overview.zoom) }),
+    zoomIn,
+    zoomOut,
     showDenmark: () => moveTo(overview)
   }
 }

@@ -1,5 +1,0 @@
-import { RoundButton } from '../../../ui'
-
-import { memoButton } from './memoButton'
-
-export const MapButton = memoButton(RoundButton)
