@@ -173,7 +173,7 @@ test('check 12: without location the form explains why, and nothing can be sent'
 }) => {
   const phone = await install({ position: null })
   await phone.openForm()
-  await phone.tap('Hent GPS-position')
+  await phone.tap(/Hent GPS-position$/)
 
   await expect(phone.text(/^Vi skal bruge din position/)).toBeInViewport()
   await expect(phone.button('Indsend')).toBeDisabled()

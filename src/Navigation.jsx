@@ -5,7 +5,6 @@ import { HomeTabs } from './HomeTabs'
 import { DeleteScreen } from './screens/DeleteScreen'
 import { HelpScreen } from './screens/HelpScreen'
 import { PrivacyScreen, TermsScreen } from './screens/LegalScreens'
-import { PlacePickerScreen } from './screens/PlacePickerScreen'
 import { ReceiptScreen } from './screens/ReceiptScreen'
 import { ReportFormScreen } from './screens/ReportFormScreen'
 import { useLateReceiptSearch } from './store/sends'
@@ -35,7 +34,6 @@ function RootStack({ draft }) {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="ReportForm" component={ReportFormScreen} />
-        <Stack.Screen name="PlacePicker" component={PlacePickerScreen} />
         <Stack.Screen name="Receipt" component={ReceiptScreen} />
         <Stack.Screen name="Help" component={HelpScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

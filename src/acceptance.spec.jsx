@@ -37,10 +37,8 @@ test.each([
   await app.see(preview)
 
   await app.tap('Indsend')
-  if (appearance === 'unverified') {
-    await app.choose('Her')
-    await app.tap('Send')
-  }
+  if (appearance === 'unverified') await app.tap(/^Her, hvor jeg står/)
+  await app.tap(/^Da fotoet blev taget/)
   await app.send('Jeg accepterer')
   expect(
     screen.getByTestId(`marker-icon-${appearance}`, { includeHiddenElements: true })
@@ -151,7 +149,7 @@ test('12. without location the form explains why, and nothing can be sent', asyn
   phone.location.answer = 'denied'
   await app.openApp()
   await app.openForm()
-  await app.tap('Hent GPS-position')
+  await app.tap(/Hent GPS-position$/)
 
   await app.see(/^Vi skal bruge din position/)
   expect(app.button('Indsend')).toBeDisabled()

@@ -7,6 +7,8 @@ import { MapPage } from './MapPage.js'
 
 export const WEB_ROOT = fileURLToPath(new URL('../../web/dist', import.meta.url))
 
+const NEXT_STEP = /^(Her, hvor jeg står, |Lige nu|Jeg accepterer|Offentliggør)/
+
 // One install of the app in a browser of phone size, with the things that a person does on it.
 export class Phone {
   static async open(browser, url, { position = JUTLAND, textScale, beforeLoad, ...options } = {}) {
@@ -60,14 +62,14 @@ export class Phone {
   }
 
   async takeFix() {
-    await this.tap(/^Hent GPS-position/)
-    await this.button('Hent GPS-position igen').waitFor()
+    await this.tap(/^Her, hvor jeg står/)
+    await this.button(/^Skift sted/).waitFor()
   }
 
   async pickPhoto(buffer, name = 'ulv.jpg') {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
-      this.tap(/^(Vælg|Skift) foto$/)
+      this.tap(/^(Vælg|Skift) foto/)
     ])
     await chooser.setFiles({ name, mimeType: '', buffer })
   }
@@ -84,26 +86,27 @@ export class Phone {
     return uploads
   }
 
-  async answerHereAndNow() {
-    const answers = this.control('radio', /^(Her|Da jeg startede rapporten)$/)
-    await answers.first().waitFor()
-    for (const answer of await answers.all()) await answer.click()
-  }
-
-  // Sends from here and now, if asked, and accepts the terms. Returns the receipt's code.
+  // Answers "here" and "now" if asked, accepts the terms and publishes. Returns the receipt's code.
   async send(label = 'Indsend') {
     const code = this.page.getByTestId('code')
-    const [questions, terms] = [this.button('Send'), this.button('Jeg accepterer')]
     await this.tap(label)
-    await code.or(questions).or(terms).waitFor()
-
-    if (await questions.isVisible()) {
-      await this.answerHereAndNow()
-      await questions.click()
-      await code.or(terms).waitFor()
+    for (const name of [/^Her, hvor jeg står, /, /^Lige nu/, 'Jeg accepterer', 'Offentliggør']) {
+      await code.or(this.button(NEXT_STEP)).waitFor()
+      if (await this.button(name).isVisible()) await this.tap(name)
     }
-    if (await terms.isVisible()) await terms.click()
     return code.innerText()
+  }
+
+  // Drags the place picker's map down by that many pixels.
+  async dragPicker(pixels) {
+    const { x, y, width, height } = await this.page.getByTestId('crosshair').boundingBox()
+    const { mouse } = this.page
+    await this.page.getByTestId('map').hover()
+    await mouse.down()
+    await mouse.move(x + width / 2, y + height / 2 + pixels, { steps: 10 })
+    // A map that is let go while it moves glides on.
+    await this.page.waitForTimeout(200)
+    await mouse.up()
   }
 
   async report({ kind, photo } = {}) {

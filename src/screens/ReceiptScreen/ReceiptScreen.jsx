@@ -2,11 +2,16 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
+import { DAYS_ON_MAP } from '../../../rules/limits'
+import { placeName } from '../../../rules/placeName'
+import { appearanceOf } from '../../../rules/status'
+import { DAY } from '../../../rules/time'
+import { useNow } from '../../store/clock'
 import { useStyles } from '../../styles'
-import { ActionButton, AppText, Hint, Notice, Page, useAnnouncement } from '../../ui'
+import { formatDateAndClock, formatWhen } from '../../tools/dates'
+import { ActionButton, AppText, Hint, ListRow, Notice, Page, useAnnouncement } from '../../ui'
+import { AppearanceRow } from '../components/AppearanceRow'
 import { useCopy } from '../components/useCopy'
-
-import { MarkerOutcome } from './components/MarkerOutcome'
 
 export function ReceiptScreen({ navigation, route }) {
   const { receipt } = route.params
@@ -51,6 +56,52 @@ export function ReceiptScreen({ navigation, route }) {
       />
       <MarkerOutcome report={receipt.report} onShowOnMap={handleShowOnMap} />
     </Page>
+  )
+}
+
+// The marker that the report gets. `report` is null if the server found it too old for the map.
+function MarkerOutcome({ report, onShowOnMap }) {
+  const { t } = useTranslation()
+  const now = useNow()
+
+  const leavesMapAt = report && report.observedAt + DAYS_ON_MAP * DAY
+  if (!report || leavesMapAt <= now) {
+    return (
+      <Notice
+        isStatic
+        icon="map-marker-off-outline"
+        text={t('receipt.tooOld', { days: DAYS_ON_MAP })}
+      />
+    )
+  }
+
+  const appearance = appearanceOf(report)
+  const name = t(`appearance.${appearance}.name`)
+
+  return (
+    <>
+      <View>
+        <AppearanceRow appearance={appearance} title={t('receipt.marker', { name })} />
+        <ListRow
+          icon="map-marker-outline"
+          title={placeName(report)}
+          description={formatDateAndClock(report.observedAt)}
+        />
+      </View>
+      {leavesMapAt - now < DAY && (
+        <Notice
+          isStatic
+          icon="clock-outline"
+          text={t('receipt.leavesSoon', { days: DAYS_ON_MAP, when: formatWhen(leavesMapAt) })}
+        />
+      )}
+      <ActionButton
+        mode="main"
+        icon="map-outline"
+        label={t('receipt.showOnMap')}
+        onPress={onShowOnMap}
+      />
+    </>
   )
 }
 

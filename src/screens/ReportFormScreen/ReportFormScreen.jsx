@@ -1,122 +1,192 @@
 import { useState } from 'react'
+import { Keyboard, View } from 'react-native'
 
+import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { KILL_OFFSET_METRES } from '../../../rules/blur'
-import { useNow } from '../../store/clock'
-import { observedAtOf } from '../../store/draft'
-import { useLocationAccess } from '../../store/location'
-import { useMayHaveArrived, useSend } from '../../store/sends'
-import { Notice, Page } from '../../ui'
+import { isPlacedByHand, observedAtOf } from '../../store/draft'
+import { isRefused } from '../../store/location'
+import { useMayHaveArrived } from '../../store/sends'
+import { useTerms } from '../../store/terms'
+import { useStyles } from '../../styles'
+import { Page, Section } from '../../ui'
 
-import { CountField } from './components/CountField'
-import { FieldLock } from './components/FieldLock'
-import { LeaveGuard } from './components/LeaveGuard'
-import { NotesField } from './components/NotesField'
-import { PhotoField } from './components/PhotoField'
+import { CountField, NotesField } from './components/DetailFields'
+import { LeaveGuard, RestoredNotice } from './components/DraftPrompts'
+import { LastLook } from './components/LastLook'
+import { MatchPreview } from './components/MatchPreview'
 import { PlaceField } from './components/PlaceField'
-import { RestoredNotice } from './components/RestoredNotice'
-import { SendDialog } from './components/SendDialog'
+import { PlacePicker } from './components/PlacePicker'
+import { QUESTIONS, Question } from './components/Question'
 import { SendFooter } from './components/SendFooter'
 import { TimeField } from './components/TimeField'
-import { withEdit, withoutPlace, withPhoto, withTime } from './formUpdates'
-import { useDraftSaving } from './useDraftSaving'
+import { findMissing, nextStep } from './formChecks'
+import {
+  photoPlaceOf,
+  withFields,
+  withFix,
+  withMapPlace,
+  withPhoto,
+  withPhotoTime,
+  withPickedTime
+} from './formUpdates'
+import { PhotoField } from './photo/PhotoField'
+import { usePhotoInput } from './photo/usePhotoInput'
+import { useFix } from './useFix'
 import { useForm } from './useForm'
-import { useMapChoice } from './useMapChoice'
-import { useReceiptRedirect } from './useReceiptRedirect'
-import { useSendSteps } from './useSendSteps'
-import { findMissing } from './validation'
 
 // Opened with the `kind` of a new report, or with a `draft` to continue.
 export function ReportFormScreen({ navigation, route }) {
   const { t } = useTranslation()
-  const now = useNow()
-  const { access } = useLocationAccess()
-  const { form, setForm, isFilled, locating, picking } = useForm(route.params)
-  const sending = useSend(form.id)
+  const { form, change, sending, hasDraft, isOver, saveForLater, discard } = useForm(route.params)
   const mayHaveArrived = useMayHaveArrived(form.id)
-  const hasReceipt = useReceiptRedirect(form.id, sending.receipt)
-  const hasDraft = isFilled && !hasReceipt
-  const { saveForLater, discard } = useDraftSaving({
-    form,
-    setForm,
-    isEnabled: hasDraft,
-    isPicking: picking.isPending
-  })
+  const terms = useTerms()
+  const isFocused = useIsFocused()
+  // What is open besides the fields: one of QUESTIONS, 'timePicker', 'map', 'lastLook' or null.
+  const [step, setStep] = useState(null)
   const [isTyping, setIsTyping] = useState(false)
-
-  const change = (update, ...values) => setForm(current => update(current, ...values))
-  const openMap = useMapChoice(form, setForm)
-  const steps = useSendSteps({ form, setForm, onSend: sending.send, onOpenMap: openMap })
-
-  const missing = findMissing(form, {
-    access,
-    isLocating: locating.isPending,
-    isPicking: picking.isPending
+  const locating = useFix({
+    isElsewhere: isPlacedByHand(form) || step === 'elsewhere' || step === 'map',
+    onHere: fix => change(withFix, fix)
   })
+  const photoInput = usePhotoInput(form.photo, photo => change(withPhoto, photo))
+  const styles = useStyles(makeStyles)
+
+  const isFormCovered = step === 'map' || step === 'lastLook'
+  const closeStep = () => setStep(null)
+
+  function open(newStep) {
+    Keyboard.dismiss()
+    setStep(newStep)
+  }
+
+  // Applies the answer to the open step, if it has one, and goes on to the next step or the send.
+  function proceed(update) {
+    const answered = update ? update(form) : form
+    change(() => answered)
+    const next = nextStep(answered, { hasAcceptedTerms: terms.isAccepted, after: step })
+    if (next || step !== 'lastLook') open(next)
+    if (!next) sending.send(answered)
+  }
+
+  // A form that is sent again unchanged has been through its steps.
+  const handleSend = () => (sending.sentForm === form ? sending.send(form) : proceed())
+
+  const handleElsewhere = () => {
+    locating.withdrawHere()
+    open(photoPlaceOf(form.photo) ? 'elsewhere' : 'map')
+  }
+
+  const handlePlace = (update, position) => {
+    change(update, position)
+    closeStep()
+  }
+
+  const missing = [
+    ...findMissing(form).filter(key => key !== 'place'),
+    photoInput.isBusy && 'photoBusy'
+  ]
+  const footer = (
+    <SendFooter
+      form={form}
+      label={t(step === 'lastLook' ? 'form.lastLook.publish' : 'form.send')}
+      missing={[missingPosition(form, locating), ...missing].filter(Boolean)}
+      sending={sending}
+      mayHaveArrived={mayHaveArrived}
+      onSend={handleSend}
+      onSaveForLater={saveForLater}
+    />
+  )
 
   return (
-    <Page
-      title={t(`form.title.${form.kind}`)}
-      onBack={navigation.goBack}
-      keepsEndInView={isTyping}
-      footer={<SendFooter form={form} missing={missing} sending={sending} onSend={steps.start} />}
-    >
-      <FieldLock isLocked={sending.isSending}>
-        {route.params.draft && (
-          <RestoredNotice
-            form={form}
-            mayHaveArrived={mayHaveArrived}
-            onDiscard={navigation.goBack}
-          />
-        )}
-        {form.kind === 'kill' && (
-          <Notice
-            isStatic
-            icon="eye-outline"
-            title={t('form.killNotice.title')}
-            text={t('form.killNotice.text', { offset: KILL_OFFSET_METRES / 1000 })}
-          />
-        )}
-        <PlaceField
+    <>
+      <View style={isFormCovered ? styles.hidden : styles.shown}>
+        <Page
+          title={t(`form.title.${form.kind}`)}
+          onBack={navigation.goBack}
+          keepsEndInView={isTyping}
+          footer={!isFormCovered && footer}
+        >
+          {/* An edit made during a send would not be in the report, so none can be made. */}
+          <View
+            aria-hidden={sending.isSending}
+            inert={sending.isSending}
+            style={[styles.fields, sending.isSending && styles.locked]}
+          >
+            {route.params.draft && (
+              <RestoredNotice
+                form={form}
+                mayHaveArrived={mayHaveArrived}
+                onDiscard={navigation.goBack}
+              />
+            )}
+            <PlaceField form={form} locating={locating} onElsewhere={handleElsewhere} />
+            <TimeField
+              time={observedAtOf(form)}
+              isOpen={step === 'timePicker'}
+              onOpen={() => open('timePicker')}
+              onClose={closeStep}
+              onChange={time => change(withPickedTime, time)}
+            />
+            <Section title={t(`form.details.${form.kind}`)}>
+              <CountField
+                kind={form.kind}
+                count={form.wolfCount}
+                onChange={wolfCount => change(withFields, { wolfCount })}
+              />
+              <PhotoField isRequired={form.kind === 'kill'} photo={form.photo} input={photoInput}>
+                {form.photo && <MatchPreview form={form} onUseTime={() => change(withPhotoTime)} />}
+              </PhotoField>
+              <NotesField
+                notes={form.notes}
+                isTyping={isTyping}
+                onChange={notes => change(withFields, { notes })}
+                onTypingChange={setIsTyping}
+              />
+            </Section>
+          </View>
+        </Page>
+      </View>
+      {step === 'map' && (
+        <PlacePicker
           form={form}
-          now={now}
-          access={access}
-          locating={locating}
-          onOpenMap={openMap}
-          onClearPlace={() => change(withoutPlace)}
+          fix={locating.fix}
+          onChoose={position => handlePlace(withMapPlace, position)}
+          onBack={closeStep}
         />
-        <TimeField
-          time={observedAtOf(form)}
-          now={now}
-          onChange={time => change(withTime, 'picker', time)}
-        />
-        <CountField
-          kind={form.kind}
-          count={form.wolfCount}
-          onChange={wolfCount => change(withEdit, { wolfCount })}
-        />
-        <PhotoField
+      )}
+      {step === 'lastLook' && (
+        <LastLook form={form} isSending={sending.isSending} footer={footer} onBack={closeStep} />
+      )}
+      {QUESTIONS.includes(step) && isFocused && (
+        <Question
+          step={step}
           form={form}
-          picking={picking}
-          onRemove={() => change(withPhoto, null)}
-          onUseTime={time => change(withTime, 'photo', time)}
+          onAnswer={step === 'elsewhere' ? handlePlace : proceed}
+          onOpen={setStep}
         />
-        <NotesField
-          kind={form.kind}
-          notes={form.notes}
-          onChange={notes => change(withEdit, { notes })}
-          onFocusChange={setIsTyping}
-        />
-      </FieldLock>
-      {steps.step && <SendDialog form={form} now={now} steps={steps} />}
+      )}
       <LeaveGuard
         isGuarding={hasDraft}
-        mayHaveArrived={mayHaveArrived || sending.isSending}
-        onLeave={sending.cancel}
+        mayHaveArrived={mayHaveArrived}
+        onBack={isFormCovered && !isOver ? closeStep : null}
         onSave={saveForLater}
         onDiscard={discard}
       />
-    </Page>
+    </>
   )
 }
+
+function missingPosition(form, { access, fix, isSearching, isFindingHere }) {
+  if (isRefused(access)) return 'access'
+  if (isFindingHere) return 'searching'
+  if (!form.place) return 'place'
+  return isPlacedByHand(form) && !fix && (isSearching ? 'searching' : 'fix')
+}
+
+const makeStyles = ({ unit }) => ({
+  shown: { flex: 1 },
+  hidden: { display: 'none' },
+  fields: { gap: unit * 2.5 },
+  locked: { opacity: 0.5, pointerEvents: 'none' }
+})

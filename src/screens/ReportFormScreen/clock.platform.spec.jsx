@@ -50,6 +50,7 @@ describe.each([
     await app.openForm()
     await app.takeFix()
     await app.pickPhoto(await app.photoTaken(phone.location.position))
+    await app.chooseTime(trueNow() - MINUTE)
 
     expect((await app.sendAndRead()).verified).toBe(true)
   })

@@ -103,6 +103,21 @@ test('a send that was only ever refused is known not to have arrived', async () 
   expect(app.storedKeys('send')).toEqual([])
 })
 
+test.each([
+  ['no network', () => phone.setOnline(false)],
+  ['a network that carries nothing', () => ['GET /health', SEND].forEach(phone.network.failNext)]
+])('a send that never left a phone with %s is not called public', async (_, cutOff) => {
+  await app.startReport()
+  await cutOff()
+  await app.tap('Indsend')
+  await app.see(/^Vi fik ikke svar/)
+  expect(screen.queryByText(/alligevel frem/)).toBeNull()
+
+  await app.tap('Gem til senere')
+  await app.see('Den er ikke sendt.')
+  expect(app.storedKeys('send')).toEqual([])
+})
+
 test('the news of a late receipt goes when its report is deleted', async () => {
   await sendUnanswered()
   await discardForm()
@@ -161,7 +176,6 @@ test('a restored draft is still the same send', async () => {
   await sendUnanswered()
   phone.network.failNext('GET /receipt')
   await app.restartApp()
-  await app.takeFix()
   await app.send()
 
   await app.see(/Der er kun én rapport\.$/)
@@ -170,7 +184,8 @@ test('a restored draft is still the same send', async () => {
 
 test('a draft that is saved for later after a lost answer turns into its receipt', async () => {
   await sendUnanswered()
-  await app.saveForLater()
+  await app.see(/^Nåede rapporten alligevel frem/)
+  await app.tap('Gem til senere')
   await app.see('Den er måske allerede sendt og offentlig.')
 
   await app.returnToApp()
@@ -242,7 +257,7 @@ describe('a send that never arrived', () => {
     phone.storage.set(key.replace(/\d+$/, Date.now() - minutes * MINUTE), '{}')
     await app.restartApp()
     await waitFor(() => expect(app.requestCount('GET /receipt')).toBeGreaterThan(asked))
-    await app.takeFix()
+    await app.settle()
   }
 
   beforeEach(() => sendUnanswered(phone.network.failNext))

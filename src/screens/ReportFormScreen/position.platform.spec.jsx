@@ -3,26 +3,28 @@ import { Platform } from 'react-native'
 
 import { snapToGrid } from '../../../rules/blur'
 import { travel } from '../../../rules/geography'
+import { placeName } from '../../../rules/placeName'
 import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 
+const HERE = 'Her, hvor jeg står. Hent GPS-position'
 const REFUSED = 'Appen har ikke adgang til din position'
 
 async function askForFix() {
   await app.openApp()
   await app.openForm()
-  await app.tap('Hent GPS-position')
+  await app.tap(HERE)
 }
 
-test('the form asks for a fix, says where the report will land, and shows the accuracy', async () => {
+test('one tap takes the fix, and the form names the place with its accuracy and age', async () => {
   await app.openApp()
   await app.openForm()
-  await app.see('Hent din GPS-position for at indsende.')
-  await app.see(/^Rapporten placeres der, hvor du står nu/)
+  await app.see('Vælg, hvor det skete.')
   expect(app.button('Indsend')).toBeDisabled()
 
   await app.takeFix()
-  await app.see('Nøjagtighed ±12 m')
+  await app.see(placeName(phone.location.position))
+  await app.see('GPS ±12 m · for få sekunder siden')
   expect(app.button('Indsend')).toBeEnabled()
 })
 
@@ -51,7 +53,7 @@ test('a search shows its progress, times out, and can be repeated', async () => 
   await app.openForm()
 
   await app.withFastClock(async advance => {
-    await app.tap('Hent GPS-position')
+    await app.tap(HERE)
     await app.see('Finder din position …')
     await app.see('Vent, mens telefonen finder din position.')
     await advance(40_000)
@@ -81,7 +83,7 @@ test('with no satellite in sight a coarse fix comes within 10 s, and verifies by
   await app.openForm()
 
   await app.withFastClock(async advance => {
-    await app.tap('Hent GPS-position')
+    await app.tap(HERE)
     await advance(10_000)
     expect(screen.getByText('Positionen er upræcis')).toBeTruthy()
   })
@@ -93,10 +95,10 @@ test('with no satellite in sight a coarse fix comes within 10 s, and verifies by
 
 test('a fix outside Denmark is named at once and cannot be sent', async () => {
   phone.location.position = { lat: 53.55, lng: 9.99, accuracy: 10 }
-  await app.startReport()
+  await askForFix()
 
   await app.see('Kun observationer i Danmark')
-  await app.see('Du skal være i Danmark for at indsende.')
+  expect(app.storedKeys('draft')).toEqual([])
   expect(app.button('Indsend')).toBeDisabled()
 })
 
@@ -146,15 +148,17 @@ test('location services being off leads to the settings', async () => {
   expect(app.button('Indsend')).toBeDisabled()
 })
 
-test('a failed new fix says that the old one still stands, and that one is sent', async () => {
+test('a failed new fix leaves the old one in the form, and that one is sent', async () => {
   const { position } = phone.location
   await app.startReport()
   phone.location.position = null
 
   await app.withFastClock(async advance => {
-    await app.tap('Hent GPS-position igen')
+    await app.tap(/^Skift sted/)
+    await app.tap(HERE)
     await advance(40_000)
-    await app.see(/^Positionen, du hentede kl\. \d\d\.\d\d, gælder stadig\.$/)
+    await app.see('Telefonen fandt ingen position')
+    await app.see(placeName(position))
   })
   expect(await app.sendAndRead()).toMatchObject(snapToGrid(position))
 })

@@ -1,37 +1,64 @@
-import { useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
+import { AppState } from 'react-native'
 
-import { MATCH_HOURS } from '../../../rules/photoMatch'
-import { HOUR } from '../../../rules/time'
-import { pickPhoto } from '../../device/photo'
-import { newDraft } from '../../store/draft'
-import { useLocate } from '../../store/location'
-import { useSingleFlightMutation } from '../../store/useSingleFlightMutation'
-import { clockOffset, stampNow } from '../../tools/serverClock'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { useQueryClient } from '@tanstack/react-query'
 
-import { withFix, withPhoto } from './formUpdates'
+import { dropDraft, newDraft, saveDraft } from '../../store/draft'
+import { useLateReceipts, useSend } from '../../store/sends'
 
-// What the person has entered, and the searches for a fix and a photo that fill it in.
+// The form from its opening to its end: each change is saved as a draft, until the form is put
+// away for later, discarded, or replaced by its receipt.
 export function useForm({ kind, draft }) {
-  const [initialForm] = useState(() => draft ?? newDraft(kind))
-  const [form, setForm] = useState(initialForm)
+  const client = useQueryClient()
+  const navigation = useNavigation()
+  const isFocused = useIsFocused()
+  const [form, setForm] = useState(() => draft ?? newDraft(kind))
+  const [isClosed, setIsClosed] = useState(false)
+  const sending = useSend(form.id)
+  const { receipts, markShown } = useLateReceipts()
 
-  const locating = useLocate(
-    fix => fix && setForm(current => withFix(current, { ...fix, takenAt: stampNow() }))
-  )
-  const picking = useSingleFlightMutation({
-    mutationKey: ['pick', form.id],
-    mutationFn: pickPhoto,
-    onSuccess: photo => photo && setForm(current => withPhoto(current, withTrueTime(photo)))
+  const receipt = sending.receipt ?? receipts.find(({ key }) => key === form.id)
+  const isOver = isClosed || Boolean(receipt)
+  const hasDraft = !isOver && (Boolean(draft) || form.revision > 0)
+
+  const save = useEffectEvent(() => hasDraft && saveDraft(client, form, { isInUse: true }))
+  useEffect(() => void save(), [form])
+  // Saving as the app is left dates the draft, so that the app knows whether to reopen on it.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', save)
+    return () => subscription.remove()
+  }, [])
+
+  const leave = useEffectEvent(() => {
+    if (!receipt) return navigation.goBack()
+    markShown(form.id)
+    // An edit may have saved the draft again since the receipt dropped it.
+    dropDraft(client, form.id)
+    navigation.replace('Receipt', { receipt })
   })
+  useEffect(() => {
+    if (isOver && isFocused) leave()
+  }, [isOver, isFocused])
 
-  return { form, setForm, isFilled: Boolean(draft) || form !== initialForm, locating, picking }
-}
+  function close() {
+    sending.cancel()
+    setIsClosed(true)
+  }
 
-// A phone whose clock is far off dates its own photos by it. A photo that is recent by that clock
-// is taken to be one of them.
-function withTrueTime(photo) {
-  const { takenAt } = photo.exif
-  const margin = MATCH_HOURS * HOUR
-  const isOwn = Math.abs(clockOffset()) > margin && Math.abs(Date.now() - (takenAt ?? NaN)) < margin
-  return isOwn ? { ...photo, exif: { ...photo.exif, takenAt: takenAt + clockOffset() } } : photo
+  return {
+    form,
+    change: (update, value) => setForm(current => update(current, value)),
+    sending,
+    hasDraft,
+    isOver,
+    saveForLater() {
+      saveDraft(client, form, { isInUse: false })
+      close()
+    },
+    discard() {
+      dropDraft(client, form.id)
+      close()
+    }
+  }
 }

@@ -11,7 +11,8 @@ export function LocationNotice() {
 
   if (!isRefused(access) && access !== 'off') return null
 
-  const sentences = [t('location.why'), t('location.refusedNote')]
+  const sentences = [t('location.why')]
+  if (isRefused(access)) sentences.push(t('location.refusedNote'))
   if (!openLocationSettings) sentences.push(t('location.inBrowser'))
   // iOS reports location being off as a refusal.
   else if (access === 'blocked') sentences.push(t('location.checkServices'))

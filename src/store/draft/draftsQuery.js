@@ -1,15 +1,29 @@
 import { useQuery } from '@tanstack/react-query'
 
 import { MINUTE } from '../../../rules/time'
-import { discardPhoto } from '../../device/photo'
+import { discardPhoto, restorePhotos } from '../../device/photo'
 import { logError } from '../../tools/logger'
+import { migrateDraft } from '../migrateDraft'
+import { recordStore } from '../recordStore'
 
-import { readDrafts, removeDraft, writeDraft } from './draftStorage'
+import { isDraft, roundDraft } from './draft'
+
+const records = recordStore('draft')
+
+async function readDrafts() {
+  const drafts = (await records.list()).map(migrateDraft).filter(isDraft)
+  const kept = await restorePhotos(drafts.map(({ photo }) => photo).filter(Boolean))
+  return drafts.map(draft =>
+    draft.photo && !kept.includes(draft.photo)
+      ? { ...draft, photo: null, isPhotoLost: true }
+      : draft
+  )
+}
 
 // The system may close the app while the person is in the gallery or takes a call.
 const REOPEN_WITHIN_MS = 10 * MINUTE
 
-// Storage is read once. From then on the cache holds more than it does: photos and exact fixes.
+// Storage is read once. From then on the cache holds more than it does: exact positions.
 const DRAFTS = { queryKey: ['drafts'], queryFn: readDrafts, staleTime: Infinity }
 
 export const useDrafts = () => useQuery(DRAFTS).data ?? []
@@ -25,7 +39,7 @@ export async function restoreDrafts(client) {
 
 function setDraft(client, id, draft) {
   const oldPhoto = findDraft(client, id)?.photo
-  if (oldPhoto && oldPhoto.uri !== draft?.photo?.uri) discardPhoto(oldPhoto)
+  if (oldPhoto && oldPhoto.id !== draft?.photo?.id) discardPhoto(oldPhoto)
 
   client.setQueryData(DRAFTS.queryKey, (drafts = []) =>
     [draft, ...drafts.filter(other => other.id !== id)].filter(Boolean)
@@ -37,7 +51,7 @@ export async function saveDraft(client, form, { isInUse }) {
   const draft = { ...form, usedAt: isInUse ? Date.now() : null, isUnsaved: false }
   setDraft(client, draft.id, draft)
   try {
-    await writeDraft(draft)
+    await records.put(roundDraft(draft))
   } catch (error) {
     logError(error)
     const current = findDraft(client, draft.id)
@@ -47,5 +61,5 @@ export async function saveDraft(client, form, { isInUse }) {
 
 export function dropDraft(client, id) {
   setDraft(client, id, null)
-  return removeDraft(id).catch(logError)
+  return records.remove(id).catch(logError)
 }

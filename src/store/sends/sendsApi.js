@@ -24,7 +24,7 @@ export async function getReceipt(key, signal) {
   return readAnswer(answer, isReceipt)
 }
 
-// Any answer from the server sets the app's clock, and this is the smallest one.
-export async function syncClockWithServer(signal) {
+// The smallest call there is. Like any other, it sets the app's clock.
+export async function pingServer(signal) {
   readAnswer(await request('GET', '/health', { signal }), body => body.status === 'ok')
 }

@@ -4,14 +4,13 @@ import { useQueryClient } from '@tanstack/react-query'
 
 import { cleanNotes } from '../../../rules/notes'
 import { rethrowAs } from '../../tools/errors'
-import { isClockSynced } from '../../tools/serverClock'
 import { isUnanswered } from '../api'
 import { isPlacedByHand, observedAtOf } from '../draft'
 import { useSingleFlightMutation } from '../useSingleFlightMutation'
 
 import { invalidateAttempts, recordAttempt, removeAttempt, sendMutationKey } from './attempts'
 import { saveReceipt } from './receipts'
-import { postReport, syncClockWithServer } from './sendsApi'
+import { postReport, pingServer } from './sendsApi'
 
 // Sends the draft whose id is `key`, as often as the person asks.
 export function useSend(key) {
@@ -25,10 +24,12 @@ export function useSend(key) {
       setProgress(0)
       abortController.current = new AbortController()
       const { signal } = abortController.current
-      if (!isClockSynced()) await syncClockWithServer(signal)
+      // A failed upload may have arrived. If this call fails, it is certain that nothing was sent.
+      await pingServer(signal)
 
       // Without this record a lost answer would be a lost code, so nothing is sent without it.
       const attempt = await recordAttempt(draft).catch(rethrowAs('storage'))
+      invalidateAttempts(client)
       const request = {
         key,
         fields: toFields(draft),
@@ -60,17 +61,11 @@ export function useSend(key) {
 
 const toIso = time => (time ? new Date(time).toISOString() : null)
 
-// With a place chosen by hand nothing can be verified, so neither the fix nor the EXIF is sent.
-function placeFields(draft) {
-  const { fix, place, photo } = draft
-  if (isPlacedByHand(draft)) return { lat: place.lat, lng: place.lng, placedByHand: true }
-  return {
-    lat: fix.lat,
-    lng: fix.lng,
-    exifLat: photo?.exif.lat,
-    exifLng: photo?.exif.lng,
-    exifTakenAt: toIso(photo?.exif.takenAt)
-  }
+// Only a fix can verify a photo, so with any other place the EXIF values are not sent.
+function verificationFields(draft) {
+  if (isPlacedByHand(draft)) return { placedByHand: true }
+  const exif = draft.photo?.exif
+  return { exifLat: exif?.lat, exifLng: exif?.lng, exifTakenAt: toIso(exif?.takenAt) }
 }
 
 function toFields(draft) {
@@ -79,7 +74,9 @@ function toFields(draft) {
     observedAt: toIso(observedAtOf(draft)),
     wolfCount: draft.wolfCount,
     notes: cleanNotes(draft.notes) || null,
-    ...placeFields(draft)
+    lat: draft.place.lat,
+    lng: draft.place.lng,
+    ...verificationFields(draft)
   }
   const present = Object.entries(values).filter(
     ([, value]) => value !== null && value !== undefined

@@ -1,34 +1,33 @@
 import { useTranslation } from 'react-i18next'
 
-import { isRealPosition, matchPhoto } from '../../../../rules/photoMatch'
+import { isRealPosition } from '../../../../rules/photoMatch'
 import { describeSpan } from '../../../i18n/describe'
 import { isPlacedByHand, observedAtOf } from '../../../store/draft'
 import { formatDistance } from '../../../tools/numbers'
 import { ActionButton, Notice } from '../../../ui'
-import { photoTimeOf } from '../doubts'
+import { isSameMoment, matchOf } from '../formChecks'
+import { photoTimeOf } from '../formUpdates'
 
-// Whether the server will verify the report, by the server's own rule.
+// Whether the server will verify the report.
 export function MatchPreview({ form, onUseTime }) {
   const { t } = useTranslation()
 
-  const observedAt = observedAtOf(form)
-  const photoTime = photoTimeOf(form)
+  const photoTime = photoTimeOf(form.photo)
 
   return (
-    <Notice {...describeMatch(form, observedAt, t)}>
-      {photoTime && photoTime !== observedAt && (
-        <ActionButton label={t('form.match.useTime')} onPress={() => onUseTime(photoTime)} />
+    <Notice {...describeMatch(form, t)}>
+      {photoTime && !isSameMoment(photoTime, observedAtOf(form)) && (
+        <ActionButton label={t('form.match.useTime')} onPress={onUseTime} />
       )}
     </Notice>
   )
 }
 
-function describeMatch(form, observedAt, t) {
-  const { kind, fix, photo } = form
-  const outcome = t(`form.match.unverified.${kind}`)
+function describeMatch(form, t) {
+  const outcome = t(`form.match.unverified.${form.kind}`)
   if (isPlacedByHand(form)) return { text: `${t('form.match.byHand')} ${outcome}` }
 
-  const match = matchPhoto(photo.exif, { ...fix, observedAt })
+  const match = matchOf(form)
   if (match.verified) {
     return {
       icon: 'check-circle-outline',
@@ -37,8 +36,8 @@ function describeMatch(form, observedAt, t) {
     }
   }
 
-  const reasons = findReasons(photo.exif, match, t)
-  if (reasons.length === 0) return { text: t('form.match.awaitingFix') }
+  const reasons = findReasons(form.photo.exif, match, t)
+  if (reasons.length === 0) return { text: t('form.match.awaitingPlace') }
   return { tone: 'warning', title: t('form.match.no'), text: [...reasons, outcome].join(' ') }
 }
 

@@ -20,33 +20,55 @@ const REJECTIONS = [
 ]
 const FIGURES = { days: OBSERVED_MAX_DAYS_AGO, max: NOTES_MAX_LENGTH }
 
-export function SendFooter({ form, missing, sending, onSend }) {
+export function SendFooter({
+  form,
+  label,
+  missing,
+  sending,
+  mayHaveArrived,
+  onSend,
+  onSaveForLater
+}) {
   const { t } = useTranslation()
   const styles = useStyles(makeStyles)
 
   const { isSending, failure } = sending
   const isWaitOver = useHasPassed(failure?.retryAt)
   const isRejection = REJECTIONS.includes(failure?.reason)
-  const isFailureCurrent = failure && !isWaitOver && (!isRejection || sending.sentForm === form)
-  const canRetry = isFailureCurrent && !isRejection && failure.reason !== 'not_found'
-  const idleLabel = t(canRetry ? 'general.retry' : 'form.send')
+  const hasFailed = failure && !isWaitOver && (!isRejection || sending.sentForm === form)
+  const canRetry = hasFailed && !isRejection && failure.reason !== 'not_found'
+  const idleLabel = canRetry ? t('general.retry') : label
 
-  // The button stays where it is while sending, so that a second tap cannot hit "Annullér".
-  const button = (
-    <ActionButton
-      mode="main"
-      icon={canRetry ? 'refresh' : 'send'}
-      label={isSending ? t('form.sending') : idleLabel}
-      busy={isSending}
-      disabled={missing.length > 0}
-      onPress={onSend}
-    />
+  const buttons = (
+    <>
+      {hasFailed && (
+        <ActionButton
+          icon="content-save-outline"
+          label={t('form.leave.save')}
+          onPress={onSaveForLater}
+        />
+      )}
+      <ActionButton
+        mode="main"
+        icon={canRetry ? 'refresh' : 'send'}
+        label={isSending ? t('form.sending') : idleLabel}
+        busy={isSending}
+        disabled={missing.length > 0}
+        onPress={onSend}
+      />
+    </>
   )
 
   return (
-    <PageFooter action={button}>
+    <PageFooter action={buttons}>
       {isSending && <SendProgress progress={sending.progress} onCancel={sending.cancel} />}
-      {isFailureCurrent && <Notice tone="warning" title={describeFailure('form', failure)} />}
+      {hasFailed && (
+        <Notice
+          tone="warning"
+          title={describeFailure('form', failure)}
+          text={mayHaveArrived && t('form.mayHaveArrived')}
+        />
+      )}
       {missing.map(key => (
         <Hint key={key} style={styles.missing}>
           {t(`form.missing.${key}`, FIGURES)}

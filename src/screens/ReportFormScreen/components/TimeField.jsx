@@ -5,17 +5,18 @@ import { useTranslation } from 'react-i18next'
 import { OBSERVED_MAX_DAYS_AGO } from '../../../../rules/limits'
 import { choosableTimes, toWholeMinute } from '../../../../rules/observedAt'
 import { TimePicker } from '../../../device/TimePicker'
+import { useNow } from '../../../store/clock'
 import { formatAge, formatDateAndClock } from '../../../tools/dates'
 import { clamp } from '../../../tools/numbers'
 import { serverNow } from '../../../tools/serverClock'
-import { ListRow, Notice, Section } from '../../../ui'
+import { ListRow, Notice, ScrollIntoView, Section } from '../../../ui'
 
-export function TimeField({ time, now, onChange }) {
+export function TimeField({ time, isOpen, onOpen, onClose, onChange }) {
   const { t } = useTranslation()
-  const [limits, setLimits] = useState(null)
+  const now = useNow()
   const [correction, setCorrection] = useState(null)
 
-  const isOpen = limits !== null
+  const limits = choosableTimes(serverNow())
 
   // Android's time dialog and a typed date both ignore the picker's limits.
   const handlePick = picked => {
@@ -32,21 +33,24 @@ export function TimeField({ time, now, onChange }) {
     <Section title={t('form.time.title')}>
       <ListRow
         icon="clock-outline"
+        trailingIcon={isOpen ? 'chevron-up' : 'pencil-outline'}
         title={formatDateAndClock(time)}
         description={formatAge(time, now)}
         aria-label={t('form.time.change', { time: formatDateAndClock(time) })}
         aria-expanded={isOpen}
-        onPress={() => setLimits(isOpen ? null : choosableTimes(serverNow()))}
+        onPress={isOpen ? onClose : onOpen}
       />
       {isOpen && (
-        <TimePicker
-          label={t('form.time.label')}
-          value={time}
-          min={limits.earliest}
-          max={limits.latest}
-          onChange={handlePick}
-          onClose={() => setLimits(null)}
-        />
+        <ScrollIntoView>
+          <TimePicker
+            label={t('form.time.label')}
+            value={time}
+            min={limits.earliest}
+            max={limits.latest}
+            onChange={handlePick}
+            onClose={onClose}
+          />
+        </ScrollIntoView>
       )}
       {correction?.time === time && (
         <Notice

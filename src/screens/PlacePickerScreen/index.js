@@ -1,1 +1,0 @@
-export { PlacePickerScreen } from './PlacePickerScreen'

@@ -1,0 +1,98 @@
+import { AccessibilityInfo, TextInput, View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+
+import { NOTES_MAX_LENGTH, WOLF_COUNT } from '../../../../rules/limits'
+import { notesLength } from '../../../../rules/notes'
+import { useAppTheme, useStyles } from '../../../styles'
+import { AppText, Hint, ListRow, RoundButton } from '../../../ui'
+
+export function CountField({ kind, count, onChange }) {
+  const { t } = useTranslation()
+  const styles = useStyles(makeStyles)
+
+  const handleStep = newCount => {
+    onChange(newCount)
+    AccessibilityInfo.announceForAccessibility(t(`wolves.${kind}`, { count: newCount }))
+  }
+
+  return (
+    <ListRow icon="paw" title={t(`form.count.${kind}`)}>
+      <View style={styles.stepper}>
+        <RoundButton
+          raised
+          repeats
+          icon="minus"
+          label={t('form.count.fewer')}
+          disabled={count <= WOLF_COUNT.min}
+          onPress={() => handleStep(count - 1)}
+        />
+        <AppText variant="figure" testID="wolf-count" style={styles.count}>
+          {count}
+        </AppText>
+        <RoundButton
+          raised
+          repeats
+          icon="plus"
+          label={t('form.count.more')}
+          disabled={count >= WOLF_COUNT.max}
+          onPress={() => handleStep(count + 1)}
+        />
+      </View>
+    </ListRow>
+  )
+}
+
+// No `maxLength`: it counts an emoji as two, and would cut a pasted note without a word.
+export function NotesField({ notes, isTyping, onChange, onTypingChange }) {
+  const { t } = useTranslation()
+  const { colors } = useAppTheme()
+  const styles = useStyles(makeStyles)
+
+  const length = notesLength(notes)
+  const isTooLong = length > NOTES_MAX_LENGTH
+
+  return (
+    <>
+      <TextInput
+        multiline
+        allowFontScaling={false}
+        aria-label={t('form.notes.label')}
+        placeholder={t('form.notes.placeholder')}
+        placeholderTextColor={colors.onSurfaceVariant}
+        value={notes}
+        style={[styles.input, isTooLong && styles.tooLong]}
+        onChangeText={onChange}
+        onFocus={() => onTypingChange(true)}
+        onBlur={() => onTypingChange(false)}
+      />
+      {(isTyping || notes !== '') && (
+        <View style={styles.underNotes}>
+          <Hint>{t('form.notes.public')}</Hint>
+          <Hint color={isTooLong ? 'error' : 'onSurfaceVariant'}>
+            {t('form.notes.counter', { length, max: NOTES_MAX_LENGTH })}
+          </Hint>
+        </View>
+      )}
+    </>
+  )
+}
+
+const makeStyles = ({ colors, type, unit, radius, fontScale }) => ({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  count: { minWidth: unit * 6, textAlign: 'center' },
+  // A fixed height keeps all of the field above the keyboard; longer notes scroll inside it.
+  input: {
+    ...type.body,
+    height: 104 * Math.min(fontScale, 1.5),
+    padding: unit * 1.5,
+    textAlignVertical: 'top',
+    borderRadius: radius,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    color: colors.onSurface,
+    backgroundColor: colors.surface
+  },
+  tooLong: { borderColor: colors.error },
+  underNotes: { gap: unit / 2 }
+})

@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent, useState } from 'react'
+
+import { isInDenmark } from '../../../rules/geography'
+import { isRefused, useLocate, useLocationAccess } from '../../store/location'
+
+// The phone's position. `findHere` takes a new fix and hands it to `onHere`. A report about another
+// place needs a fix too, so one is taken once `isElsewhere` is set. That one is only kept in here.
+export function useFix({ isElsewhere, onHere }) {
+  const { access } = useLocationAccess()
+  const [latest, setLatest] = useState(null)
+  const [isForHere, setIsForHere] = useState(false)
+  const search = useLocate(found => found && setLatest(found))
+
+  const fix = latest && isInDenmark(latest) ? latest : null
+
+  const handleFix = useEffectEvent(() => isForHere && onHere(fix))
+  useEffect(() => {
+    if (fix) handleFix()
+  }, [fix])
+
+  function find(forHere) {
+    setIsForHere(forHere)
+    search.mutate()
+  }
+
+  const shouldSearch = isElsewhere && !latest && !isRefused(access)
+  const findInBackground = useEffectEvent(() => find(false))
+  useEffect(() => {
+    if (shouldSearch) findInBackground()
+  }, [shouldSearch])
+
+  // LocationNotice explains a refusal, and location being off.
+  const isNotFound = search.error && !['denied', 'off'].includes(search.error.reason)
+  const problem = (isNotFound && 'notFound') || (latest && !fix && 'abroad')
+
+  return {
+    access,
+    fix,
+    problem: !search.isPending && problem,
+    isSearching: search.isPending,
+    isFindingHere: search.isPending && isForHere,
+    findHere: () => find(true),
+    retry: () => find(false),
+    // The search goes on, but its fix is no longer the answer.
+    withdrawHere: () => setIsForHere(false)
+  }
+}

@@ -1,2 +1,0 @@
-export { useLocate } from './useLocate'
-export { isRefused, useLocationAccess } from './useLocationAccess'
