@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 
 import { isToken } from '../../rules/token'
 import * as app from '../../test/app'
-import phoneV1 from '../../test/app/storageV1.json'
+import phoneV1 from '../../test/app/storage-1.0.0.json'
 import { phone } from '../../test/phone/phone'
 
 const TOKEN = 'v1/token'

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import phoneV1 from '../../../test/app/storageV1.json'
+import phoneV1 from '../../../test/app/storage-1.0.0.json'
 import { phone } from '../../../test/phone/phone'
 
 import { loadList, saveList } from './listStorage'
