@@ -5,21 +5,14 @@ import {
   createMaterialTopTabNavigator,
   MaterialTopTabBar
 } from '@react-navigation/material-top-tabs'
-import { useQueries } from '@tanstack/react-query'
+import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { TabHeader } from './screens/components/TabHeader'
 import { InfoTab } from './screens/InfoTab'
 import { MapTab } from './screens/MapTab'
 import { ReportTab } from './screens/ReportTab'
-import { FLAGS_QUERY } from './store/flags'
-import { HIDDEN_QUERY } from './store/hidden'
-import {
-  MAP_SETTINGS_QUERY,
-  NewReportsProvider,
-  ShownReportsProvider,
-  VISIT_QUERY
-} from './store/map'
+import { useVisitRecording } from './store/visit'
 import { useStyles } from './styles'
 
 const Tabs = createMaterialTopTabNavigator()
@@ -29,24 +22,6 @@ const ORDER_IN_BAR = ['Map', 'Report', 'Info']
 const NO_SIDEWAYS_SCROLL = Platform.select({ web: { overflow: 'clip' } })
 
 export function HomeTabs() {
-  const isLoaded = useQueries({
-    queries: [MAP_SETTINGS_QUERY, VISIT_QUERY, HIDDEN_QUERY, FLAGS_QUERY],
-    combine: results => results.every(({ isSuccess }) => isSuccess)
-  })
-
-  // The map must not flash the default view or a hidden report.
-  if (!isLoaded) return null
-
-  return (
-    <ShownReportsProvider>
-      <NewReportsProvider>
-        <TabNavigator />
-      </NewReportsProvider>
-    </ShownReportsProvider>
-  )
-}
-
-function TabNavigator() {
   const { t } = useTranslation()
   const tabBarStyles = useStyles(makeTabBarStyles)
 
@@ -73,10 +48,19 @@ function TabNavigator() {
           does not pass on the prop that changes this. A detached map can lose its markers and
           crash, so the map is the middle page. */}
       <Tabs.Screen name="Report" component={ReportTab} />
-      <Tabs.Screen name="Map" component={MapTab} />
+      <Tabs.Screen
+        name="Map"
+        component={MapTab}
+        layout={({ children }) => <Visit>{children}</Visit>}
+      />
       <Tabs.Screen name="Info" component={InfoTab} />
     </Tabs.Navigator>
   )
+}
+
+function Visit({ children }) {
+  useVisitRecording(useIsFocused())
+  return children
 }
 
 // Shows the tabs in the bar's order, which is not the pager's.

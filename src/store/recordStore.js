@@ -8,6 +8,9 @@ const FORMAT_VERSION = 1
 
 export const storageKey = name => `v${FORMAT_VERSION}/${name}`
 
+// Holds the Redux store.
+export const STATE_KEY = storageKey('state')
+
 // Records of one kind, each under a key of its own, so that no write can lose or damage another.
 // A damaged record is read as its bare `{ id }` and stays where it is.
 export function recordStore(name) {

@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query'
 import { sweepFiles } from '../device/files'
 import { logError } from '../tools/logger'
 
-import { restoreClock } from './clock'
 import { restoreDrafts } from './draft'
 import { restoreReports } from './reports'
 
@@ -13,7 +12,7 @@ export function useLaunch() {
     queryKey: ['launch'],
     staleTime: Infinity,
     queryFn: async ({ client }) => {
-      const steps = [restoreDrafts(client), restoreReports(client), restoreClock(), sweepFiles()]
+      const steps = [restoreDrafts(client), restoreReports(client), sweepFiles()]
       const [draft] = await Promise.all(steps.map(step => step.catch(logError)))
       return { draft }
     }

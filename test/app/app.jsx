@@ -1,8 +1,9 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native'
+import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native'
 import i18next from 'i18next'
 
 import App from '../../src/App'
 import { LOG_TAG } from '../../src/tools/logger'
+import { Notice } from '../../src/ui'
 import { SIZE } from '../phone/maps'
 import { phone } from '../phone/phone'
 import { newInstall } from '../server/install'
@@ -13,6 +14,8 @@ export let server
 
 // The terms count as accepted, unless a test deletes this key.
 export const TERMS_KEY = 'v1/termsAccepted'
+
+export const STATE_KEY = 'v1/state'
 
 configure({ asyncUtilTimeout: 15_000 })
 
@@ -59,6 +62,11 @@ export const choose = name => press('radio', name)
 export const toggle = name => press('switch', name)
 export const openTab = name => press('tab', name)
 export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text)
+
+export async function dismissNotice(text) {
+  const notice = screen.UNSAFE_getAllByType(Notice).find(one => within(one).queryByText(text))
+  await act(async () => fireEvent.press(within(notice).getByRole('button', { name: 'Luk' })))
+}
 
 export async function openApp() {
   render(<App />)
@@ -113,6 +121,9 @@ export const storedReports = async () => (await someoneElse().list({ days: 30 })
 
 export const storedKeys = name =>
   [...phone.storage.keys()].filter(key => key.startsWith(`v1/${name}/`))
+
+// The Redux store as it is written, a moment after each change.
+export const storedState = () => JSON.parse(phone.storage.get(STATE_KEY))
 
 export const storedText = () => [...phone.storage.values()].join()
 

@@ -12,9 +12,9 @@ import { CodeField } from './components/CodeField'
 export function DeleteScreen({ navigation }) {
   const { t } = useTranslation()
   const [code, setCode] = useState('')
-  const { askToDelete, dialog, notice } = useConfirmedDeletion(deleted =>
-    setCode(typed => (typed === deleted ? '' : typed))
-  )
+  const { askToDelete, dialog, notice } = useConfirmedDeletion({
+    onDeleted: deleted => setCode(typed => (typed === deleted ? '' : typed))
+  })
 
   return (
     <Page

@@ -28,7 +28,7 @@ test('a hidden report leaves this phone’s map and count until it is shown agai
   await app.tap('Vis igen')
   await app.openTab('Kort')
   await app.expectMarkers('unverified')
-  expect(app.storedKeys('hidden')).toEqual([])
+  expect(app.storedState().hidden).toEqual({})
 })
 
 test('a period whose only report is hidden says so, and can show it', async () => {

@@ -4,6 +4,7 @@ import { contactOf } from '../../../legal'
 import { settings } from '../../device/settings'
 import { describeFailure } from '../../i18n/describe'
 import { isUnanswered } from '../../store/api'
+import { useSavedCodes } from '../../store/codes'
 import { ActionButton, Notice } from '../../ui'
 
 import { useHasPassed } from './useHasPassed'
@@ -11,6 +12,7 @@ import { useHasPassed } from './useHasPassed'
 export function DeletionNotice({ deletion: { code, isPending, failure }, onRetry, onClose }) {
   const { t } = useTranslation()
   const isWaitOver = useHasPassed(failure?.retryAt)
+  const isSaved = useSavedCodes().data?.some(saved => saved.code === code)
 
   const about = t('deletion.about', { code })
 
@@ -19,11 +21,17 @@ export function DeletionNotice({ deletion: { code, isPending, failure }, onRetry
     return <Notice icon="check" title={t('deletion.done')} text={about} onClose={onClose} />
   }
 
+  const explainUnknownCode = () => {
+    if (failure.isDeleted) return t('deletion.alreadyDeleted', { code })
+    const contact = contactOf(settings.operator)
+    return t(isSaved ? 'deletion.savedButUnknown' : 'deletion.unknown', { code, contact })
+  }
+
   return (
     <Notice
       tone="warning"
       title={isWaitOver ? t('deletion.waitOver') : describeFailure('deletion', failure)}
-      text={failure.reason === 'not_found' ? explainUnknownCode(code, failure, t) : about}
+      text={failure.reason === 'not_found' ? explainUnknownCode() : about}
       onClose={onClose}
     >
       {(isUnanswered(failure) || isWaitOver) && (
@@ -31,10 +39,4 @@ export function DeletionNotice({ deletion: { code, isPending, failure }, onRetry
       )}
     </Notice>
   )
-}
-
-function explainUnknownCode(code, { isDeleted, isSavedCode }, t) {
-  if (isDeleted) return t('deletion.alreadyDeleted', { code })
-  const contact = contactOf(settings.operator)
-  return t(isSavedCode ? 'deletion.savedButUnknown' : 'deletion.unknown', { code, contact })
 }

@@ -1,11 +1,13 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { Divider } from 'react-native-paper'
 
 import { describeFailure } from '../../i18n/describe'
-import { useForgetCode, useSavedCodes } from '../../store/codes'
+import { useSavedCodes } from '../../store/codes'
+import { useForgetCode } from '../../store/forgetCode'
 import { formatDateAndClock } from '../../tools/dates'
 import {
   ActionButton,
@@ -20,15 +22,19 @@ import {
 
 import { useCopy } from './useCopy'
 
+const INFO_ONLY = { routes: [{ name: 'Home', params: { screen: 'Info' } }] }
+
 export function SavedCodes({ onDelete }) {
   const { t } = useTranslation()
   const { data: codes, isError, refetch } = useSavedCodes()
-  const forgetting = useForgetCode()
+  const navigation = useNavigation()
+  // The screens start afresh, since the map may still be on the report or hold its id.
+  const forgetting = useForgetCode(() => (navigation.getParent() ?? navigation).reset(INFO_ONLY))
   const [codeToForget, setCodeToForget] = useState(null)
 
   const handleForget = () => {
     setCodeToForget(null)
-    forgetting.mutate(codeToForget)
+    forgetting.mutate(codes.find(({ code }) => code === codeToForget))
   }
 
   return (

@@ -2,13 +2,14 @@ import { useState } from 'react'
 
 import { useTranslation } from 'react-i18next'
 
-import { useDeletions } from '../../store/codes'
+import { useDeletions } from '../../store/deletions'
 import { ConfirmDialog } from '../../ui'
 
 import { DeletionNotice } from './DeletionNotice'
 
-// `askToDelete(code)` opens `dialog`. `notice` tells how deletions went, or is null if none did.
-export function useConfirmedDeletion(onDeleted) {
+// `askToDelete(code)` opens `dialog`. `notice` tells how deletions went, or is null if none did. With
+// a `reportId`, it tells of that report only.
+export function useConfirmedDeletion({ reportId, onDeleted } = {}) {
   const { t } = useTranslation()
   const [codeToConfirm, setCodeToConfirm] = useState(null)
   const { deletions, deleteReport, dismiss } = useDeletions(onDeleted)
@@ -28,14 +29,16 @@ export function useConfirmedDeletion(onDeleted) {
     />
   )
 
-  const notices = deletions.map(deletion => (
-    <DeletionNotice
-      key={deletion.id}
-      deletion={deletion}
-      onRetry={() => deleteReport(deletion.code)}
-      onClose={() => dismiss(deletion.id)}
-    />
-  ))
+  const notices = deletions
+    .filter(deletion => !reportId || deletion.reportId === reportId)
+    .map(deletion => (
+      <DeletionNotice
+        key={deletion.code}
+        deletion={deletion}
+        onRetry={() => deleteReport(deletion.code)}
+        onClose={() => dismiss(deletion.code)}
+      />
+    ))
 
   return { askToDelete: setCodeToConfirm, dialog, notice: notices.length > 0 ? notices : null }
 }

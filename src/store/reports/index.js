@@ -1,9 +1,10 @@
-export { photoAddress } from './reportsApi'
 export {
+  forgetEdit,
+  photoAddress,
   reloadReports,
   removeReport,
   restoreReports,
   updateReport,
   upsertReport
 } from './reportsQuery'
-export { useReports } from './useReports'
+export { useReportList, useReports } from './useReports'

@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
-
 import { KINDS } from '../../../rules/limits'
 import { cacheStorage } from '../../device/cacheStorage'
 import { parseJson } from '../../tools/json'
@@ -8,16 +6,14 @@ import { storageKey } from '../recordStore'
 
 import { EMPTY_LIST } from './reportList'
 
-// Android cannot read a value over 2 MB, so the list is stored in chunks. With this many, 30,000
-// reports fit even if each has the longest note, and one change rewrites a 64th of them.
-const CHUNK_COUNT = 64
-const CHUNK_KEYS = Array.from({ length: CHUNK_COUNT }, (_, chunk) => storageKey(`list/${chunk}`))
-// Holds the rest of the list, and each chunk's revision, which shows up a half-finished write.
-const INDEX_KEY = storageKey('list/index')
-// Where release 1.0 kept the whole list.
-const UNCHUNKED_KEY = storageKey('reports')
+const LIST_KEY = storageKey('reportList')
+// Most refreshes change nothing but this time, so it has a key of its own.
+const TIME_KEY = storageKey('reportListTime')
 
-// What storage holds, as `{ listed, chunks, revisions }`. Null if that is not known.
+// Android cannot read a value over 2 MB. It has 6 MB in all, so the codes always have room.
+const MAX_BYTES = 1_900_000
+
+// The list that storage holds, or null if that is not known.
 let saved = null
 let lastWrite = Promise.resolve()
 
@@ -29,97 +25,64 @@ const isReport = report =>
   [report.lat, report.lng, report.observedAt, report.wolfCount].every(Number.isFinite) &&
   [report.notes, report.photoUrl].every(isTextOrNull)
 
-const areReports = reports => Array.isArray(reports) && reports.every(isReport)
+const isList = list =>
+  Array.isArray(list?.listed) &&
+  list.listed.every(isReport) &&
+  Array.isArray(list.edits) &&
+  list.edits.every(edit => isReport(edit?.report)) &&
+  (list.cursor === null || /^[\w-]+$/.test(list.cursor))
 
-const isIndex = index =>
-  Array.isArray(index?.revisions) &&
-  Array.isArray(index.edits) &&
-  index.edits.every(edit => isReport(edit?.report)) &&
-  /^[\w-]*$/.test(index.cursor ?? '')
+// In UTF-8, a character outside ASCII takes at most three bytes for each unit of `length`.
+const mostBytesOf = text => text.length + 2 * text.replace(/[ -~]+/g, '').length
 
-function toChunks(reports) {
-  const chunks = CHUNK_KEYS.map(() => [])
-  for (const report of reports) {
-    chunks[parseInt(report.id.slice(0, 2), 16) % CHUNK_COUNT].push(report)
-  }
-  return chunks
-}
+// Sorted, since the order in which reports reached this phone could show which of them it sent.
+const newestFirst = (a, b) => b.observedAt - a.observedAt || (a.id < b.id ? -1 : 1)
 
-const isSameChunk = (chunk, other) =>
-  chunk.length === other?.length && chunk.every((report, index) => report === other[index])
-
-async function write({ listed, edits, cursor, confirmedAt }) {
-  const previous = saved
-  saved = null
-
-  const chunks = listed === previous?.listed ? previous.chunks : toChunks(listed)
-  const revisions = [...(previous?.revisions ?? [])]
-  const entries = []
-  chunks.forEach((reports, chunk) => {
-    if (previous && isSameChunk(reports, previous.chunks[chunk])) return
-    revisions[chunk] = Math.random()
-    entries.push([CHUNK_KEYS[chunk], JSON.stringify({ revision: revisions[chunk], reports })])
-  })
-
+function serialise({ listed, edits, cursor }) {
   // An edit that adds a report is left out, since it would show that the report is the person's own.
   const updates = edits.filter(edit => listed.some(({ id }) => id === edit.id))
+  const text = JSON.stringify({ cursor, edits: updates, listed: [...listed].sort(newestFirst) })
+  const excess = mostBytesOf(text) / MAX_BYTES
+  if (excess <= 1) return text
 
-  if (entries.length > 0) await cacheStorage.setMany(Object.fromEntries(entries))
-  await AsyncStorage.setItem(
-    INDEX_KEY,
-    JSON.stringify({ edits: updates, cursor, confirmedAt, revisions })
-  )
-  if (!previous) await AsyncStorage.removeItem(UNCHUNKED_KEY)
-  saved = { listed, chunks, revisions }
+  // With no cursor, the next refresh fetches the whole list.
+  const newest = [...listed].sort(newestFirst).slice(0, Math.floor(listed.length / excess))
+  return serialise({ listed: newest, edits, cursor: null })
+}
+
+async function write(list) {
+  const isSame = ['listed', 'edits', 'cursor'].every(name => list[name] === saved?.[name])
+  if (!isSame) await cacheStorage.setItem(LIST_KEY, serialise(list))
+  await cacheStorage.setItem(TIME_KEY, JSON.stringify(list.confirmedAt))
+  saved = list
 }
 
 // The server has the same list, so a copy that cannot be read or written is dropped.
-async function clear() {
-  await AsyncStorage.removeMany([INDEX_KEY, UNCHUNKED_KEY])
-  await cacheStorage.removeMany(CHUNK_KEYS)
+function clear() {
+  saved = null
+  return cacheStorage.removeMany([LIST_KEY, TIME_KEY]).catch(logError)
 }
 
-// Writes run one at a time, since each builds on what the last one left.
+// Writes run one at a time, so that an older list cannot land on a newer one.
 export function saveList(list) {
   if (!list.listed) return lastWrite
   lastWrite = lastWrite
     .then(() => write(list))
     .catch(error => {
       logError(error)
-      return clear().catch(logError)
+      return clear()
     })
   return lastWrite
 }
 
-async function readChunked({ revisions, ...rest }) {
-  const texts = await cacheStorage.getMany(CHUNK_KEYS)
-  const stored = CHUNK_KEYS.map(key => parseJson(texts[key]))
-  const isIntact = stored.every(
-    (chunk, number) => areReports(chunk?.reports) && chunk.revision === revisions[number]
-  )
-  if (!isIntact) return null
-
-  const chunks = stored.map(({ reports }) => reports)
-  saved = { listed: chunks.flat(), chunks, revisions }
-  return { ...rest, listed: saved.listed }
-}
-
-async function readUnchunked() {
-  const reports = parseJson(await AsyncStorage.getItem(UNCHUNKED_KEY))?.reports
-  if (!areReports(reports)) return null
-  const addedSince = { placedByHand: false, covered: false, redacted: [] }
-  return { ...EMPTY_LIST, listed: reports.map(report => ({ ...addedSince, ...report })) }
-}
-
-async function read() {
-  const index = parseJson(await AsyncStorage.getItem(INDEX_KEY))
-  return isIndex(index) ? readChunked(index) : readUnchunked()
-}
-
 export async function loadList() {
   await lastWrite
-  saved = null
-  const list = await read().catch(logError)
-  if (!list) await clear()
-  return list ?? EMPTY_LIST
+  const texts = await cacheStorage.getMany([LIST_KEY, TIME_KEY]).catch(logError)
+  const list = parseJson(texts?.[LIST_KEY])
+  if (!isList(list)) {
+    await clear()
+    return EMPTY_LIST
+  }
+  saved = { ...list, confirmedAt: Number(texts[TIME_KEY]) || null }
+  return saved
 }

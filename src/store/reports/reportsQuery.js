@@ -1,8 +1,38 @@
+import { CURSOR_HEADER } from '../../../rules/headers'
+import { DAYS_ON_MAP } from '../../../rules/limits'
+import { SECOND } from '../../../rules/time'
+import { settings } from '../../device/settings'
+import { logError } from '../../tools/logger'
 import { serverNow } from '../../tools/serverClock'
+import { parseReport, readAnswer, request, tokenHeader } from '../api'
 
 import { loadList, saveList } from './listStorage'
-import { applyAnswer, applyEdit, EMPTY_LIST, visibleReports } from './reportList'
-import { getReports } from './reportsApi'
+import { applyAnswer, applyEdit, EMPTY_LIST, viewOf, withoutEdit } from './reportList'
+
+// A busy month's list is 150 KB, and one bar of signal may carry only a few kilobytes a second.
+const LIST_TIMEOUT_MS = 90 * SECOND
+
+const isChanges = body => Array.isArray(body.changed) && Array.isArray(body.removed)
+
+// Returns `{ cursor, changed, removed }` for what has changed since `cursor`. Where the server
+// cannot tell, it returns `{ cursor, reports }` with the whole list.
+async function getReports(cursor, signal) {
+  // The map needs no token, so a phone that cannot store one still gets to see it.
+  const headers = await tokenHeader().catch(logError)
+  const path = `/reports?days=${DAYS_ON_MAP}&type=all${cursor ? `&since=${cursor}` : ''}`
+  const answer = await request('GET', path, { headers, signal, timeoutMs: LIST_TIMEOUT_MS })
+  const body = readAnswer(answer, body => Array.isArray(body) || isChanges(body))
+
+  return {
+    cursor: answer.headers.get(CURSOR_HEADER),
+    ...(Array.isArray(body)
+      ? { reports: body.map(parseReport) }
+      : { changed: body.changed.map(parseReport), removed: body.removed })
+  }
+}
+
+export const photoAddress = ({ photoUrl }, size) =>
+  `${settings.apiUrl}${photoUrl}${size === 'small' ? '?size=small' : ''}`
 
 const queryKey = ['reports']
 
@@ -13,6 +43,7 @@ export const REPORTS_QUERY = {
   queryKey,
   // What has not changed keeps its identity already, so a deep comparison would only cost time.
   structuralSharing: false,
+  meta: { isRequest: true },
   queryFn: async ({ client, signal }) => {
     const { cursor, edits } = listIn(client)
     const answer = await getReports(cursor, signal)
@@ -32,20 +63,28 @@ export async function reloadReports(client) {
   await client.prefetchQuery(REPORTS_QUERY)
 }
 
-function editList(client, id, report) {
-  const list = applyEdit(listIn(client), id, report)
+function setList(client, list) {
   // An edit says nothing about the rest of the list, which is as old as it was.
   const updatedAt = client.getQueryState(queryKey)?.dataUpdatedAt ?? 0
   client.setQueryData(queryKey, list, { updatedAt })
   return saveList(list)
 }
 
+const editList = (client, id, report) => setList(client, applyEdit(listIn(client), id, report))
+
 export const upsertReport = (client, report) => editList(client, report.id, report)
 
 // A slow answer must not bring back a report that a refresh has since removed.
 export async function updateReport(client, report) {
-  const isListed = visibleReports(listIn(client)).some(({ id }) => id === report.id)
+  const isListed = viewOf(listIn(client)).reports.some(({ id }) => id === report.id)
   if (isListed) await upsertReport(client, report)
 }
 
 export const removeReport = (client, id) => editList(client, id, null)
+
+// Leaves the report as the server last listed it, if it has. Resolves to the list's view.
+export async function forgetEdit(client, id) {
+  await setList(client, withoutEdit(listIn(client), id))
+  reloadReports(client)
+  return viewOf(listIn(client))
+}

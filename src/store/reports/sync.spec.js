@@ -11,7 +11,7 @@ import { newInstall } from '../../../test/server/install'
 import { startServer } from '../../../test/server/startServer'
 import { parseReport } from '../api'
 
-import { visibleReports } from './reportList'
+import { viewOf } from './reportList'
 import { removeReport, REPORTS_QUERY, restoreReports, upsertReport } from './reportsQuery'
 
 let dataDir, server, client, sent
@@ -72,7 +72,7 @@ const EVENTS = {
   },
   async damageCache(number) {
     await launchApp()
-    const keys = [...phone.storage.keys()].filter(key => key.startsWith('v1/list/'))
+    const keys = [...phone.storage.keys()].filter(key => key.startsWith('v1/reportList'))
     phone.storage.set(keys[number % keys.length] ?? 'none', '{"revision":1,"reports":[]}')
     await launchApp()
   }
@@ -127,7 +127,7 @@ test.each([1, 2, 3])(
         await REFRESHES[timing](() => EVENTS[event](number))
       await refresh()
 
-      const onPhone = visibleReports(client.getQueryData(REPORTS_QUERY.queryKey))
+      const onPhone = viewOf(client.getQueryData(REPORTS_QUERY.queryKey)).reports
       const onServer = (await someone().list({ days: 30 })).body.map(parseReport)
       expect({ round, reports: byId(onPhone) }).toEqual({ round, reports: byId(onServer) })
     }
@@ -157,7 +157,7 @@ test('an answer that predates a send and a deletion undoes neither', async () =>
     await upsertReport(client, parseReport(own.report))
   })
 
-  expect(visibleReports(client.getQueryData(REPORTS_QUERY.queryKey))).toMatchObject([
+  expect(viewOf(client.getQueryData(REPORTS_QUERY.queryKey)).reports).toMatchObject([
     { id: own.id }
   ])
   await launchApp()

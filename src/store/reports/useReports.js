@@ -1,16 +1,20 @@
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
+import { useEffect, useState, useSyncExternalStore } from 'react'
 
 import { onlineManager, useQuery } from '@tanstack/react-query'
 
 import { MINUTE, SECOND } from '../../../rules/time'
 
-import { EMPTY_LIST, visibleReports } from './reportList'
+import { EMPTY_LIST, viewOf } from './reportList'
 import { REPORTS_QUERY } from './reportsQuery'
 
 // After this long without an answer, the list on screen can no longer pass for current.
 const SLOW_REFRESH_MS = 2.5 * SECOND
 
 const subscribeToOnline = listener => onlineManager.subscribe(listener)
+
+// The list's view, for those who need not render as a refresh begins and ends.
+export const useReportList = () =>
+  viewOf(useQuery({ ...REPORTS_QUERY, enabled: false }).data ?? EMPTY_LIST)
 
 // Nothing is fetched unless `isShowing`. Until `hasList`, `reports` holds at most one's own.
 export function useReports(isShowing) {
@@ -29,13 +33,12 @@ export function useReports(isShowing) {
   })
   const isSlow = useHasLasted(isFetching, SLOW_REFRESH_MS)
 
-  const { listed, edits, confirmedAt } = data
-  const reports = useMemo(() => visibleReports({ listed, edits }), [listed, edits])
+  const { listed, confirmedAt } = data
   // The query's `isError` would be cleared by an edit.
   const isOffline = !isOnline || errorUpdatedAt > dataUpdatedAt
 
   return {
-    reports,
+    reports: viewOf(data).reports,
     hasList: listed !== null,
     confirmedAt,
     isFetching,

@@ -12,12 +12,17 @@ async function renderLoadedList() {
   const { result } = renderHook(() => ({ ...useReports(true), client: useQueryClient() }), {
     wrapper: StoreProvider
   })
-  await waitFor(() => expect(result.current.hasList).toBe(true))
+  await waitFor(() => expect(result.current?.hasList).toBe(true))
   return result
 }
 
 const flagFirst = ({ client, reports: [report] }) =>
   act(() => upsertReport(client, { ...report, status: 'disputed' }))
+
+async function reconnect() {
+  await phone.setOnline(false)
+  await phone.setOnline(true)
+}
 
 test('an edit does not make a failed refresh look successful', async () => {
   const result = await renderLoadedList()
@@ -38,6 +43,25 @@ test('an edit lets a running refresh finish', async () => {
   await flagFirst(result.current)
   release()
 
+  await waitFor(() => expect(result.current.reports).toHaveLength(2))
+})
+
+test.each([
+  ['a reconnect', reconnect],
+  ['a return to the app', app.returnToApp]
+])('%s replaces a refresh that hangs, and keeps an edit made meanwhile', async (_, happen) => {
+  const result = await renderLoadedList()
+  phone.network.stallNext()
+  act(() => void result.current.refresh())
+  await waitFor(() => expect(app.requestCount('GET /reports')).toBe(2))
+  await flagFirst(result.current)
+  await app.reportByOther()
+  const release = phone.network.stallNext()
+  await happen()
+
+  await waitFor(() => expect(app.requestCount('GET /reports')).toBe(3))
+  expect(result.current).toMatchObject({ isOffline: false, reports: [{ status: 'disputed' }] })
+  release()
   await waitFor(() => expect(result.current.reports).toHaveLength(2))
 })
 

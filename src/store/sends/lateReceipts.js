@@ -1,37 +1,64 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { createSlice } from '@reduxjs/toolkit'
+import { useQuery } from '@tanstack/react-query'
+import { useDispatch, useSelector } from 'react-redux'
 
+import { isCode } from '../../../rules/code'
+import { KINDS } from '../../../rules/limits'
 import { MINUTE } from '../../../rules/time'
-import { useSavedCodes } from '../codes'
+import { codeForgotten, reportDeleted } from '../actions'
 
 import { recoverReceipts } from './receipts'
 
-// Its data is the receipts found since the launch, by the key of their send.
-const SEARCH = {
-  queryKey: ['lateReceipts'],
-  queryFn: async ({ client, queryKey, signal }) => {
-    const found = await recoverReceipts(client, signal)
-    const receipts = { ...client.getQueryData(queryKey) }
-    for (const receipt of found) receipts[receipt.key] = { ...receipts[receipt.key], ...receipt }
-    return receipts
-  }
+function dropByCode(state, { payload: { code } }) {
+  state.waiting = state.waiting.filter(receipt => receipt.code !== code)
+}
+
+// `waiting` are the receipts of sends that arrived unanswered, until the person has been shown them.
+// A receipt whose code cannot be saved is found again at each search, and `shownKeys` keeps it away.
+const slice = createSlice({
+  name: 'lateReceipts',
+  initialState: { waiting: [], shownKeys: [] },
+  reducers: {
+    found(state, { payload: receipt }) {
+      if (state.shownKeys.includes(receipt.key)) return
+      state.waiting = [...state.waiting.filter(({ key }) => key !== receipt.key), receipt]
+    },
+    shown(state, { payload: shownKey }) {
+      state.waiting = state.waiting.filter(({ key }) => key !== shownKey)
+      state.shownKeys.push(shownKey)
+    }
+  },
+  extraReducers: builder =>
+    builder.addCase(reportDeleted, dropByCode).addCase(codeForgotten, dropByCode)
+})
+
+const { found, shown } = slice.actions
+
+const isReceipt = receipt => isCode(receipt?.code) && KINDS.includes(receipt.kind)
+
+export const lateReceiptsPart = {
+  slice,
+  toStored: ({ waiting }) => ({ waiting }),
+  fromStored: ({ waiting }) => Array.isArray(waiting) && { waiting: waiting.filter(isReceipt) }
 }
 
 // Searches at launch, on reconnecting, on return to the app and each minute. It never sends a report.
 export function useLateReceiptSearch() {
-  useQuery({ ...SEARCH, refetchOnReconnect: true, refetchInterval: MINUTE })
+  const dispatch = useDispatch()
+  useQuery({
+    queryKey: ['lateReceipts'],
+    queryFn: async ({ client, signal }) => {
+      for (const receipt of await recoverReceipts(client, signal)) dispatch(found(receipt))
+      return null
+    },
+    refetchOnReconnect: true,
+    refetchInterval: MINUTE,
+    meta: { isRequest: true }
+  })
 }
 
-// Receipts of sends that arrived unanswered, and that the person has not yet been shown.
 export function useLateReceipts() {
-  const client = useQueryClient()
-  const { data: found = {} } = useQuery({ ...SEARCH, enabled: false })
-  const { data: codes } = useSavedCodes()
-
-  const markShown = key =>
-    client.setQueryData(SEARCH.queryKey, receipts => ({ ...receipts, [key]: { isShown: true } }))
-
-  const isDeleted = ({ code, isSaved }) => isSaved && codes?.every(saved => saved.code !== code)
-  const receipts = Object.values(found).filter(receipt => !receipt.isShown && !isDeleted(receipt))
-
-  return { receipts, markShown }
+  const dispatch = useDispatch()
+  const receipts = useSelector(state => state.lateReceipts.waiting)
+  return { receipts, markShown: key => dispatch(shown(key)) }
 }

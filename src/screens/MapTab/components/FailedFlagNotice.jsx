@@ -1,18 +1,50 @@
 import { useTranslation } from 'react-i18next'
 
-import { useUnseenFlagFailures } from '../../../store/flags'
+import { useDeletions } from '../../../store/deletions'
+import { useFailedFlagIds, useFlag } from '../../../store/flags'
 import { ActionButton, Notice } from '../../../ui'
 
-// For a flag that failed after its sheet was closed. Its sender would otherwise believe it was set.
+// A notice for each of the `reports` whose flag or deletion has failed. Its sheet may have been
+// closed by then, and the person would believe that it had worked.
 export function FailedFlagNotice({ reports, onOpen }) {
   const { t } = useTranslation()
-  const failedIds = useUnseenFlagFailures()
+  const failedFlagIds = useFailedFlagIds()
+  const { deletions, dismiss } = useDeletions()
 
-  const report = failedIds.length > 0 && reports.find(({ id }) => failedIds.includes(id))
+  const reportWith = id => reports.find(report => report.id === id)
+
+  return (
+    <>
+      {deletions
+        .filter(({ failure }) => failure)
+        .map(({ code, reportId }) => (
+          <ReportNotice
+            key={code}
+            report={reportWith(reportId)}
+            text={t('deletion.unconfirmed')}
+            onOpen={onOpen}
+            onClose={() => dismiss(code)}
+          />
+        ))}
+      {failedFlagIds.map(id => (
+        <FlagNotice key={id} id={id} report={reportWith(id)} onOpen={onOpen} />
+      ))}
+    </>
+  )
+}
+
+function FlagNotice({ id, ...props }) {
+  const { t } = useTranslation()
+  const { dismiss } = useFlag(id)
+  return <ReportNotice {...props} text={t('flag.unconfirmed')} onClose={dismiss} />
+}
+
+function ReportNotice({ report, text, onOpen, onClose }) {
+  const { t } = useTranslation()
   if (!report) return null
 
   return (
-    <Notice tone="warning" text={t('flag.unconfirmed')}>
+    <Notice tone="warning" text={text} onClose={onClose}>
       <ActionButton label={t('flag.openReport')} onPress={() => onOpen(report)} />
     </Notice>
   )

@@ -15,7 +15,15 @@ import { OverSheet } from './Sheet'
 // Every flag goes through the dialog, also another attempt after a failure.
 export function FlagControl({ report }) {
   const { t } = useTranslation()
-  const { isFlagged, isSending, isRepeat, failure, lastReason, send } = useFlag(report.id)
+  const {
+    isFlagged,
+    isSending,
+    isRepeat,
+    failure,
+    reason: lastReason,
+    send,
+    dismiss
+  } = useFlag(report.id)
   const [isAsking, setIsAsking] = useState(false)
   const isWaitOver = useHasPassed(failure?.retryAt)
   useAnnouncement(isFlagged ? t('flag.done') : null)
@@ -37,12 +45,13 @@ export function FlagControl({ report }) {
 
   return (
     <>
-      {failure && !isWaitOver && <Notice tone="warning" text={describeFailure('flag', failure)} />}
+      {failure && !isWaitOver && (
+        <Notice tone="warning" text={describeFailure('flag', failure)} onClose={dismiss} />
+      )}
       <ActionButton
         icon="help-circle-outline"
         label={t('flag.action')}
         busy={isSending}
-        disabled={failure?.reason === 'own_report'}
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { ActionButton, AppText, Hint, Notice } from '../../../ui'
 
-import { Fact } from './Fact'
+import { Fact } from './ReportFacts'
 import { ReportPhoto } from './ReportPhoto'
 
 // The first letter decides a text's direction. These are Latin to Armenian, and Hebrew to Arabic.

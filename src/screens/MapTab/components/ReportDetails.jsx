@@ -1,5 +1,3 @@
-import { useState } from 'react'
-
 import { useTranslation } from 'react-i18next'
 
 import { describeFailure } from '../../../i18n/describe'
@@ -21,18 +19,17 @@ export function ReportDetails({ id, report, ownPosition }) {
   const { data: codes } = useSavedCodes()
   const isHidden = useHiddenIds().includes(id)
   const hiding = useHiding()
-  const deletion = useConfirmedDeletion()
-  const [hasAskedToDelete, setHasAskedToDelete] = useState(false)
+  const deletion = useConfirmedDeletion({ reportId: id })
 
-  // The notice also tells of deletions that were asked for on other screens.
-  const deletionNotice = hasAskedToDelete && deletion.notice
   const hidingFailure = hiding.failure && (
     <Notice tone="warning" text={describeFailure('hidden', hiding.failure)} />
   )
 
   if (!report) {
     return (
-      deletionNotice || <Notice tone="warning" title={t('sheet.gone')} text={t('sheet.goneNote')} />
+      deletion.notice || (
+        <Notice tone="warning" title={t('sheet.gone')} text={t('sheet.goneNote')} />
+      )
     )
   }
 
@@ -49,10 +46,7 @@ export function ReportDetails({ id, report, ownPosition }) {
   }
 
   const ownCode = codes?.find(({ reportId }) => reportId === id)?.code
-  const handleDelete = () => {
-    setHasAskedToDelete(true)
-    deletion.askToDelete(ownCode)
-  }
+  const handleDelete = () => deletion.askToDelete(ownCode)
 
   return (
     <>
@@ -61,7 +55,7 @@ export function ReportDetails({ id, report, ownPosition }) {
       <Hint>{t('general.disclaimer')}</Hint>
       {ownCode ? (
         <>
-          {deletionNotice}
+          {deletion.notice}
           <ActionButton icon="delete-outline" label={t('details.delete')} onPress={handleDelete} />
           {deletion.dialog && <OverSheet>{deletion.dialog}</OverSheet>}
         </>

@@ -106,18 +106,40 @@ test('a retry of a wrong code after a lost answer does not read as success', asy
   await app.see('Koden findes ikke')
 })
 
-test('old failures make way for the next outcome', async () => {
+test('each failure outlasts other deletions and a restart, until it succeeds or is dismissed', async () => {
+  const [first, second, third] = await Promise.all([1, 2, 3].map(() => app.reportByOther()))
+  await openDeletion()
+  for (const { code } of [first, second]) {
+    phone.network.failNext(DELETE)
+    await app.deleteByCode(code)
+    await app.see(`Kode ${code}`)
+  }
+  await app.deleteByCode(third.code)
+  await app.see('Rapport slettet')
+  expect(screen.getAllByText(/^Vi fik ikke svar/)).toHaveLength(2)
+
+  await app.restartApp()
+  await app.openTab('Info')
+  expect(screen.getAllByText(/^Vi fik ikke svar/)).toHaveLength(2)
+  expect(app.storedText()).not.toContain(third.code)
+  await app.dismissNotice(`Kode ${second.code}`)
+  await app.tap('Prøv igen')
+  await app.see('Rapport slettet')
+  expect(await app.storedReports()).toMatchObject([{ id: second.id }])
+  expect(app.storedState().deletions.all).toEqual([])
+})
+
+test('a deletion that the app was closed on can be tried again, and then reads as success', async () => {
   const { code } = await app.reportByOther()
   await openDeletion()
-  for (const wrong of ['AAAAAA', 'BBBBBB']) {
-    phone.network.failNext(DELETE)
-    await app.deleteByCode(wrong)
-    await app.see(`Kode ${wrong}`)
-  }
+  const { answered } = phone.network.delayNextAnswer(DELETE)
   await app.deleteByCode(code)
+  await answered
 
+  await app.restartApp()
+  await app.openTab('Info')
+  await app.tap('Prøv igen')
   await app.see('Rapport slettet')
-  expect(screen.queryByText(/^Vi fik ikke svar/)).toBeNull()
 })
 
 test.each([

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { DAY } from '../../../rules/time'
 import * as app from '../../../test/app'
@@ -64,6 +64,37 @@ describe('Mine koder', () => {
     await app.see(/^Når du indsender en rapport/)
     expect(app.savedCodes()).toEqual([])
     expect(await app.storedReports()).toHaveLength(1)
+  })
+
+  test('a forgotten code takes its failed deletion with it', async () => {
+    phone.network.failNext(DELETE)
+    await deleteSaved()
+    await app.see(`Kode ${code}`)
+    await app.tap(`Glem koden ${code}`)
+    await app.tap('Glem')
+
+    await app.see(/^Når du indsender en rapport/)
+    expect([screen.queryByText(new RegExp(code)), screen.queryByText('Prøv igen')]).toEqual([
+      null,
+      null
+    ])
+  })
+
+  test('a deletion that fails after its sheet has closed says so on the map', async () => {
+    await app.openTab('Kort')
+    await app.tapMarker('unverified')
+    const release = phone.network.stallNext(DELETE)
+    await app.tap('Slet')
+    fireEvent.press(screen.getAllByRole('button', { name: 'Slet' }).at(-1))
+    await app.tap('Luk')
+    await phone.setOnline(false)
+    await app.server.stop()
+    release()
+
+    await app.see(/^Sletningen blev ikke bekræftet/)
+    await app.tap('Åbn rapporten')
+    await app.see(/^Vi fik ikke svar/)
+    expect(app.button('Prøv igen')).toBeEnabled()
   })
 
   test.each([

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
-import { TOKEN_HEADER } from '../../../rules/headers'
-import { isToken, TOKEN_BYTES } from '../../../rules/token'
-import { randomBytes, toBase64 } from '../../device/random'
-import { rethrowAs } from '../../tools/errors'
-import { storageKey } from '../recordStore'
+import { TOKEN_HEADER } from '../../rules/headers'
+import { isToken, TOKEN_BYTES } from '../../rules/token'
+import { randomBytes, toBase64 } from '../device/random'
+import { rethrowAs } from '../tools/errors'
+import { storageKey } from './recordStore'
 
 const KEY = storageKey('token')
 

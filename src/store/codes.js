@@ -1,11 +1,12 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 
-import { DAYS_KEPT } from '../../../rules/limits'
-import { DAY, HOUR } from '../../../rules/time'
-import { rethrowAs } from '../../tools/errors'
-import { logError } from '../../tools/logger'
-import { isClockSynced, serverNow } from '../../tools/serverClock'
-import { recordStore } from '../recordStore'
+import { DAYS_KEPT } from '../../rules/limits'
+import { DAY, HOUR } from '../../rules/time'
+import { rethrowAs } from '../tools/errors'
+import { logError } from '../tools/logger'
+import { isClockSynced, serverNow } from '../tools/serverClock'
+
+import { recordStore } from './recordStore'
 
 // With a margin, so that a code never goes before its report.
 const KEPT_MS = DAYS_KEPT * DAY + 2 * HOUR
@@ -30,18 +31,13 @@ export async function listCodes() {
 
 export const useSavedCodes = () => useQuery({ queryKey, queryFn: listCodes })
 
-export async function saveCode(client, { code, reportId, kind, createdAt }) {
-  await codes.put({ id: code, reportId, kind, createdAt })
+// `key` is that of the send, by which its draft and attempts are found.
+export async function saveCode(client, { code, key, reportId, kind, createdAt }) {
+  await codes.put({ id: code, sendKey: key, reportId, kind, createdAt })
   await client.invalidateQueries({ queryKey })
 }
 
 export async function removeCode(client, code) {
   await codes.remove(code).catch(rethrowAs('storage'))
   await client.invalidateQueries({ queryKey })
-}
-
-// Removes a code from the phone, and leaves its report.
-export function useForgetCode() {
-  const client = useQueryClient()
-  return useMutation({ mutationFn: code => removeCode(client, code) })
 }

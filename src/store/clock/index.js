@@ -1,2 +1,0 @@
-export { restoreClock, saveClock } from './clockStorage'
-export { useNow } from './useNow'

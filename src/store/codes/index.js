@@ -1,2 +1,0 @@
-export { saveCode, useForgetCode, useSavedCodes } from './savedCodes'
-export { useDeletions } from './useDeletions'

@@ -1,1 +1,0 @@
-export { FLAGS_QUERY, useFlag, useUnseenFlagFailures } from './useFlag'

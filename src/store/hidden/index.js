@@ -1,1 +1,0 @@
-export { HIDDEN_QUERY, useHiddenIds, useHiding } from './hiddenReports'
