@@ -2,16 +2,16 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { DAYS_ON_MAP } from '../../../rules/limits'
-import { placeName } from '../../../rules/placeName'
-import { appearanceOf } from '../../../rules/status'
-import { DAY } from '../../../rules/time'
-import { useNow } from '../../store/clock'
-import { useStyles } from '../../styles'
-import { formatDateAndClock, formatWhen } from '../../tools/dates'
-import { ActionButton, AppText, Hint, ListRow, Notice, Page, useAnnouncement } from '../../ui'
-import { AppearanceRow } from '../components/AppearanceRow'
-import { useCopy } from '../components/useCopy'
+import { DAYS_ON_MAP } from '../../rules/limits'
+import { placeName } from '../../rules/placeName'
+import { appearanceOf } from '../../rules/status'
+import { DAY } from '../../rules/time'
+import { useNow } from '../store/clock'
+import { useStyles } from '../styles'
+import { formatDateAndClock, formatWhen } from '../tools/dates'
+import { ActionButton, AppText, Hint, ListRow, Notice, Page, useAnnouncement } from '../ui'
+import { AppearanceRow } from './components/AppearanceRow'
+import { useCopy } from './components/useCopy'
 
 export function ReceiptScreen({ navigation, route }) {
   const { receipt } = route.params

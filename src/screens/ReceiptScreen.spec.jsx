@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { DAY, MINUTE } from '../../../rules/time'
-import * as app from '../../../test/app'
-import { phone } from '../../../test/phone/phone'
+import { DAY, MINUTE } from '../../rules/time'
+import * as app from '../../test/app'
+import { phone } from '../../test/phone/phone'
 
 test('the code is saved before it shows, and can be copied', async () => {
   await app.startReport()
