@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { privacyPolicy, termsOfUse } from '../../legal'
 import { settings } from '../device/settings'
-import { ListRow, Page } from '../ui'
-
-import { LegalSections } from './components/LegalSections'
+import { AppText, ListRow, Page, Section } from '../ui'
 
 export function PrivacyScreen({ navigation }) {
   const { t } = useTranslation()
@@ -32,4 +30,16 @@ export function TermsScreen({ navigation }) {
       <LegalSections sections={sections} />
     </Page>
   )
+}
+
+function LegalSections({ sections }) {
+  return sections.map(({ title, text }) => (
+    <Section key={title} title={title}>
+      {text.split('\n\n').map(paragraph => (
+        <AppText key={paragraph} selectable>
+          {paragraph}
+        </AppText>
+      ))}
+    </Section>
+  ))
 }
