@@ -11,7 +11,7 @@ import { useStyles } from '../styles'
 import { formatDateAndClock, formatWhen } from '../tools/dates'
 import { ActionButton, AppText, Hint, ListRow, Notice, Page, useAnnouncement } from '../ui'
 import { AppearanceRow } from './components/AppearanceRow'
-import { useCopy } from './components/useCopy'
+import { useCopy } from './hooks/useCopy'
 
 export function ReceiptScreen({ navigation, route }) {
   const { receipt } = route.params

@@ -3,10 +3,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { cacheStorage } from '../device/cacheStorage'
 import { parseJson } from '../tools/json'
 
+import { migrateDraft } from './migrateDraft'
 import { STATE_KEY } from './recordStore'
 
-// Moves what releases 1.0 and 1.1 stored into today's shapes. No other file knows the old ones.
+// Moves what releases 1.0 and 1.1 stored into today's shapes. Only this file and migrateDraft.js
+// know the old ones.
 
+const DRAFT = /^v1\/draft\//
 const OLD_LIST = /^v1\/(reports$|list\/)/
 const OLD_STATE = /^v1\/((clockOffset|termsAccepted|mapSettings|visit)$|(flag|hidden)\/)/
 
@@ -33,6 +36,15 @@ function toState(texts) {
   }
 }
 
+// A damaged draft stays as it is.
+async function migrateDrafts(keys) {
+  for (const [key, text] of Object.entries(await AsyncStorage.getMany(keys))) {
+    const record = parseJson(text)
+    if (record && typeof record === 'object')
+      await AsyncStorage.setItem(key, JSON.stringify(migrateDraft(record)))
+  }
+}
+
 // It can be cut short anywhere and run again: the old keys go only once the state is written.
 export async function migrateStorage() {
   const keys = await AsyncStorage.getAllKeys()
@@ -43,6 +55,7 @@ export async function migrateStorage() {
     for (const storage of new Set([AsyncStorage, cacheStorage])) {
       await storage.removeMany(matching(await storage.getAllKeys(), OLD_LIST))
     }
+    await migrateDrafts(matching(keys, DRAFT))
     const state = toState(await AsyncStorage.getMany(oldKeys))
     await AsyncStorage.setItem(STATE_KEY, JSON.stringify(state))
   }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { CODE_LENGTH, isCode } from '../../../rules/code'
 import { ActionButton, AppText, Page, PageFooter } from '../../ui'
 import { SavedCodes } from '../components/SavedCodes'
-import { useConfirmedDeletion } from '../components/useConfirmedDeletion'
+import { useConfirmedDeletion } from '../hooks/useConfirmedDeletion'
 
 import { CodeField } from './components/CodeField'
 

@@ -8,7 +8,7 @@ import { AppearanceRow } from '../components/AppearanceRow'
 import { HiddenReports } from '../components/HiddenReports'
 import { SafetyCard } from '../components/SafetyCard'
 import { SavedCodes } from '../components/SavedCodes'
-import { useConfirmedDeletion } from '../components/useConfirmedDeletion'
+import { useConfirmedDeletion } from '../hooks/useConfirmedDeletion'
 
 import { Contacts } from './components/Contacts'
 

@@ -7,7 +7,7 @@ import { isUnanswered } from '../../store/api'
 import { useSavedCodes } from '../../store/codes'
 import { ActionButton, Notice } from '../../ui'
 
-import { useHasPassed } from './useHasPassed'
+import { useHasPassed } from '../hooks/useHasPassed'
 
 export function DeletionNotice({ deletion: { code, isPending, failure }, onRetry, onClose }) {
   const { t } = useTranslation()

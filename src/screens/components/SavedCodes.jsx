@@ -20,7 +20,7 @@ import {
   Section
 } from '../../ui'
 
-import { useCopy } from './useCopy'
+import { useCopy } from '../hooks/useCopy'
 
 const INFO_ONLY = { routes: [{ name: 'Home', params: { screen: 'Info' } }] }
 

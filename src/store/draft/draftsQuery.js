@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query'
 import { MINUTE } from '../../../rules/time'
 import { discardPhoto, restorePhotos } from '../../device/photo'
 import { logError } from '../../tools/logger'
-import { migrateDraft } from '../migrateDraft'
 import { recordStore } from '../recordStore'
 
 import { isDraft, roundDraft } from './draft'
@@ -11,7 +10,7 @@ import { isDraft, roundDraft } from './draft'
 const records = recordStore('draft')
 
 async function readDrafts() {
-  const drafts = (await records.list()).map(migrateDraft).filter(isDraft)
+  const drafts = (await records.list()).filter(isDraft)
   const kept = await restorePhotos(drafts.map(({ photo }) => photo).filter(Boolean))
   return drafts.map(draft =>
     draft.photo && !kept.includes(draft.photo)

@@ -8,7 +8,7 @@ import { FLAG_REASONS } from '../../../../rules/status'
 import { describeFailure } from '../../../i18n/describe'
 import { useFlag } from '../../../store/flags'
 import { ActionButton, ConfirmDialog, Hint, Notice, RadioRow, useAnnouncement } from '../../../ui'
-import { useHasPassed } from '../../components/useHasPassed'
+import { useHasPassed } from '../../hooks/useHasPassed'
 
 import { OverSheet } from './Sheet'
 

@@ -4,7 +4,7 @@ import { describeFailure } from '../../../i18n/describe'
 import { useSavedCodes } from '../../../store/codes'
 import { useHiddenIds, useHiding } from '../../../store/hidden'
 import { ActionButton, Hint, Notice } from '../../../ui'
-import { useConfirmedDeletion } from '../../components/useConfirmedDeletion'
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion'
 
 import { FlagControl } from './FlagControl'
 import { ReportContent } from './ReportContent'

@@ -7,7 +7,7 @@ import { NOTES_MAX_LENGTH, OBSERVED_MAX_DAYS_AGO } from '../../../../rules/limit
 import { describeFailure } from '../../../i18n/describe'
 import { useStyles } from '../../../styles'
 import { ActionButton, Hint, Notice, PageFooter } from '../../../ui'
-import { useHasPassed } from '../../components/useHasPassed'
+import { useHasPassed } from '../../hooks/useHasPassed'
 
 // Sending the same again cannot help with these. An edit clears their message.
 const REJECTIONS = [

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useDeletions } from '../../store/deletions'
 import { ConfirmDialog } from '../../ui'
 
-import { DeletionNotice } from './DeletionNotice'
+import { DeletionNotice } from '../components/DeletionNotice'
 
 // `askToDelete(code)` opens `dialog`. `notice` tells how deletions went, or is null if none did. With
 // a `reportId`, it tells of that report only.
