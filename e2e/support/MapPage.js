@@ -25,9 +25,9 @@ export class MapPage {
 
   rows = () => this.phone.page.getByTestId('report-row')
 
-  async flagOpenReport(reason) {
+  async flagOpenReport(reason = 'Virker forkert') {
     await this.phone.tap('Sæt spørgsmålstegn')
-    if (reason) await this.phone.choose(reason)
+    await this.phone.choose(reason)
     await this.phone.tap('Ja, markér')
   }
 }

@@ -50,9 +50,9 @@ export async function tapMarker(appearance) {
   await act(async () => fireEvent.press(marker))
 }
 
-export async function flagOpenReport(reason) {
+export async function flagOpenReport(reason = 'Virker forkert') {
   await tap('Sæt spørgsmålstegn')
-  if (reason) await choose(reason)
+  await choose(reason)
   await tap('Ja, markér')
 }
 

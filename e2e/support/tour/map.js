@@ -1,6 +1,6 @@
 export async function browsing(phone, stop) {
   await phone.tap(/^\d+ nye$/)
-  await stop('list-new', 'nye rapporter i hele landet')
+  await stop('list-new', 'nye i hele landet')
   await phone.tap('Vis kort')
 
   for (const days of [2, 30, 7]) await phone.choose(`${days} dage`)

@@ -9,7 +9,7 @@ import { project, unproject } from '../../tools/mercator'
 // 5207). One more, for the person's own position, makes 150.
 const MAX_DRAWN = 149
 // Reports in a cell this small would overlap anyway, so each cell starts as one group.
-const CELL_SIZE = MARKER_SIZE * 0.75
+const CELL_SIZE = MARKER_SIZE
 const LARGEST = shapeOf(2, APPEARANCES)
 const GAP_STEP = 8
 

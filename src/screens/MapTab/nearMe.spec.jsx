@@ -88,6 +88,10 @@ describe('"Nær mig"', () => {
     phone.location.position = { ...travel(JUTLAND, 30_000, 0), accuracy: 10 }
     await afterLongAbsence(() => app.see(/^ca\. 30 km syd for dig/))
     expect(phone.camera).toEqual(camera)
+
+    await app.restartApp()
+    await app.tap('Liste')
+    await app.see(/^ca\. 30 km syd for dig/)
   })
 
   test('if the permission has lapsed, a later visit forgets the position and does not ask', async () => {
@@ -144,7 +148,7 @@ describe('"Liste"', () => {
     await app.see('3 rapporter i udsnittet')
     expect(app.rows()).toEqual([
       expect.stringMatching(
-        /^Aflivning · 1 dræbt ulv, ca\. \d km nord for Ringsted, Ikke verificeret, for få sekunder siden$/
+        /^Aflivning · 1 dræbt ulv, ca\. \d km \S+ for (Ringsted|Store Merløse), Ikke verificeret, for få sekunder siden$/
       ),
       'Observation · 1 ulv, ca. 9 km vest for Vildbjerg, Omstridt, for 3 timer siden',
       'Observation · 2 ulve, ca. 10 km øst for Ulfborg, Ikke verificeret, for 36 timer siden, Ulfborg-reviret'

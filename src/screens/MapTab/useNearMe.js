@@ -6,7 +6,8 @@ import { isInDenmark } from '../../../rules/geography'
 import { isAllowed } from '../../device/fix'
 import { checkLocationAccess, takeFix } from '../../device/location'
 import { useLocate } from '../../store/location'
-import { useMapSettings, useVisit } from '../../store/map'
+import { useMapSettings } from '../../store/map'
+import { useVisit } from '../../store/visit'
 
 // About 30 km across a phone.
 const NEAR_ME_ZOOM = 10
@@ -32,7 +33,7 @@ export function useNearMe(moveTo) {
   const { data: position = null } = useQuery({
     queryKey,
     queryFn: locateWithoutAsking,
-    enabled: isFocused && hasUsedNearMe === true,
+    enabled: isFocused && hasUsedNearMe,
     staleTime: Infinity,
     gcTime: 0
   })

@@ -14,7 +14,7 @@ const TOLERANCE = 0.02
 // A phone's zoom is worked out from the degrees that it shows, and is never exact.
 const ZOOM_TOLERANCE = 0.05
 // In dp around Denmark, which leaves room for a marker on the coast.
-const PADDING = 14
+const PADDING = 20
 // The middle of Denmark is open sea, so the first step in from the overview goes here.
 const MID_JUTLAND = { lat: 56.15, lng: 9.35 }
 

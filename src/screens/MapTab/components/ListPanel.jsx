@@ -1,5 +1,5 @@
 import { useCallback } from 'react'
-import { BackHandler, Platform, View } from 'react-native'
+import { BackHandler, Platform, ScrollView, View } from 'react-native'
 
 import { useFocusEffect } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
@@ -39,7 +39,7 @@ export function ListPanel({ subject, reports, onPull, onClose, children, ...list
   return (
     <View style={styles.root} onAccessibilityEscape={onClose}>
       <View style={styles.header}>
-        <View style={styles.titles}>
+        <View style={styles.fill}>
           <AppText variant="button" color="primary" role="heading">
             {title}
           </AppText>
@@ -51,14 +51,17 @@ export function ListPanel({ subject, reports, onPull, onClose, children, ...list
           <ToolbarButton icon="map-outline" label={t('list.close')} onPress={onClose} />
         </ButtonGroup>
       </View>
+      <ScrollView style={styles.scroller} contentContainerStyle={styles.notices}>
+        {children}
+      </ScrollView>
       {/* Another filter gives another list, which starts at its top. */}
       <ReportList
         key={`${filter.days} ${filter.type}`}
         {...listProps}
         reports={reports}
         isNearestFirst={isNearestFirst}
-        ListHeaderComponent={<View style={styles.notices}>{children}</View>}
         refreshControl={refreshControl}
+        style={styles.fill}
         contentContainerStyle={styles.content}
       />
     </View>
@@ -75,7 +78,8 @@ const makeStyles = ({ colors, unit, insets }) => ({
     paddingLeft: insets.left + unit * 2,
     paddingRight: insets.right + unit
   },
-  titles: { flex: 1 },
+  fill: { flex: 1 },
+  scroller: { flexGrow: 0 },
   notices: { gap: unit, paddingHorizontal: unit },
   content: { paddingBottom: insets.bottom }
 })

@@ -4,7 +4,8 @@ import useLatestCallback from 'use-latest-callback'
 
 import { isInPolygon, isWithin } from '../../../../rules/geography'
 import { settings } from '../../../device/settings'
-import { useMapSettings, useNewReportIds, useShownReports } from '../../../store/map'
+import { useMapSettings, useShownReports } from '../../../store/map'
+import { useNewReportIds } from '../../../store/visit'
 import { boundsOfView } from '../../../tools/mercator'
 import { useMapCamera } from '../../hooks/useMapCamera'
 import { groupReports } from '../groupReports'
@@ -13,7 +14,7 @@ import { useRequestedReport } from '../useRequestedReport'
 import { useSelection } from '../useSelection'
 import { viewOfReport, viewToSplit } from '../views'
 
-import { FailedFlagNotice } from './FailedFlagNotice'
+import { FailureNotices } from './FailureNotices'
 import { Layer } from './Layer'
 import { ListPanel } from './ListPanel'
 import { ListStateNotice } from './ListStateNotice'
@@ -75,7 +76,7 @@ export function MapArea({ list, size }) {
   const reportContext = { newIds, ownPosition: nearMe.position }
   const notices = !isSheetOpen && (
     <>
-      <FailedFlagNotice reports={list.reports} onOpen={openReport} />
+      <FailureNotices reports={list.reports} onOpen={openReport} />
       {openList !== 'new' && (inView.length === 0 || !list.hasList) && (
         <ListStateNotice
           list={list}

@@ -44,7 +44,6 @@ export function MapControls({
   return (
     <View style={styles.root}>
       <View style={styles.top}>
-        {newCount > 0 && <NewReportsButton count={newCount} onPress={() => onOpenList('new')} />}
         <ScrollView style={styles.scroller} contentContainerStyle={styles.notices}>
           <AppThemeProvider maxFontScale={1.3}>
             {!settings.hasMapKey && <NoMapKeyNotice />}
@@ -70,7 +69,10 @@ export function MapControls({
           </AppThemeProvider>
         </ScrollView>
       </View>
-      <ZoomButtons mapCamera={mapCamera} style={styles.atRight} />
+      <View style={styles.row}>
+        {newCount > 0 && <NewReportsButton count={newCount} onPress={() => onOpenList('new')} />}
+        <ZoomButtons mapCamera={mapCamera} />
+      </View>
       <ButtonGroup style={styles.atRight}>
         <ToolbarButton
           icon="crosshairs-gps"
@@ -107,7 +109,7 @@ function NewReportsButton({ count, onPress }) {
         onPress={onPress}
       >
         <View style={[styles.content, styles.newContent]}>
-          <AppText variant="button" color="onNewTag">
+          <AppText variant="control" color="onNewTag">
             {label}
           </AppText>
           <Icon name="chevron-right" color="onNewTag" />
@@ -155,7 +157,8 @@ const makeStyles = ({ colors, unit, insets, radius, target }) => ({
     paddingLeft: insets.left + unit,
     paddingRight: insets.right + unit
   },
-  top: { pointerEvents: 'box-none', flex: 1, gap: unit },
+  top: { pointerEvents: 'box-none', flex: 1 },
+  row: { pointerEvents: 'box-none', flexDirection: 'row', alignSelf: 'flex-end', gap: unit },
   scroller: {
     flexGrow: 0,
     borderRadius: radius,
@@ -164,8 +167,8 @@ const makeStyles = ({ colors, unit, insets, radius, target }) => ({
   },
   notices: { gap: unit / 4 },
   atRight: { alignSelf: 'flex-end' },
-  new: { alignSelf: 'flex-end', backgroundColor: colors.newTag },
-  newContent: { gap: 0, paddingLeft: unit * 2.5 },
+  new: { backgroundColor: colors.newTag },
+  newContent: { gap: 0, paddingLeft: unit * 2.5, paddingRight: unit },
   button: { minHeight: target, justifyContent: 'center', borderRadius: target / 2 },
   on: { backgroundColor: colors.primary },
   content: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 13 }

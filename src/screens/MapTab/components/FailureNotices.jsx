@@ -6,7 +6,7 @@ import { ActionButton, Notice } from '../../../ui'
 
 // A notice for each of the `reports` whose flag or deletion has failed. Its sheet may have been
 // closed by then, and the person would believe that it had worked.
-export function FailedFlagNotice({ reports, onOpen }) {
+export function FailureNotices({ reports, onOpen }) {
   const { t } = useTranslation()
   const failedFlagIds = useFailedFlagIds()
   const { deletions, dismiss } = useDeletions()
