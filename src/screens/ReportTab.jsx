@@ -4,7 +4,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { KINDS } from '../../rules/limits'
-import { observedAtOf, useDrafts } from '../store/draft'
+import { observedAtOf, useDrafts } from '../store/drafts'
 import { useMayHaveArrived } from '../store/sends'
 import { useStyles } from '../styles'
 import { formatWhen } from '../tools/dates'

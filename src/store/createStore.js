@@ -3,6 +3,7 @@ import { FLUSH, PERSIST, persistStore } from 'redux-persist'
 
 import { clockPart } from './clock'
 import { deletionsPart } from './deletions'
+import { draftsSlice } from './drafts'
 import { flagsPart } from './flags'
 import { hiddenPart } from './hidden'
 import { mapSettingsPart } from './map'
@@ -28,7 +29,11 @@ export function createStore() {
   const save = () => persistor.flush().then(storage.confirm)
 
   const store = configureStore({
-    reducer: persistParts(combineSlices(...PARTS.map(({ slice }) => slice)), PARTS, storage),
+    reducer: persistParts(
+      combineSlices(draftsSlice, ...PARTS.map(({ slice }) => slice)),
+      PARTS,
+      storage
+    ),
     middleware: getDefault =>
       getDefault({
         thunk: { extraArgument: { save } },

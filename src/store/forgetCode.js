@@ -5,7 +5,7 @@ import { clearImageCache } from '../device/files'
 
 import { codeForgotten } from './actions'
 import { removeCode } from './codes'
-import { dropDraft } from './draft'
+import { dropDraft } from './drafts'
 import { saveState } from './persistence'
 import { forgetEdit } from './reports'
 import { listAttempts, removeAttempt } from './sends/attempts'
@@ -22,7 +22,7 @@ export function useForgetCode(onForgotten) {
       const attempts = (await listAttempts()).filter(attempt => attempt.key === sendKey)
       await Promise.all([
         ...attempts.map(removeAttempt),
-        dropDraft(client, sendKey),
+        dispatch(dropDraft(sendKey)),
         clearImageCache()
       ])
 

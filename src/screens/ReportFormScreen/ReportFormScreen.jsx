@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native'
 import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { isPlacedByHand, observedAtOf } from '../../store/draft'
+import { isPlacedByHand, observedAtOf } from '../../store/drafts'
 import { isRefused } from '../../store/location'
 import { useMayHaveArrived } from '../../store/sends'
 import { useTerms } from '../../store/terms'

@@ -91,7 +91,8 @@ test('a captive portal does not set the clock', async () => {
   phone.network.answerNextWith({ status: 200, headers: { date }, body: '<h1>Log på</h1>' })
   await app.startReport()
 
-  expect(phone.storage.has('v1/clockOffset')).toBe(false)
+  await app.settle()
+  expect(app.storedState().clock.offset).toBe(0)
 })
 
 test('a rate limit names the minute when it ends, and its message goes then', async () => {

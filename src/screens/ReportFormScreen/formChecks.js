@@ -2,7 +2,7 @@ import { cleanNotes } from '../../../rules/notes'
 import { matchPhoto } from '../../../rules/photoMatch'
 import { findProblems } from '../../../rules/reportChecks'
 import { MINUTE } from '../../../rules/time'
-import { isPlacedByHand, observedAtOf } from '../../store/draft'
+import { isPlacedByHand, observedAtOf } from '../../store/drafts'
 import { serverNow } from '../../tools/serverClock'
 
 const SAME_MOMENT_MS = 15 * MINUTE

@@ -31,5 +31,6 @@ test('a report with neither needs no terms', async () => {
   app.type('Noter', ' \n')
   await app.send()
 
-  expect(phone.storage.has(app.TERMS_KEY)).toBe(false)
+  await app.settle()
+  expect(app.storedState().terms.isAccepted).toBe(false)
 })

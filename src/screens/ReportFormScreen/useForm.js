@@ -2,15 +2,16 @@ import { useEffect, useEffectEvent, useState } from 'react'
 import { AppState } from 'react-native'
 
 import { useIsFocused, useNavigation } from '@react-navigation/native'
-import { useQueryClient } from '@tanstack/react-query'
+import { useDispatch } from 'react-redux'
 
-import { dropDraft, newDraft, saveDraft } from '../../store/draft'
+import { dropDraft, newDraft, saveDraft } from '../../store/drafts'
 import { useLateReceipts, useSend } from '../../store/sends'
+import { logError } from '../../tools/logger'
 
 // The form from its opening to its end: each change is saved as a draft, until the form is put
 // away for later, discarded, or replaced by its receipt.
 export function useForm({ kind, draft }) {
-  const client = useQueryClient()
+  const dispatch = useDispatch()
   const navigation = useNavigation()
   const isFocused = useIsFocused()
   const [form, setForm] = useState(() => draft ?? newDraft(kind))
@@ -22,7 +23,9 @@ export function useForm({ kind, draft }) {
   const isOver = isClosed || Boolean(receipt)
   const hasDraft = !isOver && (Boolean(draft) || form.revision > 0)
 
-  const save = useEffectEvent(() => hasDraft && saveDraft(client, form, { isInUse: true }))
+  const drop = () => dispatch(dropDraft(form.id)).catch(logError)
+
+  const save = useEffectEvent(() => hasDraft && dispatch(saveDraft(form, { isInUse: true })))
   useEffect(() => void save(), [form])
   // Saving as the app is left dates the draft, so that the app knows whether to reopen on it.
   useEffect(() => {
@@ -34,7 +37,7 @@ export function useForm({ kind, draft }) {
     if (!receipt) return navigation.goBack()
     markShown(form.id)
     // An edit may have saved the draft again since the receipt dropped it.
-    dropDraft(client, form.id)
+    drop()
     navigation.replace('Receipt', { receipt })
   })
   useEffect(() => {
@@ -53,11 +56,11 @@ export function useForm({ kind, draft }) {
     hasDraft,
     isOver,
     saveForLater() {
-      saveDraft(client, form, { isInUse: false })
+      dispatch(saveDraft(form, { isInUse: false }))
       close()
     },
     discard() {
-      dropDraft(client, form.id)
+      drop()
       close()
     }
   }

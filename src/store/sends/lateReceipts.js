@@ -48,7 +48,8 @@ export function useLateReceiptSearch() {
   useQuery({
     queryKey: ['lateReceipts'],
     queryFn: async ({ client, signal }) => {
-      for (const receipt of await recoverReceipts(client, signal)) dispatch(found(receipt))
+      for (const receipt of await recoverReceipts(client, dispatch, signal))
+        dispatch(found(receipt))
       return null
     },
     refetchOnReconnect: true,

@@ -3,7 +3,7 @@ import { logError } from '../../tools/logger'
 import { timeOfStamp } from '../../tools/serverClock'
 import { parseReport } from '../api'
 import { saveCode } from '../codes'
-import { dropDraft, findDraft } from '../draft'
+import { dropDraft } from '../drafts'
 import { reloadReports, upsertReport } from '../reports'
 
 import { invalidateAttempts, listAttempts, removeAttempt, sendMutationKey } from './attempts'
@@ -19,7 +19,7 @@ function findEdits(candidates, draftRevision) {
 
 // `source` is what brought the receipt: the first `answer`, a `repeat` of the send, or a later
 // `search`. The last two mean that an earlier attempt had arrived, so their receipt has `edits`.
-export async function saveReceipt(client, attempt, { code, id, report }, source) {
+export async function saveReceipt(client, dispatch, attempt, { code, id, report }, source) {
   const { key, kind, sentAt } = attempt
   const receipt = {
     key,
@@ -38,8 +38,8 @@ export async function saveReceipt(client, attempt, { code, id, report }, source)
 
     const settled = (await listAttempts()).filter(other => other.key === key)
     const candidates = settled.filter(other => source === 'search' || other.id !== attempt.id)
-    receipt.edits &&= findEdits(candidates, findDraft(client, key)?.revision)
-    await dropDraft(client, key)
+    const draft = await dispatch(dropDraft(key))
+    receipt.edits &&= findEdits(candidates, draft?.revision)
     await Promise.all(settled.map(removeAttempt))
   } catch (error) {
     // The receipt must show all the same. It warns if its code is not saved.
@@ -53,7 +53,7 @@ export async function saveReceipt(client, attempt, { code, id, report }, source)
 }
 
 // Asks the server about each send that got no answer. Returns the receipts of those that arrived.
-export async function recoverReceipts(client, signal) {
+export async function recoverReceipts(client, dispatch, signal) {
   const receipts = []
   for (const attempt of await listAttempts()) {
     const isSending = client.isMutating({ mutationKey: sendMutationKey(attempt.key) })
@@ -63,7 +63,7 @@ export async function recoverReceipts(client, signal) {
     const isOverdue = Date.now() - attempt.sentAt > MAX_SEND_MS
     try {
       const answer = await getReceipt(attempt.key, signal)
-      receipts.push(await saveReceipt(client, attempt, answer, 'search'))
+      receipts.push(await saveReceipt(client, dispatch, attempt, answer, 'search'))
     } catch (error) {
       logError(error)
       if (error.reason === 'not_found' && isOverdue) await removeAttempt(attempt)

@@ -1,20 +1,22 @@
 import { useRef, useState } from 'react'
 
 import { useQueryClient } from '@tanstack/react-query'
+import { useDispatch } from 'react-redux'
 
 import { cleanNotes } from '../../../rules/notes'
 import { rethrowAs } from '../../tools/errors'
 import { isUnanswered } from '../api'
-import { isPlacedByHand, observedAtOf } from '../draft'
+import { isPlacedByHand, observedAtOf } from '../drafts'
 import { useSingleFlightMutation } from '../useSingleFlightMutation'
 
 import { invalidateAttempts, recordAttempt, removeAttempt, sendMutationKey } from './attempts'
 import { saveReceipt } from './receipts'
-import { postReport, pingServer } from './sendsApi'
+import { pingServer, postReport } from './sendsApi'
 
 // Sends the draft whose id is `key`, as often as the person asks.
 export function useSend(key) {
   const client = useQueryClient()
+  const dispatch = useDispatch()
   const [progress, setProgress] = useState(0)
   const abortController = useRef(null)
 
@@ -43,7 +45,7 @@ export function useSend(key) {
         throw failure
       })
 
-      return saveReceipt(client, attempt, answer, answer.isRepeat ? 'repeat' : 'answer')
+      return saveReceipt(client, dispatch, attempt, answer, answer.isRepeat ? 'repeat' : 'answer')
     },
     onSettled: () => invalidateAttempts(client)
   })

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { isRealPosition } from '../../../../rules/photoMatch'
 import { describeSpan } from '../../../i18n/describe'
-import { isPlacedByHand, observedAtOf } from '../../../store/draft'
+import { isPlacedByHand, observedAtOf } from '../../../store/drafts'
 import { formatDistance } from '../../../tools/numbers'
 import { ActionButton, Notice } from '../../../ui'
 import { isSameMoment, matchOf } from '../formChecks'

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import { placeName } from '../../../../rules/placeName'
 import { useNow } from '../../../store/clock'
-import { isPlacedByHand } from '../../../store/draft'
+import { isPlacedByHand } from '../../../store/drafts'
 import { useStyles } from '../../../styles'
 import { formatAge } from '../../../tools/dates'
 import { formatDistance } from '../../../tools/numbers'
