@@ -1,7 +1,11 @@
-import { DENMARK, metresBetween, toRadians, travel } from './geography.js'
+import { DENMARK, toRadians, travel } from './geography.js'
 
 export const GRID_METRES = 500
 export const KILL_OFFSET_METRES = 1000
+
+// One metre is left for the cutting of decimals.
+const FRESH_OFFSET_METRES = 200
+const KEYED_OFFSET_METRES = KILL_OFFSET_METRES - FRESH_OFFSET_METRES - 1
 
 const LATITUDE_STEP = 0.0045
 
@@ -25,16 +29,19 @@ export function roundWithinDenmark(position) {
   return { lat: Math.min(Math.max(lat, south), north), lng: Math.min(Math.max(lng, west), east) }
 }
 
-// The only position that the server may store. `random` returns continuous values in [0, 1).
-export function blurPosition(kind, fix, random) {
-  const gridPoint = snapToGrid(fix)
-  return kind === 'kill' ? scatter(gridPoint, random) : gridPoint
+// The only position that the server may store. Most of a kill's offset comes from `keyedBytes(cell)`,
+// which is the same for one install in one cell, so that its kills do not average out to the cell.
+// The rest comes from `freshBytes`, so that they do not share a point.
+export function blurPosition(kind, fix, keyedBytes, freshBytes) {
+  const cell = snapToGrid(fix)
+  if (kind !== 'kill') return cell
+  const moved = scatter(cell, KEYED_OFFSET_METRES, keyedBytes(cell))
+  return toFiveDecimals(scatter(moved, FRESH_OFFSET_METRES, freshBytes))
 }
 
-function scatter(centre, random) {
-  // The square root spreads points evenly over the disc; without it they crowd the centre.
-  const metres = KILL_OFFSET_METRES * Math.sqrt(random())
-  const point = toFiveDecimals(travel(centre, metres, 2 * Math.PI * random()))
-  // Cutting decimals can push a point on the rim just past it.
-  return metresBetween(centre, point) <= KILL_OFFSET_METRES ? point : scatter(centre, random)
+// Takes eight bytes. The square root spreads points evenly over the disc, not around its centre.
+function scatter(centre, maxMetres, bytes) {
+  const words = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)
+  const [area, turn] = [0, 4].map(offset => words.getUint32(offset) / 2 ** 32)
+  return travel(centre, maxMetres * Math.sqrt(area), 2 * Math.PI * turn)
 }

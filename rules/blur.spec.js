@@ -1,9 +1,8 @@
 import { createHash } from 'node:crypto'
-
 import fc from 'fast-check'
 
 import { blurPosition, snapToGrid } from './blur.js'
-import { DENMARK, metresBetween, toRadians } from './geography.js'
+import { bearingBetween, DENMARK, metresBetween, toRadians } from './geography.js'
 
 const between = (min, max) =>
   fc.integer({ min: 0, max: 1e9 }).map(n => min + ((max - min) * n) / 1e9)
@@ -13,10 +12,12 @@ const fixes = fc.record({
 })
 const withinCell = between(-0.499, 0.499)
 
-function seededRandom() {
-  let draw = 0
-  return () => createHash('sha1').update(String(draw++)).digest().readUIntBE(0, 6) / 2 ** 48
-}
+const bytesOf = (...seed) => createHash('sha1').update(JSON.stringify(seed)).digest()
+
+const FIX = { lat: 56.2634, lng: 8.4812 }
+const CELL = snapToGrid(FIX)
+const killOf = (install, turn = 0) =>
+  blurPosition('kill', FIX, cell => bytesOf(install, cell), bytesOf(install, turn))
 
 // The chi-squared distance of these counts from an even spread.
 function unevenness(counts) {
@@ -47,25 +48,46 @@ test('a sighting is stored at its grid point, with five decimals', () => {
 })
 
 test('100,000 kills lie within 1,000 m of their grid point, evenly by bearing and by area', () => {
-  const fix = { lat: 56.2634, lng: 8.4812 }
-  const centre = snapToGrid(fix)
-  const random = seededRandom()
   const [sectors, rings] = [Array(24).fill(0), Array(10).fill(0)]
   let farthest = 0
 
-  for (let draw = 0; draw < 100_000; draw++) {
-    const kill = blurPosition('kill', fix, random)
-    const metres = metresBetween(centre, kill)
-    const east = (kill.lng - centre.lng) * Math.cos(toRadians(centre.lat))
-    const turns = Math.atan2(east, kill.lat - centre.lat) / (2 * Math.PI) + 1
+  for (let install = 0; install < 100_000; install++) {
+    const kill = killOf(install)
+    const metres = metresBetween(CELL, kill)
+    const turns = bearingBetween(CELL, kill) / (2 * Math.PI) + 1
 
     farthest = Math.max(farthest, metres)
     sectors[Math.floor((turns % 1) * sectors.length)]++
-    rings[Math.floor((metres / 1000) ** 2 * rings.length)]++
+    // Beyond 600 m they thin out, since both parts of the offset must be long to reach the rim.
+    if (metres < 600) rings[Math.floor((metres / 600) ** 2 * rings.length)]++
   }
 
+  expect(farthest).toBeGreaterThan(980)
   expect(farthest).toBeLessThanOrEqual(1000)
   // An even spread stays under these limits 999 times in 1,000.
   expect(unevenness(sectors)).toBeLessThan(49.7)
   expect(unevenness(rings)).toBeLessThan(27.9)
+})
+
+test('the longest offset is within 1,000 m anywhere and at any bearing', () => {
+  const property = fc.property(
+    fixes,
+    fc.uint8Array({ minLength: 4, maxLength: 4 }),
+    (fix, turn) => {
+      const bytes = Uint8Array.of(255, 255, 255, 255, ...turn)
+      const kill = blurPosition('kill', fix, () => bytes, bytes)
+      expect(metresBetween(snapToGrid(fix), kill)).toBeLessThanOrEqual(1000)
+    }
+  )
+  fc.assert(property, { seed: 1, numRuns: 2000 })
+})
+
+test.each([1, 3, 10])("the average of one install's %d kills seldom gives the cell", count => {
+  const mean = (kills, axis) => kills.reduce((sum, kill) => sum + kill[axis], 0) / count
+  const revealed = Array.from({ length: 2000 }, (_, install) => {
+    const kills = Array.from({ length: count }, (_, turn) => killOf(install, turn))
+    return snapToGrid({ lat: mean(kills, 'lat'), lng: mean(kills, 'lng') })
+  }).filter(guess => metresBetween(guess, CELL) === 0)
+
+  expect(revealed.length / 2000).toBeLessThan(0.15)
 })

@@ -1,3 +1,1 @@
-export const TOKEN_HEADER = 'x-install-token'
-export const IDEMPOTENCY_HEADER = 'idempotency-key'
-export const CURSOR_HEADER = 'x-list-cursor'
+export { CURSOR_HEADER, IDEMPOTENCY_HEADER, TOKEN_HEADER } from '../common/api.js'

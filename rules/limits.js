@@ -9,6 +9,10 @@ export const PHOTO_LONGEST_SIDE = 1600
 
 export const DAYS_ON_MAP = 30
 export const DAYS_KEPT = 180
+// A report is on the map, and later kept at all, only if it was created after these times.
+export const mapCutoff = now => now - DAYS_ON_MAP * DAY
+export const keepingCutoff = now => now - DAYS_KEPT * DAY
+
 // Long enough to block the source of a false kill. After it, nothing ties a kill to its install.
 export const KILL_SOURCE_HOURS = 48
 

@@ -14,6 +14,7 @@ test.each([
   ['2,000.1 m away', false, travel(REPORT, 2000.1, 4)],
   ['exactly 3 h before', true, { takenAt: REPORT.observedAt - 3 * HOUR }],
   ['exactly 3 h after', true, { takenAt: REPORT.observedAt + 3 * HOUR }],
+  ['just over 3 h before', false, { takenAt: REPORT.observedAt - 3 * HOUR - 1 }],
   ['just over 3 h after', false, { takenAt: REPORT.observedAt + 3 * HOUR + 1 }],
   ['at no time', false, { takenAt: null }],
   ['at no place', false, { lat: null, lng: null }],

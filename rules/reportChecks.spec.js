@@ -1,9 +1,13 @@
 import fc from 'fast-check'
 
+import {
+  acceptObservedAt,
+  choosableTimes,
+  cleanNotes,
+  findProblems,
+  notesLength
+} from './reportChecks.js'
 import { DAY, HOUR, MINUTE } from './time.js'
-import { cleanNotes, notesLength } from './notes.js'
-import { acceptObservedAt, choosableTimes } from './observedAt.js'
-import { findProblems } from './reportChecks.js'
 
 const NOW = Date.parse('2026-10-25T01:30:45Z')
 const SIGHTING = { kind: 'sighting', lat: 56, lng: 9, observedAt: NOW, wolfCount: 1 }

@@ -9,3 +9,6 @@ export function isRealDate(year, month, day) {
   const date = new Date(Date.UTC(year, month - 1, day))
   return date.getUTCMonth() === month - 1 && date.getUTCDate() === Number(day)
 }
+
+// Days since the epoch. Stored in place of a time that would say too much about one report.
+export const dayOf = time => Math.floor(time / DAY)

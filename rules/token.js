@@ -1,6 +1,1 @@
-export const TOKEN_BYTES = 32
-
-// The last character is limited so that each 32 bytes have one spelling.
-const TOKEN_PATTERN = /^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/
-
-export const isToken = text => typeof text === 'string' && TOKEN_PATTERN.test(text)
+export { isToken, TOKEN_BYTES } from '../common/api.js'

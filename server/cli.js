@@ -8,9 +8,9 @@ import * as decisions from './commands/decisions.js'
 import * as review from './commands/review.js'
 import { serve } from './commands/serve.js'
 import { status } from './commands/status.js'
-import { parseTime } from './commands/times.js'
-import { OperatorError } from './OperatorError.js'
-import { PAUSABLE } from './services/limits.js'
+import { parseEndTime, parseTime } from './commands/times.js'
+import { OperatorError } from './errors.js'
+import { PAUSABLE } from './services/reports/limits.js'
 import { parseSettings, readEnvironment } from './settings.js'
 import { isDamageError } from './storage/database.js'
 import { databaseIn } from './storage/dataFolder.js'
@@ -57,7 +57,11 @@ const withFilters = subcommand =>
       'sent at or after this: 2h, 21:15 or 2027-01-06T20:15Z',
       once(parseTime)
     )
-    .option('--until <time>', 'sent at or before this', once(parseTime))
+    .option(
+      '--until <time>',
+      'sent at or before this; a date includes that day',
+      once(parseEndTime)
+    )
     .option('--source <source>', 'sent by this source', once(notBlank))
     .option('--text <word>', 'with this in the notes, in any case', once(notBlank))
 
@@ -96,11 +100,13 @@ command('disputed', 'show disputed reports, oldest first', review.disputed).opti
 command('blocked', 'list blocked sources', review.blocked)
 
 program.commandsGroup('Deciding:')
-command('dismiss [id...]', "dismiss reports' flags", decisions.dismiss).option(
-  '--since <time>',
-  'dismiss every flag set since then, on any report',
-  once(parseTime)
-)
+command('dismiss [id...]', "dismiss reports' flags", decisions.dismiss)
+  .option(
+    '--since <time>',
+    'dismiss the flags set since then, except offensive ones',
+    once(parseTime)
+  )
+  .option('--offensive', 'with --since, also dismiss offensive flags that nobody has looked at')
 command(
   'approve <id...>',
   'dismiss the flags, and let no later ones turn it red',
@@ -126,9 +132,13 @@ command(
   'backup <dir>',
   'copy database and photos to a folder, replacing the last copy',
   data.backup
-)
+).option('--force', 'even if the last copy is damaged, or has reports that this database has lost')
 command('restore <dir>', 'fill an empty data folder from a backup', data.restore)
-command('accept-clock', 'let retention go on after the clock has jumped', data.acceptClockNow)
+command(
+  'accept-clock',
+  'bring retention in step with the clock at once',
+  data.acceptClockNow
+).option(...YES_OPTION)
 command(
   'reset-secret',
   'replace a lost secret; old codes and blocks stop working',
@@ -136,14 +146,12 @@ command(
 ).option(...YES_OPTION)
 
 // The reader may stop early, as in `wolfmap export | head`. The command or server still finishes.
-const isClosedPipe = error => error.code === 'EPIPE'
 process.stdout.on('error', error => {
-  if (isClosedPipe(error)) return
+  if (error.code === 'EPIPE') return
   console.error(`error: Cannot write the output (${error.code}).`)
   process.exitCode = 1
 })
 
 await program.parseAsync().catch(error => {
-  if (isClosedPipe(error)) return
   program.error(error instanceof OperatorError ? `error: ${error.message}` : error.stack)
 })

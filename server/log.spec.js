@@ -1,15 +1,15 @@
 import { Writable } from 'node:stream'
 
 import { makePhoto } from '../test/photos.js'
-import { call } from '../test/server/http.js'
 import {
-  tempFolder,
-  testHost,
   bytesIn,
   inSequence,
   outcome,
-  tally
+  tally,
+  tempFolder,
+  testHost
 } from '../test/server/fixtures.js'
+import { call } from '../test/server/http.js'
 import { WOLFMAP } from '../test/server/wolfmap.js'
 import { openLog } from './log.js'
 

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs'
 import { createSecureContext } from 'node:tls'
 
+import { OperatorError } from './errors.js'
 import { openLog } from './log.js'
-import { OperatorError } from './OperatorError.js'
 import { createHttpServer } from './routes/httpServer.js'
 import { openServices } from './services/openServices.js'
 

@@ -4,7 +4,7 @@ import { parse as parseEnv } from 'dotenv'
 import envSchema from 'env-schema'
 import ipaddr from 'ipaddr.js'
 
-import { OperatorError } from './OperatorError.js'
+import { OperatorError } from './errors.js'
 
 const wholeNumber = (fallback, minimum, maximum = 1e9) => ({
   type: 'integer',
@@ -18,7 +18,6 @@ const VARIABLES = {
   HOST: { type: 'string', default: '127.0.0.1' },
   DATA_DIR: { type: 'string', default: './data' },
   SECRET_FILE: { type: 'string' },
-  MARKS_FILE: { type: 'string' },
   PUBLIC_URL: { type: 'string' },
   OPERATOR_NAME: { type: 'string' },
   OPERATOR_CONTACT: { type: 'string' },
@@ -28,6 +27,7 @@ const VARIABLES = {
   ADDRESS_REPORTS_PER_HOUR: wholeNumber(60, 1),
   ADDRESS_FLAGS_PER_HOUR: wholeNumber(120, 1),
   ADDRESS_FAILED_CODES_PER_HOUR: wholeNumber(60, 1),
+  ADDRESS_UPLOADS_AT_ONCE: wholeNumber(8, 1),
   ALL_FAILED_CODES_PER_HOUR: wholeNumber(300, 1),
   DISK_RESERVE_MB: wholeNumber(256, 0),
   UPLOAD_STALL_SECONDS: wholeNumber(60, 1, 120)
@@ -50,14 +50,11 @@ export function parseSettings(environment) {
     throw new OperatorError('Set both TLS_CERT and TLS_KEY, or neither.')
   }
 
-  const secretFile = resolve(env.SECRET_FILE ?? join(env.DATA_DIR, 'secret'))
-
   return {
     port: env.PORT,
     host: env.HOST,
     dataDir: resolve(env.DATA_DIR),
-    secretFile,
-    marksFile: resolve(env.MARKS_FILE ?? `${secretFile}.marks`),
+    secretFile: resolve(env.SECRET_FILE ?? join(env.DATA_DIR, 'secret')),
     publicUrl: env.PUBLIC_URL && parsePublicUrl(env.PUBLIC_URL),
     operator: { name: env.OPERATOR_NAME, contact: env.OPERATOR_CONTACT },
     isCleartextPublic: !env.TLS_CERT && !isLoopback(env.HOST),
@@ -70,6 +67,7 @@ export function parseSettings(environment) {
     },
     serverCeilings: { failedCode: env.ALL_FAILED_CODES_PER_HOUR },
     diskReserveBytes: env.DISK_RESERVE_MB * 2 ** 20,
+    uploadsPerAddress: env.ADDRESS_UPLOADS_AT_ONCE,
     uploadStallMs: env.UPLOAD_STALL_SECONDS * 1000
   }
 }

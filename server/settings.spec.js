@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs'
 import { join, resolve } from 'node:path'
 
-import { testHost, expectOperatorError } from '../test/server/fixtures.js'
+import { expectOperatorError, testHost } from '../test/server/fixtures.js'
 import { parseSettings } from './settings.js'
 
 it('has safe defaults, also for empty values', () => {
@@ -10,12 +10,12 @@ it('has safe defaults, also for empty values', () => {
     host: '127.0.0.1',
     dataDir: resolve('data'),
     secretFile: resolve('data/secret'),
-    marksFile: resolve('data/secret.marks'),
     operator: {},
     isCleartextPublic: false,
     addressCeilings: { report: 60, flag: 120, failedCode: 60 },
     serverCeilings: { failedCode: 300 },
     diskReserveBytes: 256 * 2 ** 20,
+    uploadsPerAddress: 8,
     uploadStallMs: 60_000
   })
 })

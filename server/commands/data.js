@@ -1,40 +1,35 @@
-import { existsSync } from 'node:fs'
 import { resolve, sep } from 'node:path'
-import { pipeline } from 'node:stream/promises'
 
-import { OperatorError } from '../OperatorError.js'
-import { acceptClock } from '../services/clockCheck.js'
-import { replayMarks } from '../services/markReplay.js'
-import { applyRetention, sweepOrphanPhotos } from '../services/retention.js'
-import { exportCsv } from '../services/scienceExport.js'
-import { replaceSecret, secretAdvice, secretFits } from '../services/secret.js'
+import { keepingCutoff, mapCutoff } from '../../rules/limits.js'
+import { OperatorError } from '../errors.js'
+import { acceptClock, applyRetention, sweepOrphanPhotos } from '../services/upkeep/retention.js'
+import { exportCsv } from '../services/upkeep/scienceExport.js'
+import { replaceSecret, secretAdvice, secretFits } from '../services/upkeep/secret.js'
 import { restoreBackup, writeBackup } from '../storage/backup.js'
 import { openExclusive, openShared } from '../storage/store.js'
-import { confirm } from './terminal.js'
+import { confirm, counted } from './terminal.js'
+import { formatSpan } from './times.js'
 import { closeAfter, scrubNow, withStore } from './withStore.js'
 
 export const exportData = withStore(({ store, now }) =>
-  pipeline(exportCsv(store, now()), process.stdout, { end: false })
+  process.stdout.write(exportCsv(store, now()))
 )
 
-export const backup = withStore(async ({ store, settings, now }, folder) => {
+export const backup = withStore(async ({ store, settings, now }, folder, { force }) => {
   if (resolve(folder).startsWith(settings.dataDir + sep)) {
     throw new OperatorError(
       'A backup in the data folder would keep deleted reports there. Choose another.'
     )
   }
-  const count = await writeBackup(store, folder)
-  store.state.update({ backedUpAt: now() })
-  console.log(`Reports backed up to ${folder}: ${count}.`)
-  console.log(`The secret is not in the backup. ${secretAdvice(settings.secretFile)}`)
+  const count = await writeBackup(store, folder, { now: now(), force })
+  console.log(`Reports backed up to ${folder}: ${count}. The secret is not in the backup.`)
 })
 
 export async function restore(settings, folder) {
-  const { dataDir, secretFile, marksFile } = settings
-  await restoreBackup(folder, dataDir)
+  const { dataDir, secretFile } = settings
+  const time = await restoreBackup(folder, dataDir)
   await closeAfter(openExclusive(settings), async store => {
-    const skipped = replayMarks(store)
-    const hold = applyRetention(store, Date.now())
+    applyRetention(store, Date.now())
     sweepOrphanPhotos(store)
     await scrubNow(store)
 
@@ -42,14 +37,9 @@ export async function restore(settings, folder) {
     const missing = store.reports.photoKeys().filter(key => !present.has(key))
     const lines = [
       `Reports restored to ${dataDir}: ${store.reports.count()}.`,
+      `The backup is from ${new Date(time).toISOString()}, ${formatSpan(Date.now() - time)} ago. ` +
+        'What was sent, deleted or decided after that is undone.',
       missing.length > 0 && `Photos missing from the backup: ${missing.length}.`,
-      hold,
-      skipped > 0 &&
-        `Deletions and blocks that were made in another data folder, and not applied: ${skipped}. ` +
-          'If that was the real one and not a copy for practice, restore to it instead.',
-      !existsSync(marksFile) &&
-        `There is no ${marksFile}, so deletions and blocks since the backup are undone. ` +
-          'If you have that file, put it there, and the next start applies it.',
       !secretFits(store, secretFile) &&
         `Before serving, put the secret that belongs to this backup at ${secretFile}.`
     ]
@@ -57,11 +47,20 @@ export async function restore(settings, folder) {
   })
 }
 
-export const acceptClockNow = withStore(async ({ store, now }) => {
-  acceptClock(store, now())
-  applyRetention(store, now())
+export const acceptClockNow = withStore(async ({ store, now }, { yes }) => {
+  const time = now()
+  const last = store.state.read().retentionTime ?? time
+  const erased = store.reports.count({ until: keepingCutoff(time) })
+  const since = Math.max(mapCutoff(last), keepingCutoff(time)) + 1
+  const expired = store.reports.count({ since, until: mapCutoff(time) })
+  console.log(
+    `The clock says ${new Date(time).toISOString()}. Accepting it erases ${erased} of ` +
+      `${counted(store.reports.count(), 'report')}, and takes ${expired} more off the map for good.`
+  )
+  if (!yes) await confirm('Is the clock right?')
+  acceptClock(store, time)
   await scrubNow(store)
-  console.log(`Accepted ${new Date(now()).toISOString()} as the time, and applied retention.`)
+  console.log('Accepted.')
 })
 
 export async function resetSecret(settings, { yes }) {

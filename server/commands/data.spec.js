@@ -3,12 +3,13 @@ import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { DAY } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
 import {
-  testHost,
   bytesIn,
   expectOperatorError,
   outcome,
+  testHost,
   times
 } from '../../test/server/fixtures.js'
+import { JUTLAND } from '../../test/server/install.js'
 
 let host
 let photo
@@ -21,21 +22,35 @@ it('exports Danish dates and uncertainty, and nothing a user wrote', async () =>
   const [lateEvening, nextDay] = [`${dayAt(3 * DAY)}T23:30Z`, dayAt(2 * DAY)]
   const { id } = await server.report({ observedAt: lateEvening, wolfCount: 2, notes: '=1+1' })
   await times(3, () => server.install().flag(id))
-  await server.report({ kind: 'kill', photo, placedByHand: true, observedAt: server.clock.now() })
+  const kill = { kind: 'kill', photo, observedAt: server.clock.now() }
+  await server.report({
+    ...kill,
+    exifLat: JUTLAND.lat,
+    exifLng: JUTLAND.lng,
+    exifTakenAt: kill.observedAt
+  })
+  await server.report({ ...kill, lat: 57, placedByHand: true })
   await server.stop()
-  await host.run(['accept-clock'])
+  await host.run(['accept-clock', '--yes'])
 
-  const [header, sighting, kill, end] = (await host.run(['export'])).stdout.split('\n')
+  const [header, sighting, matched, byHand, end] = (await host.run(['export'])).stdout.split('\n')
   expect(header).toBe(
     'eventDate,decimalLatitude,decimalLongitude,geodeticDatum,coordinateUncertaintyInMeters,' +
       'basisOfRecord,scientificName,individualCount,vitality,kind,verified,disputed,placedByHand,' +
-      'occurrenceID,dataGeneralizations'
+      'occurrenceID,dataGeneralizations,identificationVerificationStatus,taxonRank,kingdom,' +
+      'informationWithheld'
   )
   expect(sighting.replace(/ulvekort:[0-9a-f]{32}/, 'ID')).toBe(
     `${nextDay},56.313,8.47823,EPSG:4326,360,HumanObservation,Canis lupus,2,alive,sighting,false,` +
-      'true,false,ID,Time reduced to the date. Position rounded to a 500 m grid.'
+      'true,false,ID,Time reduced to the date. Position rounded to a 500 m grid.,' +
+      'no matching photo | disputed by users | no verdict by the operator,species,Animalia,' +
+      'Notes and photos are not included. The observer is anonymous.'
   )
-  expect(kill).toMatch(/,1360,HumanObservation,Canis lupus,1,dead,kill,false,false,true,.*1000 m/)
+  expect(matched).toMatch(
+    /,1360,HumanObservation,Canis lupus,1,dead,kill,true,false,false,.*1000 m/
+  )
+  expect(matched).toContain(',photo matches place and time | not disputed | no verdict')
+  expect(byHand).toContain('EPSG:4326,,HumanObservation,Canis lupus,1,dead,kill,false,false,true,')
   expect(end).toBe('')
 })
 
@@ -49,8 +64,8 @@ it('exports an upheld report as disputed and an approved one as not, whatever th
   await times(3, () => server.install().flag(approved.id))
 
   const { stdout } = await host.run(['export'])
-  expect(stdout).toContain(',1,alive,sighting,false,true,')
-  expect(stdout).toContain(',2,alive,sighting,false,false,')
+  expect(stdout).toMatch(/,1,alive,sighting,false,true,.*disputed by users \| dispute upheld/)
+  expect(stdout).toMatch(/,2,alive,sighting,false,false,.*not disputed \| approved/)
 })
 
 it('exports each report under an id of its own that stays, and is not its public one', async () => {

@@ -1,5 +1,5 @@
-import { OperatorError } from '../OperatorError.js'
-import { createModeration } from '../services/moderation.js'
+import { OperatorError } from '../errors.js'
+import { createModeration } from '../services/moderation/moderation.js'
 import { confirm, counted, reportLine } from './terminal.js'
 import { formatSpan } from './times.js'
 import { scrubNow, withStore } from './withStore.js'
@@ -7,7 +7,7 @@ import { scrubNow, withStore } from './withStore.js'
 const withModeration = command =>
   withStore(async (context, ...args) => {
     await command(createModeration(context), ...args)
-    if (context.store.state.read().unscrubbed > 0) await scrubNow(context.store)
+    await scrubNow(context.store)
   })
 
 const describeDismissal = ({ flagsDismissed, disputesEnded }) =>
@@ -18,10 +18,17 @@ function requireIdsOrFilter(ids, filter, filterName) {
   if (ids.length > 0 === hasFilter) throw new OperatorError(`Give either ids or ${filterName}.`)
 }
 
-export const dismiss = withModeration((moderation, ids, filter) => {
+export const dismiss = withModeration((moderation, ids, { offensive, ...filter }) => {
   requireIdsOrFilter(ids, filter, '--since')
-  if (ids.length > 0) console.log(`Dismissed ${counted(moderation.dismiss(ids), 'flag')}.`)
-  else console.log(describeDismissal(moderation.dismissSince(filter.since)))
+  if (ids.length > 0) return console.log(`Dismissed ${counted(moderation.dismiss(ids), 'flag')}.`)
+
+  const { offensiveLeft, ...dismissal } = moderation.dismissSince(filter.since, { offensive })
+  console.log(describeDismissal(dismissal))
+  if (offensiveLeft === 0) return
+  console.log(
+    `Left ${counted(offensiveLeft, 'offensive flag')} for "wolfmap review". ` +
+      'Add --offensive to dismiss those unseen.'
+  )
 })
 
 export const approve = withModeration((moderation, ids) => {

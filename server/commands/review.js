@@ -1,4 +1,4 @@
-import { createReview } from '../services/review.js'
+import { createReview } from '../services/moderation/review.js'
 import { counted, printJson, quoted, reportLine } from './terminal.js'
 import { formatSpan } from './times.js'
 import { withStore } from './withStore.js'

@@ -2,18 +2,19 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import Database from 'better-sqlite3'
 
+import { placeName } from '../../rules/placeName.js'
 import { DAY } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
-import { call } from '../../test/server/http.js'
 import {
-  testHost,
   bytesIn,
   expectOperatorError,
   inSequence,
   outcome,
   photoFiles,
+  testHost,
   times
 } from '../../test/server/fixtures.js'
+import { call } from '../../test/server/http.js'
 
 describe('beside a running server, with three installs flagging two reports', () => {
   let host
@@ -66,6 +67,37 @@ describe('beside a running server, with three installs flagging two reports', ()
   it('dismisses the flags of one report', async () => {
     expect(await printed('dismiss', first.id)).toBe('Dismissed 3 flags.\n')
     expect(await statuses()).toEqual(['active', 'disputed'])
+  })
+
+  it('leaves offensive flags for review at a dismissal by time, unless told', async () => {
+    await server.install().flag(first.id, 'offensive')
+    expect(await printed('dismiss', '--since', '2h')).toMatch(
+      /^Dismissed 6 flags, which ended 2 disputes\.\nLeft 1 offensive flag .*--offensive/
+    )
+    expect(await server.onMap(first.id)).toMatchObject({ status: 'active', covered: true })
+    expect(await printed('review')).toContain(first.id)
+
+    expect(await printed('dismiss', '--since', '2h', '--offensive')).toBe(
+      'Dismissed 1 flag, which ended 0 disputes.\n'
+    )
+    expect((await server.onMap(first.id)).covered).toBe(false)
+  })
+
+  it('gives the time seen and the place wherever it lists a report', async () => {
+    const { observedAt, ...position } = await server.onMap(second.id)
+    const line = new RegExp(
+      `${second.id} .* seen ${observedAt.slice(0, 16)}Z  ${placeName(position)}$`,
+      'm'
+    )
+    for (const args of [['list'], ['review'], ['remove', '--since', '1h']]) {
+      expect(await printed(...args)).toMatch(line)
+    }
+  })
+
+  it('includes the whole day in --until with a date', async () => {
+    const today = (await shown(first.id)).createdAt.slice(0, 10)
+    const { stdout } = await host.run(['list', '--until', today], { env: { TZ: 'UTC' } })
+    expect(stdout).toContain(first.id)
   })
 
   it('blocks a source, which ends its disputes, and unblocks it', async () => {

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { OperatorError } from '../OperatorError.js'
+import { OperatorError } from '../errors.js'
 
 export async function serve(settings, { memory, webRoot }) {
   if (webRoot && !existsSync(join(webRoot, 'index.html'))) {

@@ -5,17 +5,17 @@ import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 
 import { makePhoto } from '../../test/photos.js'
-import { reportBody } from '../../test/server/install.js'
 import {
-  tempFolder,
-  testHost,
   bytesIn,
   eventually,
   expectOperatorError,
   outcome,
   photoFiles,
+  tempFolder,
+  testHost,
   times
 } from '../../test/server/fixtures.js'
+import { reportBody } from '../../test/server/install.js'
 import { WOLFMAP } from '../../test/server/wolfmap.js'
 
 describe('starting', () => {
@@ -51,11 +51,6 @@ describe('starting', () => {
     const host = testHost(env)
     expectOperatorError(await host.run(['serve']), message)
     expect(readdirSync(host.cwd)).toEqual([])
-  })
-
-  it('refuses a place for the marks that it cannot write to', async () => {
-    const host = testHost({ MARKS_FILE: join(__filename, 'marks') })
-    expect((await host.run(['serve'])).stderr).toMatch(/Cannot write .*marks.*set MARKS_FILE/)
   })
 
   it('refuses a folder or a port that another server has', async () => {
@@ -114,6 +109,20 @@ it('finishes a request under way on SIGTERM, and waits for no idle connection', 
   expect([status, (await stopped).exitCode]).toEqual([201, 0])
   expect(await (await host.serve()).map()).toMatchObject([{ id: body.id }])
 })
+
+it('stops although an upload has stalled, and the repeat of that send is stored', async () => {
+  const host = testHost()
+  const server = await host.serve()
+  const phone = server.install()
+  const { request, answer } = phone.openReport({ key: 'form', headers: { expect: '100-continue' } })
+  const cutOff = answer.catch(error => error.code)
+  await once(request, 'continue')
+
+  expect([(await server.stop('SIGTERM')).exitCode, await cutOff]).toEqual([0, 'ECONNRESET'])
+  expect(outcome(await (await host.serve()).install(phone.token).report({ key: 'form' }))).toBe(
+    '201'
+  )
+}, 25_000)
 
 it('keeps all that it acknowledged through 20 SIGKILLs in mid-traffic', async () => {
   const host = testHost()

@@ -1,12 +1,15 @@
-import { HOUR } from '../../rules/time.js'
-import { retentionHold } from '../services/clockCheck.js'
-import { mapCutoff } from '../services/lifetimes.js'
+import { mapCutoff } from '../../rules/limits.js'
+import { DAY, HOUR, MINUTE } from '../../rules/time.js'
+import { timeToStore } from '../services/upkeep/retention.js'
 import { counted } from './terminal.js'
 import { formatSpan } from './times.js'
 import { withStore } from './withStore.js'
 
-// Backups are hourly, and one or two may be missed.
-const MAX_BACKUP_AGE_MS = 3 * HOUR
+const MAX_BACKUP_AGE_MS = 15 * MINUTE
+const MAX_RETENTION_GAP_MS = 2 * DAY
+const MAX_SCRUB_WAIT_MS = 2 * MINUTE
+// Three days' worth on a map of 300 reports.
+const MAX_REPORTS_PER_HOUR = 30
 // Distinct from the 1 of a command that failed.
 const NEEDS_ATTENTION_EXIT_CODE = 2
 
@@ -27,6 +30,29 @@ const CHECKS = {
     }
   },
 
+  reports({ store }, now) {
+    const latest = timeToStore(store, now)
+    const recent = store.reports.count({ since: latest - HOUR, until: latest + HOUR })
+    const misdated = store.reports.count({ since: latest + HOUR })
+    return {
+      text:
+        `${recent} in the last hour.` +
+        (misdated > 0 ? ` ${misdated} dated in the future: see "wolfmap list --since 0s".` : ''),
+      needsAttention: recent > MAX_REPORTS_PER_HOUR || misdated > 0
+    }
+  },
+
+  codes({ store, settings: { serverCeilings } }, now) {
+    const failed = store.counters.since(now - HOUR).filter(row => row.action === 'failedCode')
+    return {
+      text:
+        `${failed.length} failed in the last hour. ` +
+        `At ${serverCeilings.failedCode}, a code works only on the phone that sent its report.`,
+      // Nine tenths, since the count falls a little whenever an old failure leaves the hour.
+      needsAttention: failed.length >= 0.9 * serverCeilings.failedCode
+    }
+  },
+
   pauses({ store }, now) {
     const pauses = [...store.state.pauses()].map(
       ([what, since]) => `New ${what} have been paused for ${formatSpan(now - since)}.`
@@ -43,8 +69,25 @@ const CHECKS = {
   },
 
   retention({ store }, now) {
-    const hold = retentionHold(store, now)
-    return { text: hold ?? 'Not held.', needsAttention: Boolean(hold) }
+    const lagMs = now - (store.state.read().retentionTime ?? now)
+    if (Math.abs(lagMs) <= MAX_RETENTION_GAP_MS) return { text: 'In step with the clock.' }
+    return {
+      text:
+        `${formatSpan(Math.abs(lagMs))} ${lagMs > 0 ? 'behind' : 'ahead of'} the clock. ` +
+        'Put the clock right, or run "wolfmap accept-clock" if it is.',
+      needsAttention: true
+    }
+  },
+
+  erasing({ store }, now) {
+    const { unscrubbed, unscrubbedSince } = store.state.read()
+    if (!unscrubbed || now - unscrubbedSince <= MAX_SCRUB_WAIT_MS) return { text: 'Not held up.' }
+    return {
+      text:
+        `Held up for ${formatSpan(now - unscrubbedSince)}. Check that the server runs, ` +
+        'the disk has room, and no other program has the database open.',
+      needsAttention: true
+    }
   },
 
   backup({ store }, now) {

@@ -1,6 +1,6 @@
 import { createInterface } from 'node:readline'
 
-import { OperatorError } from '../OperatorError.js'
+import { OperatorError } from '../errors.js'
 
 export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`
 
@@ -17,6 +17,8 @@ export const reportLine = report =>
     report.kind.padEnd(8),
     report.status.padEnd(8),
     counted(report.flagCount, 'flag').padEnd(8),
+    `seen ${report.observedAt.slice(0, 16)}Z`,
+    report.place,
     report.photoUrl ?? (report.photoPath && 'photo'),
     quoted(report.notes)
   ]

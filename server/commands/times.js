@@ -23,20 +23,23 @@ function latestTimeOfDay(hours, minutes, now) {
 }
 
 // Reads a span back from now, a time of day or a date. With no zone, it is the machine's time.
-export function parseTime(text, now = Date.now()) {
+export function parseTime(text, now = Date.now(), clockOfBareDate = '00:00') {
   const span = SPAN.exec(text)
   if (span) return now - span[1] * UNITS[span[2]]
 
   const timeOfDay = TIME_OF_DAY.exec(text)
   if (timeOfDay) return latestTimeOfDay(timeOfDay[1], timeOfDay[2], now)
 
-  const [, year, month, day, clock = '00:00'] = DATE_AND_TIME.exec(text) ?? []
+  const [, year, month, day, clock = clockOfBareDate] = DATE_AND_TIME.exec(text) ?? []
   const time = Date.parse(`${year}-${month}-${day}T${clock}`)
   if (time && isRealDate(year, month, day)) return time
   throw new InvalidArgumentError(
     'Give a span such as 30m, 2h or 3d, or a time such as 21:15 or 2027-01-06T20:15Z.'
   )
 }
+
+// For the end of a period, where a date with no time includes that whole day.
+export const parseEndTime = (text, now) => parseTime(text, now, '23:59:59.999')
 
 // In the largest unit that fits, such as "3h".
 export function formatSpan(ms) {

@@ -1,4 +1,4 @@
-import { parseTime } from './times.js'
+import { parseEndTime, parseTime } from './times.js'
 
 // Jest runs in Danish time, which is UTC+1 in January.
 const NOW = Date.parse('2027-01-06T00:30:00Z')
@@ -26,3 +26,12 @@ it.each(['', '2', '-2h', '2 hours', '24:30', '05/01/2027', '2027-02-30', '2027-0
 it.each(['1:31', '2:30', '4:29'])('does not take %s, which is soon to come, for yesterday', text =>
   expect(() => parseTime(text, NOW)).toThrow("The server's clock is only 01:30")
 )
+
+it.each([
+  ['2027-01-05', '2027-01-05T22:59:59.999Z'],
+  ['2026-10-25', '2026-10-25T22:59:59.999Z'],
+  ['2027-01-05 00:00', '2027-01-04T23:00:00.000Z'],
+  ['2h', '2027-01-05T22:30:00.000Z']
+])('reads %s at the end of a period as %s', (text, time) => {
+  expect(new Date(parseEndTime(text, NOW)).toISOString()).toBe(time)
+})

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
+import { isStorageError } from '../storage/database.js'
 import { openShared } from '../storage/store.js'
 
 const SCRUB_TRIES = 50
@@ -21,9 +22,15 @@ export const withStore =
 
 // For a command that has erased something, since there may be no server running to scrub.
 export async function scrubNow(store) {
-  for (let tries = 0; tries < SCRUB_TRIES; tries++) {
-    if (store.scrub()) return
-    await sleep(SCRUB_RETRY_MS)
+  try {
+    for (let tries = 0; tries < SCRUB_TRIES; tries++) {
+      if (store.scrub()) return
+      await sleep(SCRUB_RETRY_MS)
+    }
+  } catch (error) {
+    if (!isStorageError(error)) throw error
   }
-  console.log('The database is busy. The server erases the last bytes as soon as it can.')
+  console.log(
+    'The database is busy or the disk full. The server erases the last bytes when it can.'
+  )
 }

@@ -1,6 +1,6 @@
 import { appearanceOf } from '../../rules/status.js'
 import { makePhoto } from '../../test/photos.js'
-import { testHost, bytesIn, inSequence, outcome, times } from '../../test/server/fixtures.js'
+import { bytesIn, inSequence, outcome, testHost, times } from '../../test/server/fixtures.js'
 import { JUTLAND } from '../../test/server/install.js'
 
 const THREAT = 'Ham på Skovvej 12 skød den. Vi ved, hvor han bor'

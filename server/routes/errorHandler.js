@@ -1,6 +1,6 @@
-import { summariseError } from '../../rules/errorSummary.js'
-import { invalid, ApiError, unavailable } from '../services/ApiError.js'
-import { isStorageError } from '../storage/store.js'
+import { summariseError } from '../../common/errorSummary.js'
+import { ApiError, invalid, unavailable } from '../errors.js'
+import { isStorageError } from '../storage/database.js'
 
 function toApiError(error) {
   if (error instanceof ApiError) return error

@@ -3,16 +3,14 @@ import Fastify from 'fastify'
 
 import { MAX_UPLOAD_MS } from '../../rules/limits.js'
 import { MINUTE } from '../../rules/time.js'
-import { ApiError } from '../services/ApiError.js'
+import { ApiError } from '../errors.js'
+import { gracefulShutdown, oneRequestAtATime } from './connections.js'
 import { createErrorHandler } from './errorHandler.js'
-import { gracefulShutdown } from './gracefulShutdown.js'
-import { installRoutes } from './installRoutes.js'
 import { legalPages } from './legalPages.js'
 import { listRoute } from './listRoute.js'
-import { oneRequestAtATime } from './pipelining.js'
 import { refuseAllButProxy, warnOfUntrustedProxy } from './proxyChecks.js'
-import { publicRoutes } from './publicRoutes.js'
-import { webBuild } from './webBuild.js'
+import { publicRoutes, webBuild } from './publicRoutes.js'
+import { tokenRoutes } from './tokenRoutes.js'
 
 const SELF = "'self'"
 const SECURITY_HEADERS = {
@@ -79,7 +77,7 @@ export async function allRoutes(server, { services, webRoot }) {
     withHelmet.register(helmet, SECURITY_HEADERS)
     withHelmet.register(publicRoutes, services)
     withHelmet.register(legalPages, services)
-    withHelmet.register(installRoutes, services)
+    withHelmet.register(tokenRoutes, services)
     if (webRoot) withHelmet.register(webBuild, { root: webRoot })
   })
 }

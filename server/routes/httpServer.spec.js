@@ -5,11 +5,11 @@ import { promisify } from 'node:util'
 import { brotliCompressSync, gzipSync } from 'node:zlib'
 import fc from 'fast-check'
 
-import { TOKEN_HEADER } from '../../rules/headers.js'
+import { TOKEN_HEADER } from '../../common/api.js'
 import { makePhoto } from '../../test/photos.js'
+import { outcome, tempFolder, testServer } from '../../test/server/fixtures.js'
 import { call, MULTIPART } from '../../test/server/http.js'
 import { newToken, reportBody } from '../../test/server/install.js'
-import { tempFolder, testServer, outcome } from '../../test/server/fixtures.js'
 import { REPORT_FORM } from './schemas.js'
 
 const readJson = path => JSON.parse(readFileSync(path))

@@ -5,9 +5,10 @@ const PAGES = { '/privacy': privacyPolicy, '/terms': termsOfUse }
 const STYLE = `
   :root { color-scheme: light dark }
   body { font: 1.0625rem/1.55 system-ui, sans-serif; max-width: 40rem; margin: auto; padding: 1.25rem }
-  h1, h2 { line-height: 1.25 }
+  main { overflow-wrap: anywhere }
+  h1, h2 { line-height: 1.25; hyphens: auto }
   h2 { font-size: 1.2rem; margin: 2rem 0 0 }
-  p { white-space: pre-line; overflow-wrap: anywhere }`
+  p { white-space: pre-line }`
 
 const element = (name, text) =>
   `<${name}>${text.replace(/[&<>]/g, character => `&#${character.charCodeAt(0)};`)}</${name}>`

@@ -1,5 +1,5 @@
+import { CURSOR_HEADER } from '../../common/api.js'
 import { DEFAULT_FILTER, FILTER_DAYS, FILTER_TYPES } from '../../rules/filters.js'
-import { CURSOR_HEADER } from '../../rules/headers.js'
 import { errorResponses, exactly, ID, REPORT } from './schemas.js'
 
 const WHOLE_LIST = { description: 'The whole list, newest first', type: 'array', items: REPORT }
@@ -40,21 +40,22 @@ const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i
 
 export async function listRoute(server, { mapLists }) {
   server.get('/reports', { schema: LIST }, async ({ query, headers }, reply) => {
-    const list = await mapLists.listFor(query)
-    const { gzipped, json, etag } = (query.since && list.changesSince(query.since)) || list.whole()
+    const { log, whole, changesSince } = await mapLists.listFor(query)
+    const body = (query.since && changesSince(query.since)) || whole
     reply.headers({
-      [CURSOR_HEADER]: list.cursor,
+      [CURSOR_HEADER]: log.cursor,
       'cache-control': 'no-cache',
       vary: 'Accept-Encoding'
     })
 
-    if (etag) {
+    if (body === whole) {
+      const etag = `W/"${log.cursor}"`
       reply.header('etag', etag)
       if (headers['if-none-match']?.includes(etag)) return reply.code(304).send()
     }
 
     const isGzipped = ACCEPTS_GZIP.test(headers['accept-encoding'])
     reply.headers(isGzipped ? AS_GZIP : AS_JSON)
-    return isGzipped ? gzipped : json()
+    return isGzipped ? body.gzipped() : body.json
   })
 }

@@ -3,8 +3,8 @@ import fc from 'fast-check'
 import { FILTER_DAYS, passesFilter } from '../../rules/filters.js'
 import { DAY, HOUR, MINUTE } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
-import { JUTLAND } from '../../test/server/install.js'
 import { testServer, times } from '../../test/server/fixtures.js'
+import { JUTLAND } from '../../test/server/install.js'
 
 let server
 beforeEach(async () => (server = await testServer()))

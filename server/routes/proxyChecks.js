@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js'
 
-import { ApiError } from '../services/ApiError.js'
+import { ApiError } from '../errors.js'
 
 const toRange = proxy => {
   if (proxy.includes('/')) return ipaddr.parseCIDR(proxy)

@@ -1,5 +1,5 @@
+import { outcome, testServer } from '../../test/server/fixtures.js'
 import { call } from '../../test/server/http.js'
-import { testServer, outcome } from '../../test/server/fixtures.js'
 
 // The test driver listens on loopback whatever HOST says, so other loopback addresses are the peers.
 it.each([

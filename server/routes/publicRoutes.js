@@ -1,6 +1,9 @@
-import { publishedPhoto } from '../services/published.js'
+import { join, sep } from 'node:path'
+import staticFiles from '@fastify/static'
+
+import { publishedPhoto } from '../services/reports/published.js'
 import { PHOTO_SIZES } from '../storage/photoFolder.js'
-import { exactly, errorResponses } from './schemas.js'
+import { errorResponses, exactly } from './schemas.js'
 
 const PHOTO = {
   summary: "Get a report's photo",
@@ -40,5 +43,19 @@ export async function publicRoutes(server, services) {
   server.get('/health', { schema: HEALTH }, async () => {
     services.store.reports.mapVersion()
     return { status: 'ok' }
+  })
+}
+
+// The build puts a hash of each file's content in its name under assets/, so those never change.
+export async function webBuild(server, { root }) {
+  const assets = join(root, 'assets') + sep
+  server.register(staticFiles, {
+    root,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders(reply, path) {
+      const isHashed = path.startsWith(assets)
+      reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache')
+    }
   })
 }

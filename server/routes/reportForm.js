@@ -1,5 +1,5 @@
 import { isRealDate } from '../../rules/time.js'
-import { invalid, ApiError } from '../services/ApiError.js'
+import { ApiError, invalid } from '../errors.js'
 import { REPORT_FORM } from './schemas.js'
 
 export const MAX_PHOTO_BYTES = 15 * 2 ** 20

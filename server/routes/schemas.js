@@ -1,9 +1,9 @@
+import { IDEMPOTENCY_HEADER } from '../../common/api.js'
 import { CODE_ALPHABET, CODE_LENGTH } from '../../rules/code.js'
 import { DENMARK } from '../../rules/geography.js'
-import { IDEMPOTENCY_HEADER } from '../../rules/headers.js'
 import { KINDS, NOTES_MAX_LENGTH, WOLF_COUNT } from '../../rules/limits.js'
-import { API_ERRORS } from '../services/ApiError.js'
-import { REDACTABLE_PARTS } from '../services/published.js'
+import { API_ERRORS } from '../errors.js'
+import { REDACTABLE_PARTS } from '../services/reports/published.js'
 
 export const exactly = (description, properties) => ({
   description,

@@ -1,49 +1,50 @@
 import { finished } from 'node:stream'
 
 import { MAX_UPLOAD_MS } from '../../rules/limits.js'
-import { ApiError, unavailable } from '../services/ApiError.js'
+import { ApiError, unavailable } from '../errors.js'
 import { MAX_PHOTO_BYTES } from './reportForm.js'
 
 const MAX_BODY_BYTES = MAX_PHOTO_BYTES + 64 * 1024
 // How many bytes the uploads under way may hold in memory.
-const MAX_HELD_BY_ALL = 128 * 2 ** 20
-const MAX_HELD_BY_NETWORK = 32 * 2 ** 20
+const MAX_HELD_BYTES = 128 * 2 ** 20
 // Roughly what an upload costs before its first byte.
 const BASE_BYTES = 64 * 1024
 // The app's own photos are under this size. Larger uploads may fill only half of the memory.
 const USUAL_BODY_BYTES = 2 ** 20
 const TIME_TO_READ_ANSWER_MS = 2000
 
-// Bounds the size and time of each upload, and the memory that uploads hold together.
-// `work` is given a function to run the body's parser in. The bytes are held until `work` ends.
-export function createUploadLimiter(stallMs) {
-  let heldByAll = 0
-  const heldByNetwork = new Map()
+// Bounds the size and time of each upload, the uploads of one network, and the memory of them all.
+// `work` handles one upload, and is given a function to run the body's parser in. The upload counts
+// towards the bounds until `work` has finished, since its photo stays in memory until then.
+export function createUploadLimiter({ uploadStallMs: stallMs, uploadsPerAddress }) {
+  let heldBytes = 0
+  const countByNetwork = new Map()
 
-  function hold(network, bytes) {
-    heldByAll += bytes
-    heldByNetwork.set(network, (heldByNetwork.get(network) ?? 0) + bytes)
-    if (heldByNetwork.get(network) === 0) heldByNetwork.delete(network)
+  function addUploads(network, count) {
+    heldBytes += count * BASE_BYTES
+    countByNetwork.set(network, (countByNetwork.get(network) ?? 0) + count)
+    if (countByNetwork.get(network) === 0) countByNetwork.delete(network)
   }
 
   return async function limitUpload(body, network, work) {
+    const isOneTooMany = countByNetwork.get(network) >= uploadsPerAddress
     let received = 0
 
     // Returns the error to refuse the upload with, or null.
     function receive(bytes) {
       received += bytes
-      hold(network, bytes)
+      heldBytes += bytes
       if (received > MAX_BODY_BYTES) return new ApiError('too_large')
-      const room = received > USUAL_BODY_BYTES ? MAX_HELD_BY_ALL / 2 : MAX_HELD_BY_ALL
-      const isFull = heldByAll > room || heldByNetwork.get(network) > MAX_HELD_BY_NETWORK
-      return isFull ? unavailable() : null
+      const room = received > USUAL_BODY_BYTES ? MAX_HELD_BYTES / 2 : MAX_HELD_BYTES
+      return isOneTooMany || heldBytes > room ? unavailable() : null
     }
 
-    hold(network, BASE_BYTES)
+    addUploads(network, 1)
     try {
       return await work(parse => readWithLimits(body, parse, { stallMs, receive }))
     } finally {
-      hold(network, -BASE_BYTES - received)
+      addUploads(network, -1)
+      heldBytes -= received
     }
   }
 }

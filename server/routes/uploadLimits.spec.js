@@ -4,19 +4,20 @@ import { Readable } from 'node:stream'
 import { setTimeout as sleep } from 'node:timers/promises'
 
 import { makePhoto } from '../../test/photos.js'
-import { encodeMultipart, MULTIPART } from '../../test/server/http.js'
-import { reportBody } from '../../test/server/install.js'
 import {
-  testServer,
   eventually,
   inSequence,
   outcome,
   tally,
+  testServer,
   times
 } from '../../test/server/fixtures.js'
+import { encodeMultipart, MULTIPART } from '../../test/server/http.js'
+import { reportBody } from '../../test/server/install.js'
 
 const MB = 2 ** 20
 const TOO_LARGE = '413 too_large'
+const USUAL_UPLOADS = { env: { ADDRESS_UPLOADS_AT_ONCE: '' } }
 const CUT_OFF = { code: 'ECONNRESET' }
 
 const paddedPhoto = async bytes => Buffer.concat([await makePhoto()], bytes)
@@ -147,13 +148,17 @@ it('refuses large uploads when memory is short, while reads and usual reports go
 })
 
 it.each([
-  ['128 uploads that stop just short of 1 MB', 128, MB - 2000],
-  ['600 uploads that send next to nothing', 600, 4000]
-])('accepts honest sends while one address holds %s', async (_, count, bytes) => {
-  const server = await testServer()
-  const start = unfinished(reportBody({ photo: await paddedPhoto(bytes) }))
-  const uploads = await times(count, () => server.installAt(66).openReport())
+  ['128 uploads that stop just short of 1 MB', 1, 128, MB - 2000],
+  ['600 uploads that send next to nothing', 1, 600, 4000],
+  ['2,250 uploads that send only their headers', 5, 2250, 0]
+])('accepts honest sends during %s, from %d addresses', async (_, addresses, count, bytes) => {
+  const server = await testServer(USUAL_UPLOADS)
+  const start = bytes ? unfinished(reportBody({ photo: await paddedPhoto(bytes) })) : ''
+  const uploads = await times(count, (_, turn) =>
+    server.installAt(60 + (turn % addresses)).openReport()
+  )
   await times(count, (_, turn) => new Promise(sent => uploads[turn].request.write(start, sent)))
+  await eventually(() => expect(server.logs).toHaveLength(count - 8 * addresses))
   expect(outcome(await Promise.race(uploads.map(({ answer }) => answer)))).toBe('503 unavailable')
 
   const photo = await paddedPhoto(300_000)
@@ -163,8 +168,8 @@ it.each([
   expect(tally(answers)).toEqual({ 201: 30 })
 })
 
-it('gives an address all of its room back when its uploads have ended', async () => {
-  const server = await testServer()
-  const answers = await inSequence(550, () => post(server, ''))
-  expect(tally(answers)).toEqual({ '400 invalid': 550 })
+it('gives all room back when uploads have ended', async () => {
+  const server = await testServer(USUAL_UPLOADS)
+  const answers = await inSequence(2100, () => post(server, ''))
+  expect(tally(answers)).toEqual({ '400 invalid': 2100 })
 })

@@ -1,4 +1,4 @@
-import { createHmac } from 'node:crypto'
+import { createHash, createHmac } from 'node:crypto'
 
 import { codeFromBytes } from '../../rules/code.js'
 
@@ -12,14 +12,17 @@ export function createKeyring(secret) {
     check: hash('check'),
     hashToken: token => hash('token', token),
     hashCode: code => hash('code', code),
-    // These two need the raw token, which is never stored, so they tie no reports together.
-    markOwner: (token, reportId) => hash('owner', token, reportId),
+    // Keyed, so that nobody can make up the cursor of a list that they never saw.
+    hashList: json => hash('list', createHash('sha256').update(json).digest('hex')),
+    // The rest need the raw token, which is never stored, so they tie no reports together.
+    hashOwner: (token, reportId) => hash('owner', token, reportId),
     hashSend: ({ token, key }) => hash('send', token, key),
     // Derived, not random, so that a repeated send gets its code although none is stored.
-    drawCode: ({ token, key }, draw) => codeFromBytes(sign('draw', token, key, draw))
+    drawCode: ({ token, key }, draw) => codeFromBytes(sign('draw', token, key, draw)),
+    drawOffset: (token, cell) => sign('offset', token, cell.lat, cell.lng)
   }
 }
 
-// Reports stored in format 1 have no owner mark, only the hash of their token.
+// Reports stored in format 1 have no owner hash, only the hash of their token.
 export const isOwnReport = (keyring, { token, tokenHash }, report) =>
-  report.tokenHash === tokenHash || report.ownerMark === keyring.markOwner(token, report.id)
+  report.tokenHash === tokenHash || report.ownerHash === keyring.hashOwner(token, report.id)

@@ -1,18 +1,15 @@
 import { openExclusive, openMemoryStore } from '../storage/store.js'
-import { startHousekeeping } from './housekeeping.js'
-import { createLimits } from './limits.js'
-import { createMapLists } from './mapLists.js'
-import { replayMarks } from './markReplay.js'
-import { sweepOrphanPhotos } from './retention.js'
-import { openKeyring, temporaryKeyring } from './secret.js'
-import { createSending } from './sending.js'
+import { createMapLists } from './list/mapLists.js'
+import { createLimits } from './reports/limits.js'
+import { createSending } from './reports/sending.js'
+import { startHousekeeping } from './upkeep/housekeeping.js'
+import { sweepOrphanPhotos } from './upkeep/retention.js'
+import { openKeyring, temporaryKeyring } from './upkeep/secret.js'
 
 export async function openServices({ settings, memory, now, log }) {
   const store = memory ? openMemoryStore() : openExclusive(settings)
   try {
     const keyring = memory ? temporaryKeyring() : await openKeyring(store, settings.secretFile, log)
-    await store.markLog.create()
-    replayMarks(store)
     sweepOrphanPhotos(store)
     return startServices({ store, keyring, settings, now, log })
   } catch (error) {

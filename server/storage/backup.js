@@ -1,17 +1,16 @@
-import { closeSync, existsSync, openSync, readdirSync, rmSync } from 'node:fs'
+import { existsSync, readdirSync, rmSync, statSync } from 'node:fs'
 import { chmod, copyFile } from 'node:fs/promises'
 import Database from 'better-sqlite3'
 
-import { OperatorError } from '../OperatorError.js'
-import { isDamageError, openDatabase, refuseNewer } from './database.js'
-import { backupIn, databaseIn, hasDatabase } from './dataFolder.js'
+import { keepingCutoff } from '../../rules/limits.js'
+import { OperatorError } from '../errors.js'
+import { formatOf, isDamageError, openDatabase, refuseNewer } from './database.js'
+import { backupIn, databaseIn, hasDatabase, LOCK_FILE, lockFolder } from './dataFolder.js'
 import { moveIntoPlace, writePrivateFile } from './durableFiles.js'
-import { LOCK_FILE, lockFolder } from './folderLock.js'
 import { photosIn, removePhotosExcept } from './photoFolder.js'
-import { zeroUnusedSpace } from './unusedSpace.js'
 
 // These hold for every format, since a backup is only migrated once it has been restored.
-const idOf = db => db.prepare('SELECT databaseId FROM state').pluck().get()
+const sendsOf = db => db.prepare('SELECT sendHash, createdAt FROM reports').all()
 const countOf = db => db.prepare('SELECT count(*) FROM reports').pluck().get()
 const photoKeysOf = db =>
   db.prepare('SELECT photoKey FROM reports WHERE photoKey NOT NULL').pluck().all()
@@ -40,16 +39,17 @@ function checkIntegrity(db) {
 
 // The folder holds a whole backup at every moment: the copy is checked, the new photos are added,
 // the database is swapped, and only then do the old photos go. Returns the number of reports.
-export async function writeBackup(store, folder) {
+export async function writeBackup(store, folder, { now, force }) {
   refuseForeignFolder(folder)
   return whileLocked(folder, async () => {
-    await refuseOtherDatabase(store, folder)
+    if (!force && existsSync(backupIn(folder))) await refuseToDropReports(store, folder)
     const draft = `${backupIn(folder)}.new`
     const photos = photosIn(folder)
     try {
-      const { count, photoKeys } = await writeDraft(store, draft, photos)
+      const { count, photoKeys } = await writeDraft(store, draft, photos, now)
       await moveIntoPlace(draft, backupIn(folder))
       removePhotosExcept(photos, photoKeys)
+      store.state.update({ backedUpAt: now })
       return count
     } catch (error) {
       if (!isDamageError(error)) throw error
@@ -62,28 +62,23 @@ export async function writeBackup(store, folder) {
   })
 }
 
-async function writeDraft(store, draft, photos) {
+async function writeDraft(store, draft, photos, now) {
   await writePrivateFile(draft, '')
   store.copyTo(draft)
-  const contents = await withDatabase(new Database(draft), async copy => {
+  return withDatabase(new Database(draft), async copy => {
     checkIntegrity(copy)
-    copy.exec('PRAGMA journal_mode = MEMORY; PRAGMA secure_delete = ON; DELETE FROM rateCounters')
+    copy.exec('PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY; DELETE FROM rateCounters')
+    copy.prepare('UPDATE state SET backedUpAt = ?').run(now)
+
     // A photo is missing if its report has been deleted since the copy was made.
     const missing = await photos.copyMissing(store.photos, photoKeysOf(copy))
-    const ids = copy
-      .prepare('SELECT id FROM reports WHERE photoKey IN (SELECT value FROM json_each(?))')
-      .pluck()
-      .all(JSON.stringify([...missing]))
     const remove = copy.prepare('DELETE FROM reports WHERE id = ?')
-    for (const id of ids) if (!store.reports.byId(id)) remove.run(id)
-
+    for (const { id, photoKey } of copy.prepare('SELECT id, photoKey FROM reports').all()) {
+      if (missing.has(photoKey) && !store.reports.byId(id)) remove.run(id)
+    }
+    copy.exec('VACUUM')
     return { count: countOf(copy), photoKeys: photoKeysOf(copy) }
   })
-
-  const descriptor = openSync(draft, 'r+')
-  zeroUnusedSpace(descriptor)
-  closeSync(descriptor)
-  return contents
 }
 
 // Backing up removes photos, so it must never be aimed at a folder that holds anything else.
@@ -94,13 +89,19 @@ function refuseForeignFolder(folder) {
   throw new OperatorError(`${folder} holds something other than a backup. Choose an empty folder.`)
 }
 
-// A server that has started from nothing after a loss must not replace the one good copy.
-async function refuseOtherDatabase(store, folder) {
-  if (!existsSync(backupIn(folder))) return
-  const id = await readBackup(folder, idOf, 'Empty the folder to make a new backup.')
-  if (id === store.state.read().databaseId) return
+// A stale copy, or a server that has started from nothing, must not replace the one good backup.
+async function refuseToDropReports(store, folder) {
+  const backedUp = await readBackup(folder, sendsOf, 'Give --force to replace it.')
+  const stored = new Set(store.reports.sendHashes())
+  const cutoff = keepingCutoff(store.state.read().retentionTime)
+  const lost = backedUp.filter(
+    ({ sendHash, createdAt }) =>
+      !stored.has(sendHash) && createdAt > cutoff && !store.tombstones.has(sendHash)
+  )
+  if (lost.length === 0) return
   throw new OperatorError(
-    `${folder} holds the backup of another database. Restore it, or empty the folder to give it up.`
+    `This database lacks ${lost.length} of the ${backedUp.length} reports in ${folder}, ` +
+      'and they were not deleted. Check DATA_DIR, restore the backup, or give --force to lose them.'
   )
 }
 
@@ -118,11 +119,18 @@ async function readBackup(folder, read, adviceIfDamaged = 'Nothing was changed.'
   }
 }
 
+// Before format 3, a backup did not record when it was made.
+const timeOf = db =>
+  formatOf(db) < 3
+    ? statSync(db.name).mtimeMs
+    : db.prepare('SELECT backedUpAt FROM state').pluck().get()
+
+// Returns the time of the backup.
 export async function restoreBackup(folder, dataDir) {
   if (!existsSync(backupIn(folder))) throw new OperatorError(`There is no backup in ${folder}.`)
-  const photoKeys = await readBackup(folder, db => {
+  const [photoKeys, time] = await readBackup(folder, db => {
     checkIntegrity(db)
-    return photoKeysOf(db)
+    return [photoKeysOf(db), timeOf(db)]
   })
 
   await whileLocked(dataDir, async () => {
@@ -139,4 +147,5 @@ export async function restoreBackup(folder, dataDir) {
     await chmod(`${file}.new`, 0o600)
     await moveIntoPlace(`${file}.new`, file)
   })
+  return time
 }

@@ -5,6 +5,7 @@ import {
   renameSync,
   rmSync,
   truncateSync,
+  utimesSync,
   writeFileSync
 } from 'node:fs'
 import { join } from 'node:path'
@@ -13,12 +14,12 @@ import Database from 'better-sqlite3'
 import { DAY } from '../../rules/time.js'
 import { makePhoto } from '../../test/photos.js'
 import {
-  tempFolder,
-  testHost,
   bytesIn,
   expectOperatorError,
   outcome,
   photoFiles,
+  tempFolder,
+  testHost,
   times
 } from '../../test/server/fixtures.js'
 
@@ -88,8 +89,9 @@ describe('backup and restore', () => {
     await host.run(['backup', folder])
 
     const elsewhere = testHost()
-    expect((await elsewhere.run(['restore', folder])).stdout).toMatch(/Retention is waiting/)
-    await elsewhere.run(['accept-clock'])
+    await elsewhere.run(['restore', folder])
+    expect(photoFiles(elsewhere.dataDir)).toHaveLength(2)
+    await elsewhere.run(['accept-clock', '--yes'])
     expect([folder, elsewhere.dataDir].map(where => bytesIn(where).includes('long ago'))).toEqual([
       true,
       false
@@ -127,10 +129,67 @@ describe('backup and restore', () => {
     rmSync(host.dataDir, { recursive: true })
     await (await host.start()).stop()
 
-    expectOperatorError(await host.run(['backup', folder]), /backup of another database/)
+    expectOperatorError(await host.run(['backup', folder]), /lacks 1 of the 1 reports/)
     expect((await host.run(['restore', folder])).stdout).toMatch(/restored to .*: 1\./)
     expect(photoFiles(host.dataDir)).toHaveLength(2)
     expect((await host.run(['backup', folder])).exitCode).toBe(0)
+  })
+
+  it('keep the last copy from a stale database, unless forced', async () => {
+    const server = await host.start()
+    const [folder, stale] = [tempFolder(), testHost()]
+    await times(4, () => server.report({ photo }))
+    await host.run(['backup', folder])
+    await stale.run(['restore', folder])
+    await times(20, () => server.report())
+    await host.run(['backup', folder])
+    const good = bytesIn(folder)
+
+    expectOperatorError(await stale.run(['backup', folder]), /lacks 20 of the 24 reports.*--force/)
+    expect(bytesIn(folder).equals(good)).toBe(true)
+    expect((await stale.run(['backup', folder, '--force'])).stdout).toMatch(/: 4\./)
+  })
+
+  it('drop what was deleted, removed or past its time, with no force', async () => {
+    const server = await host.start({ clockAhead: -181 * DAY })
+    const send = () => server.report({ observedAt: server.clock.now() })
+    await send()
+    server.runFor(179 * DAY)
+    const [deleted, removed] = await times(3, send)
+    const folder = tempFolder()
+    expect((await host.run(['backup', folder])).stdout).toMatch(/: 4\./)
+
+    await server.install().deleteByCode(deleted.code)
+    server.moderation.remove(removed.id)
+    server.runFor(2 * DAY)
+    expect((await host.run(['backup', folder])).stdout).toMatch(/: 1\./)
+  })
+
+  it("print the backup's own time, whatever the date of its file", async () => {
+    await host.start()
+    const [folder, before] = [tempFolder(), Date.now()]
+    await host.run(['backup', folder])
+    utimesSync(join(folder, 'backup.sqlite'), 0, 0)
+
+    const [, time] = (await testHost().run(['restore', folder])).stdout.match(/is from (\S+),/)
+    expect(Date.parse(time)).toBeGreaterThan(before)
+    expect(Date.parse(time)).toBeLessThan(Date.now())
+  })
+
+  it('leave the real data whole after a practice restore in the same folder', async () => {
+    host = testHost({ SECRET_FILE: join(tempFolder(), 'secret') })
+    const server = await host.start()
+    const { id } = await server.report({ photo })
+    const [folder, aside] = [tempFolder(), join(tempFolder(), 'data')]
+    await host.run(['backup', folder])
+    await server.stop()
+
+    renameSync(host.dataDir, aside)
+    await host.run(['restore', folder])
+    expect((await host.run(['remove', id])).exitCode).toBe(0)
+    rmSync(host.dataDir, { recursive: true })
+    renameSync(aside, host.dataDir)
+    expect(await (await host.start()).map()).toMatchObject([{ id }])
   })
 
   it('lose no photo to a server started where there is no database', async () => {
@@ -200,6 +259,7 @@ describe('backup and restore', () => {
     expect(existsSync(host.dataDir)).toBe(false)
 
     await host.start()
-    expectOperatorError(await host.run(['backup', folder]), /damaged\. Empty the folder/)
+    expectOperatorError(await host.run(['backup', folder]), /damaged\. Give --force/)
+    expect((await host.run(['backup', folder, '--force'])).exitCode).toBe(0)
   })
 })

@@ -1,9 +1,10 @@
 import Database from 'better-sqlite3'
 
-import { OperatorError } from '../OperatorError.js'
+import { OperatorError } from '../errors.js'
 import { MIGRATIONS } from './migrations.js'
 
-export function openDatabase(file) {
+// `lock` is called before a migration, and returns the function that unlocks.
+export function openDatabase(file, lock) {
   const db = new Database(file)
   try {
     refuseNewer(db, file)
@@ -12,7 +13,7 @@ export function openDatabase(file) {
     db.pragma('secure_delete = ON')
     // Otherwise a large sort could put rows in the system's temporary folder.
     db.pragma('temp_store = MEMORY')
-    migrate(db)
+    if (formatOf(db) < MIGRATIONS.length) migrate(db, lock?.())
     return db
   } catch (error) {
     db.close()
@@ -22,23 +23,29 @@ export function openDatabase(file) {
 
 export const isDamageError = error => /^SQLITE_(NOTADB|CORRUPT)/.test(error.code)
 
-const versionOf = db => db.pragma('user_version', { simple: true })
+const STORAGE_ERROR_CODE =
+  /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN)|E(NOSPC|DQUOT|FBIG|IO|ROFS|MFILE)$)/
+
+// Whether the disk is at fault, so that trying again later can help.
+export const isStorageError = error => STORAGE_ERROR_CODE.test(error.code)
+
+export const formatOf = db => db.pragma('user_version', { simple: true })
 
 export function refuseNewer(db, file) {
-  if (versionOf(db) <= MIGRATIONS.length) return
+  if (formatOf(db) <= MIGRATIONS.length) return
   throw new OperatorError(
-    `${file} is from a newer release (format ${versionOf(db)}; ` +
+    `${file} is from a newer release (format ${formatOf(db)}; ` +
       `this one reads up to ${MIGRATIONS.length}). Upgrade wolfmap.`
   )
 }
 
-function migrate(db) {
-  const applyNext = db.transaction(() => {
-    // Read under the write lock, since another process may be migrating too.
-    const version = versionOf(db)
-    if (version === MIGRATIONS.length) return
-    db.exec(MIGRATIONS[version])
-    db.pragma(`user_version = ${version + 1}`)
-  })
-  while (versionOf(db) < MIGRATIONS.length) applyNext.immediate()
+function migrate(db, unlock) {
+  try {
+    db.transaction(() => {
+      for (const migration of MIGRATIONS.slice(formatOf(db))) db.exec(migration)
+      db.pragma(`user_version = ${MIGRATIONS.length}`)
+    }).immediate()
+  } finally {
+    unlock?.()
+  }
 }

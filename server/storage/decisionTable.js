@@ -1,4 +1,4 @@
-import { dayOf } from './days.js'
+import { dayOf } from '../../rules/time.js'
 
 // What the operator decided about each report, and when.
 export function decisionTable(db) {

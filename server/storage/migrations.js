@@ -133,5 +133,38 @@ export const MIGRATIONS = [
   `,
   `
   ALTER TABLE flags ADD counted INTEGER NOT NULL DEFAULT 1;
+  ALTER TABLE reports RENAME ownerMark TO ownerHash;
+  ALTER TABLE reports DROP sentAtHeldMs;
+  ALTER TABLE deletionMarks RENAME TO tombstones;
+  ALTER TABLE tombstones RENAME mark TO hash;
+  ALTER TABLE state RENAME trustedTime TO retentionTime;
+  ALTER TABLE state DROP retentionHeldMs;
+  ALTER TABLE state DROP databaseId;
+  ALTER TABLE state ADD unscrubbedSince INTEGER;
+  UPDATE state SET unscrubbedSince = unixepoch() * 1000;
+
+  DROP INDEX killsToUnlink;
+  DROP TRIGGER reportAdded;
+  DROP TRIGGER reportDeleted;
+  DROP TRIGGER publicFieldChanged;
+  DROP TABLE dayVersions;
+  DROP TABLE dataFolders;
+
+  CREATE TRIGGER reportAdded AFTER INSERT ON reports
+  BEGIN UPDATE state SET mapVersion = mapVersion + 1; END;
+  CREATE TRIGGER publicFieldChanged AFTER UPDATE ON reports
+  WHEN (new.status, new.covered, new.notes, new.photoKey)
+    IS NOT (old.status, old.covered, old.notes, old.photoKey)
+  BEGIN UPDATE state SET mapVersion = mapVersion + 1; END;
+  CREATE TRIGGER reportDeleted AFTER DELETE ON reports
+  BEGIN UPDATE state SET mapVersion = mapVersion + 1, unscrubbed = unscrubbed + 1; END;
+  CREATE TRIGGER flagUnlinked AFTER UPDATE OF tokenHash ON flags
+  BEGIN UPDATE state SET unscrubbed = unscrubbed + 1; END;
+  CREATE TRIGGER decisionDeleted AFTER DELETE ON decisions
+  BEGIN UPDATE state SET unscrubbed = unscrubbed + 1; END;
+  CREATE TRIGGER tombstoneDeleted AFTER DELETE ON tombstones
+  BEGIN UPDATE state SET unscrubbed = unscrubbed + 1; END;
+  CREATE TRIGGER scrubNeeded AFTER UPDATE OF unscrubbed ON state WHEN old.unscrubbed = 0
+  BEGIN UPDATE state SET unscrubbedSince = unixepoch() * 1000; END;
   `
 ]

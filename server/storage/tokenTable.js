@@ -22,31 +22,47 @@ export function tokenTable(db) {
   const updateToStoredUse = db.prepare(`
     UPDATE abuseTokens SET lastSeen = coalesce(${dateOf(LAST_STORED_USE)}, lastSeen)
     WHERE tokenHash = :tokenHash`)
-  const updateAllToStoredUse = db.prepare(`
-    UPDATE abuseTokens
-    SET lastSeen = coalesce(${dateOf(LAST_STORED_USE)}, min(lastSeen, ${dateOf(':now')}))`)
   const deleteUnused = db.prepare(`
     DELETE FROM abuseTokens
     WHERE tokenHash = :tokenHash AND NOT blocked AND ${LAST_STORED_USE} IS NULL`)
-  const deleteIdle = db.prepare(
-    `DELETE FROM abuseTokens WHERE lastSeen < ${dateOf(':time')} AND NOT blocked`
-  )
+  const deleteIdle = db.prepare(`
+    DELETE FROM abuseTokens
+    WHERE lastSeen NOT BETWEEN ${dateOf(':from')} AND ${dateOf(':to')} AND NOT blocked`)
 
   return {
     isBlocked: tokenHash => Boolean(selectIsBlocked.get(tokenHash)),
     blocked: () => selectBlocked.all(),
     startingWith: prefix => selectByPrefix.all({ prefix }),
 
-    markSeen: (tokenHash, time) => upsertSeen.run({ tokenHash, time }),
+    setLastSeen: (tokenHash, time) => upsertSeen.run({ tokenHash, time }),
     block: (tokenHash, time) => upsertBlocked.run({ tokenHash, time }),
     unblock: tokenHash => updateUnblocked.run(tokenHash),
-    // For when a report has lost its link to the token, whose date would still point to it.
+    // Sets the date back to the token's latest stored report or flag. Otherwise it would still point
+    // to a report that has been deleted or unlinked.
     resetLastSeen(tokenHash, { keepUnused = false } = {}) {
       if (!keepUnused) deleteUnused.run({ tokenHash })
       updateToStoredUse.run({ tokenHash })
     },
-    // For when the times of reports and flags have been corrected.
-    recomputeLastSeen: now => updateAllToStoredUse.run({ now }),
-    removeIdleSince: time => deleteIdle.run({ time })
+    removeSeenOutside: period => deleteIdle.run(period)
+  }
+}
+
+// The counted actions that a restart must not forget. Only failed codes have rows of their own.
+// Reports and flags are counted from theirs, so that a deleted one leaves no time behind.
+export function counterTable(db) {
+  const selectSince = db.prepare(`
+    SELECT tokenHash, action, countedAt FROM rateCounters WHERE countedAt > :time
+    UNION ALL
+    SELECT tokenHash, 'report', createdAt FROM reports WHERE createdAt > :time AND tokenHash NOT NULL
+    UNION ALL
+    SELECT tokenHash, 'flag', createdAt FROM flags WHERE createdAt > :time AND tokenHash NOT NULL
+    ORDER BY countedAt`)
+  const insert = db.prepare("INSERT INTO rateCounters VALUES (?, 'failedCode', ?)")
+  const deleteOld = db.prepare('DELETE FROM rateCounters WHERE countedAt NOT BETWEEN :from AND :to')
+
+  return {
+    since: time => selectSince.all({ time }),
+    addFailedCode: (tokenHash, time) => insert.run(tokenHash, time),
+    removeOutside: period => deleteOld.run(period)
   }
 }

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import { startHousekeeping } from '../../server/services/housekeeping.js'
+import { startHousekeeping } from '../../server/services/upkeep/housekeeping.js'
 import { call } from './http.js'
 import { newInstall } from './install.js'
 import { startServer } from './startServer.js'
@@ -72,7 +72,7 @@ export const startChores = store =>
   startHousekeeping({
     store,
     limits: { forgetOldCounts() {} },
-    mapLists: { refreshAll() {} },
+    mapLists: { dropOutdated() {} },
     now: Date.now,
     log() {}
   })

@@ -1,8 +1,7 @@
 import { randomBytes } from 'node:crypto'
 import { stringify } from 'node:querystring'
 
-import { IDEMPOTENCY_HEADER, TOKEN_HEADER } from '../../rules/headers.js'
-import { TOKEN_BYTES } from '../../rules/token.js'
+import { IDEMPOTENCY_HEADER, TOKEN_BYTES, TOKEN_HEADER } from '../../common/api.js'
 import { call, encodeMultipart, MULTIPART, openRequest } from './http.js'
 
 export const JUTLAND = { lat: 56.31234, lng: 8.47891 }

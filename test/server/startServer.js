@@ -1,8 +1,7 @@
 import { openServer } from '../../server/openServer.js'
-import { acceptClock } from '../../server/services/clockCheck.js'
-import { sourceOf } from '../../server/services/lookup.js'
-import { createModeration } from '../../server/services/moderation.js'
-import { applyRetention } from '../../server/services/retention.js'
+import { createModeration } from '../../server/services/moderation/moderation.js'
+import { sourceOf } from '../../server/services/moderation/review.js'
+import { acceptClock, applyRetention } from '../../server/services/upkeep/retention.js'
 import { parseSettings } from '../../server/settings.js'
 
 // Every test client comes from the one loopback address.
@@ -10,6 +9,7 @@ export const RAISED_CEILINGS = {
   ADDRESS_REPORTS_PER_HOUR: '1000000',
   ADDRESS_FLAGS_PER_HOUR: '1000000',
   ADDRESS_FAILED_CODES_PER_HOUR: '1000000',
+  ADDRESS_UPLOADS_AT_ONCE: '1000000',
   ALL_FAILED_CODES_PER_HOUR: '1000000'
 }
 
@@ -49,17 +49,21 @@ export async function startServer({ dataDir, webRoot, port = 0, env, clockAhead 
     store,
     keyring,
     limits,
-    moderation,
+    moderation: { ...moderation, show: id => moderation.showAll(id)[0] },
     // Also works for a token that has sent nothing yet.
     blockToken(token) {
       const tokenHash = keyring.hashToken(token)
-      store.tokens.markSeen(tokenHash, clock.now())
+      store.tokens.setLastSeen(tokenHash, clock.now())
       return moderation.block(sourceOf(tokenHash))
+    },
+    // Advances the clock as if the server had been running meanwhile.
+    runFor(ms) {
+      clock.advance(ms)
+      applyRetention(store, clock.now(), ms)
     },
     // Applies retention now, as `wolfmap accept-clock` does after the clock has been advanced.
     acceptClock() {
       acceptClock(store, clock.now())
-      applyRetention(store, clock.now())
       store.scrub()
     },
     async stop() {
