@@ -1,10 +1,9 @@
 import { randomBytes } from 'node:crypto'
 
 import { travel } from '../rules/geography.js'
-import { TOKEN_HEADER } from '../rules/headers.js'
+import { TOKEN_BYTES, TOKEN_HEADER } from '../common/api.js'
 import { FLAGS_TO_DISPUTE } from '../rules/limits.js'
 import { HOUR } from '../rules/time.js'
-import { TOKEN_BYTES } from '../rules/token.js'
 
 import { SAMPLE_AREAS } from './places.js'
 import { samplePhoto } from './samplePhoto.js'

@@ -1,7 +1,7 @@
 import { render } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
-import { choosableTimes } from '../../rules/observedAt'
+import { choosableTimes } from '../../rules/reportChecks'
 import { phone } from '../../test/phone/phone'
 import { answerTimeDialog } from '../../test/phone/timeDialogs'
 import { TimePicker } from './TimePicker'

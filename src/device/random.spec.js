@@ -1,4 +1,4 @@
-import { isToken, TOKEN_BYTES } from '../../rules/token'
+import { isToken, TOKEN_BYTES } from '../../common/api'
 import { randomBytes, toBase64 } from './random'
 
 test('makes a new install token each time', () => {

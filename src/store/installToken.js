@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
-import { TOKEN_HEADER } from '../../rules/headers'
-import { isToken, TOKEN_BYTES } from '../../rules/token'
+import { isToken, TOKEN_BYTES, TOKEN_HEADER } from '../../common/api'
 import { randomBytes, toBase64 } from '../device/random'
 import { rethrowAs } from '../tools/errors'
 import { storageKey } from './recordStore'

@@ -1,8 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { render, screen, waitFor } from '@testing-library/react-native'
 
-import { CURSOR_HEADER } from '../../rules/headers'
-import { isToken } from '../../rules/token'
+import { CURSOR_HEADER, isToken } from '../../common/api'
 import * as app from '../../test/app'
 import release100 from '../../test/app/storage-1.0.0.json'
 import release110 from '../../test/app/storage-1.1.0.json'

@@ -1,5 +1,5 @@
 /* global console */
-import { summariseError } from '../../rules/errorSummary'
+import { summariseError } from '../../common/errorSummary'
 
 import { AppError } from './errors'
 

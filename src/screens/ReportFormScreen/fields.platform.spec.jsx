@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import { toWholeMinute } from '../../../rules/observedAt'
+import { toWholeMinute } from '../../../rules/reportChecks'
 import { DAY, HOUR, MINUTE } from '../../../rules/time'
 import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'

@@ -1,6 +1,5 @@
-import { cleanNotes } from '../../../rules/notes'
+import { cleanNotes, findProblems } from '../../../rules/reportChecks'
 import { matchPhoto } from '../../../rules/photoMatch'
-import { findProblems } from '../../../rules/reportChecks'
 import { MINUTE } from '../../../rules/time'
 import { isPlacedByHand, observedAtOf } from '../../store/drafts'
 import { serverNow } from '../../tools/serverClock'

@@ -1,6 +1,6 @@
 import { roundWithinDenmark } from '../../../rules/blur'
 import { isInDenmark } from '../../../rules/geography'
-import { choosableTimes, toWholeMinute } from '../../../rules/observedAt'
+import { choosableTimes, toWholeMinute } from '../../../rules/reportChecks'
 import { isRealPosition, MATCH_HOURS } from '../../../rules/photoMatch'
 import { HOUR } from '../../../rules/time'
 import { clockOffset, serverNow, stampNow, stampOf } from '../../tools/serverClock'

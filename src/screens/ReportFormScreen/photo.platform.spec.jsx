@@ -5,7 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import sharp from 'sharp'
 
 import { travel } from '../../../rules/geography'
-import { toWholeMinute } from '../../../rules/observedAt'
+import { toWholeMinute } from '../../../rules/reportChecks'
 import { HOUR, MINUTE } from '../../../rules/time'
 import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'

@@ -1,6 +1,6 @@
 import { snapToGrid } from '../../../rules/blur'
 import { metresBetween } from '../../../rules/geography'
-import { toWholeMinute } from '../../../rules/observedAt'
+import { toWholeMinute } from '../../../rules/reportChecks'
 import { placeName } from '../../../rules/placeName'
 import { HOUR, MINUTE } from '../../../rules/time'
 import * as app from '../../../test/app'

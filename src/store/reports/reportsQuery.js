@@ -1,4 +1,4 @@
-import { CURSOR_HEADER } from '../../../rules/headers'
+import { CURSOR_HEADER } from '../../../common/api'
 import { DAYS_ON_MAP } from '../../../rules/limits'
 import { SECOND } from '../../../rules/time'
 import { settings } from '../../device/settings'

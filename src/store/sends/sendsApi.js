@@ -1,5 +1,5 @@
 import { isCode } from '../../../rules/code'
-import { IDEMPOTENCY_HEADER } from '../../../rules/headers'
+import { IDEMPOTENCY_HEADER } from '../../../common/api'
 import { settings } from '../../device/settings'
 import { upload } from '../../device/upload'
 import { readAnswer, request, tokenHeader } from '../api'

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react'
 import { useQueryClient } from '@tanstack/react-query'
 import { useDispatch } from 'react-redux'
 
-import { cleanNotes } from '../../../rules/notes'
+import { cleanNotes } from '../../../rules/reportChecks'
 import { rethrowAs } from '../../tools/errors'
 import { isUnanswered } from '../api'
 import { isPlacedByHand, observedAtOf } from '../drafts'

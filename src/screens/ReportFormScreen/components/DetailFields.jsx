@@ -3,7 +3,7 @@ import { AccessibilityInfo, TextInput, View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 
 import { NOTES_MAX_LENGTH, WOLF_COUNT } from '../../../../rules/limits'
-import { notesLength } from '../../../../rules/notes'
+import { notesLength } from '../../../../rules/reportChecks'
 import { useAppTheme, useStyles } from '../../../styles'
 import { AppText, Hint, ListRow, RoundButton } from '../../../ui'
 

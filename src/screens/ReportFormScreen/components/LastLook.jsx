@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 
 import { KILL_OFFSET_METRES } from '../../../../rules/blur'
-import { cleanNotes } from '../../../../rules/notes'
+import { cleanNotes } from '../../../../rules/reportChecks'
 import { placeName } from '../../../../rules/placeName'
 import { observedAtOf } from '../../../store/drafts'
 import { formatDateAndClock } from '../../../tools/dates'

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { OBSERVED_MAX_DAYS_AGO } from '../../../../rules/limits'
-import { choosableTimes, toWholeMinute } from '../../../../rules/observedAt'
+import { choosableTimes, toWholeMinute } from '../../../../rules/reportChecks'
 import { TimePicker } from '../../../device/TimePicker'
 import { useNow } from '../../../store/clock'
 import { formatAge, formatDateAndClock } from '../../../tools/dates'

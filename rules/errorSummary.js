@@ -1,1 +1,0 @@
-export { summariseError } from '../common/errorSummary.js'

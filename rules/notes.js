@@ -1,1 +1,0 @@
-export { cleanNotes, notesFit, notesLength } from './reportChecks.js'

@@ -1,1 +1,0 @@
-export { acceptObservedAt, choosableTimes, toWholeMinute } from './reportChecks.js'

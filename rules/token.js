@@ -1,1 +1,0 @@
-export { isToken, TOKEN_BYTES } from '../common/api.js'
