@@ -8,8 +8,8 @@ import { appearanceOf } from '../../rules/status'
 import { DAY } from '../../rules/time'
 import { useNow } from '../store/clock'
 import { useStyles } from '../styles'
-import { formatDateAndClock, formatWhen } from '../tools/dates'
-import { ActionButton, AppText, Hint, ListRow, Notice, Page, useAnnouncement } from '../ui'
+import { formatWhen } from '../tools/dates'
+import { ActionButton, AppText, Hint, Notice, Page, useAnnouncement } from '../ui'
 import { AppearanceRow } from './components/AppearanceRow'
 import { useCopy } from './hooks/useCopy'
 
@@ -28,9 +28,16 @@ export function ReceiptScreen({ navigation, route }) {
 
   return (
     <Page title={t('receipt.title')} onBack={navigation.goBack}>
-      <AppText variant="heading" role="heading" style={styles.centred}>
-        {heading}
-      </AppText>
+      <View>
+        <AppText variant="heading" role="heading" style={styles.centred}>
+          {heading}
+        </AppText>
+        {receipt.report && (
+          <AppText color="onSurfaceVariant" style={styles.centred}>
+            {placeName(receipt.report)}
+          </AppText>
+        )}
+      </View>
       {receipt.edits && (
         <Notice title={t('receipt.earlier')} text={t(`receipt.edits.${receipt.edits}`)} />
       )}
@@ -80,14 +87,7 @@ function MarkerOutcome({ report, onShowOnMap }) {
 
   return (
     <>
-      <View>
-        <AppearanceRow appearance={appearance} title={t('receipt.marker', { name })} />
-        <ListRow
-          icon="map-marker-outline"
-          title={placeName(report)}
-          description={formatDateAndClock(report.observedAt)}
-        />
-      </View>
+      <AppearanceRow appearance={appearance} title={t('receipt.marker', { name })} />
       {leavesMapAt - now < DAY && (
         <Notice
           isStatic

@@ -4,6 +4,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { KINDS } from '../../rules/limits'
+import { placeName } from '../../rules/placeName'
 import { observedAtOf, useDrafts } from '../store/drafts'
 import { useMayHaveArrived } from '../store/sends'
 import { useStyles } from '../styles'
@@ -60,6 +61,7 @@ function DraftItem({ draft, onContinue }) {
     when: formatWhen(observedAtOf(draft))
   })
   const sentences = [
+    draft.place && placeName(draft.place),
     t(mayHaveArrived ? 'report.draft.unanswered' : 'report.draft.unsent'),
     draft.isUnsaved && t('report.draft.unsaved')
   ]
@@ -69,7 +71,7 @@ function DraftItem({ draft, onContinue }) {
       isStatic
       icon="file-edit-outline"
       title={title}
-      text={sentences.filter(Boolean).join(' ')}
+      text={sentences.filter(Boolean).join('\n')}
     >
       <ActionButton mode="main" label={t('report.draft.continue')} onPress={onContinue} />
     </Notice>

@@ -5,32 +5,21 @@ import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { isPlacedByHand, observedAtOf } from '../../store/drafts'
-import { isRefused } from '../../store/location'
 import { useMayHaveArrived } from '../../store/sends'
 import { useTerms } from '../../store/terms'
 import { useStyles } from '../../styles'
-import { Page, Section } from '../../ui'
+import { Page } from '../../ui'
 
-import { CountField, NotesField } from './components/DetailFields'
+import { DetailsSection } from './components/DetailsSection'
 import { LeaveGuard, RestoredNotice } from './components/DraftPrompts'
 import { LastLook } from './components/LastLook'
-import { MatchPreview } from './components/MatchPreview'
 import { PlaceField } from './components/PlaceField'
 import { PlacePicker } from './components/PlacePicker'
 import { QUESTIONS, Question } from './components/Question'
 import { SendFooter } from './components/SendFooter'
 import { TimeField } from './components/TimeField'
 import { findMissing, nextStep } from './formChecks'
-import {
-  photoPlaceOf,
-  withFields,
-  withFix,
-  withMapPlace,
-  withPhoto,
-  withPhotoTime,
-  withPickedTime
-} from './formUpdates'
-import { PhotoField } from './photo/PhotoField'
+import { photoPlaceOf, withFix, withMapPlace, withPhoto, withPickedTime } from './formUpdates'
 import { usePhotoInput } from './photo/usePhotoInput'
 import { useFix } from './useFix'
 import { useForm } from './useForm'
@@ -52,7 +41,7 @@ export function ReportFormScreen({ navigation, route }) {
   const photoInput = usePhotoInput(form.photo, photo => change(withPhoto, photo))
   const styles = useStyles(makeStyles)
 
-  const isFormCovered = step === 'map' || step === 'lastLook'
+  const isFormHidden = step === 'map' || step === 'lastLook'
   const closeStep = () => setStep(null)
 
   function open(newStep) {
@@ -65,7 +54,8 @@ export function ReportFormScreen({ navigation, route }) {
     const answered = update ? update(form) : form
     change(() => answered)
     const next = nextStep(answered, { hasAcceptedTerms: terms.isAccepted, after: step })
-    if (next || step !== 'lastLook') open(next)
+    // The last look stays up during its send.
+    if (step !== 'lastLook') open(next)
     if (!next) sending.send(answered)
   }
 
@@ -82,15 +72,11 @@ export function ReportFormScreen({ navigation, route }) {
     closeStep()
   }
 
-  const missing = [
-    ...findMissing(form).filter(key => key !== 'place'),
-    photoInput.isBusy && 'photoBusy'
-  ]
   const footer = (
     <SendFooter
       form={form}
       label={t(step === 'lastLook' ? 'form.lastLook.publish' : 'form.send')}
-      missing={[missingPosition(form, locating), ...missing].filter(Boolean)}
+      missing={findMissing(form, { ...locating, isPhotoBusy: photoInput.isBusy })}
       sending={sending}
       mayHaveArrived={mayHaveArrived}
       onSend={handleSend}
@@ -100,12 +86,12 @@ export function ReportFormScreen({ navigation, route }) {
 
   return (
     <>
-      <View style={isFormCovered ? styles.hidden : styles.shown}>
+      <View style={isFormHidden ? styles.hidden : styles.shown}>
         <Page
           title={t(`form.title.${form.kind}`)}
           onBack={navigation.goBack}
           keepsEndInView={isTyping}
-          footer={!isFormCovered && footer}
+          footer={!isFormHidden && footer}
         >
           {/* An edit made during a send would not be in the report, so none can be made. */}
           <View
@@ -113,7 +99,7 @@ export function ReportFormScreen({ navigation, route }) {
             inert={sending.isSending}
             style={[styles.fields, sending.isSending && styles.locked]}
           >
-            {route.params.draft && (
+            {route.params.draft && !sending.sentForm && (
               <RestoredNotice
                 form={form}
                 mayHaveArrived={mayHaveArrived}
@@ -128,22 +114,13 @@ export function ReportFormScreen({ navigation, route }) {
               onClose={closeStep}
               onChange={time => change(withPickedTime, time)}
             />
-            <Section title={t(`form.details.${form.kind}`)}>
-              <CountField
-                kind={form.kind}
-                count={form.wolfCount}
-                onChange={wolfCount => change(withFields, { wolfCount })}
-              />
-              <PhotoField isRequired={form.kind === 'kill'} photo={form.photo} input={photoInput}>
-                {form.photo && <MatchPreview form={form} onUseTime={() => change(withPhotoTime)} />}
-              </PhotoField>
-              <NotesField
-                notes={form.notes}
-                isTyping={isTyping}
-                onChange={notes => change(withFields, { notes })}
-                onTypingChange={setIsTyping}
-              />
-            </Section>
+            <DetailsSection
+              form={form}
+              photoInput={photoInput}
+              isTyping={isTyping}
+              onChange={change}
+              onTypingChange={setIsTyping}
+            />
           </View>
         </Page>
       </View>
@@ -169,19 +146,12 @@ export function ReportFormScreen({ navigation, route }) {
       <LeaveGuard
         isGuarding={hasDraft}
         mayHaveArrived={mayHaveArrived}
-        onBack={isFormCovered && !isOver ? closeStep : null}
+        onBack={isFormHidden && !isOver ? closeStep : null}
         onSave={saveForLater}
         onDiscard={discard}
       />
     </>
   )
-}
-
-function missingPosition(form, { access, fix, isSearching, isFindingHere }) {
-  if (isRefused(access)) return 'access'
-  if (isFindingHere) return 'searching'
-  if (!form.place) return 'place'
-  return isPlacedByHand(form) && !fix && (isSearching ? 'searching' : 'fix')
 }
 
 const makeStyles = ({ unit }) => ({

@@ -1,3 +1,5 @@
+import { rmSync } from 'node:fs'
+
 import { screen, waitFor } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
@@ -114,6 +116,18 @@ test('a draft that the phone cannot store says so, and can still be continued', 
   await app.see(/Den kunne ikke gemmes på telefonen/)
   await app.tap('Fortsæt kladde')
   expect(screen.getByLabelText('Noter')).toHaveDisplayValue('Vigtigt')
+})
+
+test('a draft whose photo is gone says so, and keeps the rest', async () => {
+  await app.startReport('Aflivning')
+  await app.pickPhoto(await app.photoTaken(FIELD))
+  await app.closeApp()
+  phone.files().forEach(file => rmSync(file))
+  await app.openApp()
+
+  await app.see(/Fotoet er ikke gemt\. Vælg det igen\.$/)
+  await app.pickPhoto(await app.photoTaken(FIELD))
+  expect((await app.sendAndRead()).verified).toBe(true)
 })
 
 test('discarding a draft removes its photo', async () => {

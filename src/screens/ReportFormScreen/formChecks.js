@@ -2,6 +2,7 @@ import { cleanNotes, findProblems } from '../../../rules/reportChecks'
 import { matchPhoto } from '../../../rules/photoMatch'
 import { MINUTE } from '../../../rules/time'
 import { isPlacedByHand, observedAtOf } from '../../store/drafts'
+import { isRefused } from '../../store/location'
 import { serverNow } from '../../tools/serverClock'
 
 const SAME_MOMENT_MS = 15 * MINUTE
@@ -12,13 +13,20 @@ export const isSameMoment = (one, other) => Math.abs(one - other) <= SAME_MOMENT
 export const matchOf = form =>
   matchPhoto(form.photo?.exif ?? {}, { ...form.place, observedAt: observedAtOf(form) })
 
-// What the server would refuse in the form, as keys under `form.missing`.
-export function findMissing(form) {
-  const { place, photo } = form
-  const report = { ...form, ...place, observedAt: observedAtOf(form), hasPhoto: Boolean(photo) }
-  return findProblems(report, serverNow())
-    .filter(({ field }) => field !== 'lng')
-    .map(({ field }) => (field === 'lat' ? 'place' : field))
+// Why "Indsend" is disabled, as keys under `form.missing`. The checks of the fields are the server's.
+export function findMissing(form, { isPhotoBusy, ...locating }) {
+  const report = { ...form, observedAt: observedAtOf(form), hasPhoto: Boolean(form.photo) }
+  const fields = findProblems(report, serverNow())
+    .map(({ field }) => field)
+    .filter(field => field !== 'lat' && field !== 'lng')
+  return [missingPosition(form, locating), isPhotoBusy && 'photoBusy', ...fields].filter(Boolean)
+}
+
+function missingPosition(form, { access, fix, isSearching, isFindingHere }) {
+  if (isRefused(access)) return 'access'
+  if (isFindingHere) return 'searching'
+  if (!form.place) return 'place'
+  return isPlacedByHand(form) && !fix && (isSearching ? 'searching' : 'fix')
 }
 
 function asksWhere(form) {

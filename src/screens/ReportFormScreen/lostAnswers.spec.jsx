@@ -114,7 +114,7 @@ test.each([
   expect(screen.queryByText(/alligevel frem/)).toBeNull()
 
   await app.tap('Gem til senere')
-  await app.see('Den er ikke sendt.')
+  await app.see(/Den er ikke sendt\.$/)
   expect(app.storedKeys('send')).toEqual([])
 })
 
@@ -186,7 +186,7 @@ test('a draft that is saved for later after a lost answer turns into its receipt
   await sendUnanswered()
   await app.see(/^Nåede rapporten alligevel frem/)
   await app.tap('Gem til senere')
-  await app.see('Den er måske allerede sendt og offentlig.')
+  await app.see(/Den er måske allerede sendt og offentlig\.$/)
 
   await app.returnToApp()
   await app.see('Din rapport nåede frem')

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native'
+
 import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 import { makePhoto } from '../../../test/photos'
@@ -24,6 +26,18 @@ test.each([
   await app.takeFix()
   await fill()
   await app.send()
+})
+
+test('the terms link to their whole text, and ask again on the way back', async () => {
+  await app.startReport()
+  app.type('Noter', 'Ved åen')
+  await app.tap('Indsend')
+  expect(screen.queryByText('Hvis vilkårene brydes')).toBeNull()
+  await app.tap('Læs alle vilkårene')
+  await app.see('Hvis vilkårene brydes')
+
+  await app.tap('Tilbage')
+  await app.send('Jeg accepterer')
 })
 
 test('a report with neither needs no terms', async () => {

@@ -20,7 +20,12 @@ export function RestoredNotice({ form, mayHaveArrived, onDiscard }) {
       title={t('form.restored.title')}
       text={sentences.filter(Boolean).join(' ')}
     >
-      <ActionButton label={t('form.restored.discard')} onPress={onDiscard} />
+      <ActionButton
+        mode="text"
+        icon="delete-outline"
+        label={t('form.restored.discard')}
+        onPress={onDiscard}
+      />
     </Notice>
   )
 }

@@ -10,7 +10,7 @@ import { CREDITS_HEIGHT, MapCanvas } from '../../../device/map'
 import { settings } from '../../../device/settings'
 import { isPlacedByHand } from '../../../store/drafts'
 import { useStyles } from '../../../styles'
-import { ActionButton, Hint, Icon, PageFooter, TitleBar } from '../../../ui'
+import { ActionButton, Hint, Icon, PageFooter, TitleBar, useAnnouncement } from '../../../ui'
 import { ZoomButtons } from '../../components/MapButtons'
 import { MapFrame, NoMapKeyNotice } from '../../components/MapFrame'
 import { useMapCamera } from '../../hooks/useMapCamera'
@@ -30,6 +30,7 @@ export function PlacePicker({ form, fix, onChoose, onBack }) {
   // The map tells where it is only once it has stopped.
   const [isMoving, setIsMoving] = useState(false)
   const styles = useStyles(makeStyles)
+  useAnnouncement(t('placePicker.title'))
 
   const knownPlace = isPlacedByHand(form) ? form.place : photoPlaceOf(form.photo)
   const person = form.place ?? fix

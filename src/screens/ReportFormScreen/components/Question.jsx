@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next'
 import { termsOfUse } from '../../../../legal'
 import { placeName } from '../../../../rules/placeName'
 import { settings } from '../../../device/settings'
-import { describeSpan } from '../../../i18n/describe'
 import { useNow } from '../../../store/clock'
 import { observedAtOf } from '../../../store/drafts'
 import { useTerms } from '../../../store/terms'
-import { formatDateAndClock, formatWhen } from '../../../tools/dates'
+import { formatAge, formatDateAndClock, formatWhen } from '../../../tools/dates'
 import { formatDistance } from '../../../tools/numbers'
 import { timeOfStamp } from '../../../tools/serverClock'
 import { ActionButton, ConfirmDialog, ListRow } from '../../../ui'
@@ -107,13 +106,15 @@ function askWhere({ step, form, now, t }) {
 }
 
 function askWhen({ form, now, t }) {
-  const { msApart } = matchOf(form)
+  const takenAt = form.photo?.exif.takenAt
   const photoTime = photoTimeOf(form.photo)
   const formTime = observedAtOf(form)
 
   return {
     title: t('form.time.title'),
-    text: msApart !== null && t('form.match.apart', { span: describeSpan(msApart) }),
+    text: photoTime
+      ? t('form.ask.photoAge', { age: formatAge(photoTime, now) })
+      : takenAt && t('form.ask.unusableTime', { time: formatDateAndClock(takenAt) }),
     answers: [
       photoTime && {
         icon: 'image-outline',

@@ -69,11 +69,15 @@ export function SendFooter({
           text={mayHaveArrived && t('form.mayHaveArrived')}
         />
       )}
-      {missing.map(key => (
-        <Hint key={key} style={styles.missing}>
-          {t(`form.missing.${key}`, FIGURES)}
-        </Hint>
-      ))}
+      {missing.length > 0 && (
+        <View>
+          {missing.map(key => (
+            <Hint key={key} style={styles.missing}>
+              {t(`form.missing.${key}`, FIGURES)}
+            </Hint>
+          ))}
+        </View>
+      )}
     </PageFooter>
   )
 }

@@ -5,9 +5,38 @@ import { useTranslation } from 'react-i18next'
 import { NOTES_MAX_LENGTH, WOLF_COUNT } from '../../../../rules/limits'
 import { notesLength } from '../../../../rules/reportChecks'
 import { useAppTheme, useStyles } from '../../../styles'
-import { AppText, Hint, ListRow, RoundButton } from '../../../ui'
+import { AppText, Hint, ListRow, RoundButton, Section } from '../../../ui'
+import { withFields, withPhotoTime } from '../formUpdates'
+import { PhotoField } from '../photo/PhotoField'
 
-export function CountField({ kind, count, onChange }) {
+import { MatchPreview } from './MatchPreview'
+
+export function DetailsSection({ form, photoInput, isTyping, onChange, onTypingChange }) {
+  const { t } = useTranslation()
+
+  const { kind, wolfCount, photo, notes } = form
+
+  return (
+    <Section title={t(`form.details.${kind}`)}>
+      <CountField
+        kind={kind}
+        count={wolfCount}
+        onChange={count => onChange(withFields, { wolfCount: count })}
+      />
+      <PhotoField isRequired={kind === 'kill'} photo={photo} input={photoInput}>
+        {photo && <MatchPreview form={form} onUseTime={() => onChange(withPhotoTime)} />}
+      </PhotoField>
+      <NotesField
+        notes={notes}
+        isTyping={isTyping}
+        onChange={text => onChange(withFields, { notes: text })}
+        onTypingChange={onTypingChange}
+      />
+    </Section>
+  )
+}
+
+function CountField({ kind, count, onChange }) {
   const { t } = useTranslation()
   const styles = useStyles(makeStyles)
 
@@ -44,7 +73,7 @@ export function CountField({ kind, count, onChange }) {
 }
 
 // No `maxLength`: it counts an emoji as two, and would cut a pasted note without a word.
-export function NotesField({ notes, isTyping, onChange, onTypingChange }) {
+function NotesField({ notes, isTyping, onChange, onTypingChange }) {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const styles = useStyles(makeStyles)
