@@ -1,6 +1,6 @@
 import { snapToGrid } from '../../../rules/blur'
 import { travel } from '../../../rules/geography'
-import { toWholeMinute } from '../../../rules/observedAt'
+import { toWholeMinute } from '../../../rules/reportChecks'
 import { DAY, HOUR, MINUTE } from '../../../rules/time'
 import { newDraft, observedAtOf } from '../../store/drafts'
 
