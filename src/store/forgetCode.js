@@ -2,13 +2,14 @@ import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useDispatch } from 'react-redux'
 
 import { clearImageCache } from '../device/files'
+import { rethrowAs } from '../tools/errors'
 
 import { codeForgotten } from './actions'
 import { removeCode } from './codes'
 import { dropDraft } from './drafts'
 import { saveState } from './persistence'
 import { forgetEdit } from './reports'
-import { listAttempts, removeAttempt } from './sends/attempts'
+import { removeAttemptsOf } from './sends/attempts'
 
 // A mutation that takes a saved code off the phone, with every sign that its report was sent from
 // here. The report stays on the map. The code goes last, so that a failure can be tried again.
@@ -19,12 +20,8 @@ export function useForgetCode(onForgotten) {
   return useMutation({
     mutationFn: async ({ code, sendKey, reportId }) => {
       // These are left if the app was closed just after saving the code, and would bring it back.
-      const attempts = (await listAttempts()).filter(attempt => attempt.key === sendKey)
-      await Promise.all([
-        ...attempts.map(removeAttempt),
-        dispatch(dropDraft(sendKey)),
-        clearImageCache()
-      ])
+      await removeAttemptsOf(sendKey).catch(rethrowAs('storage'))
+      await Promise.all([dispatch(dropDraft(sendKey)), clearImageCache()])
 
       const { listedIds } = await forgetEdit(client, reportId)
       dispatch(codeForgotten({ code, listedIds }))

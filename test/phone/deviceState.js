@@ -49,6 +49,7 @@ export function resetDeviceState() {
     // 'app' or 'location' for each page of the system's settings that was opened.
     openedSettings: [],
     openedUrls: [],
+    hasMailApp: true,
     // Such as 'POST /reports', for each request that the app attempted.
     requests: [],
     // The body of each upload, as text.

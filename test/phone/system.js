@@ -22,7 +22,12 @@ export function installSystemDoubles() {
   AppState.addEventListener = (event, listener) =>
     DeviceEventEmitter.addListener(event === 'change' ? 'appStateDidChange' : event, listener)
 
-  Linking.openURL = async url => deviceState.openedUrls.push(url)
+  Linking.openURL = async url => {
+    if (url.startsWith('mailto:') && !deviceState.hasMailApp) {
+      throw new Error(`Could not open URL '${url}'`)
+    }
+    deviceState.openedUrls.push(url)
+  }
   Linking.sendIntent = async action => {
     if (action !== 'android.settings.LOCATION_SOURCE_SETTINGS') {
       throw new Error(`Could not launch Intent with action ${action}.`)

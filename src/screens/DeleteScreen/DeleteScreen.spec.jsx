@@ -14,6 +14,7 @@ test.each([
   ' k7m-2pq ',
   'K7M 2PQ\n',
   'k7m–2pq',
+  '”K7M2PQ”.',
   '\u200bK7M\u00a02PQ',
   '\u202aK7M2PQ\u202c',
   '\u2068K7M2PQ\u2069'

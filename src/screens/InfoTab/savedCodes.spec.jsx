@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
 import { DAY } from '../../../rules/time'
 import * as app from '../../../test/app'
@@ -13,6 +13,7 @@ describe('Mine koder', () => {
 
   beforeEach(async () => {
     await app.startReport()
+    app.type('Noter', 'Ved åen')
     code = await app.send()
     await app.restartApp()
     await app.openTab('Info')
@@ -32,6 +33,60 @@ describe('Mine koder', () => {
     await app.see('Rapport slettet')
     expect(screen.queryByText(code)).toBeNull()
     expect([app.savedCodes(), await app.storedReports()]).toEqual([[], []])
+  })
+
+  test('a row follows its report as it is flagged, redacted and removed', async () => {
+    const [{ reportId }] = app.savedCodes()
+    await screen.findByRole('button', { name: 'Ikke verificeret' })
+    await app.flagByOthers(reportId, 2)
+    await app.someoneElse().flag(reportId, 'offensive')
+    await app.returnToApp()
+    const row = await screen.findByRole('button', { name: 'Omstridt' })
+    expect(row).toHaveTextContent(/Meldt af en bruger og dækket/)
+    expect(
+      within(row).getByTestId('marker-icon-disputed', { includeHiddenElements: true })
+    ).toBeTruthy()
+
+    await app.server.moderation.redact(reportId, { notes: true })
+    await app.returnToApp()
+    await app.see(/^Noterne er fjernet/)
+
+    await app.server.moderation.remove(reportId)
+    phone.setClock(Date.now() + DAY)
+    await app.returnToApp()
+    await app.see('Vises ikke på kortet længere')
+  })
+
+  test('a row does not call its report gone on the word of an older list', async () => {
+    await app.openForm()
+    await app.takeFix()
+    phone.network.stallNext('GET /reports')
+    const second = await app.send()
+    await phone.setOnline(false)
+    phone.setClock(Date.now() + DAY)
+    await app.restartApp()
+    await app.openTab('Info')
+
+    await app.see(second)
+    expect(screen.queryByText('Vises ikke på kortet længere')).toBeNull()
+  })
+
+  test('a row opens its report, from Info and from the privacy policy', async () => {
+    for (const reach of [() => {}, app.openDeletion]) {
+      await reach()
+      await app.tap(/^Observation · /)
+      await screen.findByRole('button', { name: 'Slet' })
+      await app.see('Ved åen')
+      await app.tap('Luk')
+    }
+  })
+
+  test('drops a code at the guess limit, if its report is already deleted', async () => {
+    await app.someoneElse().deleteByCode(code)
+    for (let guess = 0; guess < 10; guess++) await app.thisInstall().deleteByCode('AAAAAA')
+    await deleteSaved()
+
+    await app.see('Rapport slettet')
   })
 
   test('drops a code whose report the server knows to be deleted', async () => {

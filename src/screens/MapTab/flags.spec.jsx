@@ -4,8 +4,10 @@ import { DAY } from '../../../rules/time'
 import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 import { makePhoto } from '../../../test/photos'
+import { settings } from '../../device/settings'
 
 const FLAG = 'Sæt spørgsmålstegn'
+const WRONG = 'Virker forkert'
 const OFFENSIVE = 'Stødende eller udpeger en person'
 const NO_ANSWER = /^Vi fik ikke svar/
 const UNCONFIRMED = 'Dit spørgsmålstegn blev ikke bekræftet.'
@@ -32,6 +34,7 @@ test('the first and second flag leave the marker as it is', async () => {
 
   expect(app.drawnMarkers()).toMatchObject([{ appearances: ['unverified'] }])
   expect(screen.queryByText(EXPLANATION)).toBeNull()
+  await app.see(/^Rapporten vises som før/)
 })
 
 test('a flag on one report leaves the next one free to flag', async () => {
@@ -62,6 +65,24 @@ test('an offensive flag counts towards Disputed and covers the notes, unlike the
   await app.see(EXPLANATION)
   expect(flagCount(id)).toBe(3)
   expect(screen.queryByText('Hr. Hansen')).toBeNull()
+  await app.see('Sendt til vurdering. Indholdet er dækket for alle imens.')
+  await app.see('Indholdet er meldt af en bruger og afventer vurdering.')
+})
+
+test('an offensive flag on an approved report says that nothing was covered', async () => {
+  const { id } = await openReport({ notes: 'Hr. Hansen' })
+  await app.server.moderation.approve(id)
+  await app.flagOpenReport(OFFENSIVE)
+
+  await app.see(/^Sendt til vurdering\. Indholdet dækkes ikke/)
+  expect(screen.getByText('Hr. Hansen')).toBeTruthy()
+})
+
+test('an offensive flag on a report with no notes or photo claims no cover', async () => {
+  await openReport()
+  await app.flagOpenReport(OFFENSIVE)
+
+  await app.see('Sendt til vurdering hos dem, der driver Ulvekort.')
 })
 
 test('a flag for a wrong report covers nothing', async () => {
@@ -72,7 +93,7 @@ test('a flag for a wrong report covers nothing', async () => {
   expect(screen.getByText('En hund')).toBeTruthy()
 })
 
-test('flagging explains itself and asks first, and a double tap sends once', async () => {
+test('flagging explains itself and asks for a reason first, and a double tap sends once', async () => {
   const { id } = await openReport()
   await app.tap(FLAG)
   await app.see(/Når 3 brugere har sat spørgsmålstegn.*Du kan ikke fortryde\.$/)
@@ -80,6 +101,9 @@ test('flagging explains itself and asks first, and a double tap sends once', asy
   expect(flagsSent(id)).toBe(0)
 
   await app.tap(FLAG)
+  expect(screen.queryByRole('radio', { name: /forkert|Stødende/, checked: true })).toBeNull()
+  expect(app.button('Ja, markér')).toBeDisabled()
+  await app.choose(WRONG)
   const confirm = await screen.findByRole('button', { name: 'Ja, markér', disabled: false })
   await act(async () => [1, 2].forEach(() => fireEvent.press(confirm)))
   await app.see(DONE)
@@ -89,7 +113,7 @@ test('flagging explains itself and asks first, and a double tap sends once', asy
 test('a flag and its red marker are still there after a restart offline', async () => {
   await openReport({ flags: 2 })
   await app.flagOpenReport()
-  await app.see(DONE)
+  await app.see('Rapporten vises som omstridt, med rød markør.')
 
   await phone.setOnline(false)
   await app.restartApp()
@@ -259,6 +283,62 @@ test('while flags are paused the sheet says so, and records none', async () => {
 
   await app.see(/^Spørgsmålstegn er sat på pause/)
   expect([flagCount(id), storedFlagIds()]).toEqual([0, []])
+})
+
+describe('a complaint', () => {
+  const COMPLAIN = 'Klag over rapporten'
+
+  afterEach(() => jest.restoreAllMocks())
+
+  async function complainTo(contact) {
+    jest.replaceProperty(settings.operator, 'contact', contact)
+    const { id } = await openReport()
+    await app.tap(COMPLAIN)
+    return `Klage til Ulvekort over rapport ${id.slice(0, 8).toUpperCase()}`
+  }
+
+  test.each([
+    ['kontakt@ulvekort.example', 'kontakt@ulvekort.example'],
+    [' mailto:ulv+klage&cc=x@ulvekort.example ', 'ulv%2Bklage%26cc%3Dx@ulvekort.example']
+  ])('to %j opens a mail with the reference', async (contact, address) => {
+    const subject = await complainTo(contact)
+
+    await app.see(new RegExp(`og nævn reference ${subject.slice(-8)}\\.$`))
+    expect(phone.openedUrls).toEqual([`mailto:${address}?subject=${encodeURIComponent(subject)}`])
+    expect(phone.clipboard).toBe('')
+  })
+
+  test.each(['kontakt@ulvekort.example', 'Postboks 7, 7500 Holstebro', 'javascript:alert(1)'])(
+    'to %j copies it and the reference, where no mail can be opened',
+    async contact => {
+      phone.hasMailApp = false
+      const subject = await complainTo(contact)
+
+      await app.see('Kontakt og reference er kopieret')
+      expect([phone.clipboard, phone.openedUrls]).toEqual([`${contact}\n${subject}`, []])
+      expect(screen.queryByText('Åbn siden')).toBeNull()
+    }
+  )
+
+  test('to a web page copies the reference, and offers the page', async () => {
+    const page = 'https://ulvekort.example/@klage'
+    const subject = await complainTo(page)
+    await app.tap('Åbn siden')
+
+    expect([phone.clipboard, phone.openedUrls]).toEqual([`${page}\n${subject}`, [page]])
+  })
+
+  test('can be made of a hidden report, in its sheet and under Info', async () => {
+    const reference = (await openReport()).id.slice(0, 8).toUpperCase()
+    await app.tap('Skjul på denne telefon')
+    await app.tap(COMPLAIN)
+    await phone.pressBack()
+    await app.openTab('Info')
+    await app.see(new RegExp(`Reference: ${reference}`))
+    await app.tap(COMPLAIN)
+
+    expect(phone.openedUrls).toEqual(Array(2).fill(expect.stringContaining(reference)))
+  })
 })
 
 test('a captive portal’s answer is not taken for a flag', async () => {

@@ -38,7 +38,7 @@ export function useReports(isShowing) {
   const isOffline = !isOnline || errorUpdatedAt > dataUpdatedAt
 
   return {
-    reports: viewOf(data).reports,
+    ...viewOf(data),
     hasList: listed !== null,
     confirmedAt,
     isFetching,

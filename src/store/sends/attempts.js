@@ -27,6 +27,11 @@ export async function listAttempts() {
   })
 }
 
+export async function removeAttemptsOf(key) {
+  const ofKey = (await listAttempts()).filter(attempt => attempt.key === key)
+  await Promise.all(ofKey.map(({ id }) => attempts.remove(id)))
+}
+
 export const invalidateAttempts = client => client.invalidateQueries({ queryKey })
 
 // Also true if the attempts cannot be read: nobody may be told that a public report was never sent.

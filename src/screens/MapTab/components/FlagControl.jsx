@@ -34,11 +34,16 @@ export function FlagControl({ report }) {
   }
 
   if (isFlagged) {
-    const isReasonUnused = isRepeat && lastReason === 'offensive' && !report.covered
     return (
       <>
         <ActionButton disabled icon="check" label={t('flag.done')} />
-        {isReasonUnused && <Notice text={t('flag.firstReasonStands')} />}
+        {lastReason && (
+          <Notice
+            text={t(`flag.effect.${effectOf(report, lastReason, isRepeat)}`, {
+              flags: FLAGS_TO_DISPUTE
+            })}
+          />
+        )}
       </>
     )
   }
@@ -67,7 +72,16 @@ export function FlagControl({ report }) {
   )
 }
 
-function FlagDialog({ initialReason = FLAG_REASONS[0], onCancel, onConfirm }) {
+// What came of the flag, read from the report as the server now lists it.
+function effectOf({ status, covered, notes, photoUrl }, reason, isRepeat) {
+  if (reason !== 'offensive') return status === 'disputed' ? 'disputed' : 'undisputed'
+  if (isRepeat && !covered) return 'firstReasonStands'
+  if (notes === null && photoUrl === null) return 'forReview'
+  return covered ? 'covered' : 'notCovered'
+}
+
+// A flag cannot be changed, so no reason is chosen but that of the person's own earlier attempt.
+function FlagDialog({ initialReason, onCancel, onConfirm }) {
   const { t } = useTranslation()
   const [reason, setReason] = useState(initialReason)
 
@@ -75,6 +89,7 @@ function FlagDialog({ initialReason = FLAG_REASONS[0], onCancel, onConfirm }) {
     <ConfirmDialog
       title={t('flag.question')}
       confirmLabel={t('flag.confirm')}
+      confirmDisabled={!reason}
       onCancel={onCancel}
       onConfirm={() => onConfirm(reason)}
     >

@@ -2,7 +2,7 @@ import { useState } from 'react'
 
 import { useTranslation } from 'react-i18next'
 
-import { ActionButton, AppText, Hint, Notice } from '../../../ui'
+import { AppText, Hint, Touchable } from '../../../ui'
 
 import { Fact } from './ReportFacts'
 import { ReportPhoto } from './ReportPhoto'
@@ -31,12 +31,12 @@ export function ReportContent({ report }) {
         </Fact>
       )}
       {isCovered && (
-        <Notice isStatic tone="warning" icon="eye-off-outline" text={t('details.covered')}>
-          <ActionButton
-            label={t(`details.reveal.${keyOf(parts)}`)}
-            onPress={() => setIsRevealed(true)}
-          />
-        </Notice>
+        <Fact icon="eye-off-outline">
+          <Hint>{t('details.covered')}</Hint>
+          <Touchable role="button" style={styles.reveal} onPress={() => setIsRevealed(true)}>
+            <Hint style={styles.link}>{t(`details.reveal.${keyOf(parts)}`)}</Hint>
+          </Touchable>
+        </Fact>
       )}
       {!isCovered && notes !== null && (
         <Fact icon="text">
@@ -48,4 +48,10 @@ export function ReportContent({ report }) {
       {!isCovered && photoUrl !== null && <ReportPhoto report={report} />}
     </>
   )
+}
+
+// The way past the cover is a plain link, since a button would invite the look.
+const styles = {
+  reveal: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: 48 },
+  link: { textDecorationLine: 'underline' }
 }

@@ -1,17 +1,18 @@
+import { View } from 'react-native'
+
 import { useTranslation } from 'react-i18next'
 
 import { describeFailure } from '../../../i18n/describe'
 import { useSavedCodes } from '../../../store/codes'
 import { useHiddenIds, useHiding } from '../../../store/hidden'
 import { ActionButton, Hint, Notice } from '../../../ui'
+import { useComplaint } from '../../hooks/useComplaint'
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion'
 
 import { FlagControl } from './FlagControl'
 import { ReportContent } from './ReportContent'
 import { ReportFacts } from './ReportFacts'
 import { OverSheet } from './Sheet'
-
-const REFERENCE_LENGTH = 8
 
 // The sheet's body for the report with this `id`. `report` is undefined once it has left the list.
 export function ReportDetails({ id, report, ownPosition }) {
@@ -41,6 +42,7 @@ export function ReportDetails({ id, report, ownPosition }) {
         </Notice>
         {hidingFailure}
         <FlagControl report={report} />
+        <Complaint reportId={id} />
       </>
     )
   }
@@ -71,10 +73,28 @@ export function ReportDetails({ id, report, ownPosition }) {
           />
         </>
       )}
-      <Hint selectable variant="caption" style={styles.reference}>
-        {t('details.reference', { reference: id.slice(0, REFERENCE_LENGTH).toUpperCase() })}
-      </Hint>
+      <Complaint reportId={id} />
     </>
+  )
+}
+
+function Complaint({ reportId }) {
+  const { t } = useTranslation()
+  const { reference, notice, complain } = useComplaint(reportId)
+
+  return (
+    <View>
+      {notice}
+      <ActionButton
+        mode="text"
+        icon="email-outline"
+        label={t('complaint.action')}
+        onPress={complain}
+      />
+      <Hint selectable variant="caption" style={styles.reference}>
+        {t('details.reference', { reference })}
+      </Hint>
+    </View>
   )
 }
 
