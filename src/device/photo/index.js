@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'react-native-uuid/dist/v4'
 
 import { AppError, rethrowAs } from '../../tools/errors'
-import { photoUri, readBytes, readPhoto, removeFile, sizeOf, writePhoto } from '../files'
+import { readBytes, readPhoto, removeFile, sizeOf, writePhoto } from '../files'
 import { randomBytes } from '../random'
 import { placeAndTimeOf } from './exifValues'
 import { inspectJpeg } from './formats'
@@ -64,10 +64,4 @@ export async function createPhoto(original, edits = NO_EDITS) {
 async function encodeSmall(toJpeg, [quality, ...lower]) {
   const jpeg = await toJpeg(quality)
   return lower.length === 0 || jpeg.length <= TARGET_BYTES ? jpeg : encodeSmall(toJpeg, lower)
-}
-
-export async function pickPhoto() {
-  const original = await pickOriginal()
-  const photo = original && (await createPhoto(original))
-  return photo && { ...photo, uri: photoUri(photo) }
 }
