@@ -10,8 +10,6 @@ import { useNow } from './clock'
 import { intactFields } from './persistence'
 import { useReportList } from './reports'
 
-export { useNewReportIds, useVisit } from './visit'
-
 // A null `view` is all of Denmark.
 const START = { filter: DEFAULT_FILTER, view: null }
 

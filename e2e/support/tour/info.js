@@ -1,5 +1,8 @@
 export async function infoAndDeletion(phone, stop) {
   await phone.openTab('Info')
+  await phone.tap(/Observation · /)
+  await phone.tap('Luk')
+  await phone.openTab('Info')
   await stop('info', 'Om Ulvekort')
   await stop('info-codes', 'Glem koden')
   await stop('info-contacts', 'Klag over en rapport')
@@ -42,4 +45,5 @@ export async function infoAndDeletion(phone, stop) {
   await phone.tap('Annullér')
   await phone.tap(/^Glem koden/)
   await phone.tap('Glem')
+  await stop('info-forgotten', 'Når du indsender en rapport')
 }

@@ -6,8 +6,12 @@ import { JUTLAND, newInstall } from '../../../test/server/install.js'
 const refreshUnderSheet = ({ page }) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
 
+const closeNotice = ({ page }) => page.getByRole('alert').getByRole('button', { name: 'Luk' }).click()
+
 // Starts on the person's own report, close in.
 export async function reading(phone, stop, { url, moderation }) {
+  // A complaint may open a mail, which a test must not.
+  await phone.page.evaluate(() => (window.open = () => {}))
   const spot = travel(JUTLAND, 2500, 4.7)
   const { body } = await newInstall(url).report({
     ...spot,
@@ -34,13 +38,16 @@ export async function reading(phone, stop, { url, moderation }) {
   await phone.tap('Luk')
 
   await phone.tap('Opdatér kortet')
-  await phone.button('2 rapporter, heraf nye. Observation, ikke verificeret').click()
+  await phone.button(/^2 rapporter, heraf nye, .*\. Observation, ikke verificeret$/).click()
   await stop('sheet-pile', '2 rapporter her')
   await phone.map.rows().last().click()
-  await stop('sheet-covered', 'endnu ikke vurderet')
+  await stop('sheet-covered', 'afventer vurdering')
   await phone.tap('Vis fotoet')
   await phone.tap('Skjul på denne telefon')
   await stop('sheet-hidden', 'Rapporten er skjult')
+  await phone.tap('Klag over rapporten')
+  await stop('sheet-complaint', 'nævn reference')
+  await closeNotice(phone)
   await phone.tap('Fortryd')
   await phone.tap('Skjul på denne telefon')
   await phone.tap('Tilbage til listen')
@@ -55,6 +62,9 @@ export async function reading(phone, stop, { url, moderation }) {
 
   await phone.openTab('Info')
   await stop('info-hidden', 'Skjulte rapporter')
+  await phone.tap('Klag over rapporten')
+  await stop('info-complaint', 'nævn reference')
+  await closeNotice(phone)
   await phone.tap('Vis igen')
   await phone.openTab('Kort')
 }
@@ -72,13 +82,16 @@ async function viewingThePhoto(phone, stop) {
 
 async function flagging(phone, stop) {
   await phone.tap('Sæt spørgsmålstegn')
-  await phone.choose('Stødende eller udpeger en person')
   await stop('sheet-question', 'Du kan ikke fortryde')
+  await phone.choose('Stødende eller udpeger en person')
   await phone.tap('Annullér')
 
   await phone.page.route('**/flag?*', route => route.abort(), { times: 1 })
   await phone.map.flagOpenReport('Virker forkert')
   await stop('sheet-failed', 'Vi fik ikke svar')
+  await phone.button('Luk').first().click()
+  await stop('map-failed-flag', 'blev ikke bekræftet')
+  await phone.tap('Åbn rapporten')
   await phone.map.flagOpenReport()
-  await stop('sheet-disputed', 'Tak – markeret')
+  await stop('sheet-disputed', 'Rapporten vises som omstridt')
 }
