@@ -1,12 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+import { isToken, TOKEN_BYTES, TOKEN_HEADER } from '../../common/api'
 import { SECOND } from '../../rules/time'
+import { randomBytes, toBase64 } from '../device/random'
 import { settings } from '../device/settings'
-import { AppError } from '../tools/errors'
+import { AppError, rethrowAs } from '../tools/errors'
 import { parseJson } from '../tools/json'
 import { serverNow, syncClock } from '../tools/serverClock'
 
-export { tokenHeader } from './installToken'
+import { storageKey } from './recordStore'
 
-const TIMEOUT_MS = 30_000
+const TOKEN_KEY = storageKey('token')
+const TIMEOUT_MS = 30 * SECOND
+
+let reading = null
+
+export const tokenHeader = async () => ({
+  [TOKEN_HEADER]: await installToken().catch(rethrowAs('storage'))
+})
+
+// Callers share one read. Otherwise two calls at the first launch would each create a token.
+function installToken() {
+  reading ??= readOrCreate().finally(() => {
+    reading = null
+  })
+  return reading
+}
+
+// A failed read rejects: the token may well be there, and must not be written over.
+async function readOrCreate() {
+  const stored = await AsyncStorage.getItem(TOKEN_KEY)
+  if (isToken(stored)) return stored
+
+  // The server refuses a damaged token for ever, so it is set aside for a new one.
+  if (stored !== null) await AsyncStorage.setItem(storageKey('damagedToken'), stored)
+  const token = toBase64(randomBytes(TOKEN_BYTES))
+  await AsyncStorage.setItem(TOKEN_KEY, token)
+  return token
+}
 
 // Resolves to `{ status, headers, text, startedAt }` for any HTTP answer.
 export async function request(method, path, { headers, signal, timeoutMs = TIMEOUT_MS } = {}) {

@@ -6,8 +6,7 @@ import { DAYS_ON_MAP } from '../../rules/limits'
 import { DAY, MINUTE } from '../../rules/time'
 import { clockOffset, resetClock, serverNow, subscribeToClock } from '../tools/serverClock'
 
-import { clockTicked } from './actions'
-import { intactFields } from './persistence'
+import { clockTicked, intactFields } from './sliceTools'
 
 const slice = createSlice({
   name: 'clock',

@@ -6,11 +6,10 @@ import { isCode } from '../../rules/code'
 import { clearImageCache } from '../device/files'
 import { logError } from '../tools/logger'
 
-import { codeForgotten, reportDeleted } from './actions'
 import { isUnanswered, NO_ANSWER, readAnswer, request, toFailure, tokenHeader } from './api'
 import { listCodes, removeCode, useSavedCodes } from './codes'
-import { saveState } from './persistence'
 import { reloadReports, removeReport } from './reports'
+import { codeForgotten, reportDeleted, saveState } from './sliceTools'
 
 const isOpen = ({ isPending, failure }) => isPending || failure
 const without = (deletions, code) => deletions.filter(other => other.code !== code)

@@ -5,11 +5,10 @@ import { useDispatch, useSelector } from 'react-redux'
 import { logError } from '../tools/logger'
 import { serverNow } from '../tools/serverClock'
 
-import { clockTicked } from './actions'
 import { NO_ANSWER, parseReport, readAnswer, request, toFailure, tokenHeader } from './api'
 import { isLongGone } from './clock'
-import { entriesWhere, saveState } from './persistence'
 import { reloadReports, removeReport, updateReport } from './reports'
+import { clockTicked, entriesWhere, saveState } from './sliceTools'
 import { useSingleFlightMutation } from './useSingleFlightMutation'
 
 // This phone's flag on each report, by the report's id: `{ at, reason, isSending, failure,
@@ -72,12 +71,14 @@ export function useFlag(id) {
   const flag = useSelector(state => state.flags[id])
 
   const update = (reason, outcome) => dispatch(updated({ id, at: serverNow(), reason, ...outcome }))
+  const dismiss = () => dispatch(dropped(id))
   const { mutate } = useSingleFlightMutation({
     mutationKey: ['flag', id],
     mutationFn: reason => postFlag(client, id, reason),
     onMutate: reason => update(reason, { isSending: true }),
     onSuccess: (isRepeat, reason) => update(reason, { isRepeat }),
-    onError: (error, reason) => update(reason, { failure: toFailure(error) }),
+    onError: (error, reason) =>
+      error.reason === 'not_found' ? dismiss() : update(reason, { failure: toFailure(error) }),
     // The app may be in the background by now, where redux-persist's timer does not run.
     onSettled: () => dispatch(saveState).catch(logError)
   })
@@ -86,7 +87,7 @@ export function useFlag(id) {
     ...flag,
     isFlagged: Boolean(flag) && !flag.isSending && !flag.failure,
     send: mutate,
-    dismiss: () => dispatch(dropped(id))
+    dismiss
   }
 }
 

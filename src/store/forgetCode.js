@@ -4,12 +4,11 @@ import { useDispatch } from 'react-redux'
 import { clearImageCache } from '../device/files'
 import { rethrowAs } from '../tools/errors'
 
-import { codeForgotten } from './actions'
 import { removeCode } from './codes'
 import { dropDraft } from './drafts'
-import { saveState } from './persistence'
 import { forgetEdit } from './reports'
 import { removeAttemptsOf } from './sends/attempts'
+import { codeForgotten, saveState } from './sliceTools'
 
 // A mutation that takes a saved code off the phone, with every sign that its report was sent from
 // here. The report stays on the map. The code goes last, so that a failure can be tried again.

@@ -5,9 +5,8 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { serverNow } from '../tools/serverClock'
 
-import { clockTicked } from './actions'
 import { isLongGone } from './clock'
-import { entriesWhere, saveState } from './persistence'
+import { clockTicked, entriesWhere, saveState } from './sliceTools'
 
 // When each report was hidden on this phone, by its id. The server never hears of it.
 const slice = createSlice({

@@ -5,10 +5,9 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
 import { DEFAULT_FILTER, FILTER_DAYS, FILTER_TYPES, passesFilter } from '../../rules/filters'
 
-import { codeForgotten } from './actions'
 import { useNow } from './clock'
-import { intactFields } from './persistence'
 import { useReportList } from './reports'
+import { codeForgotten, intactFields } from './sliceTools'
 
 // A null `view` is all of Denmark.
 const START = { filter: DEFAULT_FILTER, view: null }

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { codeForgotten } from './actions'
+import { codeForgotten } from './sliceTools'
 
 const slice = createSlice({
   name: 'terms',

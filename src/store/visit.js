@@ -7,11 +7,10 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 import { MINUTE } from '../../rules/time'
 import { serverNow } from '../tools/serverClock'
 
-import { codeForgotten } from './actions'
 import { useNow } from './clock'
 import { useSavedCodes } from './codes'
-import { intactFields } from './persistence'
 import { useReportList } from './reports'
+import { codeForgotten, intactFields } from './sliceTools'
 
 // A visit ends when the map has been off screen for this long.
 const AWAY_MS = 30 * MINUTE

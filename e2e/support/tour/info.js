@@ -18,6 +18,8 @@ export async function infoAndDeletion(phone, stop) {
   })
   await phone.tap('Ring 112')
   for (const link of await phone.page.getByRole('link').all()) await link.click()
+  await phone.tap(/^Klag over en rapport/)
+  await phone.tap('Luk')
   await phone.tap(/^Angrebne husdyr/)
   await stop('help', 'Husdyr er angrebet')
   await phone.tap('Ring 30 34 15 30')

@@ -2,10 +2,15 @@ import { useState } from 'react'
 
 import { useTranslation } from 'react-i18next'
 
+import { contactOf } from '../../../legal'
+import { settings } from '../../device/settings'
+import { describeFailure } from '../../i18n/describe'
+import { isUnanswered } from '../../store/api'
+import { useSavedCodes } from '../../store/codes'
 import { useDeletions } from '../../store/deletions'
-import { ConfirmDialog } from '../../ui'
+import { ActionButton, ConfirmDialog, Notice } from '../../ui'
 
-import { DeletionNotice } from '../components/DeletionNotice'
+import { useHasPassed } from './useHasPassed'
 
 // `askToDelete(code)` opens `dialog`. `notice` tells how deletions went, or is null if none did. With
 // a `reportId`, it tells of that report only.
@@ -41,4 +46,36 @@ export function useConfirmedDeletion({ reportId, onDeleted } = {}) {
     ))
 
   return { askToDelete: setCodeToConfirm, dialog, notice: notices.length > 0 ? notices : null }
+}
+
+function DeletionNotice({ deletion: { code, isPending, failure }, onRetry, onClose }) {
+  const { t } = useTranslation()
+  const isWaitOver = useHasPassed(failure?.retryAt)
+  const isSaved = useSavedCodes().data?.some(saved => saved.code === code)
+
+  const about = t('deletion.about', { code })
+
+  if (isPending) return <Notice icon="timer-sand" title={t('deletion.deleting')} text={about} />
+  if (!failure) {
+    return <Notice icon="check" title={t('deletion.done')} text={about} onClose={onClose} />
+  }
+
+  const explainUnknownCode = () => {
+    if (failure.isDeleted) return t('deletion.alreadyDeleted', { code })
+    const contact = contactOf(settings.operator)
+    return t(isSaved ? 'deletion.savedButUnknown' : 'deletion.unknown', { code, contact })
+  }
+
+  return (
+    <Notice
+      tone="warning"
+      title={isWaitOver ? t('deletion.waitOver') : describeFailure('deletion', failure)}
+      text={failure.reason === 'not_found' ? explainUnknownCode() : about}
+      onClose={onClose}
+    >
+      {(isUnanswered(failure) || isWaitOver) && (
+        <ActionButton label={t('general.retry')} onPress={onRetry} />
+      )}
+    </Notice>
+  )
 }

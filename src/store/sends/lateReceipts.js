@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { isCode } from '../../../rules/code'
 import { KINDS } from '../../../rules/limits'
 import { MINUTE } from '../../../rules/time'
-import { codeForgotten, reportDeleted } from '../actions'
+import { codeForgotten, reportDeleted } from '../sliceTools'
 
 import { recoverReceipts } from './receipts'
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { placeName } from '../../../../rules/placeName'
 import { useDeletions } from '../../../store/deletions'
 import { useFailedFlagIds, useFlag } from '../../../store/flags'
 import { ActionButton, Notice } from '../../../ui'
@@ -21,7 +22,7 @@ export function FailureNotices({ reports, onOpen }) {
           <ReportNotice
             key={code}
             report={reportWith(reportId)}
-            text={t('deletion.unconfirmed')}
+            title={t('deletion.unconfirmed')}
             onOpen={onOpen}
             onClose={() => dismiss(code)}
           />
@@ -36,15 +37,20 @@ export function FailureNotices({ reports, onOpen }) {
 function FlagNotice({ id, ...props }) {
   const { t } = useTranslation()
   const { dismiss } = useFlag(id)
-  return <ReportNotice {...props} text={t('flag.unconfirmed')} onClose={dismiss} />
+  return <ReportNotice {...props} title={t('flag.unconfirmed')} onClose={dismiss} />
 }
 
-function ReportNotice({ report, text, onOpen, onClose }) {
+function ReportNotice({ report, title, onOpen, onClose }) {
   const { t } = useTranslation()
   if (!report) return null
 
   return (
-    <Notice tone="warning" text={text} onClose={onClose}>
+    <Notice
+      tone="warning"
+      title={title}
+      text={`${t(`kind.${report.kind}`)}, ${placeName(report)}`}
+      onClose={onClose}
+    >
       <ActionButton label={t('flag.openReport')} onPress={() => onOpen(report)} />
     </Notice>
   )

@@ -51,7 +51,12 @@ export function FlagControl({ report }) {
   return (
     <>
       {failure && !isWaitOver && (
-        <Notice tone="warning" text={describeFailure('flag', failure)} onClose={dismiss} />
+        <Notice
+          tone="warning"
+          title={t('flag.unconfirmed')}
+          text={describeFailure('flag', failure)}
+          onClose={dismiss}
+        />
       )}
       <ActionButton
         icon="help-circle-outline"
@@ -88,6 +93,7 @@ function FlagDialog({ initialReason, onCancel, onConfirm }) {
   return (
     <ConfirmDialog
       title={t('flag.question')}
+      text={t('flag.chooseReason')}
       confirmLabel={t('flag.confirm')}
       confirmDisabled={!reason}
       onCancel={onCancel}

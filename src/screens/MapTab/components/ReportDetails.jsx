@@ -1,5 +1,3 @@
-import { View } from 'react-native'
-
 import { useTranslation } from 'react-i18next'
 
 import { describeFailure } from '../../../i18n/describe'
@@ -83,7 +81,7 @@ function Complaint({ reportId }) {
   const { reference, notice, complain } = useComplaint(reportId)
 
   return (
-    <View>
+    <>
       {notice}
       <ActionButton
         mode="text"
@@ -94,7 +92,7 @@ function Complaint({ reportId }) {
       <Hint selectable variant="caption" style={styles.reference}>
         {t('details.reference', { reference })}
       </Hint>
-    </View>
+    </>
   )
 }
 

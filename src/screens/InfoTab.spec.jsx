@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import * as app from '../../../test/app'
-import { phone } from '../../../test/phone/phone'
+import * as app from '../../test/app'
+import { phone } from '../../test/phone/phone'
 
 test('Info can call 112, and its privacy policy has the rules’ numbers and the operator', async () => {
   await app.openApp()
@@ -24,7 +24,11 @@ test('Info has the terms, the operator’s contact, and a link to the official m
   await app.see(/vises på kortet i op til 30 dage/)
   await app.see(/^Skriv til kontakt@ulvekort\.example/)
   screen.getAllByRole('link').forEach(link => fireEvent.press(link))
-  expect(phone.openedUrls).toEqual(['https://www.ulveatlas.dk'])
+  await app.tap(/^Klag over en rapport/)
+  expect(phone.openedUrls).toEqual([
+    'https://www.ulveatlas.dk',
+    'mailto:kontakt@ulvekort.example?subject=Klage%20til%20Ulvekort'
+  ])
 
   await app.tap(/^Vilkår for brug/)
   await app.see('Det må du ikke sende')

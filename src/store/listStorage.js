@@ -1,9 +1,9 @@
-import { KINDS } from '../../../rules/limits'
-import { cacheStorage } from '../../device/cacheStorage'
-import { parseJson } from '../../tools/json'
-import { logError } from '../../tools/logger'
-import { storageKey } from '../recordStore'
+import { KINDS } from '../../rules/limits'
+import { cacheStorage } from '../device/cacheStorage'
+import { parseJson } from '../tools/json'
+import { logError } from '../tools/logger'
 
+import { storageKey } from './recordStore'
 import { EMPTY_LIST } from './reportList'
 
 const LIST_KEY = storageKey('reportList')

@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query'
 import { act, renderHook, waitFor } from '@testing-library/react-native'
 
-import * as app from '../../../test/app'
-import { phone } from '../../../test/phone/phone'
-import { StoreProvider } from '../StoreProvider'
+import * as app from '../../test/app'
+import { phone } from '../../test/phone/phone'
+import { StoreProvider } from './StoreProvider'
 
-import { upsertReport, useReports } from '.'
+import { upsertReport, useReports } from './reports'
 
 async function renderLoadedList() {
   await app.reportByOther()

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import * as app from '../../../test/app'
-import { phone } from '../../../test/phone/phone'
+import * as app from '../../test/app'
+import { phone } from '../../test/phone/phone'
 
 const DELETE = 'DELETE /reports'
 

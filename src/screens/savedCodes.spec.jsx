@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
-import { DAY } from '../../../rules/time'
-import * as app from '../../../test/app'
-import { phone } from '../../../test/phone/phone'
-import { startServer } from '../../../test/server/startServer'
-import { isClockSynced } from '../../tools/serverClock'
+import { DAY } from '../../rules/time'
+import * as app from '../../test/app'
+import { phone } from '../../test/phone/phone'
+import { startServer } from '../../test/server/startServer'
+import { isClockSynced } from '../tools/serverClock'
 
 const DELETE = 'DELETE /reports'
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { phone } from '../../../test/phone/phone'
+import { phone } from '../../test/phone/phone'
 
 import { loadList, saveList } from './listStorage'
 import { applyAnswer, EMPTY_LIST } from './reportList'

@@ -5,14 +5,14 @@ import { join } from 'node:path'
 import { QueryClient } from '@tanstack/react-query'
 import fc from 'fast-check'
 
-import { DAY, HOUR } from '../../../rules/time'
-import { phone } from '../../../test/phone/phone'
-import { newInstall } from '../../../test/server/install'
-import { startServer } from '../../../test/server/startServer'
-import { parseReport } from '../api'
+import { DAY, HOUR } from '../../rules/time'
+import { phone } from '../../test/phone/phone'
+import { newInstall } from '../../test/server/install'
+import { startServer } from '../../test/server/startServer'
+import { parseReport } from './api'
 
 import { viewOf } from './reportList'
-import { removeReport, REPORTS_QUERY, restoreReports, upsertReport } from './reportsQuery'
+import { removeReport, REPORTS_QUERY, restoreReports, upsertReport } from './reports'
 
 let dataDir, server, client, sent
 

@@ -3,11 +3,42 @@ import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { OtpInput } from 'react-native-otp-entry'
 
-import { CODE_ALPHABET, CODE_LENGTH, normaliseCode } from '../../../../rules/code'
-import { useAppTheme, useStyles } from '../../../styles'
-import { Notice } from '../../../ui'
+import { CODE_ALPHABET, CODE_LENGTH, isCode, normaliseCode } from '../../rules/code'
+import { useAppTheme, useStyles } from '../styles'
+import { ActionButton, AppText, Notice, Page, PageFooter } from '../ui'
 
-export function CodeField({ code, onChange }) {
+import { SavedCodes } from './components/SavedCodes'
+import { useConfirmedDeletion } from './hooks/useConfirmedDeletion'
+
+export function DeleteScreen({ navigation }) {
+  const { t } = useTranslation()
+  const [code, setCode] = useState('')
+  const { askToDelete, dialog, notice } = useConfirmedDeletion({
+    onDeleted: deleted => setCode(typed => (typed === deleted ? '' : typed))
+  })
+
+  return (
+    <Page
+      title={t('deletion.title')}
+      onBack={navigation.goBack}
+      footer={notice && <PageFooter>{notice}</PageFooter>}
+    >
+      <AppText>{t('deletion.intro', { length: CODE_LENGTH })}</AppText>
+      <CodeField code={code} onChange={setCode} />
+      <ActionButton
+        mode="danger"
+        icon="delete-outline"
+        label={t('deletion.action')}
+        disabled={!isCode(code)}
+        onPress={() => askToDelete(code)}
+      />
+      <SavedCodes onDelete={askToDelete} />
+      {dialog}
+    </Page>
+  )
+}
+
+function CodeField({ code, onChange }) {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const theme = useStyles(makeTheme)

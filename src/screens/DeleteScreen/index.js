@@ -1,1 +1,0 @@
-export { DeleteScreen } from './DeleteScreen'

@@ -1,1 +1,0 @@
-export { InfoTab } from './InfoTab'
