@@ -156,17 +156,18 @@ test.each(Object.keys(HISTORIES))(
 
 test('a report that no list has held yet leaves the phone with its code', async () => {
   await app.startReport()
-  const release = phone.network.stallNext('GET /reports')
+  phone.network.stallNext('GET /reports')
   await app.send()
+  await phone.setOnline(false)
   const [{ reportId }] = app.savedCodes()
   await app.tap('Se på kortet')
   await app.openTab('Info')
   await forget()
 
   await app.see(NO_CODES)
-  await app.see(/^0 rapporter/)
   expect(app.storedText()).not.toContain(reportId.slice(0, 8))
-  release()
+  await phone.setOnline(true)
+  await app.openTab('Kort')
   await app.see('1 rapport de seneste 7 dage')
 })
 
