@@ -27,7 +27,8 @@ export function ConfirmDialog({
     <AppModal transparent aria-label={title} onRequestClose={onCancel}>
       <View style={styles.backdrop}>
         <View style={styles.card} onAccessibilityEscape={onCancel}>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.texts}>
+          {/* A dialog that asks the next question starts at its top. */}
+          <ScrollView key={title} tabIndex={0} contentContainerStyle={styles.texts}>
             <AppText variant="heading" role="heading">
               {title}
             </AppText>
