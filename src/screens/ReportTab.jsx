@@ -21,20 +21,12 @@ const VARIANTS = {
 
 export function ReportTab({ navigation }) {
   const { t } = useTranslation()
-  const drafts = useDrafts()
   // The draft of a form that is open over this tab is not waiting to be continued.
   const isFocused = useIsFocused()
 
   return (
     <Page>
-      {isFocused &&
-        drafts.map(draft => (
-          <DraftItem
-            key={draft.id}
-            draft={draft}
-            onContinue={() => navigation.navigate('ReportForm', { draft })}
-          />
-        ))}
+      {isFocused && <Drafts onContinue={draft => navigation.navigate('ReportForm', { draft })} />}
       <SafetyCard />
       <LocationNotice />
       <Section title={t('report.title')}>
@@ -50,6 +42,13 @@ export function ReportTab({ navigation }) {
       <Hint>{t('report.anonymous')}</Hint>
     </Page>
   )
+}
+
+function Drafts({ onContinue }) {
+  const drafts = useDrafts()
+  return drafts.map(draft => (
+    <DraftItem key={draft.id} draft={draft} onContinue={() => onContinue(draft)} />
+  ))
 }
 
 function DraftItem({ draft, onContinue }) {
