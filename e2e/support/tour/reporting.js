@@ -69,7 +69,7 @@ export async function reportingAKill(phone, stop) {
   await phone.tap('Annullér')
   await phone.tap('Indsend')
   await phone.tap('Vælg på kortet')
-  await stop('place-picker', 'Din egen position sendes ikke')
+  await stop('place-picker', 'afrundet til')
   await phone.tap('Tilbage')
   await phone.tap('Indsend')
   await phone.tap(/^Her, hvor jeg står/)

@@ -1,8 +1,10 @@
+import { screen } from '@testing-library/react-native'
+
 import { snapToGrid } from '../../../rules/blur'
 import { metresBetween } from '../../../rules/geography'
 import { toWholeMinute } from '../../../rules/reportChecks'
 import { placeName } from '../../../rules/placeName'
-import { HOUR, MINUTE } from '../../../rules/time'
+import { DAY, HOUR, MINUTE } from '../../../rules/time'
 import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 import { makePhoto } from '../../../test/photos'
@@ -91,6 +93,27 @@ test('a photo from far away stops the send until it is answered, but not a retry
   phone.network.failNext('POST /reports')
   await app.tap(`Her, hvor jeg står, ${placeName(KITCHEN)}`)
   expect(await app.sendAndRead('Prøv igen')).toMatchObject(snapToGrid(KITCHEN))
+})
+
+test('a photo’s time that a report cannot have is named, and not offered', async () => {
+  await app.startReport()
+  await app.pickPhoto(await app.photoTaken({}, Date.now() - 50 * DAY))
+  await app.tap('Indsend')
+
+  await app.see(/^Fotoet er dateret .*, og det kan ikke vælges\.$/)
+  expect(screen.queryByText(/Da fotoet blev taget|Brug fotoets tidspunkt/)).toBeNull()
+})
+
+test('a draft that is sent from home does not call its place "Her" or its time "nu"', async () => {
+  await app.withFastClock(async () => {
+    await app.startReport()
+    await app.pickPhoto(await app.photoTaken(WOLF, Date.now() - HOUR))
+    jest.setSystemTime(Date.now() + 2 * HOUR)
+    await app.tap('Indsend')
+    await app.tap(/^Hvor jeg stod kl\./)
+
+    await app.see('Da jeg startede rapporten')
+  })
 })
 
 describe('the place picker', () => {

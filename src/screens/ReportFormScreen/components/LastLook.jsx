@@ -7,7 +7,7 @@ import { cleanNotes } from '../../../../rules/reportChecks'
 import { placeName } from '../../../../rules/placeName'
 import { observedAtOf } from '../../../store/drafts'
 import { formatDateAndClock } from '../../../tools/dates'
-import { ActionButton, ListRow, Notice, Page } from '../../../ui'
+import { ActionButton, Hint, ListRow, Notice, Page } from '../../../ui'
 import { WholePhoto } from '../photo/WholePhoto'
 
 // A kill as others will see it, before it is sent.
@@ -30,6 +30,7 @@ export function LastLook({ form, isSending, footer, onBack }) {
         <ListRow icon="paw" title={t('wolves.kill', { count: form.wolfCount })} />
         {notes && <ListRow icon="text" title={notes} />}
       </View>
+      <Hint>{t('form.lastLook.notOfficial')}</Hint>
       <ActionButton
         icon="pencil-outline"
         label={t('form.lastLook.edit')}

@@ -77,7 +77,7 @@ export function PlaceField({ form, locating, onElsewhere }) {
       {lacksFix && (problem || access === 'off') && (
         <ActionButton icon="crosshairs-gps" label={t('form.fix.take')} onPress={locating.retry} />
       )}
-      {place?.accuracy > COARSE_METRES && (
+      {place?.source === 'fix' && (isApproximate || place.accuracy > COARSE_METRES) && (
         <Notice
           tone="warning"
           title={t('form.fix.coarse')}

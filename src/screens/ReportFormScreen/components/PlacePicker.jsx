@@ -55,7 +55,11 @@ export function PlacePicker({ form, fix, onChoose, onBack }) {
 
   return (
     <View style={styles.root}>
-      <TitleBar title={t('placePicker.title')} onBack={onBack} />
+      <TitleBar
+        title={t('placePicker.title')}
+        subtitle={t('placePicker.subtitle')}
+        onBack={onBack}
+      />
       {settings.hasMapKey ? (
         <MapFrame>
           {size => (

@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next'
 import { termsOfUse } from '../../../../legal'
 import { placeName } from '../../../../rules/placeName'
 import { settings } from '../../../device/settings'
-import { useNow } from '../../../store/clock'
 import { observedAtOf } from '../../../store/drafts'
 import { useTerms } from '../../../store/terms'
 import { formatAge, formatDateAndClock, formatWhen } from '../../../tools/dates'
 import { formatDistance } from '../../../tools/numbers'
-import { timeOfStamp } from '../../../tools/serverClock'
+import { serverNow, timeOfStamp } from '../../../tools/serverClock'
 import { ActionButton, ConfirmDialog, ListRow } from '../../../ui'
 import { isSameMoment, matchOf } from '../formChecks'
 import {
@@ -30,7 +29,6 @@ export function Question({ step, form, onAnswer, onOpen }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const terms = useTerms()
-  const now = useNow()
 
   const handleCancel = () => onOpen(null)
 
@@ -58,7 +56,7 @@ export function Question({ step, form, onAnswer, onOpen }) {
     )
   }
 
-  const { title, text, answers } = (step === 'when' ? askWhen : askWhere)({ step, form, now, t })
+  const { title, text, answers } = (step === 'when' ? askWhen : askWhere)(form, t, step)
 
   return (
     <ConfirmDialog title={title} text={text} onCancel={handleCancel}>
@@ -67,6 +65,7 @@ export function Question({ step, form, onAnswer, onOpen }) {
           <ListRow
             key={row.icon}
             {...row}
+            trailingIcon={opens ? 'chevron-right' : null}
             aria-label={[row.title, row.description].filter(Boolean).join(', ')}
             onPress={() => (opens ? onOpen(opens) : onAnswer(update))}
           />
@@ -76,7 +75,7 @@ export function Question({ step, form, onAnswer, onOpen }) {
   )
 }
 
-function askWhere({ step, form, now, t }) {
+function askWhere(form, t, step) {
   const { place, photo } = form
   const photoPlace = photoPlaceOf(photo)
   const others = [
@@ -93,7 +92,7 @@ function askWhere({ step, form, now, t }) {
   const fixTime = timeOfStamp(place.takenAt)
   const here = {
     icon: 'crosshairs-gps',
-    title: isSameMoment(fixTime, now)
+    title: isSameMoment(fixTime, serverNow())
       ? t('form.place.here')
       : t('form.ask.hereThen', { when: formatWhen(fixTime) }),
     description: placeName(place)
@@ -105,7 +104,7 @@ function askWhere({ step, form, now, t }) {
   }
 }
 
-function askWhen({ form, now, t }) {
+function askWhen(form, t) {
   const takenAt = form.photo?.exif.takenAt
   const photoTime = photoTimeOf(form.photo)
   const formTime = observedAtOf(form)
@@ -113,7 +112,7 @@ function askWhen({ form, now, t }) {
   return {
     title: t('form.time.title'),
     text: photoTime
-      ? t('form.ask.photoAge', { age: formatAge(photoTime, now) })
+      ? t('form.ask.photoAge', { age: formatAge(photoTime, serverNow()) })
       : takenAt && t('form.ask.unusableTime', { time: formatDateAndClock(takenAt) }),
     answers: [
       photoTime && {
@@ -124,7 +123,7 @@ function askWhen({ form, now, t }) {
       },
       {
         icon: 'clock-outline',
-        title: t(isSameMoment(formTime, now) ? 'form.ask.now' : 'form.ask.openingTime'),
+        title: t(isSameMoment(formTime, serverNow()) ? 'form.ask.now' : 'form.ask.openingTime'),
         description: formatDateAndClock(formTime),
         update: withOpeningTime
       },
