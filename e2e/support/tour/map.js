@@ -30,7 +30,7 @@ export async function withoutNetwork(phone, stop) {
   await phone.page.route('**/reports?*', route => route.abort())
   await phone.page.reload()
   await stop('map-offline', 'Offline – viser gemte data')
-  await phone.page.evaluate(() => localStorage.clear())
+  await phone.page.evaluate(() => void indexedDB.deleteDatabase('cache'))
   await phone.page.reload()
   await stop('map-failed', 'Rapporterne kunne ikke hentes')
   await phone.tap('Prøv igen')

@@ -168,7 +168,7 @@ test('covered notes and photo are neither shown nor fetched before a tap', async
   await app.tap('Liste')
   await app.tap(/^Aflivning/)
 
-  await app.see(/^En bruger har meldt, at indholdet er stødende/)
+  await app.see('Indholdet er meldt af en bruger og afventer vurdering.')
   expect(screen.queryByText(/Trussel/, { includeHiddenElements: true })).toBeNull()
   expect(screen.queryByLabelText(/Trussel/, { includeHiddenElements: true })).toBeNull()
   expect(photos()).toEqual([])
