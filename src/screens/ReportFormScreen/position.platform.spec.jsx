@@ -148,6 +148,21 @@ test('location services being off leads to the settings', async () => {
   expect(app.button('Indsend')).toBeDisabled()
 })
 
+test('a report about another place can be sent once location is switched on', async () => {
+  Object.assign(phone.location, { permission: 'granted', servicesOn: false })
+  await app.openApp()
+  await app.openForm()
+  await app.tap(/^Et andet sted/)
+  await app.choosePlace({ lat: 55.8, lng: 9.2 })
+  await app.see(/^Vi skal bruge din position/)
+  expect(app.button('Indsend')).toBeDisabled()
+
+  phone.location.servicesOn = true
+  await app.returnToApp()
+  await app.tap('Indsend')
+  await app.send(/^Lige nu/)
+})
+
 test('a failed new fix leaves the old one in the form, and that one is sent', async () => {
   const { position } = phone.location
   await app.startReport()

@@ -23,8 +23,9 @@ export function useFix({ isElsewhere, onHere }) {
     search.mutate()
   }
 
-  const shouldSearch = isElsewhere && !latest && !isRefused(access)
-  const findInBackground = useEffectEvent(() => find(false))
+  // The search starts again by itself once access is given or location is switched on.
+  const shouldSearch = isElsewhere && !latest && !isRefused(access) && access !== 'off'
+  const findInBackground = useEffectEvent(() => search.isPending || find(false))
   useEffect(() => {
     if (shouldSearch) findInBackground()
   }, [shouldSearch])
