@@ -80,8 +80,9 @@ const CHECKS = {
   },
 
   erasing({ store }, now) {
-    const { unscrubbed, unscrubbedSince } = store.state.read()
-    if (!unscrubbed || now - unscrubbedSince <= MAX_SCRUB_WAIT_MS) return { text: 'Not held up.' }
+    const { erasures, scrubbed, unscrubbedSince } = store.state.read()
+    if (erasures === scrubbed || now - unscrubbedSince <= MAX_SCRUB_WAIT_MS)
+      return { text: 'Not held up.' }
     return {
       text:
         `Held up for ${formatSpan(now - unscrubbedSince)}. Check that the server runs, ` +

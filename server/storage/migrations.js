@@ -140,6 +140,8 @@ export const MIGRATIONS = [
   ALTER TABLE state RENAME trustedTime TO retentionTime;
   ALTER TABLE state DROP retentionHeldMs;
   ALTER TABLE state DROP databaseId;
+  ALTER TABLE state RENAME unscrubbed TO erasures;
+  ALTER TABLE state ADD scrubbed INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE state ADD unscrubbedSince INTEGER;
   UPDATE state SET unscrubbedSince = unixepoch() * 1000;
 
@@ -157,14 +159,14 @@ export const MIGRATIONS = [
     IS NOT (old.status, old.covered, old.notes, old.photoKey)
   BEGIN UPDATE state SET mapVersion = mapVersion + 1; END;
   CREATE TRIGGER reportDeleted AFTER DELETE ON reports
-  BEGIN UPDATE state SET mapVersion = mapVersion + 1, unscrubbed = unscrubbed + 1; END;
+  BEGIN UPDATE state SET mapVersion = mapVersion + 1, erasures = erasures + 1; END;
   CREATE TRIGGER flagUnlinked AFTER UPDATE OF tokenHash ON flags
-  BEGIN UPDATE state SET unscrubbed = unscrubbed + 1; END;
+  BEGIN UPDATE state SET erasures = erasures + 1; END;
   CREATE TRIGGER decisionDeleted AFTER DELETE ON decisions
-  BEGIN UPDATE state SET unscrubbed = unscrubbed + 1; END;
+  BEGIN UPDATE state SET erasures = erasures + 1; END;
   CREATE TRIGGER tombstoneDeleted AFTER DELETE ON tombstones
-  BEGIN UPDATE state SET unscrubbed = unscrubbed + 1; END;
-  CREATE TRIGGER scrubNeeded AFTER UPDATE OF unscrubbed ON state WHEN old.unscrubbed = 0
+  BEGIN UPDATE state SET erasures = erasures + 1; END;
+  CREATE TRIGGER scrubNeeded AFTER UPDATE OF erasures ON state WHEN old.erasures = old.scrubbed
   BEGIN UPDATE state SET unscrubbedSince = unixepoch() * 1000; END;
   `
 ]

@@ -1,33 +1,53 @@
+import { SECOND } from '../../rules/time.js'
+
+// Just under a minute, so that the scrub is done within a minute of any erasure.
+const VACUUM_REST_MS = 55 * SECOND
+
 // SQLite's secure_delete zeroes a deleted row, but copies remain in the write-ahead log and in the
 // unused space of pages that the row was once moved from. Scrubbing erases those. Triggers count
-// the erasures in `unscrubbed`.
+// the `erasures`, and `scrubbed` is the count that the last finished scrub covered.
 export function createScrubber(db) {
-  const selectUnscrubbed = db.prepare('SELECT unscrubbed FROM state').pluck()
-  const clearUnscrubbed = db.prepare('UPDATE state SET unscrubbed = 0 WHERE unscrubbed = ?')
-  const usualTimeout = db.pragma('busy_timeout', { simple: true })
+  const selectErasures = db.prepare('SELECT erasures FROM state WHERE erasures > scrubbed').pluck()
+  const updateScrubbed = db.prepare(`
+    UPDATE state SET scrubbed = :vacuumed, unscrubbedSince = unixepoch() * 1000
+    WHERE scrubbed < :vacuumed`)
+  let vacuumed = 0
   let vacuumedAt = -Infinity
 
-  // Waiting for another process, such as a backup, would hold up every request.
-  function truncateLog() {
-    db.pragma('busy_timeout = 0')
+  function withPragmaOff(name, work) {
+    const usual = db.pragma(name, { simple: true })
+    db.pragma(`${name} = 0`)
     try {
-      return !db.pragma('wal_checkpoint(TRUNCATE)')[0].busy
+      return work()
     } finally {
-      db.pragma(`busy_timeout = ${usualTimeout}`)
+      db.pragma(`${name} = ${usual}`)
     }
   }
 
-  // Returns whether nothing is left to erase. Within `restMs` of a VACUUM it only truncates the log.
-  return function scrub(restMs = 0) {
-    const erasures = selectUnscrubbed.get()
-    if (erasures === 0) return true
-    if (!truncateLog() || performance.now() - vacuumedAt < restMs) return false
+  // Waiting for another process, such as a backup, would hold up every request.
+  const truncateLog = () =>
+    withPragmaOff('busy_timeout', () => !db.pragma('wal_checkpoint(TRUNCATE)')[0].busy)
+
+  // A VACUUM stays in the log until the next step, so that requests get a turn in between.
+  function step(restMs) {
+    if (!selectErasures.get() || !truncateLog()) return
+    updateScrubbed.run({ vacuumed })
+    const erasures = selectErasures.get()
+    if (!erasures || performance.now() - vacuumedAt < restMs) return
 
     // Set first, so that a VACUUM that finds the disk full is not repeated at once.
     vacuumedAt = performance.now()
-    db.exec('VACUUM')
-    if (truncateLog()) return clearUnscrubbed.run(erasures).changes > 0
-    vacuumedAt = -Infinity
-    return false
+    withPragmaOff('wal_autocheckpoint', () => db.exec('VACUUM'))
+    vacuumed = erasures
+  }
+
+  return {
+    scrubStep: () => step(VACUUM_REST_MS),
+    // All at once. Returns false if another process was in the way.
+    scrub() {
+      step(0)
+      step(0)
+      return !selectErasures.get()
+    }
   }
 }

@@ -26,6 +26,7 @@ export function openMemoryStore() {
     photos: photosInMemory(),
     headroom: { keep() {}, releaseIfFull: write => write() },
     freeBytes: () => Infinity,
+    scrubStep() {},
     scrub: () => true,
     close: () => db.close()
   }
@@ -69,7 +70,7 @@ function openFolder(dataDir, { unlock, lockToMigrate }) {
       const { bavail, bsize } = statfsSync(dataDir)
       return bavail * bsize
     },
-    scrub: createScrubber(db),
+    ...createScrubber(db),
     // Writes the database as it is at one moment to an empty file.
     copyTo: file => db.prepare('VACUUM INTO ?').run(file),
     close() {

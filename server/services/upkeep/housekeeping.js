@@ -2,13 +2,9 @@ import { summariseError } from '../../../common/errorSummary.js'
 import { MINUTE, SECOND } from '../../../rules/time.js'
 import { applyRetention } from './retention.js'
 
-// Just under a minute, so that the scrub is done within a minute of any erasure.
-const VACUUM_REST_MS = 55 * SECOND
-
 // Runs the periodic tasks at once, and then while the server is up. Returns the stop function.
 export function startHousekeeping({ store, limits, mapLists, now, log }) {
   let retentionRanAt = performance.now()
-  let isStopping = false
   const tasks = [
     periodic('limits', MINUTE, limits.forgetOldCounts),
     periodic('retention', MINUTE, () => {
@@ -16,7 +12,7 @@ export function startHousekeeping({ store, limits, mapLists, now, log }) {
       applyRetention(store, now(), uptime - retentionRanAt)
       retentionRanAt = uptime
     }),
-    periodic('scrub', 0, () => store.scrub(isStopping ? 0 : VACUUM_REST_MS)),
+    periodic('scrub', 0, store.scrubStep),
     periodic('lists', 0, mapLists.dropOutdated),
     periodic('headroom', 0, store.headroom.keep)
   ]
@@ -44,7 +40,7 @@ export function startHousekeeping({ store, limits, mapLists, now, log }) {
 
   return function stop() {
     clearInterval(timer)
-    isStopping = true
     runRound()
+    periodic('scrub', 0, store.scrub)()
   }
 }
