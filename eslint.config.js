@@ -69,11 +69,13 @@ const PHONE_GLOBALS = Object.fromEntries(
   [
     '__DEV__',
     'AbortController',
+    'cancelAnimationFrame',
     'clearInterval',
     'clearTimeout',
     'fetch',
     'performance',
     'queueMicrotask',
+    'requestAnimationFrame',
     'setInterval',
     'setTimeout'
   ].map(name => [name, 'readonly'])
