@@ -7,19 +7,14 @@ import { HelpScreen } from './screens/HelpScreen'
 import { PrivacyScreen, TermsScreen } from './screens/LegalScreens'
 import { ReceiptScreen } from './screens/ReceiptScreen'
 import { ReportFormScreen } from './screens/ReportFormScreen'
-import { useLateReceiptSearch } from './store/sends'
-import { useLaunch } from './store/useLaunch'
+import { useLateReceiptSearch } from './store/receipts'
+import { useLaunchDraft } from './store/StoreProvider'
 import { useAppTheme } from './styles'
 
 const Stack = createNativeStackNavigator()
 
 export function Navigation() {
-  const launch = useLaunch()
-
-  return launch ? <RootStack draft={launch.draft} /> : null
-}
-
-function RootStack({ draft }) {
+  const draft = useLaunchDraft()
   const { navigationTheme } = useAppTheme()
   useLateReceiptSearch()
 

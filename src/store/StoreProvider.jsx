@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { createContext, useContext, useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 
 import {
@@ -13,11 +13,14 @@ import {
 import { Provider } from 'react-redux'
 
 import { watchConnection } from '../device/connection'
+import { sweepFiles } from '../device/files'
 import { logError } from '../tools/logger'
 import { clockOffset, resetClock } from '../tools/serverClock'
 
 import { startClock } from './clock'
 import { createStore } from './createStore'
+import { restoreDrafts } from './drafts'
+import { restoreReports } from './reports'
 
 // By default react-query holds an offline mutation and sends it later. Here nothing is ever
 // queued or repeated: it is tried once, and the person decides what happens next.
@@ -64,23 +67,42 @@ function watchPhone(client, { store, persistor, save }) {
   }
 }
 
-// Renders its children once the stored state is read, so that no default flashes by.
+// Reads all that the phone has stored. A step that fails does not stop the launch.
+async function launch(client) {
+  const [redux] = await Promise.all([
+    createStore(),
+    restoreReports(client).catch(logError),
+    sweepFiles()
+  ])
+  const stop = watchPhone(client, redux)
+  // The drafts wait for the store, since that has run the migration.
+  const draft = await redux.store.dispatch(restoreDrafts).catch(logError)
+  return { store: redux.store, draft, stop }
+}
+
+const LaunchDraftContext = createContext()
+
+// The draft whose form was in use when the app was closed, if there is one.
+export const useLaunchDraft = () => useContext(LaunchDraftContext)
+
+// Renders its children once the launch is over, so that no default flashes by.
 export function StoreProvider({ children }) {
   const [client] = useState(createClient)
-  const [store, setStore] = useState(null)
+  const [launched, setLaunched] = useState(null)
 
   useEffect(() => {
-    const watching = createStore().then(redux => {
-      const stop = watchPhone(client, redux)
-      setStore(redux.store)
-      return stop
-    })
-    return () => watching.then(stop => stop())
+    const launching = launch(client)
+    launching.then(setLaunched)
+    return () => launching.then(({ stop }) => stop())
   }, [client])
+
+  if (!launched) return null
 
   return (
     <QueryClientProvider client={client}>
-      {store && <Provider store={store}>{children}</Provider>}
+      <Provider store={launched.store}>
+        <LaunchDraftContext value={launched.draft}>{children}</LaunchDraftContext>
+      </Provider>
     </QueryClientProvider>
   )
 }

@@ -13,7 +13,7 @@ import { hiddenPart } from './hidden'
 import { mapSettingsPart } from './map'
 import { migrateStorage } from './migration'
 import { STATE_KEY } from './recordStore'
-import { lateReceiptsPart } from './sends/lateReceipts'
+import { lateReceiptsPart } from './receipts'
 import { termsPart } from './terms'
 import { visitPart } from './visit'
 

@@ -6,7 +6,7 @@ import { matchPhoto } from '../../rules/photoMatch'
 import { HOUR } from '../../rules/time'
 
 import { newDraft, roundDraft } from './drafts'
-import { migrateDraft } from './migrateDraft'
+import { migrateDraft } from './migration'
 
 const NOON = Date.parse('2027-01-05T11:00Z')
 

@@ -4,10 +4,10 @@ import { useDispatch } from 'react-redux'
 import { clearImageCache } from '../device/files'
 import { rethrowAs } from '../tools/errors'
 
+import { removeAttemptsOf } from './attempts'
 import { removeCode } from './codes'
 import { dropDraft } from './drafts'
 import { forgetEdit } from './reports'
-import { removeAttemptsOf } from './sends/attempts'
 import { codeForgotten, saveState } from './sliceTools'
 
 // A mutation that takes a saved code off the phone, with every sign that its report was sent from

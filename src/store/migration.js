@@ -1,13 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
+import { HOUR } from '../../rules/time'
 import { cacheStorage } from '../device/cacheStorage'
 import { parseJson } from '../tools/json'
 
-import { migrateDraft } from './migrateDraft'
 import { STATE_KEY } from './recordStore'
 
-// Moves what releases 1.0 and 1.1 stored into today's shapes. Only this file and migrateDraft.js
-// know the old ones.
+// Moves what releases 1.0 and 1.1 stored into today's shapes. No other file knows the old ones.
 
 const DRAFT = /^v1\/draft\//
 const OLD_LIST = /^v1\/(reports$|list\/)/
@@ -60,4 +59,30 @@ export async function migrateStorage() {
     await AsyncStorage.setItem(STATE_KEY, JSON.stringify(state))
   }
   if (oldKeys.length > 0) await AsyncStorage.removeMany(oldKeys)
+}
+
+const timeOf = stamp => stamp?.serverTime ?? stamp?.phoneTime
+
+// Turns a draft of release 1.0 or 1.1 into today's. Any other record is returned as it is.
+export function migrateDraft(record) {
+  if ('observedAt' in record) return from10(record)
+  return 'fix' in record ? from11(record) : record
+}
+
+function from10({ observedAt, ...fields }) {
+  const stamp = { serverTime: observedAt }
+  const time = { source: 'picker', stamp }
+  return { ...fields, openedAt: stamp, time, place: null, photo: null, isPhotoLost: false }
+}
+
+// Release 1.1 took the fix for the place unless it had a doubt. A doubt leaves the place unanswered.
+function from11({ fix, place, placeDoubt, isTimeInDoubt, ...fields }) {
+  const draft = { ...fields, place: null, photo: null }
+  if (place && place.source !== 'fix') return { ...draft, place }
+  if (!fix) return draft
+
+  const { lat, lng, accuracy, takenAt } = fix
+  const msFromFix = Math.abs(timeOf(fields.time?.stamp ?? fields.openedAt) - timeOf(takenAt))
+  const isInDoubt = !place && (placeDoubt || (isTimeInDoubt && !fields.time) || msFromFix > HOUR)
+  return isInDoubt ? draft : { ...draft, place: { source: 'fix', lat, lng, accuracy, takenAt } }
 }

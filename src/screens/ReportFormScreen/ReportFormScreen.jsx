@@ -5,7 +5,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { isPlacedByHand, observedAtOf } from '../../store/drafts'
-import { useMayHaveArrived } from '../../store/sends'
+import { useMayHaveArrived } from '../../store/attempts'
 import { useTerms } from '../../store/terms'
 import { useStyles } from '../../styles'
 import { Page } from '../../ui'

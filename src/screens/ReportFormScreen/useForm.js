@@ -5,7 +5,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useDispatch } from 'react-redux'
 
 import { dropDraft, newDraft, saveDraft } from '../../store/drafts'
-import { useLateReceipts, useSend } from '../../store/sends'
+import { useLateReceipts } from '../../store/receipts'
+import { useSend } from '../../store/sends'
 import { logError } from '../../tools/logger'
 
 // The form from its opening to its end: each change is saved as a draft, until the form is put

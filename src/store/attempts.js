@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query'
 
-import { logError } from '../../tools/logger'
-import { recordStore } from '../recordStore'
+import { logError } from '../tools/logger'
+
+import { recordStore } from './recordStore'
 
 // An attempt is a send whose outcome is not known yet. Each has its own record, so that giving up
 // on an old one cannot forget a newer one. Its id holds all that is needed to find the receipt.

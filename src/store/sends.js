@@ -3,15 +3,32 @@ import { useRef, useState } from 'react'
 import { useQueryClient } from '@tanstack/react-query'
 import { useDispatch } from 'react-redux'
 
-import { cleanNotes } from '../../../rules/reportChecks'
-import { rethrowAs } from '../../tools/errors'
-import { isUnanswered } from '../api'
-import { isPlacedByHand, observedAtOf } from '../drafts'
-import { useSingleFlightMutation } from '../useSingleFlightMutation'
+import { cleanNotes } from '../../rules/reportChecks'
+import { settings } from '../device/settings'
+import { upload } from '../device/upload'
+import { rethrowAs } from '../tools/errors'
 
+import { isUnanswered, readAnswer, request } from './api'
 import { invalidateAttempts, recordAttempt, removeAttempt, sendMutationKey } from './attempts'
-import { saveReceipt } from './receipts'
-import { pingServer, postReport } from './sendsApi'
+import { isPlacedByHand, observedAtOf } from './drafts'
+import { headersFor, isReceipt, saveReceipt } from './receipts'
+import { useSingleFlightMutation } from './useSingleFlightMutation'
+
+// The smallest call there is. Like any other, it sets the app's clock.
+async function pingServer(signal) {
+  readAnswer(await request('GET', '/health', { signal }), body => body.status === 'ok')
+}
+
+async function postReport({ key, fields, photo, onProgress, signal }) {
+  const url = `${settings.apiUrl}/reports`
+  const headers = await headersFor(key)
+  const startedAt = Date.now()
+  const answer = {
+    ...(await upload({ url, headers, fields, photo, onProgress, signal })),
+    startedAt
+  }
+  return { ...readAnswer(answer, isReceipt), isRepeat: answer.status === 200 }
+}
 
 // Sends the draft whose id is `key`, as often as the person asks.
 export function useSend(key) {
