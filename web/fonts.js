@@ -8,17 +8,17 @@ const LATIN = String.fromCodePoint(...Array(256).keys()) + '–‘’“”•�
 
 const pathTo = relative => fileURLToPath(new URL(relative, import.meta.url))
 
+export const GLYPH_MAP = pathTo(`${ICONS}/glyphmaps/MaterialDesignIcons.json`)
+
 // The glyph of each icon whose name stands in quotes anywhere in the app's source.
-function iconsInUse() {
-  const glyphs = JSON.parse(readFileSync(pathTo(`${ICONS}/glyphmaps/MaterialDesignIcons.json`)))
+export function iconsInUse() {
+  const glyphs = JSON.parse(readFileSync(GLYPH_MAP))
   const quoted = readdirSync(pathTo('../src'), { recursive: true })
     .filter(file => /(?<!\.spec)\.jsx?$/.test(file))
     .flatMap(
       file => readFileSync(pathTo(`../src/${file}`), 'utf8').match(/(?<=['"])[\w-]+(?=['"])/g) ?? []
     )
-  return String.fromCodePoint(
-    ...quoted.filter(name => Object.hasOwn(glyphs, name)).map(name => glyphs[name])
-  )
+  return Object.fromEntries(Object.entries(glyphs).filter(([name]) => quoted.includes(name)))
 }
 
 async function fontFace(folder, family, characters) {
@@ -34,7 +34,7 @@ async function fontFace(folder, family, characters) {
 // The fonts, cut down to the characters in use. They are inlined, so that no screen waits for one.
 export async function fontsCss() {
   const faces = await Promise.all([
-    fontFace(ICONS, 'MaterialDesignIcons', iconsInUse()),
+    fontFace(ICONS, 'MaterialDesignIcons', String.fromCodePoint(...Object.values(iconsInUse()))),
     fontFace('../assets', 'RobotoSlab-Bold', LATIN),
     fontFace('../assets', 'RobotoMono-Bold', LATIN)
   ])

@@ -4,7 +4,7 @@ import { defineConfig } from 'vite'
 import { compression, defineAlgorithm } from 'vite-plugin-compression2'
 
 import { countriesNamed } from './countries.js'
-import { fontsCss } from './fonts.js'
+import { fontsCss, GLYPH_MAP, iconsInUse } from './fonts.js'
 
 const IN_VIEW = ['Denmark', 'Germany', 'Netherlands', 'Norway', 'Poland', 'Sweden']
 
@@ -27,6 +27,8 @@ export default defineConfig({
   plugins: [
     virtualModule('countries', countriesModule),
     virtualModule('fonts.css', fontsCss),
+    // The names of the 7,000 icons that the font no longer has would be a tenth of the bundle.
+    { name: 'glyph-map', load: id => (id === GLYPH_MAP ? JSON.stringify(iconsInUse()) : null) },
     compression({ algorithms: ['gzip', BROTLI], include: /\.(css|js)$/ })
   ],
   logLevel: 'warn',
