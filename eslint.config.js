@@ -69,13 +69,11 @@ const PHONE_GLOBALS = Object.fromEntries(
   [
     '__DEV__',
     'AbortController',
-    'cancelAnimationFrame',
     'clearInterval',
     'clearTimeout',
     'fetch',
     'performance',
     'queueMicrotask',
-    'requestAnimationFrame',
     'setInterval',
     'setTimeout'
   ].map(name => [name, 'readonly'])
