@@ -18,7 +18,7 @@ const megabytes = bytes => `${Math.floor(bytes / 2 ** 20)} MB`
 // Each check returns `{ text, needsAttention }`.
 const CHECKS = {
   review({ store }, now) {
-    const waiting = store.reports.awaitingReview(mapCutoff(now))
+    const waiting = store.reports.awaitingReview({ cutoff: mapCutoff(now) })
     if (waiting.length === 0) return { text: 'Nothing is waiting.' }
     const offensive = waiting.filter(report => report.offensiveFlags > 0).length
     const oldest = waiting.reduce((time, report) => Math.min(time, report.waitingSince), now)
@@ -54,9 +54,9 @@ const CHECKS = {
   },
 
   pauses({ store }, now) {
-    const pauses = [...store.state.pauses()].map(
-      ([what, since]) => `New ${what} have been paused for ${formatSpan(now - since)}.`
-    )
+    const pauses = store.state
+      .pauses()
+      .map(({ what, since }) => `New ${what} have been paused for ${formatSpan(now - since)}.`)
     return { text: pauses.join(' ') || 'Nothing is paused.', needsAttention: pauses.length > 0 }
   },
 

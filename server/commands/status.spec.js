@@ -28,9 +28,9 @@ it('asks for a person while a report waits, or the last backup is old', async ()
   await host.run(['backup', tempFolder()])
   expect(await status()).toEqual([0])
 
-  server.store.state.update({ backedUpAt: Date.now() - 14 * MINUTE })
+  server.store.state.setBackedUpAt(Date.now() - 14 * MINUTE)
   expect(await status()).toEqual([0])
-  server.store.state.update({ backedUpAt: Date.now() - 16 * MINUTE })
+  server.store.state.setBackedUpAt(Date.now() - 16 * MINUTE)
   expect(await status()).toEqual([2, '! backup     The last was 16m ago.'])
 })
 

@@ -49,7 +49,7 @@ export async function writeBackup(store, folder, { now, force }) {
       const { count, photoKeys } = await writeDraft(store, draft, photos, now)
       await moveIntoPlace(draft, backupIn(folder))
       removePhotosExcept(photos, photoKeys)
-      store.state.update({ backedUpAt: now })
+      store.state.setBackedUpAt(now)
       return count
     } catch (error) {
       if (!isDamageError(error)) throw error

@@ -21,6 +21,26 @@ export function openDatabase(file, lock) {
   }
 }
 
+// SQLite has no booleans, so those become 0 and 1.
+function toParameters(input = []) {
+  if (input?.constructor !== Object) return input
+  const toSql = value => (typeof value === 'boolean' ? Number(value) : value)
+  return Object.fromEntries(Object.entries(input).map(([name, value]) => [name, toSql(value)]))
+}
+
+// Each of these prepares SQL, and returns a function that runs it with one value or an object of
+// named ones.
+export function queriesOn(db) {
+  const bind = (statement, method) => input => statement[method](toParameters(input))
+  return {
+    row: sql => bind(db.prepare(sql), 'get'),
+    rows: sql => bind(db.prepare(sql), 'all'),
+    value: sql => bind(db.prepare(sql).pluck(), 'get'),
+    values: sql => bind(db.prepare(sql).pluck(), 'all'),
+    run: sql => bind(db.prepare(sql), 'run')
+  }
+}
+
 export const isDamageError = error => /^SQLITE_(NOTADB|CORRUPT)/.test(error.code)
 
 const STORAGE_ERROR_CODE =

@@ -1,20 +1,12 @@
 // What holds for the whole server: the one row of `state`, and the operator's pauses.
-export function stateTable(db) {
-  const select = db.prepare('SELECT * FROM state')
-  const selectPauses = db.prepare('SELECT what, since FROM pauses ORDER BY what DESC').raw()
-  const insertPause = db.prepare('INSERT OR IGNORE INTO pauses VALUES (?, ?)')
-  const deletePause = db.prepare('DELETE FROM pauses WHERE what = ?')
+export const stateTable = ({ row, rows, value, run }) => ({
+  read: row('SELECT * FROM state'),
+  setSecretCheck: run('UPDATE state SET secretCheck = ?'),
+  setRetentionTime: run('UPDATE state SET retentionTime = ?'),
+  setBackedUpAt: run('UPDATE state SET backedUpAt = ?'),
 
-  return {
-    read: () => select.get(),
-    update(values) {
-      const assignments = Object.keys(values).map(column => `${column} = :${column}`)
-      db.prepare(`UPDATE state SET ${assignments}`).run(values)
-    },
-
-    // Maps what is paused to the time at which it was.
-    pauses: () => new Map(selectPauses.all()),
-    pause: (what, time) => insertPause.run(what, time),
-    resume: what => deletePause.run(what)
-  }
-}
+  pauses: rows('SELECT what, since FROM pauses ORDER BY what DESC'),
+  isPaused: value('SELECT 1 FROM pauses WHERE what = ?'),
+  pause: run('INSERT OR IGNORE INTO pauses VALUES (:what, :since)'),
+  resume: run('DELETE FROM pauses WHERE what = ?')
+})

@@ -1,7 +1,7 @@
 import { statfsSync, writeFileSync } from 'node:fs'
 
 import { OperatorError } from '../errors.js'
-import { openDatabase } from './database.js'
+import { openDatabase, queriesOn } from './database.js'
 import {
   databaseIn,
   describeMissingDatabase,
@@ -81,15 +81,16 @@ function openFolder(dataDir, { unlock, lockToMigrate }) {
 }
 
 function tablesOf(db) {
+  const queries = queriesOn(db)
   const transaction = db.transaction(work => work())
   return {
-    reports: reportTable(db),
-    flags: flagTable(db),
-    tokens: tokenTable(db),
-    counters: counterTable(db),
-    decisions: decisionTable(db),
-    tombstones: tombstoneTable(db),
-    state: stateTable(db),
+    reports: reportTable(queries),
+    flags: flagTable(queries),
+    tokens: tokenTable(queries),
+    counters: counterTable(queries),
+    decisions: decisionTable(queries),
+    tombstones: tombstoneTable(queries),
+    state: stateTable(queries),
     // Takes the write lock first, so that what `work` reads still holds when it writes.
     transaction: work => transaction.immediate(work)
   }

@@ -53,7 +53,7 @@ export async function startServer({ dataDir, webRoot, port = 0, env, clockAhead 
     // Also works for a token that has sent nothing yet.
     blockToken(token) {
       const tokenHash = keyring.hashToken(token)
-      store.tokens.setLastSeen(tokenHash, clock.now())
+      store.tokens.setLastSeen({ tokenHash, time: clock.now() })
       return moderation.block(sourceOf(tokenHash))
     },
     // Advances the clock as if the server had been running meanwhile.

@@ -33,7 +33,7 @@ export function createMapLists({ store, keyring, now }) {
   function build(filter, oldLog, version, time) {
     // Up to tomorrow, so that a small correction of the clock hides nothing.
     const reports = store.reports
-      .shownBetween(time - filter.days * DAY, time + DAY, mapCutoff(time))
+      .shownBetween({ from: time - filter.days * DAY, to: time + DAY, cutoff: mapCutoff(time) })
       .filter(report => passesFilter(report, filter, time))
     const rows = new Map(reports.map(report => [report.id, JSON.stringify(publish(report))]))
     const whole = bodyOf(`[${[...rows.values()].join()}]`)

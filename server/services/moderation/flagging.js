@@ -32,20 +32,20 @@ export function settleDismissals(store, action, reportIds, now) {
 export function flagReport({ store, keyring, limits, now }, caller, reportId, reason) {
   const flagged = store.transaction(() => {
     limits.refuseBlocked(caller)
-    const report = store.reports.shownById(reportId, mapCutoff(now()))
+    const report = store.reports.shownById({ id: reportId, cutoff: mapCutoff(now()) })
     if (!report) throw new ApiError('not_found')
     const isOwn = isOwnReport(keyring, caller, report)
     const tokenHash = isOwn ? SENDER : caller.tokenHash
     // Before the pause and the limit, so that the retry of a flag that arrived is told so.
-    if (store.flags.has(reportId, tokenHash)) throw new ApiError('already_flagged')
+    if (store.flags.has({ reportId, tokenHash })) throw new ApiError('already_flagged')
     // A person who is exposed must reach the operator in a pause too.
     if (reason !== 'offensive') limits.refusePaused('flags')
     limits.refuseExcess('flag', caller)
 
     const createdAt = timeToStore(store, now())
-    const counted = !isOwn && !store.state.pauses().has('flags')
+    const counted = !isOwn && !store.state.isPaused('flags')
     store.flags.add({ reportId, tokenHash, reason, counted, createdAt })
-    if (!isOwn) store.tokens.setLastSeen(tokenHash, createdAt)
+    if (!isOwn) store.tokens.setLastSeen({ tokenHash, time: createdAt })
     recountFlags(store, reportId)
     return store.reports.byId(reportId)
   })

@@ -31,7 +31,7 @@ export function createModeration(context) {
       deleteReport(store, report, now())
       store.decisions.add(report, 'remove', now())
       // The token's row stays, so that the operator can still block the source.
-      store.tokens.resetLastSeen(report.tokenHash, { keepUnused: true })
+      store.tokens.resetLastSeen(report.tokenHash)
     })
     return reports.map(report => report.id)
   }
@@ -42,12 +42,12 @@ export function createModeration(context) {
     // These two return how many flags they dismissed.
     dismiss: ids =>
       decide('dismiss', ids, ({ id, verdict }) => {
-        if (verdict === 'upheld') store.reports.setVerdict(id, null)
+        if (verdict === 'upheld') store.reports.setVerdict({ id, verdict: null })
         return store.flags.dismissOn(id).length
       }),
     approve: ids =>
       decide('approve', ids, ({ id }) => {
-        store.reports.setVerdict(id, 'approved')
+        store.reports.setVerdict({ id, verdict: 'approved' })
         return store.flags.dismissOn(id).length
       }),
 
@@ -58,16 +58,16 @@ export function createModeration(context) {
         if (status !== 'disputed' && flagCount < FLAGS_TO_DISPUTE) {
           throw new OperatorError(`Report ${id} is not disputed. Dismiss, approve or redact it.`)
         }
-        store.reports.setVerdict(id, 'upheld')
+        store.reports.setVerdict({ id, verdict: 'upheld' })
         store.flags.setReviewed(id)
         return 1
       }),
 
     // Unless `offensive` is set, offensive flags stay until someone has looked at their reports.
-    dismissSince: (time, { offensive } = {}) =>
+    dismissSince: (since, { offensive = false } = {}) =>
       store.transaction(() => {
-        const reportIds = store.flags[offensive ? 'dismissAllSince' : 'dismissSince'](time)
-        const offensiveLeft = store.flags.pendingOffensiveSince(time)
+        const reportIds = store.flags.dismissSince({ since, offensive })
+        const offensiveLeft = store.flags.pendingOffensiveSince(since)
         return { ...settleDismissals(store, 'dismiss', reportIds, now()), offensiveLeft }
       }),
 
@@ -87,7 +87,7 @@ export function createModeration(context) {
 
       erase(store, reports, report => {
         for (const part of partsOf(report)) {
-          store.reports.redact(report.id, part)
+          store.reports.redact[part](report.id)
           store.decisions.add(report, `redact-${part}`, now())
         }
         store.flags.setReviewed(report.id)
@@ -99,11 +99,11 @@ export function createModeration(context) {
     block(sources, { removeReports } = {}) {
       const tokenHashes = findTokenHashes(store, sources)
       const dismissed = store.transaction(() => {
-        for (const tokenHash of tokenHashes) store.tokens.block(tokenHash, now())
+        tokenHashes.forEach(store.tokens.block)
         const reportIds = tokenHashes.flatMap(store.flags.dismissFrom)
         return settleDismissals(store, 'block-flagger', reportIds, now())
       })
-      const sentBy = tokenHash => [...store.reports.sent({ tokenHash })]
+      const sentBy = tokenHash => store.reports.sent({ tokenHash })
       const removed = removeReports ? removeAll(tokenHashes.flatMap(sentBy)) : []
       return { sources: tokenHashes.map(sourceOf), ...dismissed, removed }
     },
@@ -118,7 +118,7 @@ export function createModeration(context) {
     },
 
     // Both take one of PAUSABLE or several.
-    pause: what => [what].flat().forEach(one => store.state.pause(one, now())),
+    pause: what => [what].flat().forEach(one => store.state.pause({ what: one, since: now() })),
     resume: (what = PAUSABLE) => [what].flat().forEach(store.state.resume)
   }
 }

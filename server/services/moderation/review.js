@@ -31,13 +31,13 @@ const findEach = (noun, prefixes, startingWith) => [
 ]
 
 export const findTokenHashes = (store, sources) =>
-  findEach('source', sources, store.tokens.startingWith)
+  findEach('source', sources, prefix => store.tokens.startingWith({ prefix }))
 
 // Also finds removed reports, of which only the decisions are left.
 const findIds = (store, prefixes) =>
   findEach('report', prefixes, prefix => [
-    ...store.reports.idsStartingWith(prefix),
-    ...store.decisions.idsStartingWith(prefix)
+    ...store.reports.idsStartingWith({ prefix }),
+    ...store.decisions.idsStartingWith({ prefix })
   ])
 
 export const findReports = (store, prefixes) =>
@@ -55,7 +55,8 @@ export function createReview({ store, settings, now }) {
   function summarise(report) {
     const published = publish(report)
     const { id, photoUrl } = published
-    const isServed = settings.publicUrl && photoUrl && store.reports.shownById(id, mapCutoff(now()))
+    const isServed =
+      settings.publicUrl && photoUrl && store.reports.shownById({ id, cutoff: mapCutoff(now()) })
     // Spreading is several times slower, which shows in a list of every report.
     return Object.assign(published, {
       place: placeName(report),
@@ -95,21 +96,20 @@ export function createReview({ store, settings, now }) {
           : { id, status: 'removed', flags: [], decisions: decisionsOn(id) }
       }),
 
-    disputed: () => store.reports.disputed(mapCutoff(now())).map(describe),
+    disputed: () => store.reports.disputed({ cutoff: mapCutoff(now()) }).map(describe),
 
     // `since` and `until` apply to the time of sending.
     list({ since = keepingCutoff(now()), until, source, text }) {
       const [tokenHash] = findTokenHashes(store, source ?? [])
       const word = text && foldCase(text)
-      const reports = []
-      for (const report of store.reports.sent({ since, until, tokenHash })) {
-        if (!word || foldCase(report.notes ?? '').includes(word)) reports.push(summarise(report))
-      }
-      return reports
+      return store.reports
+        .sent({ since, until, tokenHash })
+        .filter(report => !word || foldCase(report.notes ?? '').includes(word))
+        .map(summarise)
     },
 
     awaitingReview: () =>
-      store.reports.awaitingReview(mapCutoff(now())).map(report => ({
+      store.reports.awaitingReview({ cutoff: mapCutoff(now()) }).map(report => ({
         ...summarise(report),
         offensiveFlags: report.offensiveFlags,
         waitingSince: isoTime(report.waitingSince)

@@ -1,4 +1,5 @@
 import { normaliseCode } from '../../../rules/code.js'
+import { dayOf } from '../../../rules/time.js'
 import { ApiError } from '../../errors.js'
 import { isOwnReport } from '../keyring.js'
 import { timeToStore } from '../upkeep/retention.js'
@@ -14,7 +15,8 @@ export function erase(store, reports, change) {
 
 export function deleteReport(store, { id, sendHash, codeHash }, now) {
   store.reports.remove(id)
-  for (const hash of [sendHash, codeHash]) store.tombstones.add(hash, timeToStore(store, now))
+  const day = dayOf(timeToStore(store, now))
+  for (const hash of [sendHash, codeHash]) store.tombstones.add(hash, day)
 }
 
 const unknownCode = deleted =>
@@ -34,12 +36,13 @@ export function deleteByCode({ store, keyring, limits, now }, caller, typedCode)
   if (!report) {
     // In memory first, so that a full disk does not make guessing free.
     limits.count('failedCode', caller)
-    store.counters.addFailedCode(caller.tokenHash, now())
+    store.counters.addFailedCode({ tokenHash: caller.tokenHash, time: now() })
     throw unknownCode(false)
   }
   erase(store, [report], () => {
     deleteReport(store, report, now())
     store.decisions.removeOn(report.id)
+    store.tokens.removeIfUnused(report.tokenHash)
     store.tokens.resetLastSeen(report.tokenHash)
   })
   return report.id

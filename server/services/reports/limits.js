@@ -62,7 +62,7 @@ export function createLimits({ store, settings, now }) {
     },
 
     refusePaused(what) {
-      if (!store.state.pauses().has(what)) return
+      if (!store.state.isPaused(what)) return
       throw new ApiError('paused', { message: PAUSE_MESSAGES[what] })
     },
 

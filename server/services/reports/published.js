@@ -22,12 +22,12 @@ export const publish = report => ({
 
 // Returns the report as the map lists it, or null if it is not on the map.
 export function publishedReport({ store, now }, id) {
-  const report = store.reports.shownById(id, mapCutoff(now()))
+  const report = store.reports.shownById({ id, cutoff: mapCutoff(now()) })
   return report ? publish(report) : null
 }
 
 export async function publishedPhoto({ store, now }, id, size) {
-  const key = store.reports.shownById(id, mapCutoff(now()))?.photoKey
+  const key = store.reports.shownById({ id, cutoff: mapCutoff(now()) })?.photoKey
   const jpeg = key && (await store.photos.read(key, size))
   if (!jpeg) throw new ApiError('not_found', { message: 'Fotoet findes ikke' })
   return jpeg

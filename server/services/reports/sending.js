@@ -66,7 +66,7 @@ export function createSending({ store, keyring, limits, settings, now }) {
       tokenHash: send.tokenHash,
       createdAt
     })
-    store.tokens.setLastSeen(send.tokenHash, createdAt)
+    store.tokens.setLastSeen({ tokenHash: send.tokenHash, time: createdAt })
     return true
   }
 

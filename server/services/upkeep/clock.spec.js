@@ -29,7 +29,7 @@ async function sendOnDays(...days) {
   return map
 }
 
-const storedDays = server => [...server.store.reports.sent({})].map(({ notes }) => Number(notes))
+const storedDays = server => server.store.reports.sent({}).map(({ notes }) => Number(notes))
 
 it.each([31, 365, -365])('loses nothing to a start with the clock %d days off', async days => {
   const map = await sendOnDays(-179, -29, 0)
@@ -111,7 +111,7 @@ it('unlinks a kill that a clock ahead has dated, and moves no date', async () =>
   const phone = misled.install()
   await phone.report({ kind: 'kill', photo, observedAt: misled.clock.now() })
   const dates = ({ store }) =>
-    [...store.reports.sent({})].map(({ createdAt, observedAt }) => [createdAt, observedAt])
+    store.reports.sent({}).map(({ createdAt, observedAt }) => [createdAt, observedAt])
   const before = dates(misled)
   await misled.stop()
 

@@ -1,5 +1,5 @@
 import { DAYS_ON_MAP, keepingCutoff, KILL_SOURCE_HOURS, mapCutoff } from '../../../rules/limits.js'
-import { DAY, HOUR } from '../../../rules/time.js'
+import { DAY, dayOf, HOUR } from '../../../rules/time.js'
 import { removePhotosExcept } from '../../storage/photoFolder.js'
 
 // What cannot be undone goes by the retention time. It follows the clock forwards, but at most this
@@ -15,16 +15,16 @@ export function applyRetention(store, now, runningMs = 0) {
   const photoKeys = store.transaction(() => {
     const last = store.state.read().retentionTime ?? now
     const time = Math.max(last, Math.min(now, last + Math.round(MAX_SPEED * runningMs)))
-    store.state.update({ retentionTime: time })
+    store.state.setRetentionTime(time)
     unlinkTokens(store, timeToStore(store, now))
 
     store.reports.expireUpTo(mapCutoff(time))
     const keys = store.reports.removeUpTo(keepingCutoff(time))
-    store.decisions.removeUpTo(keepingCutoff(time))
-    store.tombstones.removeBefore(keepingCutoff(time))
+    store.decisions.removeUpToDay(dayOf(keepingCutoff(time)))
+    store.tombstones.removeBeforeDay(dayOf(keepingCutoff(time)))
     return keys
   })
-  for (const key of photoKeys) store.photos.remove(key)
+  for (const key of photoKeys.filter(Boolean)) store.photos.remove(key)
 }
 
 // Goes by the clock, since unlinking too early costs little and too late breaks a promise. That is
@@ -32,18 +32,21 @@ export function applyRetention(store, now, runningMs = 0) {
 function unlinkTokens(store, now) {
   const last = ms => ({ from: now - ms, to: now + HOUR })
   const onMap = last(DAYS_ON_MAP * DAY)
-  const tokenHashes = [
-    ...store.reports.unlinkOutside('kill', last(KILL_SOURCE_HOURS * HOUR)),
-    ...store.reports.unlinkOutside('sighting', onMap)
-  ]
   store.flags.unlinkOutside(onMap)
-  for (const tokenHash of tokenHashes) store.tokens.resetLastSeen(tokenHash)
+  for (const { id, tokenHash } of [
+    ...store.reports.linkedOutside({ kind: 'kill', ...last(KILL_SOURCE_HOURS * HOUR) }),
+    ...store.reports.linkedOutside({ kind: 'sighting', ...onMap })
+  ]) {
+    store.reports.unlink(id)
+    store.tokens.removeIfUnused(tokenHash)
+    store.tokens.resetLastSeen(tokenHash)
+  }
   store.tokens.removeSeenOutside(onMap)
   store.counters.removeOutside(last(HOUR))
 }
 
 export function acceptClock(store, now) {
-  store.state.update({ retentionTime: now })
+  store.state.setRetentionTime(now)
   applyRetention(store, now)
 }
 

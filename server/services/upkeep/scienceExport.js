@@ -65,7 +65,7 @@ const compare = (a, b) => Number(a > b) - Number(a < b)
 
 // No cell holds text that a user wrote, so none can be a formula.
 export function exportCsv(store, now) {
-  const reports = store.reports.kept(keepingCutoff(now))
+  const reports = store.reports.sent({ since: keepingCutoff(now) })
   const danishDate = createDanishDates()
   for (const report of reports) report.eventDate = danishDate(report.observedAt)
   // The order of storage would give away the time of day.

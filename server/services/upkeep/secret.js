@@ -52,7 +52,7 @@ function loadKeyring(store, file) {
     throw new OperatorError(`The secret ${file} is too short. Remove it, and a new one is made.`)
   }
   const keyring = createKeyring(secret)
-  if (!secretFits(store, file)) store.state.update({ secretCheck: keyring.check })
+  if (!secretFits(store, file)) store.state.setSecretCheck(keyring.check)
   return keyring
 }
 
