@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 
 import { panView } from '../../tools/mercator'
 
@@ -6,16 +6,19 @@ import { panView } from '../../tools/mercator'
 const STRIP_SHARE = 0.2
 const MIN_STRIP_HEIGHT = 88
 
-// The set of `ids` that are open in the sheet. While there are any, `camera` holds their marker above
-// the sheet. Afterwards the map returns to where it was, although iOS centres on a tapped marker.
+// The set of `ids` that are open in the sheet. While there are any, `onMap` has them with the `camera`
+// that holds their marker above the sheet. Afterwards the map returns to where it was, although iOS
+// centres on a tapped marker.
 export function useSelection({ view, moveTo }, size) {
   const [selection, setSelection] = useState(null)
+  // The sheet is drawn first, and the map follows.
+  const deferred = useDeferredValue(selection)
 
   const stripHeight = Math.max(MIN_STRIP_HEIGHT, size.height * STRIP_SHARE)
 
   return {
     ids: selection?.ids,
-    camera: selection?.camera,
+    onMap: selection && deferred,
     maxSheetHeight: size.height - stripHeight,
     open(reports, markerView) {
       const camera = {

@@ -1,13 +1,12 @@
-import { boundsAround } from '../../../rules/geography'
+import { boundsAround, isWithin } from '../../../rules/geography'
 import { MAX_ZOOM } from '../../device/map'
 import { MARKER_SIZE } from '../../styles'
-import { project, viewOfBounds } from '../../tools/mercator'
-import { clamp } from '../../tools/numbers'
+import { boundsOfView, viewOfBounds } from '../../tools/mercator'
 
 // Close enough to tell where a report is, and wide enough to show a town.
 const REPORT_ZOOM = 11
-// With this many dp to the next report, a report has a marker of its own.
-const ROOM = 2 * MARKER_SIZE
+// A report that has this much of the screen to itself has a marker of its own.
+const ROOM = { width: 4 * MARKER_SIZE, height: 3 * MARKER_SIZE }
 // A shorter step would hardly show, and a longer one would lose the person's bearings.
 const MIN_ZOOM_STEP = 0.25
 const MAX_ZOOM_STEP = 4
@@ -31,12 +30,10 @@ export function viewToSplit({ reports }, view, { width, height }) {
 
 // A view centred on `report`, as close as it takes to give it a marker of its own among `reports`.
 export function viewOfReport(report, reports) {
-  const centre = project(report, 0)
-  let room = Infinity
-  for (const other of reports) {
-    const { x, y } = project(other, 0)
-    if (other !== report) room = Math.min(room, Math.hypot(x - centre.x, y - centre.y))
+  const view = { lat: report.lat, lng: report.lng, zoom: REPORT_ZOOM }
+  for (; view.zoom < MAX_ZOOM; view.zoom++) {
+    const around = boundsOfView(view, ROOM)
+    if (!reports.some(other => other !== report && isWithin(other, around))) break
   }
-  const zoom = clamp(Math.ceil(Math.log2(ROOM / room)), REPORT_ZOOM, MAX_ZOOM)
-  return { lat: report.lat, lng: report.lng, zoom }
+  return view
 }

@@ -47,7 +47,8 @@ export function MapArea({ list, size }) {
   }, [view, isOverview, requestedIds, updateSettings])
 
   const isSheetOpen = Boolean(selection.ids)
-  const drawnView = selection.camera ?? view
+  const { onMap } = selection
+  const drawnView = onMap?.camera ?? view
   const { zoom } = drawnView
   const groups = useMemo(() => groupReports(shown, zoom, size), [shown, zoom, size])
   selection.followMarker(groups)
@@ -90,14 +91,14 @@ export function MapArea({ list, size }) {
 
   return (
     <>
-      <Layer isBehind={openList && !isSheetOpen}>
+      <Layer isBehind={openList && !onMap}>
         {settings.hasMapKey && (
           <ReportMap
             groups={groups}
             size={size}
             view={drawnView}
-            camera={selection.camera ?? mapCamera.camera}
-            selectedIds={selection.ids ?? requestedIds}
+            camera={onMap?.camera ?? mapCamera.camera}
+            selectedIds={onMap?.ids ?? requestedIds}
             showsTerritories={showsTerritories}
             selectedTerritory={territory}
             {...reportContext}
@@ -106,7 +107,7 @@ export function MapArea({ list, size }) {
             onTerritoryPress={setTerritory}
           />
         )}
-        <Layer isHidden={isSheetOpen}>
+        <Layer isHidden={onMap}>
           <MapControls
             mapCamera={mapCamera}
             nearMe={nearMe}
@@ -120,7 +121,7 @@ export function MapArea({ list, size }) {
         </Layer>
       </Layer>
       {openList && (
-        <Layer isHidden={isSheetOpen}>
+        <Layer isHidden={onMap}>
           <ListPanel
             subject={openList}
             reports={openList === 'new' ? newReports : inView}

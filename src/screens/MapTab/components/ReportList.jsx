@@ -31,6 +31,7 @@ export function ReportList({ reports, newIds, ownPosition, isNearestFirst, onOpe
     <FlatList
       testID="report-list"
       data={sorted}
+      initialNumToRender={6}
       windowSize={5}
       renderItem={({ item }) => (
         <ReportRow

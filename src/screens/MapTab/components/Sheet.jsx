@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useRef, useState } from 'react'
+import { createContext, useContext, useEffect, useState } from 'react'
 import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
@@ -7,15 +7,15 @@ import BottomSheet from 'react-native-raw-bottom-sheet'
 import { useStyles } from '../../../styles'
 import { AppText, DoubleTapGuard, Hint, RoundButton, useShieldedSpot } from '../../../ui'
 
-const SetCoveredContext = createContext()
+const SetInertContext = createContext()
 
 // Wraps a dialog or photo that opens over a Sheet, which a keyboard must not reach meanwhile.
 export function OverSheet({ children }) {
-  const setIsCovered = useContext(SetCoveredContext)
+  const setIsInert = useContext(SetInertContext)
   useEffect(() => {
-    setIsCovered(true)
-    return () => setIsCovered(false)
-  }, [setIsCovered])
+    setIsInert(true)
+    return () => setIsInert(false)
+  }, [setIsInert])
 
   return children
 }
@@ -33,23 +33,16 @@ export function Sheet({
   children
 }) {
   const { t } = useTranslation()
-  const sheet = useRef(null)
   // The shield against double taps cannot reach the library's backdrop.
   const isShielded = useShieldedSpot() !== null
-  const [isCovered, setIsCovered] = useState(false)
+  const [isInert, setIsInert] = useState(false)
   const styles = useStyles(makeStyles)
-
-  useEffect(() => {
-    sheet.current.open()
-  }, [])
 
   return (
     // The library can only animate to a fixed height, so the sheet fades in at its content's height.
     <BottomSheet
-      ref={sheet}
       draggable
       closeOnPressMask={!isShielded}
-      openDuration={0}
       closeDuration={0}
       customStyles={{
         wrapper: hasBackdrop ? styles.backdrop : styles.clear,
@@ -57,8 +50,9 @@ export function Sheet({
         draggableIcon: styles.handle
       }}
       customModalProps={{
+        visible: true,
         'aria-label': label,
-        inert: isCovered,
+        inert: isInert,
         animationType: 'fade',
         onRequestClose: onRequestClose ?? onClose
       }}
@@ -75,7 +69,7 @@ export function Sheet({
           </View>
           <RoundButton icon="close" label={t('general.close')} onPress={onClose} />
         </View>
-        <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
+        <SetInertContext value={setIsInert}>{children}</SetInertContext>
       </DoubleTapGuard>
     </BottomSheet>
   )
