@@ -4,9 +4,10 @@ const PAGES = { '/privacy': privacyPolicy, '/terms': termsOfUse }
 
 const STYLE = `
   :root { color-scheme: light dark }
-  body { font: 1.0625rem/1.55 system-ui, sans-serif; max-width: 40rem; margin: auto; padding: 1.25rem }
-  main { overflow-wrap: anywhere }
-  h1, h2 { line-height: 1.25; hyphens: auto }
+  body { font: 1.0625rem/1.55 system-ui, sans-serif; max-width: 40rem; margin: auto; padding: 16px }
+  main { overflow-wrap: anywhere; hyphens: auto }
+  h1, h2 { line-height: 1.25 }
+  h1 { font-size: min(2rem, 10vw) }
   h2 { font-size: 1.2rem; margin: 2rem 0 0 }
   p { white-space: pre-line }`
 
