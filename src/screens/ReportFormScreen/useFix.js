@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 
 import { isInDenmark } from '../../../rules/geography'
 import { isRefused, useLocate, useLocationAccess } from '../../store/location'
@@ -9,17 +9,23 @@ export function useFix({ isElsewhere, onHere }) {
   const { access } = useLocationAccess()
   const [latest, setLatest] = useState(null)
   const [isForHere, setIsForHere] = useState(false)
-  const search = useLocate(found => found && setLatest(found))
+  // The search may end before the next render, so it cannot go by the state.
+  const isForHereNow = useRef(false)
 
+  const search = useLocate(found => {
+    if (!found) return
+    setLatest(found)
+    if (isForHereNow.current && isInDenmark(found)) onHere(found)
+  })
   const fix = latest && isInDenmark(latest) ? latest : null
 
-  const handleFix = useEffectEvent(() => isForHere && onHere(fix))
-  useEffect(() => {
-    if (fix) handleFix()
-  }, [fix])
+  function setPurpose(forHere) {
+    isForHereNow.current = forHere
+    setIsForHere(forHere)
+  }
 
   function find(forHere) {
-    setIsForHere(forHere)
+    setPurpose(forHere)
     search.mutate()
   }
 
@@ -43,6 +49,6 @@ export function useFix({ isElsewhere, onHere }) {
     findHere: () => find(true),
     retry: () => find(false),
     // The search goes on, but its fix is no longer the answer.
-    withdrawHere: () => setIsForHere(false)
+    withdrawHere: () => setPurpose(false)
   }
 }
