@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState } from 'react'
-import { AppState } from 'react-native'
 
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useDispatch } from 'react-redux'
@@ -26,13 +25,9 @@ export function useForm({ kind, draft }) {
 
   const drop = () => dispatch(dropDraft(form.id)).catch(logError)
 
-  const save = useEffectEvent(() => hasDraft && dispatch(saveDraft(form, { isInUse: true })))
-  useEffect(() => void save(), [form])
-  // Saving as the app is left dates the draft, so that the app knows whether to reopen on it.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', save)
-    return () => subscription.remove()
-  }, [])
+    if (hasDraft) dispatch(saveDraft(form, { isInUse: true }))
+  }, [dispatch, form, hasDraft])
 
   const leave = useEffectEvent(() => {
     if (!receipt) return navigation.goBack()

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next'
 
 import { NOTES_MAX_LENGTH, WOLF_COUNT } from '../../../../rules/limits'
 import { notesLength } from '../../../../rules/reportChecks'
+import { isRealPosition } from '../../../../rules/photoMatch'
+import { describeSpan } from '../../../i18n/describe'
+import { isPlacedByHand, observedAtOf } from '../../../store/drafts'
 import { useAppTheme, useStyles } from '../../../styles'
-import { AppText, Hint, ListRow, RoundButton, Section } from '../../../ui'
-import { withFields, withPhotoTime } from '../formUpdates'
+import { formatDistance } from '../../../tools/numbers'
+import { ActionButton, AppText, Hint, ListRow, Notice, RoundButton, Section } from '../../../ui'
+import { isSameMoment, matchOf } from '../formChecks'
+import { photoTimeOf, withFields, withPhotoTime } from '../formUpdates'
 import { PhotoField } from '../photo/PhotoField'
-
-import { MatchPreview } from './MatchPreview'
 
 export function DetailsSection({ form, photoInput, isTyping, onChange, onTypingChange }) {
   const { t } = useTranslation()
@@ -70,6 +73,54 @@ function CountField({ kind, count, onChange }) {
       </View>
     </ListRow>
   )
+}
+
+// Whether the server will verify the report.
+function MatchPreview({ form, onUseTime }) {
+  const { t } = useTranslation()
+
+  const photoTime = photoTimeOf(form.photo)
+
+  return (
+    <Notice {...describeMatch(form, t)}>
+      {photoTime && !isSameMoment(photoTime, observedAtOf(form)) && (
+        <ActionButton label={t('form.match.useTime')} onPress={onUseTime} />
+      )}
+    </Notice>
+  )
+}
+
+function describeMatch(form, t) {
+  const outcome = t(`form.match.unverified.${form.kind}`)
+  if (isPlacedByHand(form)) return { text: `${t('form.match.byHand')} ${outcome}` }
+
+  const match = matchOf(form)
+  if (match.verified) {
+    return {
+      icon: 'check-circle-outline',
+      title: t('form.match.yes'),
+      text: t('form.match.yesNote')
+    }
+  }
+
+  const reasons = findReasons(form.photo.exif, match, t)
+  if (reasons.length === 0) return { text: t('form.match.awaitingPlace') }
+  return { tone: 'warning', title: t('form.match.no'), text: [...reasons, outcome].join(' ') }
+}
+
+function findReasons(exif, { placeMatches, timeMatches, metresApart, msApart }, t) {
+  const hasPlace = isRealPosition(exif)
+  const hasTime = msApart !== null
+  if (!hasPlace && !hasTime) return [t('form.match.noMetadata')]
+
+  return [
+    !hasPlace && t('form.match.noPlace'),
+    metresApart !== null &&
+      !placeMatches &&
+      t('form.match.far', { distance: formatDistance(metresApart) }),
+    !hasTime && t('form.match.noTime'),
+    hasTime && !timeMatches && t('form.match.apart', { span: describeSpan(msApart) })
+  ].filter(Boolean)
 }
 
 // No `maxLength`: it counts an emoji as two, and would cut a pasted note without a word.

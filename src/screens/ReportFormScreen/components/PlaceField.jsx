@@ -37,7 +37,7 @@ export function PlaceField({ form, locating, onElsewhere }) {
   const { place } = form
   const { access, problem, isFindingHere } = locating
   const isChoosing = !place || place === placeToChange
-  const lacksFix = isPlacedByHand(form) && !locating.fix && !isChoosing
+  const lacksFix = isPlacedByHand(form) && !locating.fix
   const isApproximate = access === 'approximate'
 
   return (
@@ -68,14 +68,9 @@ export function PlaceField({ form, locating, onElsewhere }) {
       )}
       <LocationNotice />
       {problem && (isChoosing || lacksFix) && (
-        <Notice
-          tone="warning"
-          title={t(`form.fix.${problem}`)}
-          text={t(`form.fix.${problem}Note`)}
-        />
-      )}
-      {lacksFix && (problem || access === 'off') && (
-        <ActionButton icon="crosshairs-gps" label={t('form.fix.take')} onPress={locating.retry} />
+        <Notice tone="warning" title={t(`form.fix.${problem}`)} text={t(`form.fix.${problem}Note`)}>
+          {!isChoosing && <ActionButton label={t('form.fix.take')} onPress={locating.retry} />}
+        </Notice>
       )}
       {place?.source === 'fix' && (isApproximate || place.accuracy > COARSE_METRES) && (
         <Notice
