@@ -7,7 +7,7 @@ const STYLE = `
   body { font: 1.0625rem/1.55 system-ui, sans-serif; max-width: 40rem; margin: auto; padding: 16px }
   main { overflow-wrap: anywhere; hyphens: auto }
   h1, h2 { line-height: 1.25 }
-  h1 { font-size: min(2rem, 10vw) }
+  h1 { font-size: 1.5rem }
   h2 { font-size: 1.2rem; margin: 2rem 0 0 }
   p { white-space: pre-line }`
 
