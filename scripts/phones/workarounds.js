@@ -73,6 +73,41 @@ const WORKAROUNDS = {
       'ReactNativeBlobUtilRequest.mm': ['[NSURLSessionConfiguration defaultSessionConfiguration];']
     }
   },
+  'src/device/map/MapCanvas.jsx': {
+    'react-native-maps': {
+      'OnRegionChangeEvent.java': ['LatLng center = bounds.getCenter();'],
+      'AIRGoogleMap.mm': [
+        'center = CLLocationCoordinate2DMake((bounds.southWest.latitude + bounds.northEast.latitude) / 2,'
+      ],
+      'MapView.java': ['savedFeatures = new ArrayList<>(features); features.clear();']
+    },
+    'react-native-screens': {
+      'ScreenStack.kt': ['.forEach { wrapper -> transaction.remove(wrapper.fragment) }']
+    }
+  },
+  'src/device/map/MapMarker.jsx': {
+    'react-native-maps': {
+      'MapMarker.java': [
+        'if (!tracksViewChangesActive || updated == 0) { tracksViewChangesActive = false; return false; }',
+        'public void redraw() { new Handler(Looper.getMainLooper()).post(new Runnable() { @Override public void run() { updateMarkerIcon();'
+      ],
+      'AIRGoogleMapMarker.m': [
+        '[[[RCTBridge currentBridge] moduleForName:@"ImageLoader"] loadImageWithURLRequest:'
+      ]
+    }
+  },
+  'src/screens/MapTab/groupReports.js': {
+    'react-native-maps': {
+      'MapView.java': [
+        'feature.removeFromMap(markerCollection); safeRemoveFeatureFromAttacherGroup(feature);',
+        'annotation.addToMap(markerCollection); safeAddFeature(index, annotation);',
+        'features.add(index, mapFeature);'
+      ]
+    }
+  },
+  'src/screens/MapTab/useSelection.js': {
+    'react-native-maps': { 'AIRGoogleMap.mm': ['[self setSelectedMarker:marker]; return NO;'] }
+  },
   'src/HomeTabs.jsx': {
     'react-native-pager-view': {
       'ComposePagerView.kt': ['DEFAULT_BEYOND_VIEWPORT_PAGE_COUNT = 1']
