@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises'
 import sharp from 'sharp'
 
 import { APPEARANCES } from '../../rules/status.js'
-import { MARKER_SIZE } from '../../src/styles/markerSize.js'
+import { MARKER_SIZE } from '../../src/styles/mapSizes.js'
 
 import { MARKERS } from './markers.js'
 import { adaptiveIconLayer, BARE_WOLF, FACE, ROUNDED_ICON, SQUARE_ICON, STENCIL } from './wolf.js'

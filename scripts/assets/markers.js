@@ -1,6 +1,6 @@
 import { mdiCheckBold, mdiCloseThick, mdiPaw } from '@mdi/js'
 
-import { MARKER_SIZE } from '../../src/styles/markerSize.js'
+import { MARKER_SIZE } from '../../src/styles/mapSizes.js'
 
 const GREY = '#626D74'
 const GREEN = '#17793A'

@@ -1,4 +1,5 @@
 import {
+  Children,
   createContext,
   useContext,
   useEffect,
@@ -59,7 +60,21 @@ function showTopmostMap() {
   internals.moveCamera = topmost?.handleGesture
 }
 
+// On Android a marker that changes its place among the others is detached, and stays blank.
+function useOrderCheck(children) {
+  const keys = Children.toArray(children).map(({ key }) => key)
+  const lastKeys = useRef([])
+  useEffect(() => {
+    const shared = (some, others) => some.filter(key => others.includes(key)).join()
+    if (shared(keys, lastKeys.current) !== shared(lastKeys.current, keys)) {
+      console.error('The markers have changed their order')
+    }
+    lastKeys.current = keys
+  })
+}
+
 export default function MapView({ ref, children, ...props }) {
+  useOrderCheck(children)
   deviceState.renders.map++
   const [isReady, setIsReady] = useState(false)
   const map = useRef({}).current

@@ -3,10 +3,9 @@ import { Platform, StyleSheet } from 'react-native'
 
 import MapView, { Polygon, PROVIDER_GOOGLE } from 'react-native-maps'
 
-import { useAppTheme } from '../../styles'
+import { MAX_ZOOM, MIN_ZOOM, useAppTheme } from '../../styles'
 import { viewOfBounds } from '../../tools/mercator'
 
-import { MAX_ZOOM, MIN_ZOOM } from './limits'
 import { MapMarker, OwnPositionMarker } from './MapMarker'
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng })

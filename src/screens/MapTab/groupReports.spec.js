@@ -2,7 +2,8 @@ import fc from 'fast-check'
 
 import { isWithin } from '../../../rules/geography'
 import { appearanceOf } from '../../../rules/status'
-import { MAX_ZOOM, MIN_ZOOM, shapeOf } from '../../device/map'
+import { shapeOf } from '../../device/map'
+import { MAX_ZOOM, MIN_ZOOM } from '../../styles'
 import { boundsOfView, panView, project } from '../../tools/mercator'
 
 import { groupReports, groupsInView } from './groupReports'

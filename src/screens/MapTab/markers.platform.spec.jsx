@@ -85,6 +85,20 @@ test('a group is pictured anew once its last toe has loaded, and then left alone
   })
 })
 
+test('a refresh that reorders the list leaves the markers in their order', async () => {
+  const reports = []
+  for (const lng of [8.5, 11.5, 14.9]) reports.push(await app.reportByOther({ lat: 55.2, lng }))
+  await app.openApp()
+  await app.expectMarkers('unverified', 'unverified', 'unverified')
+  const order = () => app.markers().map(({ props }) => props.coordinate)
+  const before = order()
+
+  await app.flagByOthers(reports[1].id, 3)
+  await app.tap('Opdatér kortet')
+  await app.expectMarkers('unverified', 'disputed', 'unverified')
+  expect(order()).toEqual(before)
+})
+
 test('a tap on a group zooms in until its reports are apart', async () => {
   await app.reportByOther()
   await app.reportByOther({ lat: JUTLAND.lat + 0.1 })

@@ -110,6 +110,21 @@ test('a pile opens as a list, newest first, and Back returns to it from a report
   expect(app.rows()).toHaveLength(3)
 })
 
+test('among 30 reports in one forest, each group opens exactly those that it counts', async () => {
+  for (let report = 0; report < 30; report++) {
+    await app.reportByOther({ lat: 56.2 + 0.0135 * (report % 4), lng: 8.5 })
+  }
+  await app.openApp()
+  await app.moveMapTo({ lat: 56.22, lng: 8.5 }, 13)
+  await app.expectMarkers('group', 'group', 'group', 'group')
+
+  for (const [index, { count }] of app.drawnMarkers().entries()) {
+    fireEvent.press(app.markers()[index])
+    await app.see(`${count} rapporter her`)
+    await app.tap('Luk')
+  }
+})
+
 test('an open pile takes in a report that joins it, and says when all are gone', async () => {
   const reports = [await app.reportByOther(), await app.reportByOther()]
   await app.openApp()

@@ -1,6 +1,5 @@
 import { boundsAround, isWithin } from '../../../rules/geography'
-import { MAX_ZOOM } from '../../device/map'
-import { MARKER_SIZE } from '../../styles'
+import { MARKER_SIZE, MAX_ZOOM } from '../../styles'
 import { boundsOfView, viewOfBounds } from '../../tools/mercator'
 
 // Close enough to tell where a report is, and wide enough to show a town.

@@ -3,8 +3,11 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { useStyles } from '../../styles'
-import { RoundButton } from '../../ui'
+import { useAppTheme, useStyles } from '../../styles'
+import { AppText, Icon, RoundButton, Spinner, Touchable } from '../../ui'
+
+// With larger text, three labels with icons would not fit a small phone.
+const MAX_FONT_SCALE_WITH_ICON = 1.05
 
 // Without `memo`, the buttons would render at each move and filter change.
 const ZoomButton = memo(RoundButton)
@@ -33,6 +36,40 @@ export function ZoomButtons({ mapCamera, style }) {
   )
 }
 
+// A labelled button for a ButtonGroup. With `isOn` it is a switch.
+export const ToolbarButton = memo(function ToolbarButton({
+  icon,
+  label,
+  isOn,
+  color = isOn ? 'onPrimary' : 'primary',
+  busy,
+  onPress
+}) {
+  const { fontScale } = useAppTheme()
+  const styles = useStyles(makeStyles)
+
+  const hasIcon = fontScale <= MAX_FONT_SCALE_WITH_ICON
+
+  return (
+    <Touchable
+      borderless
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={isOn}
+      aria-busy={busy}
+      style={[styles.button, isOn && styles.on]}
+      onPress={onPress}
+    >
+      <View style={styles.content}>
+        {busy ? <Spinner color={color} /> : hasIcon && <Icon name={icon} color={color} size={20} />}
+        <AppText variant="control" color={color}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  )
+})
+
 // A row of buttons that floats over the map on one rounded surface.
 export function ButtonGroup({ style, children }) {
   const styles = useStyles(makeStyles)
@@ -46,5 +83,8 @@ const makeStyles = ({ colors, target }) => ({
     borderRadius: target / 2,
     backgroundColor: colors.surface,
     boxShadow: `0 0 0 1px ${colors.outlineVariant}, 0 2px 6px #00000033`
-  }
+  },
+  button: { minHeight: target, justifyContent: 'center', borderRadius: target / 2 },
+  on: { backgroundColor: colors.primary },
+  content: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 13 }
 })

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react'
 import useLatestCallback from 'use-latest-callback'
 
 import { DENMARK } from '../../../rules/geography'
-import { MAX_ZOOM, MIN_ZOOM } from '../../device/map'
+import { MAX_ZOOM, MIN_ZOOM } from '../../styles'
 import { panView, project, viewOfBounds } from '../../tools/mercator'
 import { clamp } from '../../tools/numbers'
 

@@ -7,10 +7,9 @@ import { useTranslation } from 'react-i18next'
 import { useMapSettings } from '../../../store/map'
 import { useStyles } from '../../../styles'
 import { AppText, Hint, useAnnouncement } from '../../../ui'
-import { ButtonGroup } from '../../components/MapButtons'
+import { ButtonGroup, ToolbarButton } from '../../components/MapButtons'
 import { usePullToRefresh } from '../usePullToRefresh'
 
-import { ToolbarButton } from './MapControls'
 import { ReportList } from './ReportList'
 
 // The reports in view or the new ones, as `subject` says, in place of the map. `children` are notices.

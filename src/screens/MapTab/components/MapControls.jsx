@@ -1,20 +1,15 @@
-import { memo } from 'react'
 import { ScrollView, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 import useLatestCallback from 'use-latest-callback'
 
-import { CREDITS_HEIGHT } from '../../../device/map'
 import { settings } from '../../../device/settings'
 import { useMapSettings } from '../../../store/map'
-import { AppThemeProvider, useAppTheme, useStyles } from '../../../styles'
-import { AppText, Icon, Notice, Spinner, Touchable, useAnnouncement } from '../../../ui'
+import { AppThemeProvider, CREDITS_HEIGHT, useAppTheme, useStyles } from '../../../styles'
+import { Notice, useAnnouncement } from '../../../ui'
 import { LocationSettingsButton } from '../../components/LocationNotice'
-import { ButtonGroup, ZoomButtons } from '../../components/MapButtons'
+import { ButtonGroup, ToolbarButton, ZoomButtons } from '../../components/MapButtons'
 import { NoMapKeyNotice } from '../../components/MapFrame'
-
-// With larger text, three labels with icons would not fit a small phone.
-const MAX_FONT_SCALE_WITH_ICON = 1.05
 
 // How far the two rows of buttons reach up from the map's foot.
 export function useControlsHeight() {
@@ -40,6 +35,7 @@ export function MapControls({
   const locate = useLatestCallback(nearMe.locate)
   const toggle = useLatestCallback(() => updateSettings({ showsTerritories: !showsTerritories }))
   const listInView = useLatestCallback(() => onOpenList('inView'))
+  useAnnouncement(newCount > 0 ? t('list.titles.new', { count: newCount }) : null)
 
   return (
     <View style={styles.root}>
@@ -70,7 +66,16 @@ export function MapControls({
         </ScrollView>
       </View>
       <View style={styles.row}>
-        {newCount > 0 && <NewReportsButton count={newCount} onPress={() => onOpenList('new')} />}
+        {newCount > 0 && (
+          <ButtonGroup style={styles.new}>
+            <ToolbarButton
+              icon="bell-outline"
+              color="onNewTag"
+              label={t('map.newCount', { count: newCount })}
+              onPress={() => onOpenList('new')}
+            />
+          </ButtonGroup>
+        )}
         <ZoomButtons mapCamera={mapCamera} />
       </View>
       <ButtonGroup style={styles.atRight}>
@@ -92,62 +97,7 @@ export function MapControls({
   )
 }
 
-function NewReportsButton({ count, onPress }) {
-  const { t } = useTranslation()
-  const styles = useStyles(makeStyles)
-
-  const label = t('map.newCount', { count })
-  useAnnouncement(t('list.titles.new', { count }))
-
-  return (
-    <ButtonGroup style={styles.new}>
-      <Touchable
-        borderless
-        role="button"
-        aria-label={label}
-        style={styles.button}
-        onPress={onPress}
-      >
-        <View style={[styles.content, styles.newContent]}>
-          <AppText variant="control" color="onNewTag">
-            {label}
-          </AppText>
-          <Icon name="chevron-right" color="onNewTag" />
-        </View>
-      </Touchable>
-    </ButtonGroup>
-  )
-}
-
-// A labelled button for a ButtonGroup. With `isOn` it is a switch.
-export const ToolbarButton = memo(function ToolbarButton({ icon, label, isOn, busy, onPress }) {
-  const { fontScale } = useAppTheme()
-  const styles = useStyles(makeStyles)
-
-  const color = isOn ? 'onPrimary' : 'primary'
-  const hasIcon = fontScale <= MAX_FONT_SCALE_WITH_ICON
-
-  return (
-    <Touchable
-      borderless
-      role={isOn === undefined ? 'button' : 'switch'}
-      aria-label={label}
-      aria-checked={isOn}
-      aria-busy={busy}
-      style={[styles.button, isOn && styles.on]}
-      onPress={onPress}
-    >
-      <View style={styles.content}>
-        {busy ? <Spinner color={color} /> : hasIcon && <Icon name={icon} color={color} size={20} />}
-        <AppText variant="control" color={color}>
-          {label}
-        </AppText>
-      </View>
-    </Touchable>
-  )
-})
-
-const makeStyles = ({ colors, unit, insets, radius, target }) => ({
+const makeStyles = ({ colors, unit, insets, radius }) => ({
   root: {
     pointerEvents: 'box-none',
     flex: 1,
@@ -166,10 +116,6 @@ const makeStyles = ({ colors, unit, insets, radius, target }) => ({
     boxShadow: '0 1px 6px #00000059'
   },
   notices: { gap: unit / 4 },
-  atRight: { alignSelf: 'flex-end' },
   new: { backgroundColor: colors.newTag },
-  newContent: { gap: 0, paddingLeft: unit * 2.5, paddingRight: unit },
-  button: { minHeight: target, justifyContent: 'center', borderRadius: target / 2 },
-  on: { backgroundColor: colors.primary },
-  content: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 13 }
+  atRight: { alignSelf: 'flex-end' }
 })
