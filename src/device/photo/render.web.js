@@ -7,21 +7,28 @@ const END_MARKER = new Uint8Array([0xff, 0xd9])
 // Bytes 4 to 12 of the file.
 const HEIC_SIGNATURE = /^ftyp(hei|hev|mif1|msf1)/
 
+// Decoding takes seconds for a HEIC, so an original's pixels are kept for as long as its bytes.
+const bitmaps = new WeakMap()
+
 export async function render({ bytes, orientation }, edits) {
   // Browsers turn a photo upright as they decode it, but disagree about WebP. So its EXIF is
   // hidden from them, and the turn is made here.
   const exif = findWebpExif(bytes)
-  const parts = exif ? [bytes.subarray(0, exif.at), 'JUNK', bytes.subarray(exif.at + 4)] : [bytes]
-  // Browsers refuse a JPEG with no end marker, such as a Samsung panorama. A second one is ignored.
-  const bitmap = await decode(new Blob(isJpeg(bytes) ? [...parts, END_MARKER] : parts))
+  if (!bitmaps.has(bytes)) bitmaps.set(bytes, await decode(blobOf(bytes, exif)))
+  const bitmap = bitmaps.get(bytes)
   const canvas = draw(bitmap, planRender(bitmap, exif && orientation, edits))
-  bitmap.close()
 
   async function toJpeg(quality) {
     const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 })
     return new Uint8Array(await blob.arrayBuffer())
   }
   return { width: canvas.width, height: canvas.height, toJpeg }
+}
+
+function blobOf(bytes, exif) {
+  if (exif) return new Blob([bytes.subarray(0, exif.at), 'JUNK', bytes.subarray(exif.at + 4)])
+  // Browsers refuse a JPEG with no end marker, such as a Samsung panorama. A second one is ignored.
+  return new Blob(isJpeg(bytes) ? [bytes, END_MARKER] : [bytes])
 }
 
 async function decode(blob) {

@@ -137,14 +137,14 @@ const CORNERS = [
   { right: -GRIP, bottom: -GRIP, borderRightWidth: GRIP, borderBottomWidth: GRIP }
 ]
 
-// Dark in both themes, like the photo viewer.
+// Dark in both themes, but not black, so that a box or a trail camera's stamp stands out from it.
 const styles = StyleSheet.create({
   root: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: 'black',
+    backgroundColor: '#262E32',
     // A browser would otherwise take the drag for a scroll or a selection.
     touchAction: 'none',
     userSelect: 'none'

@@ -59,11 +59,15 @@ function PickedPhoto({ photo, input, children }) {
 
   return (
     <>
-      <Touchable role="button" aria-label={t('photo.enlarge')} onPress={() => setIsEnlarged(true)}>
-        <WholePhoto photo={photo} />
-      </Touchable>
       <ScrollIntoView key={photo.id} disabled={!input.isFresh}>
         <View style={styles.stack}>
+          <Touchable
+            role="button"
+            aria-label={t('photo.enlarge')}
+            onPress={() => setIsEnlarged(true)}
+          >
+            <WholePhoto photo={photo} />
+          </Touchable>
           <View style={styles.warning}>
             <Icon name="eye-outline" size={20} />
             <AppText variant="small" style={styles.warningText}>

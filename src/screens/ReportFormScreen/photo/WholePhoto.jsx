@@ -16,8 +16,10 @@ export function WholePhoto({ photo }) {
 
   return (
     <Image
+      accessible
       testID="whole-photo"
-      alt={t('photo.yours')}
+      role="img"
+      aria-label={t('photo.yours')}
       source={{ uri: photoUri(photo) }}
       resizeMode="contain"
       style={[styles.root, { aspectRatio: clamp(photo.width / photo.height, TALLEST, WIDEST) }]}

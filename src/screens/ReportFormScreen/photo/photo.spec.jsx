@@ -298,10 +298,7 @@ describe('the editor', () => {
     await drawBox(PLATE)
     await finish()
 
-    for (const cancel of [
-      () => app.tap('Annullér'),
-      () => fireEvent(screen.getByTestId('editor-canvas'), 'requestClose')
-    ]) {
+    for (const cancel of [() => app.tap('Annullér'), phone.pressBack]) {
       await openEditor()
       await app.tap('Fortryd')
       await drawBox(FACE)
