@@ -55,7 +55,13 @@ export async function writePhoto(photo, jpeg) {
   if (!(await fs.exists(photoFolder()))) await fs.mkdir(photoFolder())
   // On Android, the manifest keeps all of the app's files out of backups.
   if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(encodeURI(photoFolder()))
-  await fs.writeFile(pathOf(photoUri(photo)), fromByteArray(jpeg), 'base64')
+  try {
+    await fs.writeFile(pathOf(photoUri(photo)), fromByteArray(jpeg), 'base64')
+  } catch (error) {
+    // A full disk leaves part of the file.
+    await discardPhoto(photo)
+    throw error
+  }
 }
 
 export const discardPhoto = photo => removeFile(photoUri(photo))

@@ -6,7 +6,7 @@ import Fastify from 'fastify'
 
 import { phone } from '../../test/phone/phone'
 import { makePhoto } from '../../test/photos'
-import { createPhoto, photoUri, pickOriginal } from './photo'
+import { createPhoto, discardPhoto, photoUri, pickOriginal } from './photo'
 import { upload } from './upload'
 
 const FIELDS = { lat: '56.31234', notes: 'To ulve ved åen 🐺\r\n--\r\n', empty: '' }
@@ -85,7 +85,7 @@ test('fails offline, and when the answer is lost', async () => {
 
 test('sends nothing if the photo has gone, or the person has cancelled', async () => {
   const photo = await pickedPhoto()
-  phone.clearCache()
+  await discardPhoto(photo)
 
   expect(await send({ photo })).toBe('photo_gone')
   expect(await send({ signal: AbortSignal.abort() })).toBe('cancelled')

@@ -1,4 +1,4 @@
-import { readFileSync, rmSync } from 'node:fs'
+import { readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 import { StyleSheet } from 'react-native'
 
@@ -315,7 +315,10 @@ describe('the editor', () => {
   test('stays open with its edits if the disk is full', async () => {
     await startEditing()
     await drawBox(PLATE)
-    jest.spyOn(blobUtil, 'writeFile').mockRejectedValueOnce(new Error('No space left on device'))
+    jest.spyOn(blobUtil, 'writeFile').mockImplementationOnce(async path => {
+      writeFileSync(path, 'The first part')
+      throw new Error('No space left on device')
+    })
     await app.tap('Færdig')
     await app.see(/^Fotoet kunne ikke gemmes/)
 
