@@ -26,11 +26,12 @@ export async function browsing(phone, stop) {
   await phone.tap('Vis kort')
 }
 
-export async function withoutNetwork(phone, stop) {
+export async function withoutNetwork(phone, stop, { url }) {
   await phone.page.route('**/reports?*', route => route.abort())
   await phone.page.reload()
   await stop('map-offline', 'Offline – viser gemte data')
-  await phone.page.evaluate(() => void indexedDB.deleteDatabase('cache'))
+  const devtools = await phone.page.context().newCDPSession(phone.page)
+  await devtools.send('Storage.clearDataForOrigin', { origin: url, storageTypes: 'indexeddb' })
   await phone.page.reload()
   await stop('map-failed', 'Rapporterne kunne ikke hentes')
   await phone.tap('Prøv igen')
