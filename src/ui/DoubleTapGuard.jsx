@@ -83,10 +83,16 @@ function Shield() {
     marginLeft: spot.x - width / 2 - SHIELD_RADIUS,
     bottom: height - spot.y - SHIELD_RADIUS
   }
-  return <View testID="double-tap-shield" collapsable={false} style={[styles.shield, place]} />
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View testID="double-tap-shield" collapsable={false} style={[styles.shield, place]} />
+    </View>
+  )
 }
 
 const styles = StyleSheet.create({
   window: { flex: 1 },
+  // A shield that stuck out past the edge would let a browser scroll sideways.
+  layer: { overflow: 'hidden', pointerEvents: 'box-none' },
   shield: { position: 'absolute', left: '50%', width: 2 * SHIELD_RADIUS, height: 2 * SHIELD_RADIUS }
 })
