@@ -10,7 +10,7 @@ const LIST_KEY = storageKey('reportList')
 // Most refreshes change nothing but this time, so it has a key of its own.
 const TIME_KEY = storageKey('reportListTime')
 
-// Android cannot read a value over 2 MB. It has 6 MB in all, so the codes always have room.
+// Android cannot read a value over 2 MB.
 const MAX_BYTES = 1_900_000
 
 // The list that storage holds, or null if that is not known.
@@ -33,7 +33,7 @@ const isList = list =>
   (list.cursor === null || /^[\w-]+$/.test(list.cursor))
 
 // In UTF-8, a character outside ASCII takes at most three bytes for each unit of `length`.
-const mostBytesOf = text => text.length + 2 * text.replace(/[ -~]+/g, '').length
+const mostBytesOf = text => text.length + 2 * (text.match(/[^ -~]/g)?.length ?? 0)
 
 // Sorted, since the order in which reports reached this phone could show which of them it sent.
 const newestFirst = (a, b) => b.observedAt - a.observedAt || (a.id < b.id ? -1 : 1)
