@@ -22,7 +22,7 @@ export async function editingThePhoto(phone, stop) {
   await phone.choose('Dæk over')
   await dragOnPhoto(phone, [0.5, 0.5], [0.5, 0.5])
   await phone.tap('Fortryd')
-  await dragOnPhoto(phone, [0.16, 0.74], [0.42, 0.82])
+  await dragOnPhoto(phone, [0.15, 0.78], [0.42, 0.86])
   await stop('photo-boxes', 'Træk over det, der skal skjules')
   await phone.choose('Beskær')
   await dragOnPhoto(phone, [0, 0], [0.12, 0.1])

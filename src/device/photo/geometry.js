@@ -44,7 +44,7 @@ export function relativeTo(frame, { left, top, right, bottom }) {
   return { left: x(left), top: y(top), right: x(right), bottom: y(bottom) }
 }
 
-export const clip = ({ left, top, right, bottom }) => ({
+const clip = ({ left, top, right, bottom }) => ({
   left: Math.max(left, 0),
   top: Math.max(top, 0),
   right: Math.min(right, 1),
