@@ -113,7 +113,7 @@ test('each failure outlasts other deletions and a restart, until it succeeds or 
   for (const { code } of [first, second]) {
     phone.network.failNext(DELETE)
     await app.deleteByCode(code)
-    await app.see(`Kode ${code}`)
+    await app.see(`Sletning med kode ${code}`)
   }
   await app.deleteByCode(third.code)
   await app.see('Rapport slettet')
@@ -123,7 +123,7 @@ test('each failure outlasts other deletions and a restart, until it succeeds or 
   await app.openTab('Info')
   expect(screen.getAllByText(/^Vi fik ikke svar/)).toHaveLength(2)
   expect(app.storedText()).not.toContain(third.code)
-  await app.dismissNotice(`Kode ${second.code}`)
+  await app.dismissNotice(`Sletning med kode ${second.code}`)
   await app.tap('Prøv igen')
   await app.see('Rapport slettet')
   expect(await app.storedReports()).toMatchObject([{ id: second.id }])

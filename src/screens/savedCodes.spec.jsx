@@ -124,7 +124,7 @@ describe('Mine koder', () => {
   test('a forgotten code takes its failed deletion with it', async () => {
     phone.network.failNext(DELETE)
     await deleteSaved()
-    await app.see(`Kode ${code}`)
+    await app.see(`Sletning med kode ${code}`)
     await app.tap(`Glem koden ${code}`)
     await app.tap('Glem')
 
