@@ -8,7 +8,7 @@ import * as app from '../test/app'
 import { phone } from '../test/phone/phone'
 import { makePhoto } from '../test/photos'
 
-beforeEach(() => phone.storage.delete(app.TERMS_KEY))
+beforeEach(() => phone.storage.delete(app.STATE_KEY))
 
 test('1. a fresh install shows the empty map and asks for no login', async () => {
   await app.openApp()

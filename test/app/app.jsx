@@ -12,9 +12,7 @@ import { startServer } from '../server/startServer'
 // Importing this file starts the real server, in memory, for each test.
 export let server
 
-// The terms count as accepted, unless a test deletes this key.
-export const TERMS_KEY = 'v1/termsAccepted'
-
+// Each test starts with the terms accepted, unless it deletes this key.
 export const STATE_KEY = 'v1/state'
 
 configure({ asyncUtilTimeout: 15_000 })
@@ -37,7 +35,7 @@ beforeEach(async () => {
   })
   server = await startServer()
   phone.apiUrl = server.url
-  phone.storage.set(TERMS_KEY, 'true')
+  phone.storage.set(STATE_KEY, JSON.stringify({ terms: { isAccepted: true } }))
 })
 
 afterEach(async () => {

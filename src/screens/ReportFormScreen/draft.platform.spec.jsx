@@ -158,6 +158,8 @@ test('a draft that has grown too old asks for a new time', async () => {
     notes: '',
     revision: 1
   }
+  // As release 1.0 left it.
+  phone.storage.clear()
   phone.storage.set('v1/draft/7b0e4c1e-58f4-4c8e-9a43-0d1f4e6a2b77', JSON.stringify(draft))
   await app.openApp()
   await app.openTab('Indberet')

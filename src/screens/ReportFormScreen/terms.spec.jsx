@@ -4,7 +4,7 @@ import * as app from '../../../test/app'
 import { phone } from '../../../test/phone/phone'
 import { makePhoto } from '../../../test/photos'
 
-beforeEach(() => phone.storage.delete(app.TERMS_KEY))
+beforeEach(() => phone.storage.delete(app.STATE_KEY))
 
 test.each([
   ['notes', () => app.type('Noter', 'Ved åen')],
