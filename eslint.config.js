@@ -64,6 +64,11 @@ const DEVICE_LIBRARIES = [
   'react-native-quick-crypto'
 ]
 
+const UNGUARDED = [
+  { name: 'react-native', importNames: ['Modal', 'Pressable', 'TouchableOpacity'] },
+  { name: 'react-native-paper', importNames: ['Button', 'IconButton', 'TouchableRipple'] }
+].map(path => ({ ...path, message: 'Take it from src/ui, which guards against double taps.' }))
+
 // Only what both React Native and browsers provide, so a browser-only global fails the lint.
 const PHONE_GLOBALS = Object.fromEntries(
   [
@@ -122,6 +127,11 @@ export default [
     files: ['src/**/*.{js,jsx}'],
     ignores: ['src/device/**', ...SPECS],
     rules: { 'no-restricted-imports': ['error', { patterns: DEVICE_LIBRARIES }] }
+  },
+  {
+    files: ['src/screens/**/*.{js,jsx}'],
+    ignores: SPECS,
+    rules: { 'no-restricted-imports': ['error', { patterns: DEVICE_LIBRARIES, paths: UNGUARDED }] }
   },
   {
     files: ['{src,test,web}/**/*.{js,jsx}'],

@@ -5,7 +5,7 @@ import { createRequire } from 'node:module'
 import { format, resolveConfig } from 'prettier'
 
 import { metresBetween } from '../rules/geography.js'
-import { MAX_ZOOM, MIN_ZOOM } from '../src/device/map/zoomLimits.js'
+import { MAX_ZOOM, MIN_ZOOM } from '../src/styles/mapSizes.js'
 import { project } from '../src/tools/mercator.js'
 
 const FILE = new URL('../rules/towns.json', import.meta.url)
