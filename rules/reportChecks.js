@@ -18,7 +18,7 @@ export function cleanNotes(typed) {
 
 export const notesLength = typed => [...cleanNotes(typed)].length
 
-export const notesFit = typed => notesLength(typed) <= NOTES_MAX_LENGTH
+const notesFit = typed => notesLength(typed) <= NOTES_MAX_LENGTH
 
 const CLOCK_DRIFT = 10 * MINUTE
 const GRACE = HOUR

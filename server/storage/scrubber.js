@@ -14,9 +14,9 @@ export function createScrubber(db) {
   let vacuumed = 0
   let vacuumedAt = -Infinity
 
-  function withPragmaOff(name, work) {
+  function withPragma(name, value, work) {
     const usual = db.pragma(name, { simple: true })
-    db.pragma(`${name} = 0`)
+    db.pragma(`${name} = ${value}`)
     try {
       return work()
     } finally {
@@ -26,9 +26,10 @@ export function createScrubber(db) {
 
   // Waiting for another process, such as a backup, would hold up every request.
   const truncateLog = () =>
-    withPragmaOff('busy_timeout', () => !db.pragma('wal_checkpoint(TRUNCATE)')[0].busy)
+    withPragma('busy_timeout', 0, () => !db.pragma('wal_checkpoint(TRUNCATE)')[0].busy)
 
-  // A VACUUM stays in the log until the next step, so that requests get a turn in between.
+  // A VACUUM stays in the log, unsynced, until the next step, so that requests get a turn in between.
+  // A power cut can then undo the VACUUM, but nothing else.
   function step(restMs) {
     if (!selectErasures.get() || !truncateLog()) return
     updateScrubbed.run({ vacuumed })
@@ -37,7 +38,9 @@ export function createScrubber(db) {
 
     // Set first, so that a VACUUM that finds the disk full is not repeated at once.
     vacuumedAt = performance.now()
-    withPragmaOff('wal_autocheckpoint', () => db.exec('VACUUM'))
+    withPragma('wal_autocheckpoint', 0, () =>
+      withPragma('synchronous', 'NORMAL', () => db.exec('VACUUM'))
+    )
     vacuumed = erasures
   }
 
