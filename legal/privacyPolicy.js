@@ -15,24 +15,24 @@ export const privacyPolicy = operator => ({
     ),
     section(
       'Det sender du',
-      `En rapport indeholder type, tidspunkt, antal, din præcise position og eventuelle noter. Vælger du et foto, sendes det formindsket og uden metadata, og dets sted og tid sendes ved siden af. Serveren bruger dem kun til at se, om fotoet er taget højst ${MATCH_METRES / 1000}\u00a0km og ${MATCH_HOURS} timer fra rapporten, og kasserer dem derefter sammen med din præcise position.`,
-      'Vælger du stedet på kortet eller bruger fotoets sted, sendes kun det sted, afrundet, og ikke din egen position. Knappen "Nær mig" sender ikke din position til serveren, og kun kortets omtrentlige udsnit gemmes.',
+      `En rapport indeholder type, tidspunkt, antal, sted og eventuelle noter. Et foto sendes uden metadata og uden det, du har beskåret eller dækket over. Svarer du "Her, hvor jeg står", sendes også din præcise position og fotoets sted og tid. Serveren bruger dem kun til at se, om fotoet er taget højst ${MATCH_METRES / 1000}\u00a0km og ${MATCH_HOURS} timer fra rapporten, og kasserer dem derefter.`,
+      'Vælger du et andet sted, sendes kun det, afrundet. Har du brugt "Nær mig", finder appen også ved senere besøg din position for at vise afstande. Den sendes ikke.',
       'Det er frivilligt at indberette, men du kan ikke gøre det uden at give appen adgang til din position.'
     ),
     section(
       'Det gemmes, og det kan alle se',
       `Positionen afrundes til ${GRID_METRES}\u00a0m, før den gemmes. En aflivning flyttes desuden tilfældigt op til ${KILL_OFFSET_METRES / 1000}\u00a0km. Alle kan se den position sammen med type, tidspunkt, antal, status, foto, noter og om stedet er valgt i hånden, og alle kan tage en kopi. Foto og noter kan afsløre, hvem du er.`,
-      'Hvornår du sendte rapporten, gemmes, men vises ikke for sig. Ændrer du ikke rapportens tidspunkt, er det dog det minut, hvor du startede rapporten, og så viser det, hvornår du sendte den. Den, der holder øje med kortet, kan også se, hvornår en rapport dukker op.'
+      'Hvornår du sendte rapporten, gemmes, men vises ikke. Det kan dog ses af rapportens tidspunkt, hvis du ikke ændrer det, og af den, der holder øje med kortet.'
     ),
     section(
       'Så længe gemmer vi data',
       `En rapport vises på kortet i op til ${DAYS_ON_MAP} dage. Derefter opbevares den til videnskabelig analyse og slettes helt efter ${DAYS_KEPT} dage. Udtræk, som kan deles med forskere og forskningsdatabaser, indeholder hverken noter eller fotos.`,
-      `Med koden kan du slette rapporten straks og når som helst. Er der gættet på for mange koder, kan du komme til at vente, men normalt ikke i den app, der sendte rapporten. En sikkerhedskopi kan indeholde den i op til en time længere. I ${DAYS_KEPT} dage beholder vi et mærke med datoen og uden indhold, så en slettet rapport ikke kommer igen fra en sikkerhedskopi.`
+      `Med koden kan du slette rapporten straks og når som helst. Er der gættet på for mange koder, kan du komme til at vente. Rapporten er ude af sikkerhedskopien få minutter senere. Må vi gendanne den, går højst det seneste minuts rapporter og sletninger tabt. I ${DAYS_KEPT} dage husker vi, uden indhold, at rapporten blev slettet, og datoen.`
     ),
     section(
       'Beskyttelse mod misbrug',
-      `Appen laver en tilfældig nøgle, som intet siger om dig eller telefonen, og sender den med, når den kontakter serveren. Serveren gemmer kun et uigenkendeligt aftryk af nøglen, og ikke når du blot ser på kortet. Aftrykket knytter dine observationer og spørgsmålstegn sammen i ${DAYS_ON_MAP} dage, så vi kan begrænse og blokere misbrug. Fra en aflivning fjernes det efter ${KILL_SOURCE_HOURS} timer, og så er den ikke længere knyttet til dine andre rapporter på serveren. Hver rapport har desuden sit eget mærke, som kun din app kan genkende, så du kan slette den uden ventetid. Aftrykket slettes efter ${DAYS_ON_MAP} dage uden aktivitet, men en blokering består.`,
-      'Tre spørgsmålstegn gør automatisk en rapport omstridt. Kun et menneske kan fjerne en andens rapport eller blokere nogen. Afgørelser gemmes uden indhold, højst så længe rapporten ville være gemt.'
+      `Appen laver en tilfældig nøgle, som intet siger om dig eller telefonen, og sender den med, når den kontakter serveren. Serveren gemmer kun et uigenkendeligt aftryk af nøglen, og ikke når du blot ser på kortet. Aftrykket knytter dine observationer og spørgsmålstegn sammen i ${DAYS_ON_MAP} dage, så vi kan begrænse og blokere misbrug. Fra en aflivning fjernes det efter ${KILL_SOURCE_HOURS} timer, og så er den ikke længere knyttet til dine andre rapporter på serveren. Hver rapport har desuden sit eget aftryk, som kun passer til din app, så du kan slette den uden ventetid. Nøglens aftryk slettes efter ${DAYS_ON_MAP} dage uden aktivitet, men en blokering består.`,
+      'Tre spørgsmålstegn gør automatisk en rapport omstridt. Meldes den som stødende, dækkes noter og foto automatisk, til den er vurderet. Kun et menneske kan fjerne en andens rapport eller blokere nogen. Afgørelser gemmes uden indhold, højst så længe rapporten ville være gemt.'
     ),
     section(
       'Din IP-adresse',
@@ -45,8 +45,8 @@ export const privacyPolicy = operator => ({
     ),
     section(
       'På din telefon',
-      `Appen gemmer nøglen, dine koder, dine spørgsmålstegn, de rapporter, du har skjult, hvilke der er nye siden dit sidste besøg, dit valg af filtre, kortets udsnit inden for nogle kilometer, at du har accepteret vilkårene, og de senest hentede rapporter og fotos. En kode forsvinder af sig selv efter ${DAYS_KEPT} dage, og du kan fjerne den før med "Glem koden".`,
-      `En kladde indeholder type, tidspunkt, antal, noter og enten din position eller det sted, du har valgt, afrundet til ${GRID_METRES}\u00a0m. Vælger du et andet sted, indeholder den ikke din position. Den formindskede kopi af et valgt foto slettes, når du har sendt eller kasseret rapporten, og senest ved næste start.`,
+      `Appen gemmer nøglen, dine koder og kvitteringer, dine spørgsmålstegn, ubekræftede afsendelser og sletninger, hvilke rapporter du har set eller skjult, kortets indstillinger og omtrentlige udsnit, din accept af vilkårene, urets afvigelse og de senest hentede rapporter og fotos. En kode forsvinder efter ${DAYS_KEPT} dage. "Glem koden" fjerner den straks, sammen med sporene af, at du sendte rapporten.`,
+      `En kladde indeholder det, formularen viser, også fotoet og dets sted og tid, til du sender eller kasserer den. Steder afrundes til ${GRID_METRES}\u00a0m.`,
       'Intet af det kommer med i telefonens sikkerhedskopi, og det forsvinder, hvis du sletter appen. Den, der kan låse din telefon op, kan se dine koder og kladder.'
     ),
     section(
