@@ -16,7 +16,13 @@ const VARIANTS = {
   dark: { colorScheme: 'dark' },
   large: { viewport: { width: 320, height: 568 }, textScale: 2 }
 }
-const IN_THE_DOCS = ['light-map', 'light-form', 'light-receipt', 'dark-sheet-disputed']
+const IN_THE_DOCS = [
+  'light-map',
+  'light-form-empty',
+  'light-photo-editor',
+  'light-receipt',
+  'dark-sheet-disputed'
+]
 const FADE_MS = 500
 
 const [folderForAll] = parseArgs({ allowPositionals: true }).positionals
