@@ -1,4 +1,4 @@
-// Writes the browser map's town names, each with the zoom from which it has room.
+// Writes the towns that name places, each with the zoom from which the browser's map has room for it.
 import { writeFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 
@@ -9,7 +9,12 @@ import { MAX_ZOOM, MIN_ZOOM } from '../src/styles/mapSizes.js'
 import { project } from '../src/tools/mercator.js'
 
 const FILE = new URL('../rules/towns.json', import.meta.url)
-const DANISH_NAMES = { Copenhagen: 'København', Århus: 'Aarhus', Skaerbaek: 'Skærbæk' }
+const DANISH_NAMES = {
+  Copenhagen: 'København',
+  Århus: 'Aarhus',
+  Skaerbaek: 'Skærbæk',
+  Avlum: 'Aulum'
+}
 // A label's box in dp, with the space that is kept free around it.
 const LETTER_WIDTH = 7
 const GAP = 20

@@ -41,7 +41,11 @@ export function ActionButton({
       disabled={isDisabled}
       repeats={repeats}
       onPress={onPress}
-      style={[styles.root, styles[mode], isDisabled && hasBackground && styles.disabled]}
+      style={[
+        styles.root,
+        styles[mode],
+        isDisabled && (hasBackground ? styles.disabled : styles.faded)
+      ]}
     >
       <View style={styles.content}>
         {busy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}
@@ -59,6 +63,7 @@ const makeStyles = ({ colors, unit, target }) => ({
   danger: { minHeight: 56, backgroundColor: colors.error },
   outlined: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
   disabled: { borderColor: colors.surfaceVariant, backgroundColor: colors.surfaceVariant },
+  faded: { opacity: 0.5 },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
