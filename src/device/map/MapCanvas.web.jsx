@@ -140,10 +140,9 @@ function MarkerLayer({ map, markers, ownPosition, onPress }) {
           <OwnPositionDot />
         </div>
       )}
-      {/* Keyed by place in the list, since changing a button is quicker than making one. */}
-      {markers.map(({ key, label, ...marker }, index) => (
+      {markers.map(({ key, label, ...marker }) => (
         <button
-          key={index}
+          key={key}
           aria-label={label}
           data-testid={testIdOf(marker)}
           className="marker"

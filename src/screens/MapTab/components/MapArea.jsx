@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react'
+import { useEffect, useEffectEvent, useMemo, useState } from 'react'
 
 import useLatestCallback from 'use-latest-callback'
 
@@ -51,7 +51,8 @@ export function MapArea({ list, size }) {
   const drawnView = onMap?.camera ?? view
   const { zoom } = drawnView
   const groups = useMemo(() => groupReports(shown, zoom, size), [shown, zoom, size])
-  selection.followMarker(groups)
+  const followMarker = useEffectEvent(selection.followMarker)
+  useEffect(() => followMarker(groups), [groups])
 
   const bounds = useMemo(() => boundsOfView(view, size), [view, size])
   const inView = useMemo(() => shown.filter(report => isWithin(report, bounds)), [shown, bounds])
@@ -72,7 +73,10 @@ export function MapArea({ list, size }) {
     else selection.open(group.reports, { lat: group.lat, lng: group.lng, zoom })
   }
 
-  const openReport = report => selection.open([report], viewOfReport(report, shown))
+  const openReport = useLatestCallback(report =>
+    selection.open([report], viewOfReport(report, shown))
+  )
+  const closeSheet = useLatestCallback(selection.close)
 
   const reportContext = { newIds, ownPosition: nearMe.position }
   const notices = !isSheetOpen && (
@@ -140,7 +144,7 @@ export function MapArea({ list, size }) {
           reports={list.reports}
           maxHeight={selection.maxSheetHeight}
           {...reportContext}
-          onClose={selection.close}
+          onClose={closeSheet}
         />
       )}
     </>

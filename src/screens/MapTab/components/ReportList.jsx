@@ -2,7 +2,6 @@ import { memo, useMemo } from 'react'
 import { FlatList, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
-import useLatestCallback from 'use-latest-callback'
 
 import { nearestFirst } from '../../../../rules/geography'
 import { placeName } from '../../../../rules/placeName'
@@ -15,9 +14,15 @@ import { AppText, Hint, MarkerIcon, Touchable } from '../../../ui'
 import { describeSurroundings } from '../describeReport'
 
 // Newest first, unless `isNearestFirst`. A row holds no notes and no photo, which may be covered.
-export function ReportList({ reports, newIds, ownPosition, isNearestFirst, onOpen, ...listProps }) {
+export const ReportList = memo(function ReportList({
+  reports,
+  newIds,
+  ownPosition,
+  isNearestFirst,
+  onOpen,
+  ...listProps
+}) {
   const now = useNow()
-  const handleOpen = useLatestCallback(onOpen)
 
   const sorted = useMemo(
     () =>
@@ -39,13 +44,13 @@ export function ReportList({ reports, newIds, ownPosition, isNearestFirst, onOpe
           isNew={newIds.has(item.id)}
           ownPosition={ownPosition}
           now={now}
-          onOpen={handleOpen}
+          onOpen={onOpen}
         />
       )}
       {...listProps}
     />
   )
-}
+})
 
 const ReportRow = memo(function ReportRow({ report, isNew, ownPosition, now, onOpen }) {
   const { t } = useTranslation()

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { memo, useCallback, useMemo, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
@@ -16,7 +16,14 @@ import { ReportList } from './ReportList'
 import { Sheet } from './Sheet'
 
 // One report, or a pile as a list whose rows open each. It follows the live list of `reports`.
-export function ReportSheet({ ids, reports, newIds, ownPosition, maxHeight, onClose }) {
+export const ReportSheet = memo(function ReportSheet({
+  ids,
+  reports,
+  newIds,
+  ownPosition,
+  maxHeight,
+  onClose
+}) {
   const { t } = useTranslation()
   const now = useNow()
   const hiddenIds = useHiddenIds()
@@ -31,6 +38,7 @@ export function ReportSheet({ ids, reports, newIds, ownPosition, maxHeight, onCl
   )
 
   const report = selected.find(({ id }) => id === openId)
+  const handleOpen = useCallback(({ id }) => setOpenId(id), [])
   const backToPile = isPile && openId ? () => setOpenId(null) : undefined
 
   const describeHeader = () => {
@@ -63,7 +71,7 @@ export function ReportSheet({ ids, reports, newIds, ownPosition, maxHeight, onCl
               reports={pile}
               newIds={newIds}
               ownPosition={ownPosition}
-              onOpen={({ id }) => setOpenId(id)}
+              onOpen={handleOpen}
             />
           </Layer>
         )}
@@ -84,7 +92,7 @@ export function ReportSheet({ ids, reports, newIds, ownPosition, maxHeight, onCl
       </View>
     </Sheet>
   )
-}
+})
 
 const makeStyles = ({ unit }) => ({
   body: { flexShrink: 1 },
