@@ -179,7 +179,7 @@ function addTowns(map) {
   })
 
   const showLabels = () => {
-    const nearView = map.getBounds().pad(0.5)
+    const nearView = map.getBounds().pad(0.1)
     for (const { town, layer } of labels) {
       if (map.getZoom() >= town.fromZoom && nearView.contains(town)) layer.addTo(map)
       else layer.remove()
