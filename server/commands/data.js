@@ -6,14 +6,13 @@ import { acceptClock, applyRetention, sweepOrphanPhotos } from '../services/upke
 import { exportCsv } from '../services/upkeep/scienceExport.js'
 import { replaceSecret, secretAdvice, secretFits } from '../services/upkeep/secret.js'
 import { restoreBackup, writeBackup } from '../storage/backup.js'
+import { closeAfter } from '../storage/database.js'
 import { openExclusive, openShared } from '../storage/store.js'
 import { confirm, counted } from './terminal.js'
 import { formatSpan } from './times.js'
-import { closeAfter, scrubNow, withStore } from './withStore.js'
+import { scrubNow, withStore } from './withStore.js'
 
-export const exportData = withStore(({ store, now }) =>
-  process.stdout.write(exportCsv(store, now()))
-)
+export const exportData = withStore(({ store }) => process.stdout.write(exportCsv(store)))
 
 export const backup = withStore(async ({ store, settings, now }, folder, { force }) => {
   if (resolve(folder).startsWith(settings.dataDir + sep)) {

@@ -50,7 +50,8 @@ export const remove = withModeration(async (moderation, ids, { yes, ...filter })
   requireIdsOrFilter(ids, filter, 'a filter: --since, --until, --source or --text')
   if (ids.length > 0) return moderation.remove(ids).forEach(id => console.log(`Removed ${id}.`))
 
-  const reports = moderation.list(filter)
+  // A report that a wrong clock has dated in the future would match every --since.
+  const reports = moderation.list({ until: Date.now(), ...filter })
   if (reports.length === 0) return console.log('No reports match.')
   console.log(reports.map(reportLine).join('\n'))
   if (!yes) {

@@ -6,7 +6,9 @@ import { formatSpan } from './times.js'
 import { withStore } from './withStore.js'
 
 const MAX_BACKUP_AGE_MS = 15 * MINUTE
-const MAX_RETENTION_GAP_MS = 2 * DAY
+const MAX_RETENTION_LAG_MS = 2 * DAY
+// While retention is ahead, new reports and flags are dated in the future.
+const MAX_RETENTION_LEAD_MS = 10 * MINUTE
 const MAX_SCRUB_WAIT_MS = 2 * MINUTE
 // Three days' worth on a map of 300 reports.
 const MAX_REPORTS_PER_HOUR = 30
@@ -14,6 +16,8 @@ const MAX_REPORTS_PER_HOUR = 30
 const NEEDS_ATTENTION_EXIT_CODE = 2
 
 const megabytes = bytes => `${Math.floor(bytes / 2 ** 20)} MB`
+
+const describeAge = ms => (ms < 0 ? 'is dated in the future' : `was ${formatSpan(ms)} ago`)
 
 // Each check returns `{ text, needsAttention }`.
 const CHECKS = {
@@ -70,7 +74,8 @@ const CHECKS = {
 
   retention({ store }, now) {
     const lagMs = now - (store.state.read().retentionTime ?? now)
-    if (Math.abs(lagMs) <= MAX_RETENTION_GAP_MS) return { text: 'In step with the clock.' }
+    const isInStep = lagMs <= MAX_RETENTION_LAG_MS && -lagMs <= MAX_RETENTION_LEAD_MS
+    if (isInStep) return { text: 'In step with the clock.' }
     return {
       text:
         `${formatSpan(Math.abs(lagMs))} ${lagMs > 0 ? 'behind' : 'ahead of'} the clock. ` +
@@ -81,7 +86,7 @@ const CHECKS = {
 
   erasing({ store }, now) {
     const { erasures, scrubbed, unscrubbedSince } = store.state.read()
-    if (erasures === scrubbed || now - unscrubbedSince <= MAX_SCRUB_WAIT_MS)
+    if (erasures === scrubbed || Math.abs(now - unscrubbedSince) <= MAX_SCRUB_WAIT_MS)
       return { text: 'Not held up.' }
     return {
       text:
@@ -95,10 +100,8 @@ const CHECKS = {
     const { backedUpAt } = store.state.read()
     const atRiskSince = backedUpAt ?? store.reports.firstCreatedAt() ?? now
     return {
-      text: backedUpAt
-        ? `The last was ${formatSpan(now - backedUpAt)} ago.`
-        : 'None has been made.',
-      needsAttention: now - atRiskSince > MAX_BACKUP_AGE_MS
+      text: backedUpAt ? `The last ${describeAge(now - backedUpAt)}.` : 'None has been made.',
+      needsAttention: now - atRiskSince > MAX_BACKUP_AGE_MS || backedUpAt > now + MAX_BACKUP_AGE_MS
     }
   }
 }

@@ -32,6 +32,8 @@ it('asks for a person while a report waits, or the last backup is old', async ()
   expect(await status()).toEqual([0])
   server.store.state.setBackedUpAt(Date.now() - 16 * MINUTE)
   expect(await status()).toEqual([2, '! backup     The last was 16m ago.'])
+  server.store.state.setBackedUpAt(Date.now() + 365 * DAY)
+  expect(await status()).toEqual([2, '! backup     The last is dated in the future.'])
 })
 
 it('asks for a person while something is paused', async () => {
@@ -56,11 +58,15 @@ it('asks for a person when the disk is low', async () => {
 it.each([
   [-47, [0]],
   [-49, [2, expect.stringMatching(/retention +2d behind the clock.*accept-clock/)]],
+  [0.1, [0]],
+  [0.5, [2, expect.stringMatching(/retention +(29|30)m ahead of the clock/)]],
   [49, [2, expect.stringMatching(/retention +2d ahead of the clock/)]]
 ])(
   'judges a retention time %d hours from the clock, until that is accepted',
   async (hours, expected) => {
-    await (await host.start({ clockAhead: hours * HOUR })).stop()
+    const server = await host.start({ clockAhead: hours * HOUR })
+    server.acceptClock()
+    await server.stop()
     expect(await status()).toEqual(expected)
     await host.run(['accept-clock', '--yes'])
     expect(await status()).toEqual([0])

@@ -1,18 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import { isStorageError } from '../storage/database.js'
+import { closeAfter, isStorageError } from '../storage/database.js'
 import { openShared } from '../storage/store.js'
 
 const SCRUB_TRIES = 50
 const SCRUB_RETRY_MS = 100
-
-export async function closeAfter(store, work) {
-  try {
-    return await work(store)
-  } finally {
-    store.close()
-  }
-}
 
 // Wraps a command that can run beside the server. It gets the context that the services take.
 export const withStore =

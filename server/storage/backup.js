@@ -4,13 +4,14 @@ import Database from 'better-sqlite3'
 
 import { keepingCutoff } from '../../rules/limits.js'
 import { OperatorError } from '../errors.js'
-import { formatOf, isDamageError, openDatabase, refuseNewer } from './database.js'
+import { closeAfter, formatOf, isDamageError, openDatabase, refuseNewer } from './database.js'
 import { backupIn, databaseIn, hasDatabase, LOCK_FILE, lockFolder } from './dataFolder.js'
 import { moveIntoPlace, writePrivateFile } from './durableFiles.js'
 import { photosIn, removePhotosExcept } from './photoFolder.js'
 
-// These hold for every format, since a backup is only migrated once it has been restored.
+// These queries work on every format, since a backup is only migrated once it has been restored.
 const sendsOf = db => db.prepare('SELECT sendHash, createdAt FROM reports').all()
+const mapVersionOf = db => db.prepare('SELECT mapVersion FROM state').pluck().get()
 const countOf = db => db.prepare('SELECT count(*) FROM reports').pluck().get()
 const photoKeysOf = db =>
   db.prepare('SELECT photoKey FROM reports WHERE photoKey NOT NULL').pluck().all()
@@ -24,14 +25,6 @@ async function whileLocked(folder, work) {
   }
 }
 
-async function withDatabase(db, work) {
-  try {
-    return await work(db)
-  } finally {
-    db.close()
-  }
-}
-
 function checkIntegrity(db) {
   const finding = db.pragma('integrity_check(1)', { simple: true })
   if (finding !== 'ok') throw new Database.SqliteError(finding, 'SQLITE_CORRUPT')
@@ -42,7 +35,7 @@ function checkIntegrity(db) {
 export async function writeBackup(store, folder, { now, force }) {
   refuseForeignFolder(folder)
   return whileLocked(folder, async () => {
-    if (!force && existsSync(backupIn(folder))) await refuseToDropReports(store, folder)
+    if (!force && existsSync(backupIn(folder))) await refuseStaleDatabase(store, folder)
     const draft = `${backupIn(folder)}.new`
     const photos = photosIn(folder)
     try {
@@ -65,7 +58,7 @@ export async function writeBackup(store, folder, { now, force }) {
 async function writeDraft(store, draft, photos, now) {
   await writePrivateFile(draft, '')
   store.copyTo(draft)
-  return withDatabase(new Database(draft), async copy => {
+  return closeAfter(new Database(draft), async copy => {
     checkIntegrity(copy)
     copy.exec('PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY; DELETE FROM rateCounters')
     copy.prepare('UPDATE state SET backedUpAt = ?').run(now)
@@ -83,32 +76,42 @@ async function writeDraft(store, draft, photos, now) {
 
 // Backing up removes photos, so it must never be aimed at a folder that holds anything else.
 function refuseForeignFolder(folder) {
-  const names = existsSync(folder) ? readdirSync(folder).filter(name => name !== 'lost+found') : []
+  if (!existsSync(folder)) return
+  if (!statSync(folder).isDirectory()) throw new OperatorError(`${folder} is not a folder.`)
+  const names = readdirSync(folder).filter(name => name !== 'lost+found')
   const isOurs = names.includes(LOCK_FILE) || existsSync(backupIn(folder))
   if (names.length === 0 || (isOurs && !existsSync(databaseIn(folder)))) return
   throw new OperatorError(`${folder} holds something other than a backup. Choose an empty folder.`)
 }
 
 // A stale copy, or a server that has started from nothing, must not replace the one good backup.
-async function refuseToDropReports(store, folder) {
-  const backedUp = await readBackup(folder, sendsOf, 'Give --force to replace it.')
+async function refuseStaleDatabase(store, folder) {
+  const [backedUp, mapVersion] = await readBackup(
+    folder,
+    db => [sendsOf(db), mapVersionOf(db)],
+    'Give --force to replace it.'
+  )
   const stored = new Set(store.reports.sendHashes())
   const cutoff = keepingCutoff(store.state.read().retentionTime)
   const lost = backedUp.filter(
     ({ sendHash, createdAt }) =>
       !stored.has(sendHash) && createdAt > cutoff && !store.tombstones.has(sendHash)
   )
-  if (lost.length === 0) return
+  // The version counts deletions and redactions too, which an older database would undo.
+  if (lost.length === 0 && store.reports.mapVersion() >= mapVersion) return
+  const fault =
+    lost.length > 0
+      ? `lacks ${lost.length} of the ${backedUp.length} reports in ${folder}, which were not deleted`
+      : `is older than the backup in ${folder}`
   throw new OperatorError(
-    `This database lacks ${lost.length} of the ${backedUp.length} reports in ${folder}, ` +
-      'and they were not deleted. Check DATA_DIR, restore the backup, or give --force to lose them.'
+    `This database ${fault}. Check DATA_DIR. If it is the live one, and whole, give --force.`
   )
 }
 
 async function readBackup(folder, read, adviceIfDamaged = 'Nothing was changed.') {
   const file = backupIn(folder)
   try {
-    return await withDatabase(new Database(file, { readonly: true }), db => {
+    return await closeAfter(new Database(file, { readonly: true }), db => {
       refuseNewer(db, file)
       return read(db)
     })
@@ -135,7 +138,7 @@ export async function restoreBackup(folder, dataDir) {
 
   await whileLocked(dataDir, async () => {
     const file = databaseIn(dataDir)
-    if (hasDatabase(dataDir) && (await withDatabase(openDatabase(file), countOf)) > 0) {
+    if (hasDatabase(dataDir) && (await closeAfter(openDatabase(file), countOf)) > 0) {
       throw new OperatorError(
         `${dataDir} holds reports that a restore would destroy. Move wolfmap.sqlite* and photos away first.`
       )

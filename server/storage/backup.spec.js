@@ -112,6 +112,7 @@ describe('backup and restore', () => {
     for (const inside of ['data/photos', 'data/backup']) {
       expectOperatorError(await host.run(['backup', inside]), /in the data folder/)
     }
+    expectOperatorError(await host.run(['backup', join(folder, 'backup.sqlite')]), /not a folder/)
     expectOperatorError(await host.run(['restore', host.cwd]), /no backup in/)
     expectOperatorError(await host.run(['restore', folder]), /Stop it first/)
     await server.stop()
@@ -148,6 +149,22 @@ describe('backup and restore', () => {
     expectOperatorError(await stale.run(['backup', folder]), /lacks 20 of the 24 reports.*--force/)
     expect(bytesIn(folder).equals(good)).toBe(true)
     expect((await stale.run(['backup', folder, '--force'])).stdout).toMatch(/: 4\./)
+  })
+
+  it.each([
+    ['deletion', (server, { code }) => server.install().deleteByCode(code)],
+    ['redaction', (server, { id }) => server.moderation.redact(id, { notes: true })]
+  ])('keep a %s that a stale database would undo', async (_, erase) => {
+    const server = await host.start()
+    const [folder, stale] = [tempFolder(), testHost()]
+    const receipt = await server.report({ notes: 'a name' })
+    await host.run(['backup', folder])
+    await stale.run(['restore', folder])
+    await erase(server, receipt)
+    await host.run(['backup', folder])
+
+    expectOperatorError(await stale.run(['backup', folder]), /older than the backup/)
+    expect(bytesIn(folder).includes('a name')).toBe(false)
   })
 
   it('drop what was deleted, removed or past its time, with no force', async () => {

@@ -21,6 +21,15 @@ export function openDatabase(file, lock) {
   }
 }
 
+// For a database, or a store.
+export async function closeAfter(opened, work) {
+  try {
+    return await work(opened)
+  } finally {
+    opened.close()
+  }
+}
+
 // SQLite has no booleans, so those become 0 and 1.
 function toParameters(input = []) {
   if (input?.constructor !== Object) return input

@@ -28,8 +28,8 @@ export function createScrubber(db) {
   const truncateLog = () =>
     withPragma('busy_timeout', 0, () => !db.pragma('wal_checkpoint(TRUNCATE)')[0].busy)
 
-  // A VACUUM stays in the log, unsynced, until the next step, so that requests get a turn in between.
-  // A power cut can then undo the VACUUM, but nothing else.
+  // A scrub takes two calls of this, so that requests get a turn in between. The first writes a VACUUM
+  // to the log, unsynced, and the second moves it into the file. A power cut can undo only the VACUUM.
   function step(restMs) {
     if (!selectErasures.get() || !truncateLog()) return
     updateScrubbed.run({ vacuumed })

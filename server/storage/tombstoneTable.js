@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto'
 
-// Hashes of the `sendHash` and `codeHash` of deleted reports. They keep a late retry from bringing
-// its report back, and tell a deleted report from one that is unknown or lost.
+// Tombstones keep a late retry from bringing a deleted report back, and tell it from one that is
+// unknown or lost. Its `sendHash` and `codeHash` are hashed again, so that no byte of its row stays.
 export function tombstoneTable({ value, run }) {
   const select = value('SELECT 1 FROM tombstones WHERE hash = ?')
   const insert = run('INSERT OR IGNORE INTO tombstones VALUES (:hash, :day)')

@@ -1,4 +1,4 @@
-import { keepingCutoff, mapCutoff } from '../../../rules/limits.js'
+import { mapCutoff } from '../../../rules/limits.js'
 import { placeName } from '../../../rules/placeName.js'
 import { OperatorError } from '../../errors.js'
 import { publish } from '../reports/published.js'
@@ -99,7 +99,7 @@ export function createReview({ store, settings, now }) {
     disputed: () => store.reports.disputed({ cutoff: mapCutoff(now()) }).map(describe),
 
     // `since` and `until` apply to the time of sending.
-    list({ since = keepingCutoff(now()), until, source, text }) {
+    list({ since, until, source, text }) {
       const [tokenHash] = findTokenHashes(store, source ?? [])
       const word = text && foldCase(text)
       return store.reports

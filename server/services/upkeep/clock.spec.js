@@ -121,6 +121,27 @@ it('unlinks a kill that a clock ahead has dated, and moves no date', async () =>
   expect(bytesIn(host.dataDir).includes(server.keyring.hashToken(phone.token))).toBe(false)
 })
 
+it('dates reports rightly after a first start with the clock a year ahead', async () => {
+  await (await host.start({ clockAhead: 365 * DAY })).stop()
+
+  const server = await host.start()
+  await server.report()
+  expect(server.store.reports.firstCreatedAt()).toBeLessThanOrEqual(Date.now())
+})
+
+it('removes no report by --since for having been dated in the future', async () => {
+  await sendOnDays(2)
+
+  expect((await host.run(['remove', '--since', '45m', '--yes'])).stdout).toBe('No reports match.\n')
+})
+
+it('lists and exports all that is stored, also after a long stop', async () => {
+  await sendOnDays(-200, -190)
+
+  expect(JSON.parse((await host.run(['list', '--json'])).stdout)).toHaveLength(2)
+  expect((await host.run(['export'])).stdout.match(/Canis lupus/g)).toHaveLength(2)
+})
+
 describe('accept-clock', () => {
   beforeEach(() => sendOnDays(-200, -190, -50, -25))
 
@@ -147,6 +168,7 @@ it('counts the running time of the server, summed over restarts', () => {
   jest.useFakeTimers()
   const store = openMemoryStore()
   const start = Date.now()
+  store.state.setRetentionTime(start)
   const hoursAdvanced = [0, HOUR, 0, 2 * HOUR].map(runningMs => {
     const stop = startChores(store)
     jest.advanceTimersByTime(runningMs)

@@ -13,10 +13,13 @@ export const timeToStore = (store, now) => Math.max(now, store.state.read().rete
 // `runningMs` is how long the server has run since it last called this.
 export function applyRetention(store, now, runningMs = 0) {
   const photoKeys = store.transaction(() => {
-    const last = store.state.read().retentionTime ?? now
+    unlinkTokens(store, timeToStore(store, now))
+
+    // It begins with the first report, so that a wrong clock at the first start leaves nothing behind.
+    const last = store.state.read().retentionTime ?? store.reports.firstCreatedAt()
+    if (last === null) return []
     const time = Math.max(last, Math.min(now, last + Math.round(MAX_SPEED * runningMs)))
     store.state.setRetentionTime(time)
-    unlinkTokens(store, timeToStore(store, now))
 
     store.reports.expireUpTo(mapCutoff(time))
     const keys = store.reports.removeUpTo(keepingCutoff(time))
@@ -27,8 +30,8 @@ export function applyRetention(store, now, runningMs = 0) {
   for (const key of photoKeys.filter(Boolean)) store.photos.remove(key)
 }
 
-// Goes by the clock, since unlinking too early costs little and too late breaks a promise. That is
-// also why it takes what a wrong clock has dated in the future.
+// Does not wait for the retention time, since unlinking too early costs little and too late breaks a
+// promise. That is also why it takes what a wrong clock has dated in the future.
 function unlinkTokens(store, now) {
   const last = ms => ({ from: now - ms, to: now + HOUR })
   const onMap = last(DAYS_ON_MAP * DAY)

@@ -2,7 +2,6 @@ import { hash } from 'node:crypto'
 import { stringify } from 'csv-stringify/sync'
 
 import { GRID_METRES, KILL_OFFSET_METRES } from '../../../rules/blur.js'
-import { keepingCutoff } from '../../../rules/limits.js'
 import { statusForFlags } from '../../../rules/status.js'
 import { HOUR } from '../../../rules/time.js'
 
@@ -64,8 +63,8 @@ const COLUMNS = {
 const compare = (a, b) => Number(a > b) - Number(a < b)
 
 // No cell holds text that a user wrote, so none can be a formula.
-export function exportCsv(store, now) {
-  const reports = store.reports.sent({ since: keepingCutoff(now) })
+export function exportCsv(store) {
+  const reports = store.reports.sent()
   const danishDate = createDanishDates()
   for (const report of reports) report.eventDate = danishDate(report.observedAt)
   // The order of storage would give away the time of day.
