@@ -39,7 +39,11 @@ export function ReceiptScreen({ navigation, route }) {
         )}
       </View>
       {receipt.edits && (
-        <Notice title={t('receipt.earlier')} text={t(`receipt.edits.${receipt.edits}`)} />
+        <Notice
+          tone={receipt.edits === 'included' ? 'info' : 'warning'}
+          title={t('receipt.earlier')}
+          text={t(`receipt.edits.${receipt.edits}`)}
+        />
       )}
       <View style={styles.card}>
         <Hint>{t('receipt.code')}</Hint>

@@ -7,7 +7,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context'
 // A press puts an invisible shield on its spot for a moment. The second tap of a double tap lands on
 // that, and not on whatever the first tap has brought there.
 
-const SHIELD_MS = 400
+const SHIELD_MS = 500
 const SHIELD_RADIUS = 40
 
 const listeners = new Set()

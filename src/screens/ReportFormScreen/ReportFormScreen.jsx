@@ -34,6 +34,7 @@ export function ReportFormScreen({ navigation, route }) {
   // What is open besides the fields: one of QUESTIONS, 'timePicker', 'map', 'lastLook' or null.
   const [step, setStep] = useState(null)
   const [isTyping, setIsTyping] = useState(false)
+  const [placeToChange, setPlaceToChange] = useState(null)
   const locating = useFix({
     isElsewhere: isPlacedByHand(form) || step === 'elsewhere' || step === 'map',
     onHere: fix => change(withFix, fix)
@@ -41,6 +42,7 @@ export function ReportFormScreen({ navigation, route }) {
   const photoInput = usePhotoInput(form.photo, photo => change(withPhoto, photo))
   const styles = useStyles(makeStyles)
 
+  const isChoosingPlace = !form.place || form.place === placeToChange
   const isFormHidden = step === 'map' || step === 'lastLook'
   const closeStep = () => setStep(null)
 
@@ -59,8 +61,10 @@ export function ReportFormScreen({ navigation, route }) {
     if (!next) sending.send(answered)
   }
 
-  // A form that is sent again unchanged has been through its steps.
-  const handleSend = () => (sending.sentForm === form ? sending.send(form) : proceed())
+  // A form that is sent again unchanged has been through its steps, but a kill is only ever
+  // published from its last look.
+  const isRetry = sending.sentForm === form && form.kind !== 'kill'
+  const handleSend = () => (isRetry ? sending.send(form) : proceed())
 
   const handleElsewhere = () => {
     locating.withdrawHere()
@@ -76,7 +80,7 @@ export function ReportFormScreen({ navigation, route }) {
     <SendFooter
       form={form}
       label={t(step === 'lastLook' ? 'form.lastLook.publish' : 'form.send')}
-      missing={findMissing(form, { ...locating, isPhotoBusy: photoInput.isBusy })}
+      missing={findMissing(form, { ...locating, isChoosingPlace, isPhotoBusy: photoInput.isBusy })}
       sending={sending}
       mayHaveArrived={mayHaveArrived}
       onSend={handleSend}
@@ -106,7 +110,13 @@ export function ReportFormScreen({ navigation, route }) {
                 onDiscard={navigation.goBack}
               />
             )}
-            <PlaceField form={form} locating={locating} onElsewhere={handleElsewhere} />
+            <PlaceField
+              form={form}
+              locating={locating}
+              isChoosing={isChoosingPlace}
+              onToggle={() => setPlaceToChange(isChoosingPlace ? null : form.place)}
+              onElsewhere={handleElsewhere}
+            />
             <TimeField
               time={observedAtOf(form)}
               isOpen={step === 'timePicker'}

@@ -22,10 +22,11 @@ export function findMissing(form, { isPhotoBusy, ...locating }) {
   return [missingPosition(form, locating), isPhotoBusy && 'photoBusy', ...fields].filter(Boolean)
 }
 
-function missingPosition(form, { access, fix, isSearching, isFindingHere }) {
+function missingPosition(form, { access, fix, isSearching, isFindingHere, isChoosingPlace }) {
   if (isRefused(access)) return 'access'
   if (isFindingHere) return 'searching'
   if (!form.place) return 'place'
+  if (isChoosingPlace) return 'newPlace'
   return isPlacedByHand(form) && !fix && (isSearching ? 'searching' : 'fix')
 }
 

@@ -1,5 +1,5 @@
 import { roundWithinDenmark } from '../../../rules/blur'
-import { isInDenmark } from '../../../rules/geography'
+import { isInDenmark, metresBetween } from '../../../rules/geography'
 import { choosableTimes, toWholeMinute } from '../../../rules/reportChecks'
 import { isRealPosition, MATCH_HOURS } from '../../../rules/photoMatch'
 import { HOUR } from '../../../rules/time'
@@ -49,15 +49,18 @@ export const withPhotoTime = form =>
 export const withOpeningTime = form =>
   withFields(form, { time: { source: 'opened', stamp: form.openedAt } })
 
-// A place or time that came from the photo goes with it, unless the next photo gives the same.
+// A place or time from an earlier photo stands until a new photo gives another. "Lige nu" was the
+// answer about one photo, so it does not hold for the next.
 export function withPhoto(form, picked) {
   const isNew = picked && picked.exif !== form.photo?.exif
   const photo = isNew ? onServerClock(picked) : picked
   const { place, time } = form
   const newPlace = photoPlaceOf(photo)
-  const losesPlace =
-    place?.source === 'photo' && (place.lat !== newPlace?.lat || place.lng !== newPlace?.lng)
-  const losesTime = time?.source === 'photo' && time.stamp.serverTime !== photoTimeOf(photo)
+  const newTime = photoTimeOf(photo)
+  const losesPlace = place?.source === 'photo' && newPlace && metresBetween(place, newPlace) > 0
+  const losesTime =
+    (time?.source === 'photo' && newTime && newTime !== time.stamp.serverTime) ||
+    (time?.source === 'opened' && isNew)
 
   return withFields(form, {
     photo,

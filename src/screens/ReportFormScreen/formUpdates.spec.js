@@ -54,6 +54,11 @@ test.each([
   ['with a photo dated tomorrow', () => [here, photo(HERE, Date.now() + DAY)], ['when']],
   ['with an old photo from far away', () => [here, photo(FAR, minutesAgo(900))], ['where', 'when']],
   ['with an old photo, at "now"', () => [here, photo(HERE, minutesAgo(160)), withOpeningTime], []],
+  [
+    'with a second old photo',
+    () => [here, photo(HERE, minutesAgo(60)), withOpeningTime, photo(HERE, minutesAgo(160))],
+    ['when']
+  ],
   ['with a time picked', () => [here, [withPickedTime, minutesAgo(900)], photo(HERE)], []],
   ['elsewhere', () => [elsewhere], ['when']],
   ['elsewhere, with a photo that has no time', () => [elsewhere, photo(FAR, null)], ['when']],
@@ -95,12 +100,17 @@ test('a photo offers only a place and a time that a report can have', () => {
 describe('when the photo changes', () => {
   const fromPhoto = () => formAfter([photo(FAR, minutesAgo(900)), withPhotoPlace, withPhotoTime])
 
+  test('the place and time that it gave go when a new photo gives others', () => {
+    expect(withPhoto(fromPhoto(), photoFrom(HERE))).toMatchObject({ place: null, time: null })
+  })
+
   test.each([
-    ['removed', () => null],
-    ['swapped', () => photoFrom(HERE)],
-    ['swapped for one with no EXIF', () => photoFrom(NOWHERE, null)]
-  ])('the place and time that it gave go when it is %s', (_, next) => {
-    expect(withPhoto(fromPhoto(), next())).toMatchObject({ place: null, time: null })
+    ['removed', null],
+    ['swapped for one with no EXIF', photoFrom(NOWHERE, null)]
+  ])('they stay when it is %s', (_, next) => {
+    const form = fromPhoto()
+
+    expect(withPhoto(form, next)).toMatchObject({ place: form.place, time: form.time })
   })
 
   test('they stay when it is cropped', () => {
@@ -123,6 +133,7 @@ describe('when the photo changes', () => {
 test.each([
   ['no place, whatever fix there is', [], { fix: HERE }, ['place']],
   ['a fix as its place', [here], {}, []],
+  ['its choices open again', [here], { isChoosingPlace: true }, ['newPlace']],
   ['a new fix on its way', [here], { isFindingHere: true }, ['searching']],
   ['access withdrawn', [here], { access: 'blocked' }, ['access']],
   ['another place and a fix', [elsewhere], { fix: HERE }, []],

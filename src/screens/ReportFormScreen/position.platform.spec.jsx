@@ -148,20 +148,27 @@ test('location services being off leads to the settings', async () => {
   expect(app.button('Indsend')).toBeDisabled()
 })
 
-test('a report about another place can be sent once location is switched on', async () => {
-  Object.assign(phone.location, { permission: 'granted', servicesOn: false })
-  await app.openApp()
-  await app.openForm()
-  await app.tap(/^Et andet sted/)
-  await app.choosePlace({ lat: 55.8, lng: 9.2 })
-  await app.see(/^Vi skal bruge din position/)
-  expect(app.button('Indsend')).toBeDisabled()
+test.each([
+  ['in the settings', app.returnToApp],
+  // iOS has no switch for it outside the settings.
+  ...(Platform.OS === 'android' ? [['with the app open', () => app.tap('Hent GPS-position')]] : [])
+])(
+  'a report about another place can be sent once location is switched on %s',
+  async (_, afterwards) => {
+    Object.assign(phone.location, { permission: 'granted', servicesOn: false })
+    await app.openApp()
+    await app.openForm()
+    await app.tap(/^Et andet sted/)
+    await app.choosePlace({ lat: 55.8, lng: 9.2 })
+    await app.see(/^Vi skal bruge din position/)
+    expect(app.button('Indsend')).toBeDisabled()
 
-  phone.location.servicesOn = true
-  await app.returnToApp()
-  await app.tap('Indsend')
-  await app.send(/^Lige nu/)
-})
+    phone.location.servicesOn = true
+    await afterwards()
+    await app.tap('Indsend')
+    await app.send(/^Lige nu/)
+  }
+)
 
 test('a failed new fix leaves the old one in the form, and that one is sent', async () => {
   const { position } = phone.location
@@ -175,5 +182,6 @@ test('a failed new fix leaves the old one in the form, and that one is sent', as
     await app.see('Telefonen fandt ingen position')
     await app.see(placeName(position))
   })
+  await app.tap(/^Skift sted/)
   expect(await app.sendAndRead()).toMatchObject(snapToGrid(position))
 })

@@ -225,3 +225,28 @@ test('a kill from home gets a last look, from which any part can be changed', as
   expect(metresBetween(kill, snapToGrid(WOLF))).toBeGreaterThan(0)
   expect(metresBetween(kill, snapToGrid(WOLF))).toBeLessThanOrEqual(1000)
 })
+
+test('"Her" is not sent after the person has begun to choose another place', async () => {
+  await app.startReport()
+  await app.tap(/^Skift sted/)
+  await app.tap(/^Et andet sted/)
+  await app.tap('Tilbage')
+  expect(app.button('Indsend')).toBeDisabled()
+
+  await app.tap(/^Skift sted/)
+  expect(app.button('Indsend')).toBeEnabled()
+})
+
+test('a kill whose send has failed is sent again only from its last look', async () => {
+  await app.startReport('Aflivning')
+  await app.pickPhoto(await makePhoto())
+  await app.tap('Indsend')
+  phone.network.failNext('POST /reports')
+  await app.tap('Offentliggør')
+  await app.see(/^Vi fik ikke svar/)
+  await app.tap('Ret rapporten')
+  await app.tap('Prøv igen')
+
+  await app.see('Et sidste kig')
+  expect(await app.storedReports()).toEqual([])
+})

@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
@@ -29,26 +28,18 @@ import { photoPlaceOf } from '../formUpdates'
 const COARSE_METRES = 1000
 
 // Two choices, and once one is made, its answer. The answer stands until a new one replaces it.
-export function PlaceField({ form, locating, onElsewhere }) {
+export function PlaceField({ form, locating, isChoosing, onToggle, onElsewhere }) {
   const { t } = useTranslation()
-  const [placeToChange, setPlaceToChange] = useState(null)
   const styles = useStyles(makeStyles)
 
   const { place } = form
   const { access, problem, isFindingHere } = locating
-  const isChoosing = !place || place === placeToChange
   const lacksFix = isPlacedByHand(form) && !locating.fix
   const isApproximate = access === 'approximate'
 
   return (
     <Section title={t('form.place.title')}>
-      {place && (
-        <PlaceRow
-          place={place}
-          isOpen={isChoosing}
-          onPress={() => setPlaceToChange(isChoosing ? null : place)}
-        />
-      )}
+      {place && <PlaceRow place={place} isOpen={isChoosing} onPress={onToggle} />}
       {isChoosing && (
         <View style={styles.choices}>
           <Choice
@@ -68,9 +59,14 @@ export function PlaceField({ form, locating, onElsewhere }) {
       )}
       <LocationNotice />
       {problem && (isChoosing || lacksFix) && (
-        <Notice tone="warning" title={t(`form.fix.${problem}`)} text={t(`form.fix.${problem}Note`)}>
-          {!isChoosing && <ActionButton label={t('form.fix.take')} onPress={locating.retry} />}
-        </Notice>
+        <Notice
+          tone="warning"
+          title={t(`form.fix.${problem}`)}
+          text={t(`form.fix.${problem}Note`)}
+        />
+      )}
+      {lacksFix && !isChoosing && (problem || access === 'off') && (
+        <ActionButton label={t('form.fix.take')} onPress={locating.retry} />
       )}
       {place?.source === 'fix' && (isApproximate || place.accuracy > COARSE_METRES) && (
         <Notice
@@ -97,7 +93,7 @@ function PlaceRow({ place, isOpen, onPress }) {
           accuracy: formatDistance(place.accuracy),
           age: formatAge(timeOfStamp(place.takenAt), now)
         })
-      : t(`form.place.${place.source}`)
+      : t(`form.place.sources.${place.source}`)
   useAnnouncement(name)
 
   return (

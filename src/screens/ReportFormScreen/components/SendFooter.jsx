@@ -35,8 +35,9 @@ export function SendFooter({
   const { isSending, failure } = sending
   const isWaitOver = useHasPassed(failure?.retryAt)
   const isRejection = REJECTIONS.includes(failure?.reason)
-  const hasFailed = failure && !isWaitOver && (!isRejection || sending.sentForm === form)
-  const canRetry = hasFailed && !isRejection && failure.reason !== 'not_found'
+  const isUnchanged = sending.sentForm === form
+  const hasFailed = failure && !isWaitOver && (!isRejection || isUnchanged)
+  const canRetry = hasFailed && isUnchanged && !isRejection && failure.reason !== 'not_found'
   const idleLabel = canRetry ? t('general.retry') : label
 
   const buttons = (

@@ -20,13 +20,16 @@ import { EditorCanvas } from './EditorCanvas'
 
 const TOOLS = ['crop', 'box']
 
-// Crops the photo and draws solid boxes on it. Nothing changes until "Færdig".
+// Crops the photo and draws solid boxes on it.
 export function PhotoEditor({ input }) {
   const { t } = useTranslation()
   const { editing, isBusy, failure, cancelEditing, finishEditing } = input
   const [history, setHistory] = useState(editing.history)
   const [tool, setTool] = useState(TOOLS[0])
   const styles = useStyles(makeStyles)
+
+  // Back keeps the edits, since on Android a drag from the screen's edge can be taken for it.
+  const handleFinish = () => finishEditing(history)
 
   const buttons = (
     <View style={styles.row}>
@@ -38,17 +41,17 @@ export function PhotoEditor({ input }) {
           mode="main"
           label={t('photo.editor.done')}
           busy={isBusy}
-          onPress={() => finishEditing(history)}
+          onPress={handleFinish}
         />
       </View>
     </View>
   )
 
   return (
-    <AppModal aria-label={t('photo.edit')} onRequestClose={cancelEditing}>
+    <AppModal aria-label={t('photo.edit')} onRequestClose={handleFinish}>
       {/* Larger text would leave no room for the photo. */}
       <AppThemeProvider maxFontScale={1.3}>
-        <View style={styles.root} onAccessibilityEscape={cancelEditing}>
+        <View style={styles.root} onAccessibilityEscape={handleFinish}>
           <TitleBar title={t('photo.edit')} />
           <EditorCanvas
             uri={editing.uri}

@@ -293,19 +293,23 @@ describe('the editor', () => {
     await expectStored(NO_EDITS)
   })
 
-  test('changes nothing on "Annullér" or Back, and starts afresh with another photo', async () => {
+  test('changes nothing on "Annullér", keeps its boxes on Back, and starts afresh with another photo', async () => {
     await startEditing()
     await drawBox(PLATE)
     await finish()
 
-    for (const cancel of [() => app.tap('Annullér'), phone.pressBack]) {
-      await openEditor()
-      await app.tap('Fortryd')
-      await drawBox(FACE)
-      await cancel()
-      await expectClosed()
-      await expectStored({ ...NO_EDITS, boxes: [PLATE] })
-    }
+    await openEditor()
+    await app.tap('Fortryd')
+    await drawBox(FACE)
+    await app.tap('Annullér')
+    await expectClosed()
+    await expectStored({ ...NO_EDITS, boxes: [PLATE] })
+
+    await openEditor()
+    await drawBox(FACE)
+    await phone.pressBack()
+    await expectClosed()
+    await expectStored({ ...NO_EDITS, boxes: [PLATE, FACE] })
 
     await app.pickPhoto(await makeGradient())
     await openEditor()
