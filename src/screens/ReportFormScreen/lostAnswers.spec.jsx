@@ -47,7 +47,7 @@ test('a retry after a lost answer gives the same report’s code', async () => {
 test('an edit after a send that had arrived shows that first receipt, and says so', async () => {
   await sendUnanswered()
   app.type('Noter', 'Anden')
-  await app.send('Prøv igen')
+  await app.send('Indsend')
 
   await app.see(/Ændringer efter det forsøg er ikke med/)
   expect(await app.storedReports()).toMatchObject([{ notes: 'Første' }])
@@ -68,7 +68,7 @@ test('where either of two different tries may have arrived, the receipt says tha
   await sendUnanswered(phone.network.failNext)
   app.type('Noter', 'Anden')
   phone.network.dropNextAnswer(SEND)
-  await app.tap('Prøv igen')
+  await app.tap('Indsend')
   await app.send('Prøv igen')
 
   await app.see(/dine seneste ændringer er måske ikke med/)
