@@ -5,7 +5,7 @@ import { feature } from 'topojson-client'
 import { isWithin } from '../rules/geography.js'
 
 // Coasts beyond this show only in the overview, where every tenth point is enough.
-const IN_DETAIL = { south: 53.5, north: 58.6, west: 6.5, east: 16.5 }
+const IN_DETAIL = { south: 54.2, north: 57.95, west: 7.5, east: 15.7 }
 const FAR_STEP = 10
 const MIN_RING_LENGTH = 4
 

@@ -4,5 +4,12 @@ import NetInfo from '@react-native-community/netinfo'
 NetInfo.configure({ reachabilityShouldRun: () => false })
 
 // An unknown state counts as online, so that a request gets its chance.
-export const watchConnection = listener =>
-  NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false))
+export function watchConnection(listener) {
+  let lastType
+  return NetInfo.addEventListener(({ isConnected, type }) => {
+    // Leaving Wi-Fi for mobile data leaves requests hanging, as any other loss of the network does.
+    if (lastType && type !== lastType) listener(false)
+    lastType = type
+    listener(isConnected !== false)
+  })
+}

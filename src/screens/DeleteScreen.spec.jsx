@@ -165,3 +165,12 @@ test('a refused letter is explained until the code is whole', async () => {
   app.type('Slettekode', 'K7M2PQ')
   expect(screen.queryByText(/aldrig I, L, O/)).toBeNull()
 })
+
+test('a mistyped code is not kept, since it could give away the real one', async () => {
+  await openDeletion()
+  await app.deleteByCode('K7M2PQ')
+  await app.see('Koden findes ikke')
+  await app.closeApp()
+
+  expect(app.storedText()).not.toContain('K7M2PQ')
+})

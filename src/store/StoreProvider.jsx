@@ -69,14 +69,12 @@ function watchPhone(client, { store, persistor, save }) {
 
 // Reads all that the phone has stored. A step that fails does not stop the launch.
 async function launch(client) {
-  const [redux] = await Promise.all([
-    createStore(),
-    restoreReports(client).catch(logError),
-    sweepFiles()
-  ])
+  const restoring = Promise.all([restoreReports(client).catch(logError), sweepFiles()])
+  const redux = await createStore()
   const stop = watchPhone(client, redux)
   // The drafts wait for the store, since that has run the migration.
   const draft = await redux.store.dispatch(restoreDrafts).catch(logError)
+  await restoring
   return { store: redux.store, draft, stop }
 }
 

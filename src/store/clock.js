@@ -4,7 +4,13 @@ import { useSelector } from 'react-redux'
 
 import { DAYS_ON_MAP } from '../../rules/limits'
 import { DAY, MINUTE } from '../../rules/time'
-import { clockOffset, resetClock, serverNow, subscribeToClock } from '../tools/serverClock'
+import {
+  clockOffset,
+  isClockSynced,
+  resetClock,
+  serverNow,
+  subscribeToClock
+} from '../tools/serverClock'
 
 import { clockTicked, intactFields } from './sliceTools'
 
@@ -24,7 +30,10 @@ export const clockPart = {
 
 // Keeps the store's time current, until the returned function is called.
 export function startClock(store) {
-  const tick = () => store.dispatch(clockTicked({ now: serverNow(), offset: clockOffset() }))
+  const tick = () =>
+    store.dispatch(
+      clockTicked({ now: serverNow(), offset: clockOffset(), isSynced: isClockSynced() })
+    )
   resetClock(store.getState().clock.offset)
   tick()
 
@@ -40,5 +49,7 @@ export function startClock(store) {
 // The server's time, good to within a minute, for what is drawn from it.
 export const useNow = () => useSelector(state => state.clock.now)
 
-// Whether a report that was on the map at `time` has long left it, however new it was then.
-export const isLongGone = (time, now) => now - time >= 2 * DAYS_ON_MAP * DAY
+// Whether a report that was on the map at `time` has long left it, however new it was then. A clock
+// that the server has not confirmed cannot tell.
+export const isLongGone = (time, { now, isSynced }) =>
+  isSynced && now - time >= 2 * DAYS_ON_MAP * DAY

@@ -11,7 +11,9 @@ import { listCodes, removeCode, useSavedCodes } from './codes'
 import { reloadReports, removeReport } from './reports'
 import { codeForgotten, reportDeleted, saveState } from './sliceTools'
 
-const isOpen = ({ isPending, failure }) => isPending || failure
+// "Not found" ends the deletion of a typed code. Kept, a typo could give away the real one.
+const isOpen = ({ isPending, failure, reportId }) =>
+  isPending || (failure && (reportId || failure.reason !== 'not_found'))
 const without = (deletions, code) => deletions.filter(other => other.code !== code)
 
 function settle(state, { payload: { code, failure } }) {

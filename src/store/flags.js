@@ -25,8 +25,8 @@ const slice = createSlice({
     }
   },
   extraReducers: builder =>
-    builder.addCase(clockTicked, (state, { payload: { now } }) => {
-      for (const id of Object.keys(state)) if (isLongGone(state[id].at, now)) delete state[id]
+    builder.addCase(clockTicked, (state, { payload: clock }) => {
+      for (const id of Object.keys(state)) if (isLongGone(state[id].at, clock)) delete state[id]
     })
 })
 

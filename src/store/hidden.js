@@ -19,8 +19,8 @@ const slice = createSlice({
     }
   },
   extraReducers: builder =>
-    builder.addCase(clockTicked, (state, { payload: { now } }) => {
-      for (const id of Object.keys(state)) if (isLongGone(state[id], now)) delete state[id]
+    builder.addCase(clockTicked, (state, { payload: clock }) => {
+      for (const id of Object.keys(state)) if (isLongGone(state[id], clock)) delete state[id]
     })
 })
 

@@ -4,7 +4,7 @@ import { AppError } from '../tools/errors'
 
 // What the slices share: the actions that several of them answer, and helpers for storing them.
 
-// `{ now, offset }`, at launch, each minute, on a return to the app and when the offset changes.
+// `{ now, offset, isSynced }`, at launch, each minute, on a return to the app and when the server confirms the clock.
 export const clockTicked = createAction('clockTicked')
 
 // `{ code }`.

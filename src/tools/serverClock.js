@@ -36,11 +36,11 @@ export function resetClock(savedOffset) {
 export function syncClock(serverTime, { startedAt, endedAt }) {
   const [min, max] = [serverTime - endedAt, serverTime - startedAt]
   const fits = candidate => candidate >= min - TOLERANCE_MS && candidate <= max + TOLERANCE_MS
-  const previous = offset
+  const [previous, wasSynced] = [offset, isClockSynced()]
 
   offset = [offset, 0].find(fits) ?? Math.round((min + max) / 2)
   syncedSetting = clockSetting()
-  if (offset !== previous) listeners.forEach(listener => listener())
+  if (offset !== previous || !wasSynced) listeners.forEach(listener => listener())
 }
 
 // Records a time as the app now reads it. If the clock is not synced, the next sync corrects it.

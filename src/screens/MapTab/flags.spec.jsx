@@ -350,10 +350,14 @@ test('a captive portal’s answer is not taken for a flag', async () => {
   expect(storedFlagIds()).toEqual([])
 })
 
-test('flags on reports that are long gone are dropped at launch', async () => {
+test('flags on reports that are long gone are dropped, once the server has confirmed the clock', async () => {
   const flags = { recent: { at: Date.now() - 29 * DAY }, old: { at: Date.now() - 61 * DAY } }
   phone.storage.set(app.STATE_KEY, JSON.stringify({ flags }))
+  phone.network.failNext('GET /reports')
   await app.openApp()
+  await app.see('Rapporterne kunne ikke hentes')
+  expect(storedFlagIds()).toEqual(['recent', 'old'])
 
+  await app.tap('Prøv igen')
   await waitFor(() => expect(storedFlagIds()).toEqual(['recent']))
 })

@@ -45,8 +45,8 @@ export function useComplaint(reportId) {
   const notice = (isSuccess || isError) && (
     <Notice
       icon={data?.isCopied ? 'content-copy' : 'email-outline'}
-      title={data?.isCopied ? t('complaint.copied', values) : null}
-      text={t('complaint.howTo', values)}
+      title={t('complaint.howTo', values)}
+      text={data?.isCopied ? t('complaint.copied', values) : null}
       onClose={reset}
     >
       {WEB_PAGE.test(contact) && (
