@@ -44,7 +44,9 @@ export const phone = Object.assign(deviceState, {
 
   // Android's Back, which an open modal takes before the app hears of it.
   async pressBack() {
-    const modal = screen.UNSAFE_queryAllByType(Modal).findLast(({ props }) => props.visible !== false)
+    const modal = screen
+      .UNSAFE_queryAllByType(Modal)
+      .findLast(({ props }) => props.visible !== false)
     await act(async () =>
       modal ? fireEvent(modal, 'requestClose') : DeviceEventEmitter.emit('hardwareBackPress')
     )

@@ -6,7 +6,8 @@ import { JUTLAND, newInstall } from '../../../test/server/install.js'
 const refreshUnderSheet = ({ page }) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
 
-const closeNotice = ({ page }) => page.getByRole('alert').getByRole('button', { name: 'Luk' }).click()
+const closeNotice = ({ page }) =>
+  page.getByRole('alert').getByRole('button', { name: 'Luk' }).click()
 
 // Starts on the person's own report, close in.
 export async function reading(phone, stop, { url, moderation }) {
