@@ -73,7 +73,7 @@ export async function reportingAKill(phone, stop) {
   await phone.tap('Tilbage')
   await phone.tap('Indsend')
   await phone.tap(/^Her, hvor jeg står/)
-  await phone.tap(/^Da fotoet blev taget/)
+  await phone.tap(/^Lige nu/)
   await phone.tap('Ret rapporten')
 
   await phone.tap('Fjern foto')
@@ -91,7 +91,7 @@ export async function reportingAKill(phone, stop) {
   await phone.tap(/^Hvor fotoet er taget/)
   await phone.control('textbox', 'Noter').fill('Lå i grøften ved skovvejen.')
   await phone.tap('Indsend')
-  await phone.tap(/^Lige nu/)
+  await phone.tap(/^Da fotoet blev taget/)
   await stop('last-look', 'Det bliver offentligt')
 
   const paused = { status: 503, json: { error: 'paused' } }
