@@ -142,3 +142,17 @@ for (const [viewport, foot] of [
     await expect(phone.text(/^Filen kan ikke læses/)).toBeInViewport({ ratio: 1 })
   })
 }
+
+test('a PNG with EXIF and a panorama with no end marker are both read', async ({ install }) => {
+  const jpeg = await makePhoto({ ...JUTLAND, ...exifClock(Date.now()) })
+  const panorama = Buffer.concat([jpeg.subarray(0, -2), Buffer.from('\0\0SEFH\0\0\0\0SEFT')])
+  const phone = await install()
+  await phone.openForm()
+  await phone.takeFix()
+
+  for (const file of [await sharp(jpeg).keepExif().png().toBuffer(), panorama]) {
+    await phone.pickPhoto(file)
+    await expect(phone.text(/^Foto matcher$/)).toBeVisible()
+    await phone.tap('Fjern foto')
+  }
+})
