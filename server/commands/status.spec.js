@@ -80,6 +80,7 @@ it('asks for a person when reports pour in, or are dated in the future', async (
   await server.report()
   expect(await status()).toEqual([2, '! reports    31 in the last hour.'])
 
+  server.runFor(MINUTE)
   server.moderation.remove((await server.map()).map(({ id }) => id))
   server.clock.advance(365 * DAY)
   await server.report({ observedAt: server.clock.now() })
